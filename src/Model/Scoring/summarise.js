@@ -1,0 +1,37 @@
+import { IN_TIME_MS } from './verdict.js';
+
+function meanOf(values) {
+  const sum = values.reduce((total, value) => total + value, 0);
+  return values.length ? sum / values.length : null;
+}
+
+function percentOf(values, test) {
+  return meanOf(values.map((value) => (test(value) ? 100 : 0)));
+}
+
+/**
+ * A session's figures, unrounded. Accuracy is over all notes; mean cents and
+ * rhythm are over those that have an offset or an onset error, and are null
+ * when none has.
+ *
+ * @param {object[]} noteResults With `verdict`, `centsOffset`, `onsetErrorMs`.
+ */
+export function summarise(noteResults) {
+  const counts = { inTune: 0, sharp: 0, flat: 0, missed: 0, late: 0 };
+  for (const { verdict } of noteResults) {
+    counts[verdict] += 1;
+  }
+  function sizesOf(field) {
+    return noteResults
+      .map((note) => note[field])
+      .filter(Number.isFinite)
+      .map(Math.abs);
+  }
+  return {
+    noteCount: noteResults.length,
+    accuracyPct: percentOf(noteResults, (n) => n.verdict === 'inTune') ?? 0,
+    meanAbsCents: meanOf(sizesOf('centsOffset')),
+    rhythmPct: percentOf(sizesOf('onsetErrorMs'), (ms) => ms <= IN_TIME_MS),
+    counts,
+  };
+}
