@@ -1,0 +1,105 @@
+import { deviceError } from '../deviceError';
+import { findProduct, PRODUCTS } from './products';
+
+const TIMEOUT_MS = 15000;
+const NOT_PRO = { isPro: false, productId: null, expiresAt: null };
+
+function inTime(answer) {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(deviceError('timeout')), TIMEOUT_MS);
+    answer.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+function expiryOf({ productId, expiresAt }) {
+  // Google Play says that a subscription is paid up, but not until when. It
+  // cannot run for more than one period from now without renewing.
+  const latest = expiresAt ?? Date.now() + findProduct(productId).longestMs;
+  // The App Store lists one past its date while it retries the payment.
+  return Math.max(latest, Date.now());
+}
+
+function entitlementFrom(purchases) {
+  const entitlements = purchases
+    .filter(({ productId }) => findProduct(productId))
+    .map((purchase) => ({
+      isPro: true,
+      productId: purchase.productId,
+      expiresAt: expiryOf(purchase),
+    }));
+  return entitlements.sort((a, b) => b.expiresAt - a.expiresAt)[0] ?? NOT_PRO;
+}
+
+/**
+ * The app's Billing interface, over a phone's store or the stand-in.
+ *
+ * An entitlement is `{isPro, productId, expiresAt}`, with the time in epoch
+ * milliseconds. Calls reject with the code 'timeout', 'cancelled', 'pending'
+ * (awaiting approval or payment) or 'failed'. The timeout covers the store's
+ * answers, never a sheet that waits for the player.
+ */
+export function createBilling(store) {
+  /** @returns {Promise<{productId, title, price, period}[]>} Never empty. */
+  async function getProducts() {
+    const ids = PRODUCTS.map(({ productId }) => productId);
+    const listed = await inTime(store.getProducts(ids));
+    const products = PRODUCTS.flatMap(({ productId, period }) => {
+      const found = listed.find((each) => each.productId === productId);
+      return found ? [{ ...found, period }] : [];
+    });
+    if (products.length === 0) {
+      throw deviceError('failed', 'The store lists none of the products');
+    }
+    return products;
+  }
+
+  async function getEntitlement() {
+    return entitlementFrom(await inTime(store.getPurchases()));
+  }
+
+  async function purchase(productId) {
+    // A slow store times out here, before there is a sheet to pay on.
+    await getProducts();
+    await store.purchase(productId);
+    const entitlement = await getEntitlement();
+    if (!entitlement.isPro) {
+      throw deviceError('pending');
+    }
+    return entitlement;
+  }
+
+  /** Resolves to null when there is nothing to restore. */
+  async function restore() {
+    await getProducts();
+    await store.sync();
+    const entitlement = await getEntitlement();
+    return entitlement.isPro ? entitlement : null;
+  }
+
+  /**
+   * Reports what happens outside a call: an approval, a renewal, a refund.
+   * Returns the way to stop.
+   */
+  function onEntitlementChange(listener) {
+    let isListening = true;
+    const unsubscribe = store.onChange(async function check() {
+      // A failed check changes nothing; the next launch checks again.
+      const entitlement = await getEntitlement().catch(() => null);
+      if (entitlement && isListening) {
+        listener(entitlement);
+      }
+    });
+    return function stopListening() {
+      isListening = false;
+      unsubscribe();
+    };
+  }
+
+  return {
+    getProducts,
+    purchase,
+    restore,
+    getEntitlement,
+    onEntitlementChange,
+  };
+}

@@ -1,0 +1,5 @@
+import { fakeSystem } from '../testing/fakeSystem';
+
+export function deviceLanguage(supported) {
+  return supported.includes(fakeSystem.language) ? fakeSystem.language : 'en';
+}

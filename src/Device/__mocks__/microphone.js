@@ -1,0 +1,4 @@
+import { exclusiveMicrophone } from '../Audio/exclusiveMicrophone';
+import { openInput } from '../testing/fakeMicrophone';
+
+export const startMicrophone = exclusiveMicrophone(openInput);

@@ -1,0 +1,3 @@
+export { loadSound } from '../testing/fakeSpeaker';
+
+export const DEFAULT_DELAY_MS = 0;

@@ -1,0 +1,71 @@
+import { toByteArray } from 'base64-js';
+
+import { joinParts } from './Audio/joinParts';
+import { audioContext } from './Browser/audioContext.web';
+
+/** See speaker.js. */
+export const DEFAULT_DELAY_MS = 50;
+
+// A start in the past is moved to the present, which would falsify the
+// position. This is longer than the audio thread renders in one go.
+const START_LEAD_SECONDS = 0.025;
+
+async function decode(wav) {
+  const context = audioContext();
+  const parts = [];
+  for (const part of joinParts(wav)) {
+    if (parts.length > 0) {
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+    parts.push(toByteArray(part));
+  }
+  return context.decodeAudioData(await new Blob(parts).arrayBuffer());
+}
+
+/** See speaker.js. */
+export async function loadSound(wav) {
+  let buffer = await decode(wav);
+  let source = null;
+  let startsAt = 0;
+
+  function stop() {
+    if (source) {
+      source.onended = null;
+      source.stop();
+      source.disconnect();
+      source = null;
+    }
+  }
+
+  function play({ loop = false, onEnd } = {}) {
+    stop();
+    if (!buffer) {
+      return;
+    }
+    const context = audioContext();
+    source = new AudioBufferSourceNode(context, { buffer, loop });
+    source.onended = function finish() {
+      stop();
+      onEnd?.();
+    };
+    source.connect(context.destination);
+    startsAt = context.currentTime + START_LEAD_SECONDS;
+    source.start(startsAt);
+  }
+
+  async function positionMs() {
+    if (source?.context.state !== 'running') {
+      return null;
+    }
+    const elapsed = source.context.currentTime - startsAt;
+    const seconds = source.loop ? elapsed % buffer.duration : elapsed;
+    return seconds > 0 && seconds < buffer.duration ? seconds * 1000 : null;
+  }
+
+  function release() {
+    stop();
+    buffer = null;
+  }
+
+  return { play, stop, positionMs, release };
+}

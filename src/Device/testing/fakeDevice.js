@@ -1,0 +1,29 @@
+// The controls of the fakes that src/Device/__mocks__ puts in the app's hands.
+import { createStandIn } from '../Store/createStandIn';
+import { fakeDatabase } from './fakeDatabase';
+import { fakeMicrophone } from './fakeMicrophone';
+import { fakePermissions } from './fakePermissions';
+import { fakeSpeaker } from './fakeSpeaker';
+import { fakeSystem } from './fakeSystem';
+
+export const fakeStore = createStandIn();
+
+export {
+  fakeDatabase,
+  fakeMicrophone,
+  fakePermissions,
+  fakeSpeaker,
+  fakeSystem,
+};
+
+/** Back to a fresh install, with the microphone allowed. */
+export function resetDevice() {
+  [
+    fakeDatabase,
+    fakeMicrophone,
+    fakePermissions,
+    fakeSpeaker,
+    fakeStore,
+    fakeSystem,
+  ].forEach((fake) => fake.reset());
+}

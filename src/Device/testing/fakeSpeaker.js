@@ -1,0 +1,82 @@
+const HEADER_BYTES = 44;
+const SAMPLE_RATE_OFFSET = 24;
+
+function decode(wav) {
+  const file = Buffer.concat(
+    Array.from(wav, (part) => Buffer.from(part, 'base64')),
+  );
+  const sampleRate = file.readUInt32LE(SAMPLE_RATE_OFFSET);
+  const samples = new Int16Array(
+    new Uint8Array(file.subarray(HEADER_BYTES)).buffer,
+  );
+  const durationMs = (samples.length / sampleRate) * 1000;
+  return { sampleRate, samples, durationMs };
+}
+
+/** The speaker in tests. Its time passes only as the microphone is fed. */
+export const fakeSpeaker = {
+  /** Every sound loaded and not yet released. */
+  loaded: [],
+  /** Every play so far: `{sampleRate, samples, durationMs, loop}`. */
+  played: [],
+  /** How long after `play` a sound begins to move. */
+  startLatencyMs: 0,
+  /** While set, loading rejects with it. */
+  failure: null,
+
+  get playing() {
+    return this.loaded.filter((sound) => sound.playback);
+  },
+
+  advance(ms) {
+    this.playing.forEach((sound) => {
+      const { playback } = sound;
+      if (!playback) {
+        return;
+      }
+      playback.elapsedMs += ms;
+      if (!playback.loop && playback.elapsedMs >= sound.durationMs) {
+        sound.playback = null;
+        playback.onEnd?.();
+      }
+    });
+  },
+
+  reset() {
+    Object.assign(this, {
+      loaded: [],
+      played: [],
+      startLatencyMs: 0,
+      failure: null,
+    });
+  },
+};
+
+export async function loadSound(wav) {
+  if (fakeSpeaker.failure) {
+    throw fakeSpeaker.failure;
+  }
+  const audio = decode(wav);
+  const sound = { ...audio, playback: null };
+  fakeSpeaker.loaded.push(sound);
+  return {
+    play({ loop = false, onEnd } = {}) {
+      if (fakeSpeaker.loaded.includes(sound)) {
+        const elapsedMs = -fakeSpeaker.startLatencyMs;
+        sound.playback = { loop, onEnd, elapsedMs };
+        fakeSpeaker.played.push({ ...audio, loop });
+      }
+    },
+    stop() {
+      sound.playback = null;
+    },
+    async positionMs() {
+      const elapsedMs = sound.playback?.elapsedMs;
+      return elapsedMs > 0 ? elapsedMs % sound.durationMs : null;
+    },
+    release() {
+      sound.playback = null;
+      fakeSpeaker.loaded = fakeSpeaker.loaded.filter((each) => each !== sound);
+    },
+  };
+}
