@@ -1,0 +1,109 @@
+import { chanceOfMean, groupsOf, sumOf } from './samples.js';
+import {
+  FALSE_FINDING_CHANCE,
+  isOpen,
+  leansOf,
+  meanLean,
+  triesOf,
+} from './tries.js';
+
+const MIN_TRIES = 6;
+
+/** A smaller lean is hard to hear, however sure it is. */
+const MIN_CENTS = 7;
+
+/** A try counts as sharp or flat, and a lean as still there, from this on. */
+const CLEAR_CENTS = 4;
+const LATEST_TRIES = 4;
+
+/** A finger is named for a note's lean if its other notes share this much of it. */
+const SHARED_LEAN = 1 / 3;
+
+const DRILL_NOTES = 4;
+
+/**
+ * The stopped tries, each with `own`: its lean less that of its string in
+ * that session, read from the open string or else from the other fingers.
+ */
+function stoppedTries(tries) {
+  const strings = groupsOf(tries, (t) => `${t.sessionId} ${t.string}`);
+  return tries
+    .filter((t) => !isOpen(t))
+    .map((t) => {
+      const beside = strings.get(`${t.sessionId} ${t.string}`);
+      const baseline =
+        meanLean(beside.filter(isOpen)) ??
+        meanLean(beside.filter(({ finger }) => finger !== t.finger));
+      return { ...t, own: t.lean - (baseline ?? 0) };
+    });
+}
+
+/** The groups that lean beyond doubt, the furthest first. */
+function leaningGroups(stopped, keyOf, sessionId) {
+  const groups = [...groupsOf(stopped, keyOf).values()].filter(
+    (group) =>
+      group.length >= MIN_TRIES && group.some((t) => t.sessionId === sessionId),
+  );
+  return groups
+    .filter((group) => {
+      const side = Math.sign(meanLean(group));
+      return (
+        side * meanLean(group) >= MIN_CENTS &&
+        side * meanLean(group.slice(-LATEST_TRIES)) >= CLEAR_CENTS &&
+        (side * sumOf(group, (t) => t.own)) / group.length >= CLEAR_CENTS &&
+        chanceOfMean(leansOf(group)) < FALSE_FINDING_CHANCE / groups.length
+      );
+    })
+    .sort((a, b) => Math.abs(meanLean(b)) - Math.abs(meanLean(a)));
+}
+
+/** The value that all tries have in a field, or null if they differ. */
+function shared(group, field) {
+  const value = group[0][field];
+  return group.every((t) => t[field] === value) ? value : null;
+}
+
+function describe(group) {
+  const cents = meanLean(group);
+  const side = Math.sign(cents);
+  const focus = [...groupsOf(group, (t) => t.targetMidi).values()]
+    .sort((a, b) => side * (meanLean(b) - meanLean(a)))
+    .slice(0, DRILL_NOTES)
+    .map((note) => note[note.length - 1].spelling);
+  return {
+    kind: shared(group, 'targetMidi') === null ? 'finger' : 'note',
+    finger: shared(group, 'finger'),
+    string: shared(group, 'string'),
+    cents,
+    tries: group.length,
+    leaning: group.filter((t) => side * t.lean >= CLEAR_CENTS).length,
+    focus,
+  };
+}
+
+/** Whether the other notes of a note's finger lean with it. */
+function isSharedBy(finger, note) {
+  const others = finger.filter((t) => t.targetMidi !== note[0].targetMidi);
+  return (meanLean(others) ?? 0) / meanLean(note) >= SHARED_LEAN;
+}
+
+/**
+ * The note or finger of this session that leans furthest, apart from what its
+ * string's tuning explains.
+ *
+ * @returns `{kind: 'note'|'finger', finger, string, cents, tries, leaning,
+ *   focus: [spelling]}` or null; finger and string are null where they vary
+ */
+export function pitchFinding(notes, { id }) {
+  const stopped = stoppedTries(triesOf(notes));
+  const fingered = stopped.filter(({ finger }) => finger !== null);
+  const fingers = leaningGroups(fingered, (t) => t.finger, id);
+  const [note] = leaningGroups(stopped, (t) => t.targetMidi, id);
+  if (!note) {
+    return fingers.length > 0 ? describe(fingers[0]) : null;
+  }
+  const finger = fingers.find(
+    (group) => group[0].finger === note[note.length - 1].finger,
+  );
+  return describe(finger && isSharedBy(finger, note) ? finger : note);
+}

@@ -1,0 +1,85 @@
+// A sample is `{count, sum, squares}`, which SQL can add up as well.
+
+/** A spread under this is taken for luck; it would make any mean look sure. */
+const MIN_SPREAD = 2;
+
+/** Beyond this the t distribution hardly changes, and its series gets long. */
+const MAX_FREEDOM = 200;
+
+export function sumOf(items, valueOf = (value) => value) {
+  return items.reduce((sum, item) => sum + valueOf(item), 0);
+}
+
+/** A Map from each key to its items, in their order. */
+export function groupsOf(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.has(key)) {
+      groups.set(key, []);
+    }
+    groups.get(key).push(item);
+  }
+  return groups;
+}
+
+export function sampleOf(values) {
+  return {
+    count: values.length,
+    sum: sumOf(values),
+    squares: sumOf(values, (value) => value * value),
+  };
+}
+
+export function mergeSamples(samples) {
+  return {
+    count: sumOf(samples, ({ count }) => count),
+    sum: sumOf(samples, ({ sum }) => sum),
+    squares: sumOf(samples, ({ squares }) => squares),
+  };
+}
+
+/** Null for an empty sample. */
+export function meanOf({ count, sum }) {
+  return count > 0 ? sum / count : null;
+}
+
+/** The variance of values about their own sample's mean, and its degrees of freedom. */
+export function pooledVariance(samples) {
+  const used = samples.filter(({ count }) => count > 0);
+  const freedom = sumOf(used, ({ count }) => count - 1);
+  const scatter = sumOf(used, (s) => s.squares - (s.sum * s.sum) / s.count);
+  return {
+    variance: Math.max(MIN_SPREAD ** 2, scatter / Math.max(1, freedom)),
+    freedom,
+  };
+}
+
+/** The chance of Student's t falling further from 0, either way. */
+export function chanceOfT(t, degreesOfFreedom) {
+  if (degreesOfFreedom < 1) {
+    return 1;
+  }
+  const freedom = Math.min(degreesOfFreedom, MAX_FREEDOM);
+  const angle = Math.atan(Math.abs(t) / Math.sqrt(freedom));
+  const cos = Math.cos(angle);
+  const isOdd = freedom % 2 === 1;
+  let series = 0;
+  let term = isOdd ? cos : 1;
+  for (let power = isOdd ? 1 : 0; power <= freedom - 2; power += 2) {
+    series += term;
+    term *= (cos * cos * (power + 1)) / (power + 2);
+  }
+  const inside = Math.sin(angle) * series;
+  return 1 - (isOdd ? (2 / Math.PI) * (angle + inside) : inside);
+}
+
+/**
+ * The chance of a mean this far from 0 in a player who has no bias.
+ *
+ * @param [noise] `{variance, freedom}`; by default the sample's own
+ */
+export function chanceOfMean(sample, noise = pooledVariance([sample])) {
+  const error = Math.sqrt(noise.variance / sample.count);
+  return chanceOfT(meanOf(sample) / error, noise.freedom);
+}

@@ -1,0 +1,18 @@
+import { isWrongNote } from '../Scoring/verdict.js';
+
+export const MIN_ABORTED_NOTES = 4;
+
+/** Whether a session that has ended belongs in the history. */
+export function isWorthSaving({ state, notes }) {
+  return notes.length >= (state === 'completed' ? 1 : MIN_ABORTED_NOTES);
+}
+
+/** A note's cents as evidence of a tendency: null if missed or a wrong note. */
+export function leanOf({ centsOffset }) {
+  return centsOffset === null || isWrongNote(centsOffset) ? null : centsOffset;
+}
+
+/** 'F# harmonicMinor', or null for an exercise that is in no key. */
+export function keyOf({ params: { key, mode } }) {
+  return key && mode && mode !== 'chromatic' ? `${key} ${mode}` : null;
+}

@@ -1,0 +1,127 @@
+import { localDay } from '../../Model/Statistics/days';
+import { isWorthSaving } from '../../Model/Statistics/sessionRules';
+import { refreshHistory } from './refreshHistory';
+
+function newId(timeMs) {
+  return timeMs.toString(36) + Math.random().toString(36).slice(2, 6);
+}
+
+/**
+ * Stores one session while it is played. Writes go one at a time in the
+ * background; what a failed write held goes with the next one.
+ *
+ * @param options.settings level, referenceHz and toleranceCents are kept
+ * @param [options.now] the clock, in ms since 1970
+ */
+export function createSessionRecorder({
+  repository,
+  queryClient,
+  exercise,
+  settings: { level, referenceHz, toleranceCents },
+  now = Date.now,
+}) {
+  const notes = new Map();
+  const unsaved = new Set();
+  let startedAt = null;
+  let id = null;
+  let runningSince = null;
+  let playedMs = 0;
+  let writes = Promise.resolve();
+  let isWriteWaiting = false;
+  let ending = null;
+
+  function elapsedMs() {
+    const running = runningSince === null ? 0 : now() - runningSince;
+    return playedMs + Math.max(0, running);
+  }
+
+  function snapshot(state) {
+    return {
+      id,
+      exercise,
+      level,
+      referenceHz,
+      toleranceCents,
+      startedAt,
+      day: localDay(startedAt),
+      durationSec: Math.round(elapsedMs() / 1000),
+      state,
+    };
+  }
+
+  async function write() {
+    isWriteWaiting = false;
+    const newNotes = [...unsaved];
+    const session = snapshot(runningSince === null ? 'paused' : 'running');
+    try {
+      await repository.saveUnfinishedSession(session, newNotes);
+      newNotes.forEach((note) => unsaved.delete(note));
+    } catch {
+      // Playing goes on. If the last write fails too, the result says so.
+    }
+  }
+
+  function writeSoon() {
+    if (id !== null && !isWriteWaiting && !ending) {
+      isWriteWaiting = true;
+      writes = writes.then(write);
+    }
+  }
+
+  function begin() {
+    startedAt ??= now();
+    id ??= newId(startedAt);
+  }
+
+  function run() {
+    begin();
+    runningSince ??= now();
+    writeSoon();
+  }
+
+  async function end(state) {
+    begin();
+    const result = {
+      ...snapshot(state),
+      notes: [...notes.values()].sort((a, b) => a.index - b.index),
+    };
+    await writes;
+    try {
+      await repository.finishSession(result);
+    } catch {
+      return { sessionId: null, result };
+    }
+    refreshHistory(queryClient);
+    return { sessionId: isWorthSaving(result) ? id : null, result };
+  }
+
+  return {
+    start: run,
+    resume: run,
+
+    pause() {
+      playedMs = elapsedMs();
+      runningSince = null;
+      writeSoon();
+    },
+
+    /** Takes a NoteResult; a later one with the same index replaces it. */
+    addNote(note) {
+      unsaved.delete(notes.get(note.index));
+      notes.set(note.index, note);
+      unsaved.add(note);
+      writeSoon();
+    },
+
+    /**
+     * Ends the session; later calls give the same answer. Never rejects.
+     *
+     * @param {'completed'|'aborted'} state
+     * @returns `{sessionId, result}`; the id is null if nothing was saved
+     */
+    finish(state) {
+      ending ??= end(state);
+      return ending;
+    },
+  };
+}

@@ -1,0 +1,116 @@
+/**
+ * The schema, as numbered steps: step n is at index n − 1. A released step is
+ * never edited. All SQL keeps to SQLite 3.9, which Android 7 has.
+ */
+export const MIGRATIONS = [
+  [
+    'CREATE TABLE migration (version INTEGER PRIMARY KEY)',
+    `CREATE TABLE instrument_profile (
+      id TEXT PRIMARY KEY,
+      kind TEXT NOT NULL,
+      strings TEXT NOT NULL,
+      positions INTEGER NOT NULL,
+      fretted INTEGER NOT NULL,
+      is_active INTEGER NOT NULL
+    )`,
+    `CREATE TABLE settings (
+      id INTEGER PRIMARY KEY CHECK (id = 1),
+      onboarded INTEGER NOT NULL,
+      active_profile_id TEXT NOT NULL,
+      level TEXT NOT NULL,
+      language TEXT NOT NULL,
+      reference_hz REAL NOT NULL,
+      tolerance_cents INTEGER NOT NULL,
+      default_bpm INTEGER NOT NULL,
+      audio_delay_ms REAL,
+      choices TEXT NOT NULL
+    )`,
+    `CREATE TABLE entitlement (
+      id INTEGER PRIMARY KEY CHECK (id = 1),
+      is_pro INTEGER NOT NULL,
+      product_id TEXT,
+      expires_at INTEGER,
+      last_checked_at INTEGER
+    )`,
+    `CREATE TABLE piece (
+      id TEXT PRIMARY KEY,
+      title TEXT NOT NULL,
+      composer TEXT,
+      source TEXT NOT NULL,
+      instrument_kinds TEXT NOT NULL,
+      difficulty INTEGER NOT NULL,
+      music_xml TEXT NOT NULL,
+      parts TEXT NOT NULL,
+      is_ensemble INTEGER NOT NULL,
+      created_at INTEGER NOT NULL
+    )`,
+    `CREATE TABLE piece_score (
+      piece_id TEXT NOT NULL,
+      position INTEGER NOT NULL,
+      chunk TEXT NOT NULL,
+      PRIMARY KEY (piece_id, position)
+    )`,
+    `CREATE TABLE exercise (
+      id TEXT PRIMARY KEY,
+      type TEXT NOT NULL,
+      params TEXT NOT NULL
+    )`,
+    `CREATE TABLE session (
+      id TEXT PRIMARY KEY,
+      exercise_id TEXT NOT NULL,
+      profile_id TEXT NOT NULL,
+      type TEXT NOT NULL,
+      params TEXT NOT NULL,
+      music_key TEXT,
+      piece_id TEXT,
+      level TEXT NOT NULL,
+      reference_hz REAL NOT NULL,
+      tolerance_cents INTEGER NOT NULL,
+      started_at INTEGER NOT NULL,
+      day INTEGER NOT NULL,
+      duration_sec INTEGER NOT NULL,
+      state TEXT NOT NULL,
+      note_count INTEGER,
+      in_tune_count INTEGER,
+      accuracy_pct REAL,
+      mean_abs_cents REAL,
+      rhythm_pct REAL
+    )`,
+    'CREATE INDEX session_by_time ON session (profile_id, started_at, id, type)',
+    'CREATE INDEX session_by_exercise ON session (exercise_id, started_at)',
+    `CREATE INDEX session_by_day ON session
+      (profile_id, day, type, state, duration_sec, accuracy_pct, mean_abs_cents)`,
+    `CREATE INDEX session_by_key ON session
+      (profile_id, music_key, day, type, note_count, in_tune_count)`,
+    `CREATE INDEX session_by_piece ON session
+      (state, profile_id, piece_id, accuracy_pct)`,
+    `CREATE TABLE note_result (
+      session_id TEXT NOT NULL,
+      note_index INTEGER NOT NULL,
+      target_midi INTEGER NOT NULL,
+      target_onset_ms INTEGER,
+      spelling TEXT NOT NULL,
+      string INTEGER,
+      finger INTEGER,
+      verdict TEXT NOT NULL,
+      detected_hz REAL,
+      cents_offset REAL,
+      onset_error_ms INTEGER,
+      lean_tenths INTEGER,
+      PRIMARY KEY (session_id, note_index)
+    ) WITHOUT ROWID`,
+    `CREATE TABLE note_total (
+      profile_id TEXT NOT NULL,
+      type TEXT NOT NULL,
+      spelling TEXT NOT NULL,
+      string INTEGER NOT NULL,
+      midi INTEGER NOT NULL,
+      tries INTEGER NOT NULL,
+      in_tune INTEGER NOT NULL,
+      lean_count INTEGER NOT NULL,
+      lean_sum INTEGER NOT NULL,
+      lean_squares INTEGER NOT NULL,
+      PRIMARY KEY (profile_id, type, spelling, string)
+    ) WITHOUT ROWID`,
+  ],
+];

@@ -1,0 +1,142 @@
+import { exerciseIdentity } from '../Model/Exercises/planExercise.js';
+import { DAY_MS } from '../Model/Statistics/days.js';
+import { allOf, FINISHED, INTEGER } from './sql.js';
+
+export const PAGE_SIZE = 30;
+const TREND_LENGTH = 5;
+
+// Advice looks this far back, so that a habit that is gone is soon forgotten.
+const RECENT = { sessions: 20, days: 30, notes: 500 };
+
+const SELECT_SESSION = `
+  SELECT id, type, profile_id AS instrument, params, level,
+    reference_hz AS referenceHz, tolerance_cents AS toleranceCents,
+    started_at AS startedAt, day, duration_sec AS durationSec, state,
+    note_count AS noteCount, accuracy_pct AS accuracyPct,
+    mean_abs_cents AS meanAbsCents, rhythm_pct AS rhythmPct
+  FROM session`;
+
+const NOTE_COLUMNS = `
+  note_index AS "index", target_midi AS targetMidi,
+  target_onset_ms AS targetOnsetMs, spelling, string, finger, verdict,
+  detected_hz AS detectedHz, cents_offset AS centsOffset,
+  onset_error_ms AS onsetErrorMs`;
+
+const NEWEST_FIRST = 'ORDER BY started_at DESC, id DESC';
+
+function toSession({ type, instrument, params, ...session }) {
+  return {
+    ...session,
+    exercise: { type, instrument, params: JSON.parse(params) },
+  };
+}
+
+/** The condition for sessions that come before one in time, if one is given. */
+function earlierThan(session) {
+  return [
+    `started_at <= ${INTEGER} AND (started_at < ${INTEGER} OR id < ?)`,
+    session?.startedAt,
+    session?.startedAt,
+    session?.id,
+  ];
+}
+
+/** Conditions for sessions from a local day on; the first lets the index stop early. */
+function since(day) {
+  if (day === null || day === undefined) {
+    return [];
+  }
+  return [
+    [`started_at >= ${INTEGER}`, (day - 1) * DAY_MS],
+    [`day >= ${INTEGER}`, day],
+  ];
+}
+
+/** A session with its notes, or null. */
+export async function readSession(database, id) {
+  const [[row], notes] = await Promise.all([
+    database.query(`${SELECT_SESSION} WHERE id = ?`, [id]),
+    database.query(
+      `SELECT ${NOTE_COLUMNS} FROM note_result
+       WHERE session_id = ? ORDER BY note_index`,
+      [id],
+    ),
+  ]);
+  return row ? { ...toSession(row), notes } : null;
+}
+
+/** Reads of single sessions and of short lists of them. */
+export function sessionReader(database) {
+  async function newest(limit, index, conditions) {
+    const [where, params] = allOf(conditions);
+    const rows = await database.query(
+      `${SELECT_SESSION} INDEXED BY ${index}
+       WHERE ${where} ${NEWEST_FIRST} LIMIT ${limit}`,
+      params,
+    );
+    return rows.map(toSession);
+  }
+
+  return {
+    getSession: (id) => readSession(database, id),
+
+    /**
+     * A page of finished sessions, newest first.
+     *
+     * @param filter `{instrument, type, fromDay}`; null means any
+     * @param [after] the last session of the page before
+     */
+    listSessions({ instrument, type, fromDay }, after) {
+      return newest(PAGE_SIZE, 'session_by_time', [
+        ['profile_id = ?', instrument],
+        ['type = ?', type],
+        [FINISHED],
+        earlierThan(after),
+        ...since(fromDay),
+      ]);
+    },
+
+    /** The last completed sessions of the same exercise before one, oldest first. */
+    async trendBefore(session) {
+      const sessions = await newest(TREND_LENGTH, 'session_by_exercise', [
+        ['exercise_id = ?', exerciseIdentity(session.exercise)],
+        ["state = 'completed'"],
+        earlierThan(session),
+      ]);
+      return sessions.reverse();
+    },
+
+    /** The last exercise played in a key (see keyOf), or null. */
+    async lastExerciseInKey(instrument, key) {
+      const [session] = await newest(1, 'session_by_time', [
+        ['profile_id = ?', instrument],
+        ['music_key = ?', key],
+        [FINISHED],
+      ]);
+      return session?.exercise ?? null;
+    },
+
+    /**
+     * The notes played on the instrument shortly before a session, oldest
+     * first, each with its `sessionId` and `day`.
+     */
+    async notesBefore(session) {
+      const [where, params] = allOf([
+        ['profile_id = ?', session.exercise.instrument],
+        [FINISHED],
+        earlierThan(session),
+        ...since(session.day - RECENT.days),
+      ]);
+      const notes = await database.query(
+        `SELECT id AS sessionId, day, ${NOTE_COLUMNS}
+         FROM (
+           SELECT id, day, started_at FROM session INDEXED BY session_by_time
+           WHERE ${where} ${NEWEST_FIRST} LIMIT ${RECENT.sessions}
+         ) CROSS JOIN note_result ON session_id = id
+         ${NEWEST_FIRST}, note_index DESC LIMIT ${RECENT.notes}`,
+        params,
+      );
+      return notes.reverse();
+    },
+  };
+}

@@ -1,0 +1,120 @@
+import { NO_STRING, NOTE_SUMS } from './noteTotals.js';
+import { allOf, FINISHED, INTEGER } from './sql.js';
+
+function matching({ instrument, type, fromDay }, ...more) {
+  return allOf([
+    ['profile_id = ?', instrument],
+    ['type = ?', type],
+    [`day >= ${INTEGER}`, fromDay],
+    ...more,
+  ]);
+}
+
+function ofCompleted(column) {
+  return `CASE WHEN state = 'completed' THEN ${column} END`;
+}
+
+function toNoteTotal(row) {
+  return {
+    spelling: row.spelling,
+    midi: row.midi,
+    string: row.string === NO_STRING ? null : row.string,
+    tries: row.tries,
+    inTune: row.in_tune,
+    lean: {
+      count: row.lean_count,
+      sum: row.lean_sum / 10,
+      squares: row.lean_squares / 100,
+    },
+  };
+}
+
+/**
+ * Sums over many sessions. A filter is `{instrument, type, fromDay}`, where
+ * a null type or day means any.
+ */
+export function statisticsReader(database) {
+  function allTimeNotes(filter) {
+    const [where, params] = matching(filter, ['tries > 0']);
+    return database.query(
+      `SELECT spelling, string, midi, SUM(tries) AS tries,
+         SUM(in_tune) AS in_tune, SUM(lean_count) AS lean_count,
+         SUM(lean_sum) AS lean_sum, SUM(lean_squares) AS lean_squares
+       FROM note_total WHERE ${where} GROUP BY spelling, string`,
+      params,
+    );
+  }
+
+  function recentNotes(filter) {
+    const [where, params] = matching(filter, [FINISHED]);
+    return database.query(
+      `SELECT ${NOTE_SUMS}
+       FROM session s INDEXED BY session_by_day
+         CROSS JOIN note_result n ON n.session_id = s.id
+       WHERE ${where} GROUP BY n.spelling, n.string`,
+      params,
+    );
+  }
+
+  return {
+    /**
+     * A row for each day with practice, in order. Accuracy and cents are sums
+     * over the completed sessions, each with its count.
+     */
+    dayTotals(filter) {
+      const [where, params] = matching(filter, [FINISHED]);
+      return database.query(
+        `SELECT day, COUNT(*) AS sessions, SUM(duration_sec) AS seconds,
+           COUNT(${ofCompleted('accuracy_pct')}) AS accuracyCount,
+           TOTAL(${ofCompleted('accuracy_pct')}) AS accuracySum,
+           COUNT(${ofCompleted('mean_abs_cents')}) AS centsCount,
+           TOTAL(${ofCompleted('mean_abs_cents')}) AS centsSum
+         FROM session INDEXED BY session_by_day
+         WHERE ${where} GROUP BY day ORDER BY day`,
+        params,
+      );
+    },
+
+    /** A row for each spelling on each string; `lean` sums its cents. */
+    async noteTotals(filter) {
+      const isAllTime = (filter.fromDay ?? null) === null;
+      const rows = await (isAllTime ? allTimeNotes : recentNotes)(filter);
+      return rows.map(toNoteTotal);
+    },
+
+    /** A row for each key (see keyOf) that was practised. */
+    keyTotals(filter) {
+      const [where, params] = matching(
+        filter,
+        ['music_key IS NOT NULL'],
+        ['note_count IS NOT NULL'],
+      );
+      return database.query(
+        `SELECT music_key AS "key", SUM(note_count) AS tries,
+           SUM(in_tune_count) AS inTune
+         FROM session INDEXED BY session_by_key
+         WHERE ${where} GROUP BY music_key`,
+        params,
+      );
+    },
+
+    /** Days in a row with practice, ending today or yesterday. */
+    async daysInARow(instrument, today) {
+      const practised = `
+        SELECT day FROM session INDEXED BY session_by_day
+        WHERE profile_id = ? AND ${FINISHED}`;
+      const [{ days }] = await database.query(
+        `WITH RECURSIVE run(on_day) AS (
+           SELECT MAX(day) FROM (${practised}
+             AND day BETWEEN ${INTEGER} AND ${INTEGER})
+           UNION ALL
+           SELECT on_day - 1 FROM run
+           WHERE EXISTS (${practised} AND day = on_day - 1)
+         )
+         SELECT COUNT(on_day) AS days FROM run`,
+        [instrument, today - 1, today, instrument],
+      );
+      return days;
+    },
+  };
+}
