@@ -1,0 +1,181 @@
+import { fingerLine } from '../Instruments/fingerLine.js';
+import { midiOf } from '../Music/spelling.js';
+import { isLongEnough } from './audibility.js';
+import { beatsOf, offBeatStart } from './beats.js';
+import { tempoMap } from './tempoMap.js';
+
+/**
+ * A copy of the score that planning may write into. When the music starts off
+ * the beat, `lead` quarters of rest go before it, so that time 0 is a beat.
+ */
+function copyWithLead(score, lead) {
+  const bars = score.bars.map((bar) => ({
+    ...bar,
+    start: bar.start + lead,
+    events: bar.events.map((event) => ({
+      ...event,
+      start: event.start + lead,
+    })),
+  }));
+  if (lead > 0) {
+    bars[0].start = 0;
+    bars[0].length += lead;
+    bars[0].events.unshift({ start: 0, duration: lead, pitches: [] });
+  }
+  const tempos = score.tempos.map(({ at, bpm }) => ({
+    at: at > 0 ? at + lead : 0,
+    bpm,
+  }));
+  return { ...score, tempos, bars };
+}
+
+/**
+ * Joins tied events into what the player plays in one stroke. `isRepeat` marks
+ * a pitch that was already sounding and gets no new attack.
+ */
+function strokesOf(bars) {
+  const strokes = [];
+  let last = null;
+  let isTied = false;
+  for (const bar of bars) {
+    for (const event of bar.events) {
+      const midis = event.pitches.map(midiOf);
+      const isSounding =
+        last !== null && midis.every((midi) => last.midis.includes(midi));
+      if (midis.length === 0) {
+        last = null;
+      } else if (isTied && isSounding && midis.length === last.midis.length) {
+        last.events.push(event);
+        last.end = event.start + event.duration;
+      } else {
+        last = {
+          midis,
+          events: [event],
+          start: event.start,
+          end: event.start + event.duration,
+          isRepeat: isSounding && (isTied || Boolean(event.slurred)),
+        };
+        strokes.push(last);
+      }
+      isTied = Boolean(event.tie) && !event.grace;
+    }
+  }
+  return strokes;
+}
+
+/** Writes a string and finger on each single note in the instrument's range. */
+function addFingering(strokes, instrument, position) {
+  const firstEvents = strokes
+    .filter(({ midis }) => midis.length === 1)
+    .map(({ events }) => events[0]);
+  const spellings = firstEvents.map(({ pitches }) => pitches[0]);
+  fingerLine(instrument, spellings, { position }).forEach((place, index) => {
+    firstEvents[index].string = place?.string;
+    firstEvents[index].finger = place?.finger;
+  });
+}
+
+function canBeJudged({ midis, events, isRepeat }, durationMs) {
+  const isInRange = events[0].finger !== undefined;
+  return (
+    midis.length === 1 &&
+    isInRange &&
+    !isRepeat &&
+    isLongEnough(midis[0], durationMs)
+  );
+}
+
+function timed(msAt, start, end) {
+  const onsetMs = msAt(start);
+  return { onsetMs, durationMs: msAt(end) - onsetMs };
+}
+
+/** Sorts strokes into scored and unscored, and numbers the scored events. */
+function notesOf(strokes, msAt) {
+  const notes = [];
+  const unscored = [];
+  for (const stroke of strokes) {
+    const { midis, events, start, end } = stroke;
+    const { onsetMs, durationMs } = timed(msAt, start, end);
+    if (canBeJudged(stroke, durationMs)) {
+      const index = notes.length;
+      const { pitches, string, finger } = events[0];
+      events.forEach((event) => (event.noteIndex = index));
+      notes.push({
+        index,
+        midi: midis[0],
+        spelling: pitches[0],
+        string,
+        finger,
+        start,
+        onsetMs,
+        durationMs,
+      });
+    } else {
+      midis.forEach((midi) => unscored.push({ midi, onsetMs, durationMs }));
+    }
+  }
+  return { notes, unscored };
+}
+
+function endOf(sounds) {
+  return sounds.reduce(
+    (end, { onsetMs, durationMs }) => Math.max(end, onsetMs + durationMs),
+    0,
+  );
+}
+
+/**
+ * Works out everything that a session needs from one line of written music:
+ * when each note and beat falls, how it is fingered, and which notes are
+ * scored. Chords, grace notes, repeats under a slur, and notes that are out of
+ * range or too short to hear are listed under `unscored`. The plan ends with
+ * its last sound, so closing rests keep nobody waiting.
+ *
+ * @param {object} written A score, as docs/exercises.md describes it. It is
+ *   left as it is; `plan.score` has the fingers and note indices.
+ * @param {object} options
+ * @param {object} options.exercise
+ * @param {number} [options.countInBars] By default one, or none when waiting.
+ * @param {number|null} [options.sightBars] How many bars ahead may be seen.
+ * @param {{midi: number, start: number, duration: number}[]}
+ *   [options.accompaniment] In quarters.
+ */
+export function planScore(
+  written,
+  { exercise, countInBars = 1, sightBars = null, accompaniment = [] },
+) {
+  const { pacing = 'timed', metronome, position } = exercise.params;
+  const isTimed = pacing === 'timed';
+  const lead = offBeatStart(written.bars[0]);
+  const score = copyWithLead(written, lead);
+  const msAt = tempoMap(score.tempos);
+
+  const strokes = strokesOf(score.bars);
+  addFingering(strokes, score.instrument, position);
+  const { notes, unscored } = notesOf(strokes, msAt);
+  const backing = accompaniment.map(({ midi, start, duration }) => ({
+    midi,
+    ...timed(msAt, start + lead, start + lead + duration),
+  }));
+
+  const lastBar = score.bars[score.bars.length - 1];
+  const durationMs =
+    Math.max(endOf(notes), endOf(unscored), endOf(backing)) ||
+    msAt(lastBar.start + lastBar.length);
+
+  return {
+    exercise,
+    score,
+    pacing,
+    metronome: isTimed && Boolean(metronome),
+    bpm: score.tempos[0].bpm,
+    durationMs,
+    countInBars: isTimed ? countInBars : 0,
+    sightBars,
+    notes,
+    unscored,
+    beats: beatsOf(score.bars, msAt).filter(({ ms }) => ms < durationMs - 1),
+    accompaniment: backing,
+  };
+}

@@ -1,0 +1,97 @@
+import { HANDS } from '../Instruments/hands.js';
+import { INSTRUMENTS } from '../Instruments/instruments.js';
+import { LEVELS } from '../Instruments/levels.js';
+import { FIRST_POSITION } from '../Instruments/positions.js';
+import { keyInMode, MODES } from '../Music/keys.js';
+import { notesOfKey } from '../Music/scales.js';
+import { midiOf } from '../Music/spelling.js';
+import { optionsWhere } from './options.js';
+
+/** Melodic minor is left out, as it only exists as a run up or down. */
+export const RANDOM_MODES = MODES.filter((mode) => mode !== 'melodicMinor');
+export const NOTE_COUNT = { min: 8, max: 64 };
+export const SEED = { min: 0, max: 999999 };
+
+// With fewer notes than this to choose from, nothing is left to chance.
+const FEWEST_PITCHES = 3;
+
+/** A seed of four digits, short enough for a teacher to read out. */
+export function freshSeed(previous) {
+  const seed = 1000 + Math.floor(9000 * Math.random());
+  return seed === previous ? freshSeed(previous) : seed;
+}
+
+/** Beginners stay in first position, which ends early on the bass. */
+function usualTop(instrument, level) {
+  const { strings, tops } = INSTRUMENTS[instrument];
+  if (level !== 'beginner') {
+    return tops[level];
+  }
+  const { reaches } = HANDS[instrument].find(
+    ({ position }) => position === FIRST_POSITION,
+  );
+  const lastStop = Math.max(...reaches.map(({ stop }) => stop));
+  return Math.min(tops.beginner, strings[strings.length - 1] + lastStop);
+}
+
+function defaultChoices({ instrument, level, defaultBpm }) {
+  return {
+    key: 'C',
+    mode: 'major',
+    low: INSTRUMENTS[instrument].low,
+    high: usualTop(instrument, level),
+    count: 16,
+    seed: freshSeed(),
+    bpm: defaultBpm,
+    metronome: true,
+    pacing: LEVELS[level].pacing,
+  };
+}
+
+/**
+ * Settles a player's choices into random notes that can be played. The range
+ * draws in to the nearest notes of the key, and widens if it holds fewer than
+ * three of them.
+ *
+ * @param {{instrument: string, level: string, defaultBpm: number}} settings
+ * @param {object} [choices] Any of a random-note exercise's parameters.
+ * @returns {{exercise: object, options: object}} `options` has the notes on
+ *   offer as `low` and `high`, each with its `spelling`.
+ */
+export function randomSetup(settings, choices = {}) {
+  const { instrument, level } = settings;
+  const wanted = { ...defaultChoices(settings), ...choices };
+  const { mode } = wanted;
+  const key = mode === 'chromatic' ? 'C' : keyInMode(wanted.key, mode);
+  const { low: lowest, high: highest } = INSTRUMENTS[instrument];
+  const spellings = notesOfKey({ key, mode, low: lowest, high: highest });
+  const midis = spellings.map(midiOf);
+
+  const gap = FEWEST_PITCHES - 1;
+  const lowIndex = Math.min(
+    midis.filter((midi) => midi < wanted.low).length,
+    midis.length - FEWEST_PITCHES,
+  );
+  const highIndex = Math.max(
+    midis.filter((midi) => midi <= wanted.high).length - 1,
+    lowIndex + gap,
+  );
+  const notesWhere = (isPossible) =>
+    optionsWhere(midis, isPossible, 'tooNarrow').map((option, index) => ({
+      ...option,
+      spelling: spellings[index],
+    }));
+
+  const options = {
+    low: notesWhere((midi) => midi <= midis[highIndex - gap]),
+    high: notesWhere((midi) => midi >= midis[lowIndex + gap]),
+  };
+  const params = {
+    ...wanted,
+    key,
+    level,
+    low: midis[lowIndex],
+    high: midis[highIndex],
+  };
+  return { exercise: { type: 'random', instrument, params }, options };
+}

@@ -1,0 +1,101 @@
+import { moveEffort, noteEffort } from './effort.js';
+import { placementsOf } from './placements.js';
+import { FIRST_POSITION } from './positions.js';
+
+// Outweighs any fingering, so a line starts as near its position as it can.
+const PER_POSITION_FROM_START = 1000;
+
+// A way this much dearer than the best cannot catch up within one shift.
+// Dropping such ways keeps long pieces fast.
+const HOPELESS = 7;
+
+function startEffort({ hand, finger }, position) {
+  if (position === undefined) {
+    return 0;
+  }
+  const actual =
+    finger === 0 && position > FIRST_POSITION ? Infinity : hand.position;
+  return PER_POSITION_FROM_START * Math.min(Math.abs(actual - position), 20);
+}
+
+function keepHopeful(ways) {
+  let best = Infinity;
+  for (const way of ways) {
+    best = Math.min(best, way.effort);
+  }
+  return ways.filter((way) => way.effort <= best + HOPELESS);
+}
+
+/** The cheapest way to each placement of the next note. */
+function extendWays(instrument, ways, options) {
+  const extended = [];
+  for (const { placement, effort } of options) {
+    let before = null;
+    let least = Infinity;
+    for (const way of ways) {
+      if (way.effort < least) {
+        const total =
+          way.effort + moveEffort(instrument, way.placement, placement);
+        if (total < least) {
+          least = total;
+          before = way;
+        }
+      }
+    }
+    if (before) {
+      extended.push({ placement, effort: least + effort, before });
+    }
+  }
+  return keepHopeful(extended);
+}
+
+/**
+ * Fingers a line of notes with the least effort for the left hand, by the
+ * Viterbi algorithm, in time proportional to its length.
+ *
+ * @param {string} instrument
+ * @param {string[]} spellings
+ * @param {{position?: number}} [options] Where the hand starts and stays until
+ *   the notes run out. Without it the hand keeps as near first position as is
+ *   comfortable.
+ * @returns {({string: number, finger: number, position: number}|null)[]} One
+ *   entry a note; null for a note outside the instrument's range.
+ */
+export function fingerLine(instrument, spellings, { position } = {}) {
+  const effortOf = noteEffort(instrument, position ?? FIRST_POSITION);
+  const optionsOf = new Map(
+    [...new Set(spellings)].map((spelling) => [
+      spelling,
+      placementsOf(instrument, spelling).map((placement) => ({
+        placement,
+        effort: effortOf(placement),
+      })),
+    ]),
+  );
+
+  let ways = null;
+  const playable = [];
+  spellings.forEach((spelling, index) => {
+    const options = optionsOf.get(spelling);
+    if (options.length === 0) {
+      return;
+    }
+    playable.push(index);
+    ways = ways
+      ? extendWays(instrument, ways, options)
+      : keepHopeful(
+          options.map(({ placement, effort }) => ({
+            placement,
+            effort: effort + startEffort(placement, position),
+          })),
+        );
+  });
+
+  const fingering = spellings.map(() => null);
+  let way = ways?.reduce((a, b) => (b.effort < a.effort ? b : a));
+  for (; way; way = way.before) {
+    const { string, finger, hand } = way.placement;
+    fingering[playable.pop()] = { string, finger, position: hand.position };
+  }
+  return fingering;
+}

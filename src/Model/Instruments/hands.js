@@ -1,0 +1,161 @@
+import { HALF_POSITION } from './positions.js';
+
+/**
+ * One way to hold the left hand. A "stop" is a place on a string, in
+ * semitones above the open string.
+ *
+ * @typedef {object} Hand
+ * @property {number} position
+ * @property {number} base The first finger's stop.
+ * @property {number} [pivot] The second finger's stop, where the hand can open
+ *   or close around it without a shift.
+ * @property {number} strain What each note costs in this hand; see effort.js.
+ * @property {Reach[]} reaches
+ *
+ * @typedef {object} Reach
+ * @property {number} finger 1 to 4, or 5 for the thumb.
+ * @property {number} stop
+ * @property {boolean} [stretch] Outside the hand's resting shape.
+ * @property {number} [letter] Violin and viola: the letter steps above the
+ *   open string that this finger is meant for.
+ */
+
+export const THUMB = 5;
+
+function range(from, to) {
+  return Array.from({ length: to - from + 1 }, (_, index) => from + index);
+}
+
+// The stops of each letter above an open string, from the unison up.
+const STOPS_OF_LETTER = [
+  [-1, 1],
+  [1, 2],
+  [3, 4],
+  [5, 6],
+  [6, 8],
+  [8, 9],
+  [10, 11],
+];
+const HIGHEST_VIOLIN_POSITION = 14;
+
+function violinFinger(finger, letter) {
+  const octaves = 12 * Math.floor(letter / 7);
+  const [low, high] = STOPS_OF_LETTER[letter % 7].map((stop) => stop + octaves);
+  return range(low - 1, high + 1)
+    .filter((stop) => stop > 0)
+    .map((stop) => ({
+      finger,
+      stop,
+      letter,
+      stretch: stop < low || stop > high,
+    }));
+}
+
+/** Violin and viola give each finger one letter, whatever its accidental. */
+function violinHand(firstLetter) {
+  const reaches = range(1, 4)
+    .flatMap((finger) => violinFinger(finger, firstLetter + finger - 1))
+    // In half position the first finger has the first semitone to itself.
+    .filter(({ finger, stop }) => firstLetter > 0 || finger === 1 || stop > 1);
+  return {
+    position: firstLetter || HALF_POSITION,
+    base: Math.max(1, (12 * firstLetter) / 7),
+    // Players learn, and find, the odd positions first.
+    strain: firstLetter % 2 === 0 ? 0.2 : 0,
+    reaches,
+  };
+}
+
+/** A hand whose fingers lie the given numbers of semitones above `base`. */
+function spacedHand(position, base, spacing, fingers = [1, 2, 3, 4]) {
+  return {
+    position,
+    base,
+    strain: 0,
+    reaches: spacing.map((offset, index) => ({
+      finger: fingers[index],
+      stop: base + offset,
+    })),
+  };
+}
+
+// High on a cello or bass, three fingers lie a tone or a semitone apart.
+const THREE_FINGER_SPACINGS = [
+  [0, 1, 2],
+  [0, 1, 3],
+  [0, 2, 3],
+  [0, 2, 4],
+];
+const FIRST_THUMB_BASE = 14; // The thumb is then on the octave harmonic.
+const ABOVE_THE_NECK = 8;
+
+function threeFingerHands(position, base) {
+  return THREE_FINGER_SPACINGS.map((spacing) => {
+    const hand = spacedHand(position, base, spacing);
+    const thumb = { finger: THUMB, stop: base - 2, stretch: true };
+    return base < FIRST_THUMB_BASE
+      ? hand
+      : { ...hand, reaches: [...hand.reaches, thumb] };
+  });
+}
+
+// The position that each stop of the first finger belongs to, from stop 1.
+// The bass follows Simandl, who has positions between the numbered ones.
+const CELLO_POSITIONS = [HALF_POSITION, 1, 2, 2, 3, 3, 4, 5, 5, 6, 6, 7];
+const BASS_POSITIONS = [HALF_POSITION, 1, 2, 2.5, 3, 3.5, 4, 5, 5.5, 6, 6.5, 7];
+const LAST_FOUR_FINGER_CELLO_BASE = 7;
+const FIRST_BASS_BASE_WITH_THIRD_FINGER = 10;
+
+function extendedCelloHand(position, base) {
+  const hand = spacedHand(position, base, [0, 2, 3, 4]);
+  return {
+    ...hand,
+    pivot: base + 2,
+    strain: 0.15,
+    reaches: hand.reaches.map((reach) => ({ ...reach, extended: true })),
+  };
+}
+
+function celloHands(base) {
+  const position = CELLO_POSITIONS[base - 1] ?? ABOVE_THE_NECK;
+  if (base > LAST_FOUR_FINGER_CELLO_BASE) {
+    return threeFingerHands(position, base);
+  }
+  return [
+    { ...spacedHand(position, base, [0, 1, 2, 3]), pivot: base + 1 },
+    extendedCelloHand(position, base),
+    // The backward extension: only the first finger leaves the position.
+    ...(base > 1 ? [extendedCelloHand(position, base - 1)] : []),
+  ];
+}
+
+function bassHands(base) {
+  const position = BASS_POSITIONS[base - 1];
+  if (position === undefined) {
+    return threeFingerHands(ABOVE_THE_NECK, base);
+  }
+  const last = base < FIRST_BASS_BASE_WITH_THIRD_FINGER ? 4 : 3;
+  return [spacedHand(position, base, [0, 1, 2], [1, 2, last])];
+}
+
+const LAST_FRET = 19;
+
+function guitarHand(fret) {
+  const hand = spacedHand(fret, fret, [0, 1, 2, 3]);
+  const stretches = [
+    { finger: 1, stop: fret - 1, stretch: true },
+    { finger: 4, stop: fret + 4, stretch: true },
+  ].filter(({ stop }) => stop > 0 && stop <= LAST_FRET);
+  return { ...hand, reaches: [...hand.reaches, ...stretches] };
+}
+
+const VIOLIN_HANDS = range(0, HIGHEST_VIOLIN_POSITION).map(violinHand);
+
+/** Every hand that an instrument's range calls for, lowest first. */
+export const HANDS = {
+  violin: VIOLIN_HANDS,
+  viola: VIOLIN_HANDS,
+  cello: range(1, 26).flatMap(celloHands),
+  doubleBass: range(1, 23).flatMap(bassHands),
+  guitar: range(1, LAST_FRET - 3).map(guitarHand),
+};

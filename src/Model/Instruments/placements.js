@@ -1,0 +1,92 @@
+import { letterStepOf, midiOf, spellMidi } from '../Music/spelling.js';
+import { HANDS } from './hands.js';
+import { INSTRUMENTS } from './instruments.js';
+import { FIRST_POSITION } from './positions.js';
+
+/**
+ * One way to play one note.
+ *
+ * @typedef {object} Placement
+ * @property {import('./hands.js').Hand} hand
+ * @property {number} midi
+ * @property {number} string Counted from the lowest, which is 0.
+ * @property {number} stop Semitones above the open string.
+ * @property {number} finger 0 for an open string.
+ * @property {boolean} [stretch] The finger leaves the hand's resting shape.
+ * @property {boolean} [extended] The cellist's hand is opened by a semitone.
+ * @property {boolean} [respelled] The finger is meant for another letter.
+ */
+
+function placementsOnString(hands, spelling, open, string) {
+  const midi = midiOf(spelling);
+  const stop = midi - open;
+  if (stop === 0) {
+    return hands.map((hand) => ({ hand, midi, string, stop, finger: 0 }));
+  }
+  const letter = letterStepOf(spelling) - letterStepOf(spellMidi(open));
+  return hands.flatMap((hand) =>
+    hand.reaches
+      .filter((reach) => reach.stop === stop)
+      .map((reach) => ({
+        hand,
+        midi,
+        string,
+        stop,
+        finger: reach.finger,
+        stretch: Boolean(reach.stretch),
+        extended: Boolean(reach.extended),
+        respelled: (reach.letter ?? letter) !== letter,
+      }))
+      .filter(({ stretch, respelled }) => !(stretch && respelled)),
+  );
+}
+
+const known = new Map();
+
+/**
+ * Every way to play a note, with an open string once for each hand that may
+ * be waiting above it. Empty when the note is outside the instrument's range.
+ *
+ * @returns {Placement[]}
+ */
+export function placementsOf(instrument, spelling) {
+  const key = `${instrument} ${spelling}`;
+  if (!known.has(key)) {
+    const { strings, high } = INSTRUMENTS[instrument];
+    const playable = midiOf(spelling) <= high ? strings : [];
+    known.set(
+      key,
+      playable.flatMap((open, string) =>
+        placementsOnString(HANDS[instrument], spelling, open, string),
+      ),
+    );
+  }
+  return known.get(key);
+}
+
+function awkwardness({ stretch, extended, respelled, finger }) {
+  return 20 * Boolean(respelled) + 10 * Boolean(stretch || extended) + finger;
+}
+
+/**
+ * Where a note lies in one position: at most one entry a string, lowest string
+ * first, with the finger that a player would take. Open strings belong to half
+ * and first position.
+ *
+ * @returns {{string: number, stop: number, finger: number, stretch: boolean}[]}
+ *   `stretch` marks extensions too.
+ */
+export function placesInPosition(instrument, spelling, position) {
+  const inPosition = placementsOf(instrument, spelling)
+    .filter(({ hand }) => hand.position === position)
+    .filter(({ finger }) => finger > 0 || position <= FIRST_POSITION)
+    .sort((a, b) => a.string - b.string || awkwardness(a) - awkwardness(b));
+  return inPosition
+    .filter(({ string }, index) => string !== inPosition[index - 1]?.string)
+    .map(({ string, stop, finger, stretch, extended }) => ({
+      string,
+      stop,
+      finger,
+      stretch: Boolean(stretch || extended),
+    }));
+}

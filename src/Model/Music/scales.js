@@ -1,0 +1,59 @@
+import { Note, Scale } from 'tonal';
+import { midiOf, pitchClassOf, spellAs } from './spelling.js';
+
+// tonal's name for each mode on the way up, and on the way down.
+const SCALE_TYPES = {
+  major: ['major', 'major'],
+  naturalMinor: ['minor', 'minor'],
+  harmonicMinor: ['harmonic minor', 'harmonic minor'],
+  melodicMinor: ['melodic minor', 'minor'],
+};
+
+/** Spells a chromatic note with a sharp going up and a flat going down. */
+export function spellChromatic(midi, isRising) {
+  return isRising ? Note.fromMidiSharps(midi) : Note.fromMidi(midi);
+}
+
+/**
+ * The notes of a key between two MIDI numbers, both included, lowest first.
+ *
+ * @param {{key: string, mode: string, low: number, high: number}} material
+ * @param {boolean} [isRising] False gives the scale's descending form.
+ */
+export function notesOfKey({ key, mode, low, high }, isRising = true) {
+  const pitchClasses =
+    mode === 'chromatic'
+      ? [key]
+      : Scale.get([key, SCALE_TYPES[mode][isRising ? 0 : 1]]).notes;
+  const byChroma = new Map(pitchClasses.map((pc) => [Note.chroma(pc), pc]));
+
+  const notes = [];
+  for (let midi = low; midi <= high; midi++) {
+    if (byChroma.has(midi % 12)) {
+      notes.push(spellAs(byChroma.get(midi % 12), midi));
+    } else if (mode === 'chromatic') {
+      notes.push(spellChromatic(midi, isRising));
+    }
+  }
+  return notes;
+}
+
+/**
+ * The notes of a scale in playing order. Up and down plays the top note once.
+ *
+ * @param {string} tonic The first note, such as 'G3'.
+ * @param {{mode: string, octaves: number, direction: 'up'|'upDown'}} shape
+ */
+export function scaleFrom(tonic, { mode, octaves, direction }) {
+  const low = midiOf(tonic);
+  const span = {
+    key: pitchClassOf(tonic),
+    mode,
+    low,
+    high: low + 12 * octaves,
+  };
+  const up = notesOfKey(span);
+  return direction === 'upDown'
+    ? [...up, ...notesOfKey(span, false).reverse().slice(1)]
+    : up;
+}
