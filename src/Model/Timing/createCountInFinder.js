@@ -1,0 +1,79 @@
+import { createBaseband } from './createBaseband.js';
+import { matchClick, WINDOW } from './matchClick.js';
+
+// The search runs from this long before the polled start, which can be late.
+const EARLIEST_MS = 90;
+
+// One step of the matching is done for each this much sound.
+const STEP_MS = 20;
+
+// The evidence of several clicks must add up at one lag. One click's share is
+// capped below what is needed, so that no single accident is ever a match.
+const MOST_FROM_ONE = 15;
+const NEEDED = 19;
+const NEEDED_FOR_EACH = 2.5;
+
+/** Adds one click's evidence to the totals, and returns the best lag. */
+function addEvidence(totals, evidence) {
+  let best = 0;
+  for (let i = 0; i < WINDOW; i++) {
+    totals[i] += evidence[i] < MOST_FROM_ONE ? evidence[i] : MOST_FROM_ONE;
+    if (totals[i] > totals[best]) {
+      best = i;
+    }
+  }
+  return best;
+}
+
+/**
+ * Listens for the count-in's clicks, to learn when the backing really reaches
+ * the microphone. It stops working once it is sure, or the count-in is over.
+ *
+ * @param {object} options
+ * @param {() => number | null} options.polledStartMs The stream time at which
+ *   the player says that the backing started, once it has said so.
+ * @param {(streamMs: number) => void} options.onFound Called at most once,
+ *   with the stream time at which the backing's start was heard.
+ */
+export function createCountInFinder(options) {
+  const { backing, sampleRate, polledStartMs, onFound } = options;
+  const baseband = createBaseband(sampleRate);
+  const perMs = baseband.rate / 1000;
+
+  function* search() {
+    while (polledStartMs() === null) {
+      yield;
+    }
+    const earliestMs = polledStartMs() - EARLIEST_MS;
+    const totals = new Float32Array(WINDOW);
+    let needed = NEEDED;
+    for (const { ms, click } of backing.countIn) {
+      const first = Math.round((earliestMs + ms - backing.startMs) * perMs);
+      const evidence = yield* matchClick(click, baseband, first);
+      const best = addEvidence(totals, evidence);
+      needed += NEEDED_FOR_EACH;
+      if (totals[best] >= needed) {
+        onFound(earliestMs + best / perMs);
+        return;
+      }
+    }
+  }
+
+  const steps = search();
+  let isDone = false;
+  let owedMs = 0;
+
+  function push(chunk) {
+    if (isDone) {
+      return;
+    }
+    baseband.push(chunk);
+    owedMs += (1000 * chunk.length) / sampleRate;
+    if (owedMs >= STEP_MS) {
+      owedMs = 0;
+      isDone = steps.next().done;
+    }
+  }
+
+  return { push };
+}

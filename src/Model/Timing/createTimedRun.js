@@ -1,0 +1,117 @@
+import { createScorer } from '../Scoring/createScorer.js';
+import { LIMITS } from '../Settings/limits.js';
+import { SAME_MS } from '../Sound/countIn.js';
+import { createCountInFinder } from './createCountInFinder.js';
+import { createPlaybackAnchor } from './createPlaybackAnchor.js';
+
+/** How often the player's position should be reported. */
+export const POLL_MS = 100;
+
+// Longer chunks are cut up, so that what is learnt applies from where it is.
+const LONGEST_CHUNK = 1024;
+
+/** The nearest delay that Settings can hold. */
+export function storableDelay(ms) {
+  const { min, max } = LIMITS.audioDelayMs;
+  return Math.min(max, Math.max(min, Math.round(ms)));
+}
+
+/**
+ * Scores a plan against its backing, from one start or resume until the next
+ * pause. It works out when the backing's beats reach the microphone, and
+ * judges the player against that.
+ *
+ * @param {object} options Besides these, the scorer's `sampleRate`,
+ *   `referenceHz`, `toleranceCents`, `onReading` and `onVerdict`.
+ * @param {number} options.storedDelayMs Used unless the count-in is heard.
+ * @param {(ms: number) => void} [options.onDelayMeasured] Called at most once.
+ * @param {() => number} [options.clock] Wall time in ms.
+ */
+export function createTimedRun({
+  plan,
+  backing,
+  storedDelayMs,
+  onDelayMeasured,
+  clock = Date.now,
+  ...scoring
+}) {
+  const { sampleRate } = scoring;
+  const isAhead = ({ onsetMs }) => onsetMs >= backing.fromMs - SAME_MS;
+  const anchor = createPlaybackAnchor(clock);
+  let samples = 0;
+  let delayMs = storedDelayMs;
+  // Kept from when the count-in is found until the delay is final.
+  let heardStartMs = null;
+  let originMs = null;
+
+  const scorer = createScorer({
+    ...scoring,
+    instrument: plan.exercise.instrument,
+    notes: plan.notes.filter(isAhead),
+    unscored: plan.unscored.filter(isAhead),
+    clicksMs: backing.clicksMs,
+  });
+  scorer.setOrigin(Infinity);
+
+  const finder = createCountInFinder({
+    backing,
+    sampleRate,
+    polledStartMs: anchor.startMs,
+    onFound(streamMs) {
+      heardStartMs = streamMs;
+      placeOrigin();
+    },
+  });
+
+  const streamMs = () => (1000 * samples) / sampleRate;
+
+  function fixDelay() {
+    if (heardStartMs !== null) {
+      heardStartMs = null;
+      onDelayMeasured?.(storableDelay(delayMs));
+    }
+  }
+
+  // While the anchor is still getting more exact, the heard start holds and
+  // the delay gives way. After that the delay holds, and the anchor drifts.
+  function placeOrigin() {
+    if (heardStartMs !== null) {
+      delayMs = heardStartMs - anchor.startMs();
+    }
+    originMs = anchor.startMs() + delayMs - backing.startMs;
+    scorer.setOrigin(originMs);
+    if (anchor.isSettled()) {
+      fixDelay();
+    }
+  }
+
+  function push(chunk) {
+    anchor.reportStream((1000 * (samples + chunk.length)) / sampleRate);
+    for (let at = 0; at < chunk.length; at += LONGEST_CHUNK) {
+      const piece = chunk.subarray(at, at + LONGEST_CHUNK);
+      samples += piece.length;
+      finder.push(piece);
+      scorer.push(piece);
+    }
+  }
+
+  function reportPosition(playerMs) {
+    anchor.reportPosition(playerMs);
+    if (anchor.startMs() !== null) {
+      placeOrigin();
+    }
+  }
+
+  function finish() {
+    scorer.finish();
+    fixDelay();
+  }
+
+  return {
+    push,
+    reportPosition,
+    /** Plan time as the microphone hears it; null until playback has begun. */
+    nowMs: () => (originMs === null ? null : streamMs() - originMs),
+    finish,
+  };
+}
