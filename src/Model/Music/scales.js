@@ -1,5 +1,6 @@
 import { Note, Scale } from 'tonal';
-import { midiOf, pitchClassOf, spellAs } from './spelling.js';
+import { fifthsOf } from './keys.js';
+import { midiOf, pitchClassOf, spellAs, spellMidi } from './spelling.js';
 
 // tonal's name for each mode on the way up, and on the way down.
 const SCALE_TYPES = {
@@ -36,6 +37,12 @@ export function notesOfKey({ key, mode, low, high }, isRising = true) {
     }
   }
   return notes;
+}
+
+/** Spells a MIDI number as the key has it, or as its signature suggests. */
+export function spellInKey(midi, key, mode) {
+  const [spelling] = notesOfKey({ key, mode, low: midi, high: midi });
+  return spelling ?? spellMidi(midi, fifthsOf(key, mode));
 }
 
 /**

@@ -1,0 +1,85 @@
+import { FIRST_POSITION } from '../Model/Instruments/positions';
+import { noteName } from '../Model/Music/noteNames';
+import { spellInKey } from '../Model/Music/scales';
+import { midiOf } from '../Model/Music/spelling';
+import { keyName, positionName } from './musicWords';
+
+function describeScale(params, t, language) {
+  const { key, mode, octaves, startOctave, direction, position } = params;
+  const note = noteName(key + startOctave, language);
+  return {
+    title: keyName(key, mode, t, language),
+    facts: [
+      t('music.exercise.octaves', { count: octaves, note }),
+      direction === 'upDown' && t('music.exercise.upDown'),
+      position !== FIRST_POSITION && positionName(position, t),
+    ],
+  };
+}
+
+function describeRandom({ key, mode, low, high, count }, t, language) {
+  const range = [low, high].map((midi) =>
+    noteName(spellInKey(midi, key, mode), language),
+  );
+  return {
+    title:
+      mode === 'chromatic'
+        ? t('music.exercise.randomChromatic')
+        : t('music.exercise.random', { key: keyName(key, mode, t, language) }),
+    facts: [t('music.exercise.notes', { count }), range.join('–')],
+  };
+}
+
+function describeDrill({ notes, focus }, t, language) {
+  const names = focus.map((midi) =>
+    noteName(
+      notes.find((spelling) => midiOf(spelling) === midi),
+      language,
+    ),
+  );
+  return {
+    title: t('music.exercise.drill', { notes: names.join(', ') }),
+    facts: [t('music.exercise.notes', { count: notes.length })],
+  };
+}
+
+function describePiece({ type, params }, t) {
+  const { title, barFrom: from, barTo: to } = params;
+  return {
+    title,
+    facts: [
+      type === 'orchestra' && t('music.exercise.orchestra'),
+      t(from === to ? 'music.exercise.bar' : 'music.exercise.bars', {
+        from,
+        to,
+      }),
+    ],
+  };
+}
+
+function describeMaterial(exercise, t, language) {
+  const { type, params } = exercise;
+  if (type === 'scale') {
+    return describeScale(params, t, language);
+  }
+  if (type === 'random') {
+    return (params.focus ? describeDrill : describeRandom)(params, t, language);
+  }
+  return describePiece(exercise, t);
+}
+
+/**
+ * Names an exercise for a heading or a row of a list.
+ *
+ * @returns {{title: string, detail: string}} Such as "D major" and
+ *   "2 octaves from D4 · 72 BPM".
+ */
+export function describeExercise(exercise, t, language) {
+  const { title, facts } = describeMaterial(exercise, t, language);
+  const { pacing, bpm } = exercise.params;
+  const pace =
+    pacing === 'waiting'
+      ? t('music.exercise.waiting')
+      : `${Math.round(bpm)}\u00a0${t('common.units.bpm')}`;
+  return { title, detail: [...facts, pace].filter(Boolean).join(' · ') };
+}
