@@ -1,0 +1,77 @@
+import { View } from 'react-native';
+
+import { INSTRUMENTS } from '../../Model/Instruments/instruments';
+import { RADIUS, themedStyles, TOUCH_TARGET } from '../../Theme';
+
+// In points: the highest string, and how much thicker each lower one is.
+const THINNEST_STRING = 1;
+const STRING_STEP = 0.5;
+
+const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: 'row' },
+  neck: { backgroundColor: colors.fill },
+  nut: { backgroundColor: colors.secondaryText, height: 5 },
+  // Says that the neck between the nut and the first row is left out.
+  gap: { backgroundColor: colors.fill, height: 8, marginBottom: 6 },
+  fret: { borderBottomColor: colors.muted, borderBottomWidth: 2 },
+  board: { borderRadius: RADIUS, overflow: 'hidden' },
+  cell: { alignItems: 'center', flex: 1, justifyContent: 'center' },
+  string: {
+    backgroundColor: colors.muted,
+    bottom: 0,
+    position: 'absolute',
+    top: 0,
+  },
+}));
+
+/**
+ * An instrument's neck as the player faces it: open strings above the nut, the
+ * lowest at the left, and a row for each semitone.
+ *
+ * @param {number} [props.firstSemitone] The first row under the nut.
+ * @param {(spot: {string, semitone, midi}) => React.ReactNode} props.renderSpot
+ *   What to centre on a string in a row; semitone 0 is the open string.
+ * @param {number} [props.rowHeight] In points.
+ */
+export default function FingerboardDiagram({
+  instrument,
+  firstSemitone = 1,
+  lastSemitone,
+  renderSpot,
+  rowHeight = TOUCH_TARGET,
+}) {
+  const styles = useStyles();
+  const { strings, fretted } = INSTRUMENTS[instrument];
+  const semitones = Array.from(
+    { length: lastSemitone - firstSemitone + 1 },
+    (_, index) => firstSemitone + index,
+  );
+
+  function renderRow(semitone, style) {
+    return (
+      <View key={semitone} style={[styles.row, style]}>
+        {strings.map((open, string) => {
+          const width =
+            THINNEST_STRING + (strings.length - 1 - string) * STRING_STEP;
+          return (
+            <View key={open} style={[styles.cell, { minHeight: rowHeight }]}>
+              <View style={[styles.string, { width }]} />
+              {renderSpot({ string, semitone, midi: open + semitone })}
+            </View>
+          );
+        })}
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.board}>
+      {renderRow(0)}
+      <View style={styles.nut} />
+      {firstSemitone > 1 && <View style={styles.gap} />}
+      {semitones.map((semitone) =>
+        renderRow(semitone, [styles.neck, fretted && styles.fret]),
+      )}
+    </View>
+  );
+}

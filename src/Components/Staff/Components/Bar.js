@@ -1,0 +1,83 @@
+import { memo, useMemo } from 'react';
+import { Rect } from 'react-native-svg';
+
+import { engraveBar } from '../../../Model/Notation/engrave';
+import { useTheme } from '../../../Theme';
+import { VerdictShape, verdictColor } from '../../VerdictMark';
+import { MARK_LANE } from '../utils/fitStaff';
+import Ink from './Ink';
+import Panel from './Panel';
+
+const MARK_SIZE = 17;
+const HIGHLIGHT = { reach: 12, padding: 3, radius: 6 };
+// Staff lines run this far into the next bar, or rounding would leave a seam.
+const OVERLAP = 1;
+
+function Highlight({ note, band, color }) {
+  const { reach, padding, radius } = HIGHLIGHT;
+  const left = Math.min(note.x - reach, note.ink.left - padding);
+  return (
+    <Rect
+      testID="target-note"
+      x={left}
+      y={band.top}
+      width={note.x + reach - left}
+      height={band.bottom - band.top}
+      rx={radius}
+      fill={color}
+      fillOpacity={0.2}
+    />
+  );
+}
+
+/** One bar in an `Svg` of its own, engraved when it is first shown. */
+function Bar({ layout, index, band, targetIndex, verdicts }) {
+  const { colors } = useTheme();
+  const { frame, notes, width } = useMemo(
+    () => engraveBar(layout, index),
+    [layout, index],
+  );
+  const isLast = index === layout.bars.length - 1;
+  const verdictOf = ({ noteIndex }) => verdicts?.[noteIndex]?.verdict;
+  const isTarget = ({ noteIndex }) =>
+    noteIndex !== undefined && noteIndex === targetIndex;
+
+  function colorOf(note) {
+    if (verdictOf(note)) {
+      return verdictColor(verdictOf(note), colors);
+    }
+    if (isTarget(note)) {
+      return colors.accent;
+    }
+    return note.isMuted ? colors.muted : colors.text;
+  }
+
+  return (
+    <Panel
+      band={band}
+      width={width + OVERLAP}
+      linesTo={layout.bars[index].width + (isLast ? 0 : OVERLAP)}
+      behind={notes.filter(isTarget).map((note) => (
+        <Highlight key={note.x} note={note} band={band} color={colors.accent} />
+      ))}
+    >
+      {notes.map((note) => (
+        <Ink key={note.x} ink={note.ink} color={colorOf(note)} />
+      ))}
+      <Ink ink={frame} color={colors.text} />
+      {notes
+        .filter((note) => note.isAttack && verdictOf(note))
+        .map((note) => (
+          <VerdictShape
+            key={note.x}
+            verdict={verdictOf(note)}
+            x={note.x}
+            y={layout.bottom + MARK_LANE / 2}
+            size={MARK_SIZE}
+          />
+        ))}
+    </Panel>
+  );
+}
+
+export default memo(Bar);

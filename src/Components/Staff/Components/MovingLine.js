@@ -1,0 +1,105 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { barsInView, scrollTrack } from '../../../Model/Notation/scrollTrack';
+import { themedStyles } from '../../../Theme';
+import { fitScrolling } from '../utils/fitStaff';
+import { useScroll } from '../utils/useScroll';
+import Bar from './Bar';
+import Opening from './Opening';
+import Panel from './Panel';
+
+// A bar is mounted this many units before it is due, in case React is busy.
+const LEAD = 40;
+const PLAY_LINE_WIDTH = 2;
+
+const useStyles = themedStyles((colors) => ({
+  layer: { position: 'absolute', left: 0, top: 0 },
+  playLine: {
+    backgroundColor: colors.accent,
+    borderRadius: PLAY_LINE_WIDTH / 2,
+    height: '100%',
+    marginLeft: -PLAY_LINE_WIDTH / 2,
+    opacity: 0.45,
+    position: 'absolute',
+    width: PLAY_LINE_WIDTH,
+  },
+}));
+
+/** The bars near the play line, sliding under the pinned clef and key. */
+export default function MovingLine({
+  plan,
+  layout,
+  size,
+  position,
+  targetIndex,
+  verdicts,
+}) {
+  const styles = useStyles();
+  const isWaiting = plan.pacing === 'waiting';
+  const track = useMemo(
+    () => scrollTrack(layout, plan.score.tempos),
+    [layout, plan],
+  );
+  const { band, opening, behind, ahead } = useMemo(
+    () => fitScrolling(layout, plan, size),
+    [layout, plan, size],
+  );
+  const { x, cueIndex } = useScroll(track, {
+    isWaiting,
+    position,
+    targetIndex,
+  });
+  const { scale } = band;
+  const playLine = opening + behind;
+  const slide = useAnimatedStyle(
+    () => ({ transform: [{ translateX: (playLine - x.value) * scale }] }),
+    [playLine, scale, x],
+  );
+  const { clef, fifths } = track.cues[cueIndex];
+  const shown = barsInView(layout, track, cueIndex, {
+    behind: behind + LEAD,
+    ahead: ahead + LEAD,
+    sightBars: plan.sightBars,
+  });
+
+  return (
+    <View aria-hidden style={{ height: (band.bottom - band.top) * scale }}>
+      {!isWaiting && (
+        <View style={[styles.playLine, { left: playLine * scale }]} />
+      )}
+      <Animated.View style={[styles.layer, slide]}>
+        {shown[0] === 0 && (
+          <View style={[styles.layer, { left: -behind * scale }]}>
+            <Panel band={band} width={behind + 1} />
+          </View>
+        )}
+        {shown.map((index) => (
+          <View
+            key={index}
+            testID={`bar-${index}`}
+            style={[styles.layer, { left: layout.bars[index].x * scale }]}
+          >
+            <Bar
+              layout={layout}
+              index={index}
+              band={band}
+              targetIndex={targetIndex}
+              verdicts={verdicts}
+            />
+          </View>
+        ))}
+      </Animated.View>
+      <View style={styles.layer}>
+        <Opening
+          isPinned
+          band={band}
+          width={opening}
+          clef={clef}
+          fifths={fifths}
+        />
+      </View>
+    </View>
+  );
+}

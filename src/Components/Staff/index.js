@@ -1,0 +1,2 @@
+export { default as ScrollingStaff } from './ScrollingStaff';
+export { default as Staff } from './Staff';

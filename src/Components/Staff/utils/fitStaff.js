@@ -1,0 +1,68 @@
+// Lengths are in notation units, where staff lines are 10 apart; `size` is in
+// points, and a `scale` in points a unit.
+import { openingSign } from '../../../Model/Notation/signs';
+
+export const OPENING_MARGIN = 7;
+// The row of verdict marks under the music.
+export const MARK_LANE = 22;
+
+const PREVIEW_SCALE = { min: 0.72, max: 1.2 };
+
+// The minimum is a little smaller than a printed part; on a phone the maximum
+// is twice its size.
+const SESSION_SCALE = { min: 1, max: 2.2 };
+// About six quarter notes: two to look back on, and four to come.
+const MIN_VIEW_WIDTH = 215;
+const BEHIND_SHARE = 0.38;
+const MAX_BEHIND = 130;
+// Quick music is drawn smaller, to show this much of it at once.
+const VIEW_MS = 3500;
+const PADDING_POINTS = 4;
+
+function within({ min, max }, scale) {
+  return Math.max(min, Math.min(max, scale));
+}
+
+function openingWidth(bars) {
+  const keys = new Set(bars.map(({ fifths }) => fifths));
+  const widths = [...keys].map(
+    (fifths) => openingSign({ clef: 'treble', fifths }).width,
+  );
+  return Math.max(...widths) + 2 * OPENING_MARGIN;
+}
+
+/** Sizes a preview to show all of a short score, and never to clip a note. */
+export function fitPreview({ bars, width, top, bottom }, size) {
+  const opening = openingWidth(bars.slice(0, 1)) - OPENING_MARGIN;
+  const scale = Math.min(
+    within(PREVIEW_SCALE, (size.width - PADDING_POINTS) / (opening + width)),
+    size.height / (bottom - top),
+  );
+  return { band: { top, bottom, scale }, opening };
+}
+
+/**
+ * Sizes a scrolling staff as large as still leaves room to read ahead.
+ *
+ * @returns {{band, opening, behind, ahead}} The widths of the pinned clef and
+ *   key, and of the music on each side of the play line.
+ */
+export function fitScrolling(layout, { pacing, durationMs }, size) {
+  const { top } = layout;
+  const bottom = layout.bottom + MARK_LANE;
+  const opening = openingWidth(layout.bars);
+  const speed = pacing === 'timed' ? layout.width / durationMs : 0;
+  const wanted = opening + Math.max(MIN_VIEW_WIDTH, speed * VIEW_MS);
+  const scale = Math.min(
+    within(SESSION_SCALE, size.width / wanted),
+    Math.max(1, size.height - 2 * PADDING_POINTS) / (bottom - top),
+  );
+  const view = size.width / scale - opening;
+  const behind = Math.min(MAX_BEHIND, view * BEHIND_SHARE);
+  return {
+    band: { top, bottom, scale },
+    opening,
+    behind,
+    ahead: view - behind,
+  };
+}

@@ -1,0 +1,1 @@
+export { default, VerdictShape, verdictColor } from './VerdictMark';

@@ -1,0 +1,65 @@
+import { assignClefs } from './clefs.js';
+import { groupBeams, groupTuplets, stemDirection } from './groups.js';
+import { heightsOf } from './heights.js';
+import { linkTies, markAccidentals, writtenHeads } from './pitches.js';
+import { writeRhythm } from './rhythm.js';
+import { spaceBar } from './spacing.js';
+
+// Keys beyond seven sharps or flats are written with accidentals.
+const MAX_FIFTHS = 7;
+
+function writeBar(bar, index, instrument) {
+  const symbols = writeRhythm(bar, index === 0);
+  for (const symbol of symbols) {
+    symbol.barIndex = index;
+    symbol.isMuted = !symbol.isRest && symbol.event.noteIndex === undefined;
+    symbol.heads = writtenHeads(symbol.event.pitches, instrument);
+  }
+  return {
+    start: bar.start,
+    length: bar.length,
+    time: bar.time,
+    fifths: Math.max(-MAX_FIFTHS, Math.min(MAX_FIFTHS, bar.fifths)),
+    symbols,
+  };
+}
+
+function groupBar(bar) {
+  bar.tuplets = groupTuplets(bar.symbols);
+  bar.groups = groupBeams(bar.symbols, bar.tuplets, bar.time);
+  for (const group of bar.groups) {
+    const stem = stemDirection(group);
+    for (const symbol of group) {
+      const { event, heads, isGrace } = symbol;
+      const isAttack = heads.length === 1 && !heads[0].isHeld && !isGrace;
+      symbol.stem = stem;
+      symbol.isBeamed = group.length > 1;
+      symbol.finger = isAttack ? (event.finger ?? undefined) : undefined;
+    }
+  }
+}
+
+/**
+ * Makes every decision about a score's notation without drawing anything:
+ * note values, ties, clefs, accidentals, beams, stems and spacing, on one
+ * endless line. `engraveBar` then draws the bars that are in view.
+ *
+ * @returns {{bars: object[], width: number, top: number, bottom: number}}
+ *   In the units of units.js. A bar has its `x`, `width` and `symbols`.
+ */
+export function layoutScore(score) {
+  const bars = score.bars.map((bar, index) =>
+    writeBar(bar, index, score.instrument),
+  );
+  const symbols = bars.flatMap((bar) => bar.symbols);
+  linkTies(symbols);
+  markAccidentals(bars);
+  assignClefs(symbols, score);
+  let x = 0;
+  bars.forEach((bar, index) => {
+    groupBar(bar);
+    Object.assign(bar, { x }, spaceBar(bar, bars[index - 1], bars[index + 1]));
+    x += bar.width;
+  });
+  return { bars, width: x, ...heightsOf(bars) };
+}
