@@ -1,4 +1,4 @@
-import { exerciseIdentity } from '../Model/Exercises/planExercise.js';
+import { exerciseIdentity } from '../Model/Exercises/exerciseIdentity.js';
 import { DAY_MS } from '../Model/Statistics/days.js';
 import { allOf, FINISHED, INTEGER } from './sql.js';
 
@@ -96,6 +96,15 @@ export function sessionReader(database) {
       ]);
     },
 
+    /** The instrument's newest finished session, or null. */
+    async lastSession(instrument) {
+      const [session] = await newest(1, 'session_by_time', [
+        ['profile_id = ?', instrument],
+        [FINISHED],
+      ]);
+      return session ?? null;
+    },
+
     /** The last completed sessions of the same exercise before one, oldest first. */
     async trendBefore(session) {
       const sessions = await newest(TREND_LENGTH, 'session_by_exercise', [
@@ -104,16 +113,6 @@ export function sessionReader(database) {
         earlierThan(session),
       ]);
       return sessions.reverse();
-    },
-
-    /** The last exercise played in a key (see keyOf), or null. */
-    async lastExerciseInKey(instrument, key) {
-      const [session] = await newest(1, 'session_by_time', [
-        ['profile_id = ?', instrument],
-        ['music_key = ?', key],
-        [FINISHED],
-      ]);
-      return session?.exercise ?? null;
     },
 
     /**

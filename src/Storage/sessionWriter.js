@@ -1,4 +1,4 @@
-import { exerciseIdentity } from '../Model/Exercises/planExercise.js';
+import { exerciseIdentity } from '../Model/Exercises/exerciseIdentity.js';
 import { summarise } from '../Model/Scoring/summarise.js';
 import {
   isWorthSaving,

@@ -1,9 +1,16 @@
-import { chanceOfMean, groupsOf, sumOf } from './samples.js';
+import {
+  chanceOfMean,
+  groupsOf,
+  pooledVariance,
+  steadied,
+  sumOf,
+} from './samples.js';
 import {
   FALSE_FINDING_CHANCE,
   isOpen,
   leansOf,
   meanLean,
+  noiseWithin,
   triesOf,
 } from './tries.js';
 
@@ -18,6 +25,12 @@ const LATEST_TRIES = 4;
 
 /** A finger is named for a note's lean if its other notes share this much of it. */
 const SHARED_LEAN = 1 / 3;
+
+/** The share of a lean that must be left once the string's own is taken off. */
+const OWN_SHARE = 1 / 2;
+
+/** How many tries the spread of the player's other notes is worth. */
+const GUESS_WEIGHT = 10;
 
 const DRILL_NOTES = 4;
 
@@ -44,14 +57,18 @@ function leaningGroups(stopped, keyOf, sessionId) {
     (group) =>
       group.length >= MIN_TRIES && group.some((t) => t.sessionId === sessionId),
   );
+  const guess = noiseWithin(stopped, keyOf);
   return groups
     .filter((group) => {
-      const side = Math.sign(meanLean(group));
+      const leans = leansOf(group);
+      const cents = meanLean(group);
+      const latest = meanLean(group.slice(-LATEST_TRIES));
+      const noise = steadied(pooledVariance([leans]), guess, GUESS_WEIGHT);
       return (
-        side * meanLean(group) >= MIN_CENTS &&
-        side * meanLean(group.slice(-LATEST_TRIES)) >= CLEAR_CENTS &&
-        (side * sumOf(group, (t) => t.own)) / group.length >= CLEAR_CENTS &&
-        chanceOfMean(leansOf(group)) < FALSE_FINDING_CHANCE / groups.length
+        Math.abs(cents) >= MIN_CENTS &&
+        Math.sign(cents) * latest >= CLEAR_CENTS &&
+        sumOf(group, (t) => t.own) / leans.sum >= OWN_SHARE &&
+        chanceOfMean(leans, noise) < FALSE_FINDING_CHANCE / groups.length
       );
     })
     .sort((a, b) => Math.abs(meanLean(b)) - Math.abs(meanLean(a)));

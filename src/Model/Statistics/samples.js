@@ -55,6 +55,18 @@ export function pooledVariance(samples) {
   };
 }
 
+/**
+ * A variance from few values, drawn towards a guess from many.
+ *
+ * @param {number} weight the degrees of freedom that the guess is worth
+ */
+export function steadied(seen, guess, weight) {
+  const lent = Math.min(weight, guess.freedom);
+  const freedom = seen.freedom + lent;
+  const scatter = seen.freedom * seen.variance + lent * guess.variance;
+  return { variance: scatter / freedom, freedom };
+}
+
 /** The chance of Student's t falling further from 0, either way. */
 export function chanceOfT(t, degreesOfFreedom) {
   if (degreesOfFreedom < 1) {

@@ -12,7 +12,7 @@ export function leanOf({ centsOffset }) {
   return centsOffset === null || isWrongNote(centsOffset) ? null : centsOffset;
 }
 
-/** 'F# harmonicMinor', or null for an exercise that is in no key. */
-export function keyOf({ params: { key, mode } }) {
-  return key && mode && mode !== 'chromatic' ? `${key} ${mode}` : null;
+/** 'F# harmonicMinor', or null for an exercise that is in no key, or a drill. */
+export function keyOf({ params: { key, mode, focus } }) {
+  return key && mode !== 'chromatic' && !focus ? `${key} ${mode}` : null;
 }

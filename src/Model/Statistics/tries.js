@@ -1,11 +1,11 @@
-import { meanOf, sampleOf } from './samples.js';
+import { groupsOf, meanOf, pooledVariance, sampleOf } from './samples.js';
 import { leanOf } from './sessionRules.js';
 
 /**
  * The chance that each of the four kinds of finding may be a false one. Their
  * sum is far below 5 %, because a player gets a new look after each session.
  */
-export const FALSE_FINDING_CHANCE = 0.004;
+export const FALSE_FINDING_CHANCE = 0.002;
 
 /** The notes that show a tendency, each with its `lean` in cents. */
 export function triesOf(notes) {
@@ -24,4 +24,9 @@ export function meanLean(tries) {
 
 export function isOpen({ finger }) {
   return finger === 0;
+}
+
+/** How much tries that share a key differ from each other. */
+export function noiseWithin(tries, keyOf) {
+  return pooledVariance([...groupsOf(tries, keyOf).values()].map(leansOf));
 }

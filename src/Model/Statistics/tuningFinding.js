@@ -1,9 +1,10 @@
-import { chanceOfMean, groupsOf, pooledVariance } from './samples.js';
+import { chanceOfMean, groupsOf, steadied } from './samples.js';
 import {
   FALSE_FINDING_CHANCE,
   isOpen,
   leansOf,
   meanLean,
+  noiseWithin,
   triesOf,
 } from './tries.js';
 
@@ -11,11 +12,7 @@ import {
 const MIN_CENTS = 8;
 
 /** How many repeats of an open string the first guess at its spread is worth. */
-const GUESS_WEIGHT = 2;
-
-function noiseWithin(tries, keyOf) {
-  return pooledVariance([...groupsOf(tries, keyOf).values()].map(leansOf));
-}
+const GUESS_WEIGHT = 8;
 
 /**
  * How much readings of one open string vary. A scale has too few to tell, so
@@ -24,12 +21,7 @@ function noiseWithin(tries, keyOf) {
 function openStringNoise(tries) {
   const guess = noiseWithin(tries, (t) => `${t.sessionId} ${t.string}`);
   const seen = noiseWithin(tries.filter(isOpen), (t) => `${t.day} ${t.string}`);
-  return {
-    variance:
-      (GUESS_WEIGHT * guess.variance + seen.freedom * seen.variance) /
-      (GUESS_WEIGHT + seen.freedom),
-    freedom: Math.max(guess.freedom, seen.freedom),
-  };
+  return steadied(seen, guess, GUESS_WEIGHT);
 }
 
 /**

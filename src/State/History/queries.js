@@ -1,0 +1,101 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import { firstDayOf } from '../../Model/Statistics/periods';
+import { loadHome, loadProgress, loadReview } from '../../Storage/screenData';
+import { PAGE_SIZE } from '../../Storage/sessionReader';
+import { useRepository } from '../repository';
+import { useSetting } from '../settings';
+import { HISTORY, refreshHistory } from './refreshHistory';
+import { useToday } from './useToday';
+
+/** The query behind Practice home. */
+export function useHome() {
+  const repository = useRepository();
+  const instrument = useSetting('instrument');
+  const today = useToday();
+  return useQuery({
+    queryKey: [HISTORY, 'home', instrument, today],
+    queryFn: () => loadHome(repository, instrument, today),
+  });
+}
+
+/**
+ * The queries behind Progress: its `statistics`, and its `sessions` by the
+ * page. While a new filter loads, the old one's data stays.
+ */
+export function useProgress({ period, type }) {
+  const repository = useRepository();
+  const instrument = useSetting('instrument');
+  const today = useToday();
+  const choice = { instrument, period, type };
+  const filter = { instrument, type, fromDay: firstDayOf(period, today) };
+
+  const statistics = useQuery({
+    queryKey: [HISTORY, 'progress', choice, today],
+    queryFn: () => loadProgress(repository, choice, today),
+    placeholderData: keepPreviousData,
+  });
+  const sessions = useInfiniteQuery({
+    queryKey: [HISTORY, 'sessions', filter],
+    queryFn: ({ pageParam }) => repository.listSessions(filter, pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page[PAGE_SIZE - 1],
+    select: flatten,
+    placeholderData: keepPreviousData,
+  });
+  return { statistics, sessions };
+}
+
+function flatten({ pages }) {
+  return pages.flat();
+}
+
+/**
+ * The query behind Session result, for a stored session's id or for a result
+ * that isn't stored. Its data is null if the session is gone.
+ */
+export function useReview({ sessionId, result: unsaved }) {
+  const repository = useRepository();
+
+  async function load() {
+    if (unsaved) {
+      // A database that failed to write may fail to read; show what is known.
+      const alone = { result: unsaved, trend: [], finding: null, drill: null };
+      return loadReview(repository, unsaved).catch(() => alone);
+    }
+    const result = await repository.getSession(sessionId);
+    return result && loadReview(repository, result);
+  }
+
+  // Read once for each visit, so that deleting doesn't blank a closing screen.
+  return useQuery({
+    queryKey: ['review', sessionId ?? unsaved.id],
+    queryFn: load,
+    gcTime: 0,
+  });
+}
+
+function useHistoryWrite(write) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: write,
+    onSuccess: () => refreshHistory(queryClient),
+    gcTime: 0,
+  });
+}
+
+/** A mutation that takes a result whose first save failed. */
+export function useSaveResult() {
+  return useHistoryWrite(useRepository().finishSession);
+}
+
+/** A mutation that takes a session's id. */
+export function useDeleteSession() {
+  return useHistoryWrite(useRepository().deleteSession);
+}
