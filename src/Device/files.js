@@ -1,0 +1,117 @@
+import {
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  moveFile,
+  read,
+  stat,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import {
+  errorCodes,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
+import { toByteArray } from 'base64-js';
+import { Platform } from 'react-native';
+import { listContents, unzip } from 'react-native-zip-archive';
+
+import { MAX_FILE_BYTES } from '../Model/MusicXml/refusal';
+import { deviceError } from './deviceError';
+
+// Only names are stored, because iOS moves the app's folder with each update.
+const IMPORTS = `${DocumentDirectoryPath}/imports`;
+
+async function remove(path) {
+  if (await exists(path)) {
+    await unlink(path);
+  }
+}
+
+function pathOf(uri) {
+  return decodeURIComponent(uri.replace(/^file:\/\//, ''));
+}
+
+async function sourceAt(path) {
+  const { size } = await stat(path);
+  return {
+    size: Number(size),
+    read: async (from, length) =>
+      toByteArray(await read(path, length, from, 'base64')),
+  };
+}
+
+/** The picker makes a new folder for each copy, which also takes unpacking. */
+async function copyToCache(uri) {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'picked' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status !== 'success') {
+    throw deviceError('cannotCopy', copy.copyError);
+  }
+  return pathOf(copy.localUri);
+}
+
+async function openPicked({ uri, size }, temporary) {
+  if (size > MAX_FILE_BYTES) {
+    return { size };
+  }
+  const path = await copyToCache(uri);
+  const folder = path.slice(0, path.lastIndexOf('/'));
+  temporary.push(folder);
+  let unpackCount = 0;
+  return {
+    ...(await sourceAt(path)),
+    listEntries: async () =>
+      (await listContents(path)).filter(({ isDirectory }) => !isDirectory),
+    async unpack(entry) {
+      const target = `${folder}/unpacked-${unpackCount++}`;
+      await unzip(path, target, { entries: [entry.path] });
+      // Android would take a name with a colon in it for a URI.
+      await moveFile(`${target}/${entry.path}`, `${target}.xml`);
+      return sourceAt(`${target}.xml`);
+    },
+    async keep(name) {
+      await mkdir(IMPORTS, { NSURLIsExcludedFromBackupKey: true });
+      await moveFile(path, `${IMPORTS}/${name}`);
+    },
+  };
+}
+
+/**
+ * Lets the player pick a file of any type, since neither system reliably
+ * knows MusicXML's.
+ * @returns {Promise<?{name, open, discard}>} Null if they back out. `open()`
+ *   gives a file for `readMusicXml`, with `keep(name)` to store it. `discard()`
+ *   removes every temporary copy, and must follow in any case.
+ */
+export async function pickFile() {
+  let picked;
+  try {
+    [picked] = await pick({ type: types.allFiles });
+  } catch (error) {
+    if (error.code === errorCodes.OPERATION_CANCELED) {
+      return null;
+    }
+    throw error;
+  }
+  // iOS hands over a copy of its own; Android a content URI.
+  const temporary = Platform.OS === 'ios' ? [pathOf(picked.uri)] : [];
+  return {
+    name: picked.name ?? 'MusicXML',
+    open: () => openPicked(picked, temporary),
+    discard: () => Promise.all(temporary.map(remove)),
+  };
+}
+
+/** Deletes a file stored by `keep`, if it is there. */
+export function deleteKeptFile(name) {
+  return remove(`${IMPORTS}/${name}`);
+}
+
+/** Deletes every file stored by `keep`. */
+export function deleteKeptFiles() {
+  return remove(IMPORTS);
+}

@@ -1,0 +1,18 @@
+/** The file picker and the app's own folder of imported files. */
+export const fakeFiles = {
+  /** What the next picker returns: {name, bytes}, or null to back out. */
+  choice: null,
+  /** How often the picker has been shown. */
+  pickCount: 0,
+  /** How many picked files have not been discarded. */
+  temporaryCount: 0,
+  /** The names of the stored files. */
+  kept: new Set(),
+
+  reset() {
+    this.choice = null;
+    this.pickCount = 0;
+    this.temporaryCount = 0;
+    this.kept.clear();
+  },
+};

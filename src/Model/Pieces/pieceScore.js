@@ -1,0 +1,115 @@
+import { Note } from 'tonal';
+
+import { spellAs } from '../Music/spelling.js';
+import { LIMITS } from '../Settings/limits.js';
+import { barEvents } from './barEvents.js';
+import { linkTies } from './soundingNotes.js';
+import { barStarts, tempoChanges } from './timeline.js';
+
+// For a piece that names no tempo.
+const MODERATE_BPM = 80;
+
+const MOST_ACCIDENTALS = 7;
+// F double flat to B double sharp, on the line of fifths.
+const FLATTEST = -15;
+const PITCH_CLASSES = Array.from({ length: 35 }, (_, index) =>
+  Note.transposeFifths('C', FLATTEST + index),
+);
+
+/** The same sound with the fewest accidentals; twelve fifths change nothing. */
+function simplest(fifths) {
+  return fifths - 12 * Math.round(fifths / 12);
+}
+
+/** How far along the line of fifths a key moves with `shift` semitones. */
+function keyChange(fifths, shift) {
+  const moved = fifths + simplest(7 * shift);
+  return (
+    (Math.abs(moved) > MOST_ACCIDENTALS ? simplest(moved) : moved) - fifths
+  );
+}
+
+function spell(midi, fifths) {
+  return spellAs(
+    PITCH_CLASSES[fifths - FLATTEST] ??
+      PITCH_CLASSES[simplest(fifths) - FLATTEST],
+    midi,
+  );
+}
+
+function pitchesOf(notes, shift, change) {
+  return [...notes]
+    .sort((a, b) => a.midi - b.midi)
+    .filter((note, index, all) => note.midi !== all[index - 1]?.midi)
+    .map((note) => spell(note.midi + shift, note.fifths + change));
+}
+
+function isTiedTo(event, next, links) {
+  return (
+    event.notes.length > 0 &&
+    event.notes.length === next?.notes.length &&
+    event.notes.every((note) => next.notes.includes(links.get(note)))
+  );
+}
+
+/**
+ * The tempos of a range of bars, scaled. The written ones are first brought
+ * within the app's limits.
+ * @param {object} range From `barRange`.
+ * @returns {{at: number, bpm: number}[]} The first is at 0.
+ */
+export function scaledTempos(piece, { first, bars }, tempoPct) {
+  const starts = barStarts(bars);
+  const changes = tempoChanges(piece);
+  const tempos = new Map([[0, changes[0]?.bpm ?? MODERATE_BPM]]);
+  changes
+    .filter(({ bar }) => bar < first + bars.length)
+    .forEach(({ bar, at, bpm }) =>
+      tempos.set(bar < first ? 0 : starts[bar - first] + at, bpm),
+    );
+  const { min, max } = LIMITS.bpm;
+  return [...tempos].map(([at, bpm]) => ({
+    at,
+    bpm: (Math.min(max, Math.max(min, bpm)) * tempoPct) / 100,
+  }));
+}
+
+/**
+ * The written bars of one line, as a score has them.
+ * @param {{partId, staff, shift}} line From `linesFor`.
+ * @param {object} range From `barRange`.
+ */
+export function writtenBars(piece, { partId, staff, shift }, range) {
+  const part = piece.parts.find((other) => other.partId === partId);
+  const notesByBar = range.bars.map(() => []);
+  part.notes.forEach((note) => {
+    if (note.staff === staff) {
+      notesByBar[note.bar - range.first]?.push(note);
+    }
+  });
+  const links = linkTies(notesByBar.flat(), part.bars);
+  const starts = barStarts(range.bars);
+  const eventsByBar = range.bars.map(({ length }, index) =>
+    barEvents(notesByBar[index], length),
+  );
+
+  return range.bars.map(({ number, length }, index) => {
+    const { time, fifths } =
+      part.bars[Math.min(range.first + index, part.bars.length - 1)];
+    const change = keyChange(fifths, shift);
+    const events = eventsByBar[index].map((event, place, all) => {
+      const next = all[place + 1] ?? eventsByBar[index + 1]?.[0];
+      return {
+        start: starts[index] + event.at,
+        duration: event.duration,
+        pitches: pitchesOf(event.notes, shift, change),
+        ...(isTiedTo(event, next, links) && { tie: true }),
+        ...(event.duration === 0 && { grace: true }),
+        ...(event.notes[0]?.slurred && { slurred: true }),
+        ...(event.tuplet && { tuplet: event.tuplet }),
+      };
+    });
+    const start = starts[index];
+    return { number, start, length, time, fifths: fifths + change, events };
+  });
+}

@@ -1,0 +1,111 @@
+import { planScore } from '../Exercises/planScore.js';
+import { likeliestLine, linesFor, linesOf } from './lines.js';
+import { scaledTempos, writtenBars } from './pieceScore.js';
+import { soundingNotes } from './soundingNotes.js';
+import { barRange, barStarts, sharedBars } from './timeline.js';
+
+export const TEMPO_PCT = { min: 50, max: 120, step: 5 };
+
+const ORCHESTRA = { countInBars: 2, sightBars: 2 };
+const ALONE = { countInBars: 1, sightBars: null };
+
+// A whole quartet opens with about one movement chosen.
+const FIRST_BARS_OFFERED = 200;
+
+/** What all the other lines play within a range, timed from its start. */
+function accompanimentOf(piece, line, { first, bars }) {
+  const starts = [...Array(first).fill(0), ...barStarts(bars)];
+  return linesOf(piece)
+    .filter(
+      ({ part, staff }) => part.partId !== line.partId || staff !== line.staff,
+    )
+    .flatMap(({ part, staff }) => {
+      const notes = part.notes.filter(
+        (note) =>
+          note.staff === staff && note.bar >= first && note.bar < starts.length,
+      );
+      return soundingNotes({ notes, bars: part.bars }, starts);
+    })
+    .sort((a, b) => a.start - b.start);
+}
+
+/**
+ * An exercise on a piece: its likeliest line from the start at full tempo,
+ * unless `choices` say otherwise.
+ * @param {object} piece A parsed piece with its `id` and `title`.
+ * @param {'piece'|'orchestra'} type
+ * @param {object} [choices] Any of `partId` with `staff`, `barFrom`, `barTo`,
+ *   `tempoPct` and `metronome`.
+ * @returns {?object} Null if the instrument has no line in the piece.
+ */
+export function pieceExercise(piece, type, instrument, choices = {}) {
+  const lines = linesFor(piece, instrument);
+  const line =
+    lines.find(
+      ({ partId, staff }) =>
+        partId === choices.partId && staff === (choices.staff ?? staff),
+    ) ?? likeliestLine(lines, instrument);
+  if (!line) {
+    return null;
+  }
+  const bars = sharedBars(piece).slice(0, FIRST_BARS_OFFERED);
+  const {
+    barFrom = bars[0].number,
+    barTo = bars[bars.length - 1].number,
+    tempoPct = 100,
+    metronome = type === 'piece',
+  } = choices;
+  const range = barRange(piece, barFrom, barTo);
+  return {
+    type,
+    instrument,
+    params: {
+      pieceId: piece.id,
+      title: piece.title,
+      partId: line.partId,
+      staff: line.staff,
+      barFrom,
+      barTo,
+      tempoPct,
+      bpm: Math.round(scaledTempos(piece, range, tempoPct)[0].bpm),
+      metronome,
+      pacing: 'timed',
+    },
+  };
+}
+
+/** How long an exercise on a piece lasts, in minutes, without planning it. */
+export function pieceMinutes(piece, { barFrom, barTo, tempoPct }) {
+  const range = barRange(piece, barFrom, barTo);
+  const end = range.bars.reduce((total, { length }) => total + length, 0);
+  return scaledTempos(piece, range, tempoPct).reduce(
+    (minutes, { at, bpm }, index, all) =>
+      minutes + ((all[index + 1]?.at ?? end) - at) / bpm,
+    0,
+  );
+}
+
+/** The plan of an exercise from `pieceExercise`. */
+export function planPiece(piece, exercise, level) {
+  const { type, instrument, params } = exercise;
+  const line = linesFor(piece, instrument).find(
+    ({ partId, staff }) => partId === params.partId && staff === params.staff,
+  );
+  const range = barRange(piece, params.barFrom, params.barTo);
+  const score = {
+    instrument,
+    level,
+    tempos: scaledTempos(piece, range, params.tempoPct),
+    bars: writtenBars(piece, line, range),
+  };
+  return planScore(
+    score,
+    type === 'orchestra'
+      ? {
+          exercise,
+          ...ORCHESTRA,
+          accompaniment: accompanimentOf(piece, line, range),
+        }
+      : { exercise, ...ALONE, accompaniment: [] },
+  );
+}

@@ -1,0 +1,2 @@
+export { deleteKeptFiles as deleteImportedFiles } from '../../Device/files';
+export { loadPiecePlan } from './loadPiece';

@@ -1,0 +1,71 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { deleteKeptFile } from '../../Device/files';
+import { BUNDLED_PIECES } from '../../Model/Pieces/catalogue.generated';
+import { HISTORY } from '../History/refreshHistory';
+import { useRepository } from '../repository';
+import { loadPiece } from './loadPiece';
+
+const PIECES = 'pieces';
+
+/** Has the library, and any open piece, read again after a change. */
+export function refreshPieces(queryClient) {
+  return queryClient.invalidateQueries({ queryKey: [PIECES] });
+}
+
+/** A query for the entries of all pieces, imported and bundled. */
+export function useLibrary() {
+  const repository = useRepository();
+  return useQuery({
+    queryKey: [PIECES, 'library'],
+    queryFn: async () => [
+      ...(await repository.listPieces()),
+      ...BUNDLED_PIECES,
+    ],
+  });
+}
+
+/** The best accuracy on an instrument in %, by piece id, once it is read. */
+export function useBestScores(instrument) {
+  const repository = useRepository();
+  return useQuery({
+    queryKey: [HISTORY, 'bestScores', instrument],
+    queryFn: () => repository.bestScores(instrument),
+  }).data;
+}
+
+/** A query for what `loadPiece` gives. */
+export function usePiece(id) {
+  const repository = useRepository();
+  return useQuery({
+    queryKey: [PIECES, 'piece', id],
+    queryFn: () => loadPiece(repository, id),
+    // A score is too large to compare or to keep around.
+    structuralSharing: false,
+    gcTime: 0,
+  });
+}
+
+function useLibraryChange(mutationFn) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSettled: () => refreshPieces(queryClient),
+  });
+}
+
+/** A mutation that takes {id, title}. */
+export function useRenamePiece() {
+  const repository = useRepository();
+  return useLibraryChange(({ id, title }) => repository.renamePiece(id, title));
+}
+
+/** A mutation that takes the entry of an import. Its sessions stay. */
+export function useDeletePiece() {
+  const repository = useRepository();
+  return useLibraryChange(async ({ id, musicXml }) => {
+    // The file first: a row without one still opens, and can be deleted again.
+    await deleteKeptFile(musicXml);
+    await repository.deletePiece(id);
+  });
+}
