@@ -1,0 +1,71 @@
+import { ActivityIndicator } from 'react-native';
+
+import { RADIUS, themedStyles, useTheme } from '../../Theme';
+import Icon from '../Icon';
+import Label from '../Label';
+import Touchable from '../Touchable';
+
+const useStyles = themedStyles((colors) => ({
+  button: {
+    alignItems: 'center',
+    borderColor: colors.accent,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    flexDirection: 'row',
+    gap: 8,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+  },
+  main: { backgroundColor: colors.accentFill, borderWidth: 2, minHeight: 52 },
+  destructive: { borderColor: colors.off },
+  plain: { borderWidth: 0 },
+  label: { flexShrink: 1 },
+}));
+
+/**
+ * An outlined button.
+ * @param {'main'|'destructive'|'plain'} [props.kind] A screen has one `main`.
+ * @param {string} [props.hint] What a tap does, for screen readers.
+ * @param {boolean} [props.iconOnly] Keeps the label for screen readers alone.
+ * @param {boolean} [props.busy] Shows a spinner and ignores taps.
+ */
+export default function Button({
+  label,
+  hint,
+  icon,
+  iconOnly,
+  kind,
+  busy,
+  disabled,
+  style,
+  ...rest
+}) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = kind === 'destructive' ? 'off' : 'accent';
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      accessibilityHint={hint}
+      disabled={disabled || busy}
+      style={[styles.button, styles[kind], style]}
+      {...rest}
+    >
+      {busy && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {icon && !busy && <Icon name={icon} color={color} />}
+      {!iconOnly && (
+        <Label
+          centered
+          color={color}
+          style={styles.label}
+          variant={kind === 'main' ? 'heading' : 'body'}
+        >
+          {label}
+        </Label>
+      )}
+    </Touchable>
+  );
+}

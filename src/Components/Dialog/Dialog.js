@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+
+import { GUTTER, themedStyles } from '../../Theme';
+import Button from '../Button';
+import Card from '../Card';
+import Label from '../Label';
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { backgroundColor: colors.scrim, flex: 1 },
+  centre: {
+    alignItems: 'center',
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: GUTTER,
+  },
+  card: { gap: 12, maxWidth: 400, width: '100%' },
+}));
+
+/**
+ * A question over the screen, shown for as long as it is rendered.
+ * @param {object[]} [props.actions] Props of the buttons above Cancel.
+ * @param {string} [props.closeLabel] Replaces "Cancel".
+ */
+export default function Dialog({
+  title,
+  message,
+  actions = [],
+  closeLabel,
+  onClose,
+  children,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView
+          contentContainerStyle={styles.centre}
+          keyboardShouldPersistTaps="handled"
+        >
+          <Card style={styles.card}>
+            <Label role="heading" aria-level={2} variant="heading">
+              {title}
+            </Label>
+            {Boolean(message) && <Label color="secondaryText">{message}</Label>}
+            {children}
+            {actions.map((action) => (
+              <Button key={action.label} {...action} />
+            ))}
+            <Button
+              kind="plain"
+              label={closeLabel ?? t('common.cancel')}
+              onPress={onClose}
+            />
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,62 @@
+import { HeaderHeightContext } from '@react-navigation/elements';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER, MAX_CONTENT_WIDTH, themedStyles } from '../../Theme';
+
+const useStyles = themedStyles((colors) => ({
+  page: { backgroundColor: colors.background, flex: 1 },
+  fill: { flex: 1 },
+  column: { alignSelf: 'center', maxWidth: MAX_CONTENT_WIDTH, width: '100%' },
+  content: { flexGrow: 1, gap: GUTTER, padding: GUTTER },
+  footerBar: { borderColor: colors.separator, borderTopWidth: 1 },
+  footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 },
+}));
+
+/**
+ * The frame of a screen: clear of the system's bars and the keyboard, with
+ * its content scrolling above a pinned footer.
+ * @param {React.ReactNode} [props.footer] The main action.
+ * @param {boolean} [props.scrolls] False for content that lays itself out.
+ */
+export default function Page({ children, footer, scrolls = true }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const headerHeight = useContext(HeaderHeightContext) ?? 0;
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const clearance = {
+    paddingTop: Math.max(0, insets.top - headerHeight),
+    paddingBottom: Math.max(0, insets.bottom - tabBarHeight),
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={headerHeight}
+      style={styles.page}
+    >
+      <View style={[styles.fill, clearance]}>
+        {scrolls ? (
+          <ScrollView
+            contentContainerStyle={[styles.column, styles.content]}
+            keyboardDismissMode="interactive"
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer && (
+          <View style={styles.footerBar}>
+            <View style={[styles.column, styles.footer]}>{footer}</View>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

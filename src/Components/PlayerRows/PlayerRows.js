@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+
+import { INSTRUMENTS } from '../../Model/Instruments/instruments';
+import { LEVELS } from '../../Model/Instruments/levels';
+import { settingsForLevel } from '../../Model/Settings/settings';
+import { useSettings, useUpdateSettings } from '../../State/settings';
+import { LANGUAGES } from '../../Translations';
+import Rows from '../Rows';
+
+/**
+ * Instrument, level and language, saved as they change.
+ * @param {'choice'|'picker'} props.kind How instrument and level are offered.
+ */
+export default function PlayerRows({ title, kind }) {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const update = useUpdateSettings();
+
+  function optionsOf(table, area) {
+    return Object.keys(table).map((value) => ({
+      value,
+      label: t(`common.${area}.${value}`),
+    }));
+  }
+
+  function chooseLevel(level) {
+    if (level !== settings.level) {
+      update(settingsForLevel(level));
+    }
+  }
+
+  return (
+    <Rows
+      title={title}
+      note={t('settings.levelNote')}
+      rows={[
+        {
+          kind,
+          id: 'instrument',
+          label: t('settings.instrument'),
+          options: optionsOf(INSTRUMENTS, 'instruments'),
+          value: settings.instrument,
+          onChange: (instrument) => update({ instrument }),
+        },
+        {
+          kind,
+          id: 'level',
+          label: t('settings.level'),
+          options: optionsOf(LEVELS, 'levels'),
+          value: settings.level,
+          onChange: chooseLevel,
+        },
+        {
+          kind: 'picker',
+          id: 'language',
+          label: t('settings.language'),
+          options: Object.entries(LANGUAGES).map(([value, label]) => ({
+            value,
+            label,
+          })),
+          value: settings.language,
+          onChange: (language) => update({ language }),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,120 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { GUTTER, TYPE } from '../../../Theme';
+import { useFormat } from '../../../Translations/useFormat';
+import Button from '../../Button';
+import Label from '../../Label';
+import TextField from '../../TextField';
+import { useNumberDraft } from './useNumberDraft';
+
+const DIGIT_WIDTH = 10;
+const FIELD_PADDING = 6;
+const MIN_DIGITS = 5;
+
+const styles = StyleSheet.create({
+  row: { gap: 4, paddingHorizontal: GUTTER, paddingVertical: 6 },
+  line: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap' },
+  names: { flexGrow: 1, maxWidth: '100%', paddingRight: 4 },
+  controls: { flexDirection: 'row', marginLeft: 'auto', marginRight: -10 },
+  step: { paddingHorizontal: 0 },
+  field: { paddingHorizontal: FIELD_PADDING, textAlign: 'center' },
+});
+
+/**
+ * A number that is typed or stepped. `onChange` only ever gets allowed values.
+ * @param {{min, max, step}} props.limit
+ * @param {string} [props.unit]
+ * @param {object} [props.action] Props of an icon button that replaces − and +.
+ */
+export default function NumberRow({
+  label,
+  unit,
+  detail,
+  value,
+  limit,
+  action,
+  onChange,
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { fontScale } = useWindowDimensions();
+  const draft = useNumberDraft(value, limit, onChange);
+  const { min, max, step } = limit;
+  const isWhole = Number.isInteger(step);
+  const digits = Math.max(MIN_DIGITS, String(max).length);
+  const scale = Math.min(fontScale, TYPE.body.maxScale);
+  const width = digits * DIGIT_WIDTH * scale + 2 * FIELD_PADDING;
+
+  function iconButton({ onPress, ...props }) {
+    function press() {
+      draft.discard();
+      onPress();
+    }
+    return (
+      <Button
+        iconOnly
+        kind="plain"
+        style={styles.step}
+        onPress={press}
+        {...props}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.line}>
+        <View style={styles.names}>
+          <Label>{label}</Label>
+          {Boolean(unit) && (
+            <Label variant="caption" color="secondaryText">
+              {unit}
+            </Label>
+          )}
+        </View>
+        <View style={styles.controls}>
+          {!action &&
+            iconButton({
+              icon: 'remove',
+              label: t('common.decrease', { label }),
+              disabled: value <= min,
+              onPress: () => onChange(Math.max(min, value - step)),
+            })}
+          <TextField
+            selectTextOnFocus
+            label={label}
+            accessibilityHint={unit}
+            inputMode={isWhole ? 'numeric' : 'decimal'}
+            style={[styles.field, { width }]}
+            value={draft.text ?? format.exact(value)}
+            onChangeText={draft.type}
+            onBlur={draft.finish}
+          />
+          {iconButton(
+            action ?? {
+              icon: 'add',
+              label: t('common.increase', { label }),
+              disabled: value >= max,
+              onPress: () => onChange(Math.min(max, value + step)),
+            },
+          )}
+        </View>
+      </View>
+      {draft.isRefused && (
+        <Label role="alert" variant="caption" color="off">
+          {t(isWhole ? 'common.allowedWhole' : 'common.allowedSteps', {
+            min: format.exact(min),
+            max: format.exact(max),
+            step: format.exact(step),
+          })}
+        </Label>
+      )}
+      {Boolean(detail) && (
+        <Label variant="caption" color="secondaryText">
+          {detail}
+        </Label>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+
+import { isAllowed, parseNumber } from '../../../Model/Settings/limits';
+
+const IDLE = { text: null, before: null, isRefused: false };
+
+/**
+ * Holds the text of a number field while it is typed. An allowed number takes
+ * effect at once, as a phone's keypad may have no Done key. Any other text
+ * puts back the value from before the typing, so that 300 doesn't leave 30.
+ */
+export function useNumberDraft(value, limit, onChange) {
+  const [draft, setDraft] = useState(IDLE);
+
+  function type(text) {
+    const before = draft.before ?? value;
+    const number = parseNumber(text);
+    const next = isAllowed(number, limit) ? number : before;
+    // An empty field or too small a number may only be unfinished.
+    const mayGrow = text.trim() === '' || number < limit.min;
+    setDraft({ text, before, isRefused: !mayGrow && next !== number });
+    if (next !== value) {
+      onChange(next);
+    }
+  }
+
+  function finish() {
+    if (draft.text !== null) {
+      const isRefused = !isAllowed(parseNumber(draft.text), limit);
+      setDraft({ ...IDLE, isRefused });
+    }
+  }
+
+  return { ...draft, type, finish, discard: () => setDraft(IDLE) };
+}

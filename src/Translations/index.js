@@ -1,0 +1,33 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import texts from './texts';
+
+/** Each language under its own name. */
+export const LANGUAGES = {
+  de: 'Deutsch',
+  en: 'English',
+  es: 'Español',
+  fr: 'Français',
+  it: 'Italiano',
+};
+
+i18next.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  resources: Object.fromEntries(
+    Object.entries(texts).map(([language, translation]) => [
+      language,
+      { translation },
+    ]),
+  ),
+  // Text is only ever drawn as text. A title that a player typed must not be
+  // read as a placeholder either.
+  interpolation: { escapeValue: false, skipOnVariables: true },
+});
+
+export default i18next;
