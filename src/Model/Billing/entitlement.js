@@ -1,0 +1,31 @@
+/** How long PRO outlasts its expiry while the store can't be asked. */
+const GRACE_MS = 7 * 24 * 60 * 60 * 1000;
+
+/**
+ * What to keep of an answer from the store.
+ * @param {?{isPro, productId, expiresAt}} answer Null if nothing is owned.
+ * @param {number} now Epoch ms.
+ */
+export function entitlementFrom(answer, now) {
+  return {
+    isPro: answer?.isPro ?? false,
+    productId: answer?.productId ?? null,
+    expiresAt: answer?.expiresAt ?? null,
+    lastCheckedAt: now,
+  };
+}
+
+/**
+ * When PRO ends unless the store says otherwise first, in epoch ms. A store
+ * that still grants PRO after the expiry date, as in its own grace period for
+ * a failed payment, is believed from that answer on.
+ */
+export function proEndsAt(entitlement) {
+  if (!entitlement?.isPro) {
+    return -Infinity;
+  }
+  const { expiresAt, lastCheckedAt } = entitlement;
+  return expiresAt === null
+    ? Infinity
+    : Math.max(expiresAt, lastCheckedAt) + GRACE_MS;
+}

@@ -1,0 +1,6 @@
+import Progress from '../Screens/Progress';
+import { createTabStack } from './createTabStack';
+
+export default createTabStack({
+  Progress: () => Progress,
+});

@@ -1,0 +1,73 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import { StatusBar } from 'react-native';
+
+import AudioDelay from '../Screens/AudioDelay';
+import Metronome from '../Screens/Metronome';
+import Onboarding from '../Screens/Onboarding';
+import Paywall from '../Screens/Paywall';
+import Session from '../Screens/Session';
+import SessionResult from '../Screens/SessionResult';
+import { useSetting } from '../State/settings';
+import { useTheme } from '../Theme';
+import Tabs from './Tabs';
+import { useStackOptions } from './useStackOptions';
+
+const Stack = createStackNavigator();
+
+const NO_HEADER = { headerShown: false };
+// A swipe with the bow hand must not end a session.
+const FULL_SCREEN = { ...NO_HEADER, gestureEnabled: false };
+
+function navigationTheme({ dark, colors }) {
+  return {
+    dark,
+    fonts: DefaultTheme.fonts,
+    colors: {
+      background: colors.background,
+      border: colors.separator,
+      card: colors.surface,
+      notification: colors.off,
+      primary: colors.accent,
+      text: colors.text,
+    },
+  };
+}
+
+/** Onboarding or the tabs, and the screens that cover the tab bar. */
+export default function RootStack() {
+  const theme = useTheme();
+  const isOnboarded = useSetting('onboarded');
+  const screenOptions = useStackOptions();
+  return (
+    <NavigationContainer theme={useMemo(() => navigationTheme(theme), [theme])}>
+      <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+      <Stack.Navigator screenOptions={screenOptions}>
+        {isOnboarded ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} options={NO_HEADER} />
+            <Stack.Screen
+              name="Session"
+              getComponent={() => Session}
+              options={FULL_SCREEN}
+            />
+            <Stack.Screen
+              name="SessionResult"
+              getComponent={() => SessionResult}
+            />
+            <Stack.Screen name="Metronome" getComponent={() => Metronome} />
+            <Stack.Screen name="Paywall" getComponent={() => Paywall} />
+            <Stack.Screen name="AudioDelay" getComponent={() => AudioDelay} />
+          </>
+        ) : (
+          <Stack.Screen
+            name="Onboarding"
+            getComponent={() => Onboarding}
+            options={NO_HEADER}
+          />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

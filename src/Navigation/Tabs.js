@@ -1,0 +1,57 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+
+import Icon from '../Components/Icon';
+import { useTheme } from '../Theme';
+import FingerboardStack from './FingerboardStack';
+import PracticeStack from './PracticeStack';
+import ProgressStack from './ProgressStack';
+import SettingsStack from './SettingsStack';
+import TunerStack from './TunerStack';
+
+const Tab = createBottomTabNavigator();
+
+const TABS = [
+  { name: 'PracticeTab', icon: 'musical-notes', stack: PracticeStack },
+  { name: 'TunerTab', icon: 'speedometer', stack: TunerStack },
+  { name: 'FingerboardTab', icon: 'hand-left', stack: FingerboardStack },
+  { name: 'ProgressTab', icon: 'stats-chart', stack: ProgressStack },
+  { name: 'SettingsTab', icon: 'settings', stack: SettingsStack },
+];
+
+function tabIcon(name) {
+  return ({ focused }) =>
+    focused ? (
+      <Icon name={name} size={24} />
+    ) : (
+      <Icon name={`${name}-outline`} size={24} color="secondaryText" />
+    );
+}
+
+/** The five tabs. */
+export default function Tabs() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarAllowFontScaling: false,
+        tabBarInactiveTintColor: colors.secondaryText,
+      }}
+    >
+      {TABS.map(({ name, icon, stack }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={stack}
+          options={{
+            title: t(`common.tabs.${name}`),
+            tabBarAccessibilityLabel: t(`common.tabs.${name}`),
+            tabBarIcon: tabIcon(icon),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

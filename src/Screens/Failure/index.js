@@ -1,0 +1,2 @@
+export { default } from './Failure';
+export { default as FailureBoundary } from './FailureBoundary';

@@ -1,0 +1,82 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import Button from '../../Components/Button';
+import Label from '../../Components/Label';
+import Page from '../../Components/Page';
+import Rows from '../../Components/Rows';
+import { isStandIn } from '../../Device/billing';
+import { useIsPro, useProducts, useStore } from '../../State/Pro';
+import { useTheme } from '../../Theme';
+
+const BENEFITS = [
+  { name: 'import', icon: 'document-attach-outline' },
+  { name: 'parts', icon: 'musical-notes-outline' },
+  { name: 'scores', icon: 'stats-chart-outline' },
+];
+
+/** What PRO gives and costs. It closes once the player has PRO. */
+export default function Paywall({ navigation }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const products = useProducts();
+  const { waitingFor, buy, restore } = useStore();
+  const isPro = useIsPro();
+  const isFocused = useIsFocused();
+
+  useEffect(
+    function returnWithPro() {
+      if (isPro && isFocused) {
+        navigation.goBack();
+      }
+    },
+    [isPro, isFocused, navigation],
+  );
+
+  return (
+    <Page>
+      <Label role="heading" aria-level={2} variant="title" centered>
+        {t('pro.headline')}
+      </Label>
+      <Rows
+        note={t('pro.restIsFree')}
+        rows={BENEFITS.map(({ name, icon }) => ({
+          kind: 'text',
+          icon,
+          label: t(`pro.benefits.${name}`),
+        }))}
+      />
+      {products.isFetching && (
+        <ActivityIndicator
+          aria-label={t('pro.loading')}
+          color={colors.accent}
+        />
+      )}
+      {products.isError && !products.isFetching && (
+        <Button label={t('pro.loadAgain')} onPress={() => products.refetch()} />
+      )}
+      {products.data?.map(({ productId, price, period }) => (
+        <Button
+          key={productId}
+          kind="main"
+          label={t(`pro.buy.${period}`, { price })}
+          busy={waitingFor === productId}
+          disabled={waitingFor !== null}
+          onPress={() => buy(productId)}
+        />
+      ))}
+      <Button
+        kind="plain"
+        label={t('pro.restore')}
+        busy={waitingFor === 'restore'}
+        disabled={waitingFor !== null}
+        onPress={restore}
+      />
+      <Label variant="caption" color="secondaryText" centered>
+        {t(isStandIn ? 'pro.nothingCharged' : 'pro.terms')}
+      </Label>
+    </Page>
+  );
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Rows from '../../../../Components/Rows';
+import { useIsPro, useStore } from '../../../../State/Pro';
+
+/** Whether the player has PRO, and the ways to get it. */
+export default function SubscriptionRows() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isPro = useIsPro();
+  const { waitingFor, restore } = useStore();
+  return (
+    <Rows
+      title={t('pro.subscription')}
+      rows={[
+        {
+          kind: 'text',
+          label: t('pro.status'),
+          value: t(isPro ? 'pro.active' : 'pro.free'),
+        },
+        !isPro && {
+          kind: 'link',
+          label: t('pro.get'),
+          color: 'accent',
+          onPress: () => navigation.navigate('Paywall'),
+        },
+        {
+          kind: 'link',
+          label: t('pro.restore'),
+          color: 'accent',
+          trailingIcon: null,
+          busy: waitingFor !== null,
+          onPress: restore,
+        },
+      ]}
+    />
+  );
+}

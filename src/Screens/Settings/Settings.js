@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import { version } from '../../../package.json';
+import Page from '../../Components/Page';
+import PlayerRows from '../../Components/PlayerRows';
+import Rows from '../../Components/Rows';
+import TuningRows from '../../Components/TuningRows';
+import { LIMITS } from '../../Model/Settings/limits';
+import { useSettings, useUpdateSettings } from '../../State/settings';
+import { useFormat } from '../../Translations/useFormat';
+import DataRows from './Components/DataRows';
+import SubscriptionRows from './Components/SubscriptionRows';
+
+/** Every setting, as a grouped list. */
+export default function Settings({ navigation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { defaultBpm, audioDelayMs } = useSettings();
+  const update = useUpdateSettings();
+
+  return (
+    <Page>
+      <PlayerRows kind="picker" title={t('settings.player')} />
+      <TuningRows title={t('settings.tuning')} />
+      <Rows
+        title={t('settings.timing')}
+        rows={[
+          {
+            kind: 'number',
+            label: t('settings.defaultTempo'),
+            unit: t('common.units.bpm'),
+            limit: LIMITS.bpm,
+            value: defaultBpm,
+            onChange: (bpm) => update({ defaultBpm: bpm }),
+          },
+          {
+            kind: 'link',
+            label: t('common.screens.AudioDelay'),
+            value:
+              audioDelayMs === null
+                ? t('settings.notMeasured')
+                : `${format.number(audioDelayMs)} ${t('common.units.ms')}`,
+            onPress: () => navigation.navigate('AudioDelay'),
+          },
+        ]}
+      />
+      <SubscriptionRows />
+      <DataRows />
+      <Rows
+        title={t('settings.about')}
+        rows={[
+          {
+            kind: 'link',
+            label: t('common.screens.Licences'),
+            onPress: () => navigation.navigate('Licences'),
+          },
+          { kind: 'text', label: t('settings.version'), value: version },
+        ]}
+      />
+    </Page>
+  );
+}

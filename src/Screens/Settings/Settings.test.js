@@ -1,0 +1,60 @@
+import { screen } from '@testing-library/react-native';
+
+import { enter, pick, renderScreen, tap } from '../../../jest/render';
+import { fakeDatabase } from '../../Device/testing/fakeDevice';
+import Settings from './Settings';
+
+test('a level sets its tolerance and tempo', async () => {
+  const { repository } = await renderScreen(Settings);
+  await pick('Instrument', 'Cello');
+  await pick('Level', 'Advanced');
+  expect(await repository.loadSettings()).toMatchObject({
+    instrument: 'cello',
+    level: 'advanced',
+    toleranceCents: 8,
+    defaultBpm: 88,
+  });
+});
+
+test.each(['442,5', '442.5', ' 442.5 '])(
+  '"%s" is saved as 442.5',
+  async (text) => {
+    const { repository } = await renderScreen(Settings);
+    await enter('Reference A', text);
+    expect((await repository.loadSettings()).referenceHz).toBe(442.5);
+  },
+);
+
+test.each([
+  ['Reference A', '414', /from 415 to 466, in steps of 0.5/],
+  ['Reference A', '442.3', /from 415 to 466, in steps of 0.5/],
+  ['Tolerance', '21', /from 1 to 20/],
+  ['Tolerance', '5x', /from 1 to 20/],
+  ['Default tempo', '300', /from 30 to 240/],
+])('%s refuses %s with the allowed range', async (label, text, message) => {
+  const { repository } = await renderScreen(Settings);
+  const before = await repository.loadSettings();
+  await enter(label, text);
+  expect(screen.getByRole('alert')).toHaveTextContent(message);
+  expect(await repository.loadSettings()).toEqual(before);
+});
+
+test('the buttons step a number, and stop at its limit', async () => {
+  const { repository } = await renderScreen(Settings);
+  await tap('Increase: Reference A');
+  expect((await repository.loadSettings()).referenceHz).toBe(440.5);
+  expect(
+    screen.getByRole('button', { name: 'Increase: Tolerance' }),
+  ).toBeDisabled();
+});
+
+test('a failed save says so, and the retry saves it', async () => {
+  const { repository } = await renderScreen(Settings);
+  fakeDatabase.writeFailure = new Error('disk full');
+  await tap('Increase: Default tempo');
+  expect(screen.getByText(/could not be saved/)).toBeVisible();
+
+  fakeDatabase.writeFailure = null;
+  await tap('Try again');
+  expect((await repository.loadSettings()).defaultBpm).toBe(61);
+});

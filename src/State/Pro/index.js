@@ -1,0 +1,2 @@
+export { useIsPro } from './entitlement';
+export { useProducts, useStore } from './useStore';

@@ -1,0 +1,70 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getProducts, purchase, restore } from '../../Device/billing';
+import { useToast } from '../toast';
+import { useAcceptAnswer } from './entitlement';
+
+function outcomeOf(error) {
+  return ['cancelled', 'pending', 'timeout'].includes(error.code)
+    ? error.code
+    : 'failed';
+}
+
+/** The subscriptions on offer, as a query. A failure also shows a toast. */
+export function useProducts() {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const products = useQuery({
+    queryKey: ['products'],
+    queryFn: getProducts,
+    // Prices are the store's to change.
+    gcTime: 0,
+  });
+  const { error } = products;
+  useEffect(
+    function reportFailure() {
+      if (error) {
+        toast(t(`pro.outcomes.${outcomeOf(error)}`));
+      }
+    },
+    [error, t, toast],
+  );
+  return products;
+}
+
+/**
+ * Buying and restoring, one at a time, each ending in a toast.
+ * `waitingFor` is the product id or 'restore' while the store works.
+ */
+export function useStore() {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const acceptAnswer = useAcceptAnswer();
+  const [waitingFor, setWaitingFor] = useState(null);
+  const isAsking = useRef(false);
+
+  async function ask(subject, request) {
+    if (isAsking.current) {
+      return;
+    }
+    isAsking.current = true;
+    setWaitingFor(subject);
+    const outcome = await request().then((answer) => {
+      acceptAnswer(answer);
+      return answer ? 'active' : 'nothingToRestore';
+    }, outcomeOf);
+    isAsking.current = false;
+    setWaitingFor(null);
+    if (outcome !== 'cancelled') {
+      toast(t(`pro.outcomes.${outcome}`));
+    }
+  }
+
+  return {
+    waitingFor,
+    buy: (productId) => ask(productId, () => purchase(productId)),
+    restore: () => ask('restore', restore),
+  };
+}

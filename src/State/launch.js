@@ -1,0 +1,37 @@
+import { openDatabase } from '../Device/database';
+import { deviceLanguage } from '../Device/locale';
+import { firstSettings } from '../Model/Settings/settings';
+import { openRepository } from '../Storage/openRepository';
+import i18next, { LANGUAGES } from '../Translations';
+
+async function readStored(database, language) {
+  const repository = await openRepository(database);
+  // A full disk must not lock the player out. The next launch tries again.
+  await repository.recoverSessions().catch(() => {});
+  const [settings, entitlement] = await Promise.all([
+    repository.loadSettings(),
+    repository.loadEntitlement(),
+  ]);
+  return {
+    repository,
+    settings: settings ?? firstSettings(language),
+    entitlement,
+  };
+}
+
+/** Opens the database and reads what the first screen needs. */
+export async function launch() {
+  // A failure is reported in the device's language.
+  const language = deviceLanguage(Object.keys(LANGUAGES));
+  await i18next.changeLanguage(language);
+
+  const database = await openDatabase();
+  try {
+    const stored = await readStored(database, language);
+    await i18next.changeLanguage(stored.settings.language);
+    return stored;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
