@@ -9,8 +9,8 @@ import { optionsWhere } from './options.js';
 
 /** Melodic minor is left out, as it only exists as a run up or down. */
 export const RANDOM_MODES = MODES.filter((mode) => mode !== 'melodicMinor');
-export const NOTE_COUNT = { min: 8, max: 64 };
-export const SEED = { min: 0, max: 999999 };
+export const NOTE_COUNT = { min: 8, max: 64, step: 1 };
+export const SEED = { min: 0, max: 999999, step: 1 };
 
 // With fewer notes than this to choose from, nothing is left to chance.
 const FEWEST_PITCHES = 3;

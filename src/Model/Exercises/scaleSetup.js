@@ -1,23 +1,26 @@
 import { INSTRUMENTS } from '../Instruments/instruments.js';
 import { LEVELS } from '../Instruments/levels.js';
 import { placesInPosition } from '../Instruments/placements.js';
-import { FIRST_POSITION, positionsOf } from '../Instruments/positions.js';
+import {
+  FIRST_POSITION,
+  HALF_POSITION,
+  positionsOf,
+} from '../Instruments/positions.js';
 import { keyInMode } from '../Music/keys.js';
 import { midiOf } from '../Music/spelling.js';
-import { isLongEnough } from './audibility.js';
+import { fastestBpm } from './audibility.js';
 import { nearestPossible, optionsWhere } from './options.js';
 
 const OCTAVE_COUNTS = [1, 2, 3];
 const OCTAVE_NUMBERS = [1, 2, 3, 4, 5, 6];
 const NOTE_VALUES = [4, 2, 1, 0.5, 0.25];
-const MS_IN_MINUTE = 60000;
 
 function defaultChoices({ level, defaultBpm }) {
   return {
     key: 'C',
     mode: 'major',
     octaves: 1,
-    position: FIRST_POSITION,
+    position: null, // first, or half where that reaches a lower tonic
     startOctave: null, // the lowest that the position reaches
     direction: 'up',
     noteValue: 1,
@@ -42,7 +45,12 @@ function startOf(instrument, key, wanted) {
     (position) => octaveNumbers.some((octave) => liesIn(position, octave)),
     'noTonicInPosition',
   );
-  const position = nearestPossible(positions, wanted.position);
+  const [lowest] = octaveNumbers;
+  const usual =
+    liesIn(HALF_POSITION, lowest) && !liesIn(FIRST_POSITION, lowest)
+      ? HALF_POSITION
+      : FIRST_POSITION;
+  const position = nearestPossible(positions, wanted.position ?? usual);
   const startOctaves = optionsWhere(
     octaveNumbers,
     (octave) => liesIn(position, octave),
@@ -79,10 +87,12 @@ export function scaleSetup(settings, choices = {}) {
     ),
     noteValue: optionsWhere(
       NOTE_VALUES,
-      (value) => isLongEnough(tonic, (value * MS_IN_MINUTE) / wanted.bpm),
+      (value) => wanted.bpm <= fastestBpm(tonic, value),
       'tooShort',
     ),
   };
+  // Without a tempo, note lengths mean nothing, and quarters are plainest.
+  const noteValue = wanted.pacing === 'waiting' ? 1 : wanted.noteValue;
   const params = {
     ...wanted,
     key,
@@ -90,7 +100,7 @@ export function scaleSetup(settings, choices = {}) {
     position: start.position,
     startOctave: start.startOctave,
     octaves: nearestPossible(options.octaves, wanted.octaves),
-    noteValue: nearestPossible(options.noteValue, wanted.noteValue),
+    noteValue: nearestPossible(options.noteValue, noteValue),
   };
   return { exercise: { type: 'scale', instrument, params }, options };
 }

@@ -1,4 +1,4 @@
-const MS_IN_MINUTE = 60000;
+export const MS_IN_MINUTE = 60000;
 
 /**
  * Turns musical time into clock time.

@@ -58,8 +58,9 @@ function extendWays(instrument, ways, options) {
  * @param {{position?: number}} [options] Where the hand starts and stays until
  *   the notes run out. Without it the hand keeps as near first position as is
  *   comfortable.
- * @returns {({string: number, finger: number, position: number}|null)[]} One
- *   entry a note; null for a note outside the instrument's range.
+ * @returns {({string: number, finger: number, position: number,
+ *   shifted: boolean}|null)[]} One entry a note; null for a note outside the
+ *   instrument's range. `shifted` says that the hand moved to reach it.
  */
 export function fingerLine(instrument, spellings, { position } = {}) {
   const effortOf = noteEffort(instrument, position ?? FIRST_POSITION);
@@ -95,7 +96,12 @@ export function fingerLine(instrument, spellings, { position } = {}) {
   let way = ways?.reduce((a, b) => (b.effort < a.effort ? b : a));
   for (; way; way = way.before) {
     const { string, finger, hand } = way.placement;
-    fingering[playable.pop()] = { string, finger, position: hand.position };
+    fingering[playable.pop()] = {
+      string,
+      finger,
+      position: hand.position,
+      shifted: hand.base !== (way.before?.placement.hand ?? hand).base,
+    };
   }
   return fingering;
 }

@@ -6,10 +6,9 @@ import { HALF_POSITION } from './positions.js';
  *
  * @typedef {object} Hand
  * @property {number} position
- * @property {number} base The first finger's stop.
- * @property {number} [pivot] The second finger's stop, where the hand can open
- *   or close around it without a shift.
- * @property {number} strain What each note costs in this hand; see effort.js.
+ * @property {number} base The first finger's stop at rest. Hands with the same
+ *   base differ only in shape, so no shift lies between them.
+ * @property {boolean} [extended] A cellist's hand, opened by a semitone.
  * @property {Reach[]} reaches
  *
  * @typedef {object} Reach
@@ -60,8 +59,6 @@ function violinHand(firstLetter) {
   return {
     position: firstLetter || HALF_POSITION,
     base: Math.max(1, (12 * firstLetter) / 7),
-    // Players learn, and find, the odd positions first.
-    strain: firstLetter % 2 === 0 ? 0.2 : 0,
     reaches,
   };
 }
@@ -71,7 +68,6 @@ function spacedHand(position, base, spacing, fingers = [1, 2, 3, 4]) {
   return {
     position,
     base,
-    strain: 0,
     reaches: spacing.map((offset, index) => ({
       finger: fingers[index],
       stop: base + offset,
@@ -86,16 +82,16 @@ const THREE_FINGER_SPACINGS = [
   [0, 2, 3],
   [0, 2, 4],
 ];
-const FIRST_THUMB_BASE = 14; // The thumb is then on the octave harmonic.
 const ABOVE_THE_NECK = 8;
+// Thumb position, with the thumb on the octave harmonic.
+const THUMB_REACH = { finger: THUMB, stop: 12 };
 
 function threeFingerHands(position, base) {
   return THREE_FINGER_SPACINGS.map((spacing) => {
     const hand = spacedHand(position, base, spacing);
-    const thumb = { finger: THUMB, stop: base - 2, stretch: true };
-    return base < FIRST_THUMB_BASE
-      ? hand
-      : { ...hand, reaches: [...hand.reaches, thumb] };
+    return base === THUMB_REACH.stop + 2
+      ? { ...hand, reaches: [...hand.reaches, THUMB_REACH] }
+      : hand;
   });
 }
 
@@ -106,27 +102,22 @@ const BASS_POSITIONS = [HALF_POSITION, 1, 2, 2.5, 3, 3.5, 4, 5, 5.5, 6, 6.5, 7];
 const LAST_FOUR_FINGER_CELLO_BASE = 7;
 const FIRST_BASS_BASE_WITH_THIRD_FINGER = 10;
 
-function extendedCelloHand(position, base) {
-  const hand = spacedHand(position, base, [0, 2, 3, 4]);
-  return {
-    ...hand,
-    pivot: base + 2,
-    strain: 0.15,
-    reaches: hand.reaches.map((reach) => ({ ...reach, extended: true })),
-  };
-}
+// An extension puts a tone between the first two fingers.
+const FORWARD_EXTENSION = [0, 2, 3, 4];
+const BACKWARD_EXTENSION = [-1, 1, 2, 3];
 
 function celloHands(base) {
   const position = CELLO_POSITIONS[base - 1] ?? ABOVE_THE_NECK;
   if (base > LAST_FOUR_FINGER_CELLO_BASE) {
     return threeFingerHands(position, base);
   }
-  return [
-    { ...spacedHand(position, base, [0, 1, 2, 3]), pivot: base + 1 },
-    extendedCelloHand(position, base),
-    // The backward extension: only the first finger leaves the position.
-    ...(base > 1 ? [extendedCelloHand(position, base - 1)] : []),
-  ];
+  const extensions = [FORWARD_EXTENSION, BACKWARD_EXTENSION]
+    .filter(([first]) => base + first > 0)
+    .map((spacing) => ({
+      ...spacedHand(position, base, spacing),
+      extended: true,
+    }));
+  return [spacedHand(position, base, [0, 1, 2, 3]), ...extensions];
 }
 
 function bassHands(base) {

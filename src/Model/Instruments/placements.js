@@ -13,7 +13,6 @@ import { FIRST_POSITION } from './positions.js';
  * @property {number} stop Semitones above the open string.
  * @property {number} finger 0 for an open string.
  * @property {boolean} [stretch] The finger leaves the hand's resting shape.
- * @property {boolean} [extended] The cellist's hand is opened by a semitone.
  * @property {boolean} [respelled] The finger is meant for another letter.
  */
 
@@ -34,7 +33,6 @@ function placementsOnString(hands, spelling, open, string) {
         stop,
         finger: reach.finger,
         stretch: Boolean(reach.stretch),
-        extended: Boolean(reach.extended),
         respelled: (reach.letter ?? letter) !== letter,
       }))
       .filter(({ stretch, respelled }) => !(stretch && respelled)),
@@ -64,8 +62,9 @@ export function placementsOf(instrument, spelling) {
   return known.get(key);
 }
 
-function awkwardness({ stretch, extended, respelled, finger }) {
-  return 20 * Boolean(respelled) + 10 * Boolean(stretch || extended) + finger;
+function awkwardness({ hand, stretch, respelled, finger }) {
+  const isStrained = Boolean(stretch || hand.extended);
+  return 20 * Boolean(respelled) + 10 * isStrained + finger;
 }
 
 /**
@@ -83,10 +82,10 @@ export function placesInPosition(instrument, spelling, position) {
     .sort((a, b) => a.string - b.string || awkwardness(a) - awkwardness(b));
   return inPosition
     .filter(({ string }, index) => string !== inPosition[index - 1]?.string)
-    .map(({ string, stop, finger, stretch, extended }) => ({
+    .map(({ hand, string, stop, finger, stretch }) => ({
       string,
       stop,
       finger,
-      stretch: Boolean(stretch || extended),
+      stretch: finger > 0 && Boolean(stretch || hand.extended),
     }));
 }

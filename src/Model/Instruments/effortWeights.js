@@ -1,0 +1,64 @@
+// What a fingering costs, in arbitrary units; an ordinary shift is about 3.
+// The weights are set so that scales come out with their usual fingerings,
+// which fingerLine.test.js holds.
+const COMMON = {
+  // For a note:
+  fourthFinger: 0, // against an open string or a stronger finger
+  thumb: 1,
+  stretch: 1,
+  extension: 0.35,
+  respelled: 0.9,
+  evenPosition: 0,
+  openStringInPosition: 6, // it defeats the purpose of practising a position
+  awayFromHome: 0.25,
+  perSemitoneFromHome: 0.04,
+  perSemitoneUpLowString: 0.2, // past the octave, where they sound dull
+  // From one note to the next:
+  crossing: 0.2,
+  skippedString: 0.8,
+  crossingAgainstTheLine: 3,
+  slide: 2.5, // one finger for two notes on a string
+  hop: 1.5, // one finger for two notes on different strings
+  bar: 0.5, // the same, straight across
+  reshape: 0.3,
+  creep: 5, // reshaping under the upper fingers, in place of a shift
+  // For a shift:
+  shift: 3,
+  shiftOverOpenString: 2,
+  perSemitoneShifted: 0.12,
+  shiftWithCrossing: 1,
+  shiftWithoutFirstFinger: 1.5,
+  shiftByLowerFinger: [0, 0, 0, 0, 0, 0],
+};
+
+const VIOLIN = {
+  ...COMMON,
+  fourthFinger: 0.3,
+  evenPosition: 0.35, // players learn, and find, the odd ones first
+  slide: 2,
+  shift: 2.5,
+  shiftOverOpenString: 4,
+  shiftWithCrossing: 2,
+  shiftWithoutFirstFinger: 2,
+  shiftByLowerFinger: [0, 0.6, 0, 1.2, 3],
+};
+
+const LARGE_BOWED = {
+  ...COMMON,
+  perSemitoneUpLowString: 1,
+  hop: 3,
+  bar: 1,
+  slide: 5,
+};
+
+export const EFFORT_WEIGHTS = {
+  violin: VIOLIN,
+  viola: VIOLIN,
+  cello: { ...LARGE_BOWED, thumb: 4, perSemitoneFromHome: 0.1 },
+  doubleBass: {
+    ...LARGE_BOWED,
+    openStringInPosition: 3,
+    shiftWithoutFirstFinger: 0.8,
+  },
+  guitar: { ...COMMON, fourthFinger: 0.1, bar: 1, skippedString: 0.2 },
+};
