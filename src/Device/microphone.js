@@ -14,8 +14,8 @@ async function openInput({ onChunk, onInterrupted }) {
   ];
 
   async function close() {
-    subscriptions.forEach((subscription) => subscription.remove());
     await AudioRecord.stop();
+    subscriptions.forEach((subscription) => subscription.remove());
   }
 
   try {
