@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">IntonationTrainer</string>
+    <string name="app_name">Intonation</string>
 </resources>
