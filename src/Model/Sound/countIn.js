@@ -13,7 +13,7 @@ const FEWEST_CLICKS = 2;
  */
 export function countInFor({ beats, countInBars }, fromMs) {
   const begun = beats.filter(({ ms }) => ms <= fromMs + SAME_MS);
-  const { ms, beat, beatsInBar, durationMs } = begun.pop() ?? beats[0];
+  const { ms, beat, beatsInBar, durationMs } = begun.pop();
   const last = Math.floor((fromMs - SAME_MS - ms) / durationMs);
   const isOnBeat = ms + (last + 1) * durationMs <= fromMs + SAME_MS;
   const length =

@@ -30,21 +30,19 @@ function addEvidence(totals, evidence) {
  * the microphone. It stops working once it is sure, or the count-in is over.
  *
  * @param {object} options
- * @param {() => number | null} options.polledStartMs The stream time at which
- *   the player says that the backing started, once it has said so.
+ * @param {object} options.anchor The playback's, which says where to look.
  * @param {(streamMs: number) => void} options.onFound Called at most once,
  *   with the stream time at which the backing's start was heard.
  */
-export function createCountInFinder(options) {
-  const { backing, sampleRate, polledStartMs, onFound } = options;
+export function createCountInFinder({ backing, sampleRate, anchor, onFound }) {
   const baseband = createBaseband(sampleRate);
   const perMs = baseband.rate / 1000;
 
   function* search() {
-    while (polledStartMs() === null) {
+    while (!anchor.isTrusted()) {
       yield;
     }
-    const earliestMs = polledStartMs() - EARLIEST_MS;
+    const earliestMs = anchor.startMs() - EARLIEST_MS;
     const totals = new Float32Array(WINDOW);
     let needed = NEEDED;
     for (const { ms, click } of backing.countIn) {

@@ -1,6 +1,9 @@
 // Five seconds of polls: drift within them is under a millisecond.
 const POLLS_KEPT = 50;
 
+// The first few polls can be far out, while chunks are still arriving unevenly.
+const POLLS_TO_TRUST = 5;
+
 // A position is always a little old when it arrives, so the smallest offsets
 // are the true ones. The very smallest may be a player's glitch.
 const QUANTILE = 0.2;
@@ -61,6 +64,8 @@ export function createPlaybackAnchor(clock) {
     reportPosition,
     /** The stream time of the sound's start; null before the first position. */
     startMs: () => startMs,
+    /** Whether it is near enough to search for the count-in by. */
+    isTrusted: () => offsets.length >= POLLS_TO_TRUST,
     /** Whether more polls would no longer make it more exact. */
     isSettled: () => offsets.length === POLLS_KEPT,
   };

@@ -1,3 +1,4 @@
+import { createEchoFilter } from '../Echo/createEchoFilter.js';
 import { createScorer } from '../Scoring/createScorer.js';
 import { LIMITS } from '../Settings/limits.js';
 import { SAME_MS } from '../Sound/countIn.js';
@@ -36,6 +37,7 @@ export function createTimedRun({
   ...scoring
 }) {
   const { sampleRate } = scoring;
+  const { partials } = backing;
   const isAhead = ({ onsetMs }) => onsetMs >= backing.fromMs - SAME_MS;
   const anchor = createPlaybackAnchor(clock);
   let samples = 0;
@@ -43,6 +45,8 @@ export function createTimedRun({
   // Kept from when the count-in is found until the delay is final.
   let heardStartMs = null;
   let originMs = null;
+  // Only needed once the loudspeaker is known to be in use.
+  let echo = null;
 
   const scorer = createScorer({
     ...scoring,
@@ -50,15 +54,23 @@ export function createTimedRun({
     notes: plan.notes.filter(isAhead),
     unscored: plan.unscored.filter(isAhead),
     clicksMs: backing.clicksMs,
+    isOwnSound: (reading) => echo !== null && echo.isOwnSound(reading),
   });
   scorer.setOrigin(Infinity);
 
   const finder = createCountInFinder({
     backing,
     sampleRate,
-    polledStartMs: anchor.startMs,
-    onFound(streamMs) {
-      heardStartMs = streamMs;
+    anchor,
+    onFound(startMs) {
+      heardStartMs = startMs;
+      if (partials.length > 0) {
+        echo = createEchoFilter({
+          partials,
+          sampleRate,
+          longestChunk: LONGEST_CHUNK,
+        });
+      }
       placeOrigin();
     },
   });
@@ -89,9 +101,10 @@ export function createTimedRun({
     anchor.reportStream((1000 * (samples + chunk.length)) / sampleRate);
     for (let at = 0; at < chunk.length; at += LONGEST_CHUNK) {
       const piece = chunk.subarray(at, at + LONGEST_CHUNK);
-      samples += piece.length;
       finder.push(piece);
-      scorer.push(piece);
+      const heard = echo?.clean(piece, streamMs() - originMs) ?? piece;
+      samples += piece.length;
+      scorer.push(heard);
     }
   }
 
