@@ -16,6 +16,7 @@ const useStyles = themedStyles((colors) => ({
   fret: { borderBottomColor: colors.muted, borderBottomWidth: 2 },
   board: { borderRadius: RADIUS, overflow: 'hidden' },
   cell: { alignItems: 'center', flex: 1, justifyContent: 'center' },
+  margin: { alignItems: 'center', justifyContent: 'center', width: 28 },
   string: {
     backgroundColor: colors.muted,
     bottom: 0,
@@ -31,6 +32,8 @@ const useStyles = themedStyles((colors) => ({
  * @param {number} [props.firstSemitone] The first row under the nut.
  * @param {(spot: {string, semitone, midi}) => React.ReactNode} props.renderSpot
  *   What to centre on a string in a row; semitone 0 is the open string.
+ * @param {(semitone: number) => React.ReactNode} [props.renderMargin] What
+ *   stands to the left of a row.
  * @param {number} [props.rowHeight] In points.
  */
 export default function FingerboardDiagram({
@@ -38,6 +41,7 @@ export default function FingerboardDiagram({
   firstSemitone = 1,
   lastSemitone,
   renderSpot,
+  renderMargin,
   rowHeight = TOUCH_TARGET,
 }) {
   const styles = useStyles();
@@ -50,6 +54,9 @@ export default function FingerboardDiagram({
   function renderRow(semitone, style) {
     return (
       <View key={semitone} style={[styles.row, style]}>
+        {renderMargin && (
+          <View style={styles.margin}>{renderMargin(semitone)}</View>
+        )}
         {strings.map((open, string) => {
           const width =
             THINNEST_STRING + (strings.length - 1 - string) * STRING_STEP;

@@ -1,0 +1,52 @@
+import FingerboardDiagram from '../../../Components/FingerboardDiagram';
+import Label from '../../../Components/Label';
+import { HALF_POSITION } from '../../../Model/Instruments/positions';
+import { describeSpot, isSameSpot, positionAt, rowsFor } from '../utils/neck';
+import { NO_MELODY } from '../utils/useMelody';
+import Spot from './Spot';
+
+const NUMERALS = 'I II III IV V VI VII VIII IX X XI XII'.split(' ');
+
+/** The tappable notes around a position, with each position's numeral. */
+export default function Neck({ view, melody }) {
+  const { instrument, position } = view;
+  const { current, notes, id } = melody;
+
+  function renderSpot(spot) {
+    const isCurrent = isSameSpot(spot, current);
+    return (
+      <Spot
+        instrument={instrument}
+        note={{ ...describeSpot(spot, view), ...(isCurrent && current) }}
+        isCurrent={isCurrent}
+        onPress={() => melody.tap(spot)}
+      />
+    );
+  }
+
+  function renderMargin(semitone) {
+    const here = positionAt(instrument, semitone);
+    return (
+      here !== undefined && (
+        <Label
+          aria-hidden
+          variant="caption"
+          bold={here === position}
+          color={here === position ? 'accent' : 'secondaryText'}
+          maxFontSizeMultiplier={1}
+        >
+          {here === HALF_POSITION ? '½' : NUMERALS[here - 1]}
+        </Label>
+      )
+    );
+  }
+
+  return (
+    <FingerboardDiagram
+      instrument={instrument}
+      {...rowsFor(instrument, position, id === NO_MELODY ? [] : notes)}
+      renderSpot={renderSpot}
+      renderMargin={renderMargin}
+    />
+  );
+}

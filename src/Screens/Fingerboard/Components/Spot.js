@@ -1,0 +1,102 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import Label from '../../../Components/Label';
+import Touchable from '../../../Components/Touchable';
+import { THUMB } from '../../../Model/Instruments/hands';
+import { noteName } from '../../../Model/Music/noteNames';
+import { themedStyles } from '../../../Theme';
+import { spokenNoteName } from '../../../Translations/musicWords';
+import { describePlace } from '../utils/describePlace';
+
+// Six strings leave no room for larger text; the read-out has it in full.
+const MAX_FONT_SCALE = 1.15;
+
+const useStyles = themedStyles((colors) => ({
+  target: {
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+  },
+  dot: {
+    backgroundColor: colors.muted,
+    borderRadius: 5,
+    height: 10,
+    width: 10,
+  },
+  note: {
+    alignItems: 'center',
+    backgroundColor: colors.fill,
+    borderColor: colors.separator,
+    borderRadius: 19,
+    borderWidth: 1,
+    justifyContent: 'center',
+    minHeight: 38,
+    minWidth: 40,
+    paddingHorizontal: 2,
+  },
+  reached: { backgroundColor: colors.surface, borderColor: colors.accent },
+  stretch: { borderStyle: 'dashed' },
+  tonic: { borderWidth: 3 },
+  current: { backgroundColor: colors.accent, borderColor: colors.accent },
+  text: { lineHeight: 15 },
+}));
+
+/**
+ * A note on the neck: its name, and its finger if the position reaches it. A
+ * note outside the key is only a dot until it is tapped.
+ */
+export default function Spot({ note, instrument, isCurrent, onPress }) {
+  const styles = useStyles();
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
+  const { spelling, finger, stretch, isInKey, isTonic } = note;
+  const isReached = finger !== undefined;
+  const text = {
+    variant: 'caption',
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    style: styles.text,
+  };
+  const nameColor = isReached ? 'text' : 'secondaryText';
+  const spoken = [
+    spokenNoteName(spelling, t, language),
+    describePlace(note, instrument, t, language),
+    !isInKey && t('fingerboard.outOfKey'),
+  ];
+
+  return (
+    <Touchable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      style={styles.target}
+      onPress={onPress}
+    >
+      {isInKey || isCurrent ? (
+        <View
+          testID={isCurrent ? 'current-spot' : undefined}
+          style={[
+            styles.note,
+            isReached && styles.reached,
+            stretch && styles.stretch,
+            isTonic && styles.tonic,
+            isCurrent && styles.current,
+          ]}
+        >
+          <Label
+            {...text}
+            bold={isReached}
+            color={isCurrent ? 'onAccent' : nameColor}
+          >
+            {noteName(spelling, language, { octave: false })}
+          </Label>
+          {isReached && (
+            <Label {...text} bold color={isCurrent ? 'onAccent' : 'accent'}>
+              {finger === THUMB ? t('fingerboard.thumb') : finger}
+            </Label>
+          )}
+        </View>
+      ) : (
+        <View style={styles.dot} />
+      )}
+    </Touchable>
+  );
+}

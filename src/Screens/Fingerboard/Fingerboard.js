@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Page from '../../Components/Page';
+import Rows from '../../Components/Rows';
+import Section from '../../Components/Section';
+import { FIRST_POSITION, positionsOf } from '../../Model/Instruments/positions';
+import { isMinor, keysOf } from '../../Model/Music/keys';
+import { useSetting } from '../../State/settings';
+import { keyName, positionName } from '../../Translations/musicWords';
+import Neck from './Components/Neck';
+import Readout from './Components/Readout';
+import { MELODY_IDS } from './utils/melodies';
+import { NO_MELODY, OWN_MELODY, useMelody } from './utils/useMelody';
+
+// The key filter's choices; the first filters nothing.
+const SCALES = [
+  null,
+  ...['major', 'naturalMinor'].flatMap((mode) =>
+    keysOf(mode).map((key) => ({ key, mode })),
+  ),
+];
+
+function InstrumentBoard({ instrument }) {
+  const { t, i18n } = useTranslation();
+  const [position, setPosition] = useState(FIRST_POSITION);
+  const [scaleIndex, setScaleIndex] = useState(0);
+  const view = { instrument, position, scale: SCALES[scaleIndex] };
+  const melody = useMelody(view);
+
+  function scaleName({ key, mode }) {
+    return keyName(key, isMinor(mode) ? 'minor' : mode, t, i18n.language);
+  }
+
+  return (
+    <Page footer={<Readout instrument={instrument} melody={melody} />}>
+      <Rows
+        rows={[
+          {
+            kind: 'picker',
+            label: t('fingerboard.position'),
+            options: positionsOf(instrument).map((value) => ({
+              value,
+              label: positionName(value, t),
+            })),
+            value: position,
+            onChange: setPosition,
+          },
+          {
+            kind: 'picker',
+            label: t('fingerboard.key'),
+            options: SCALES.map((scale, value) => ({
+              value,
+              label: scale ? scaleName(scale) : t('fingerboard.allNotes'),
+            })),
+            value: scaleIndex,
+            onChange: setScaleIndex,
+          },
+          {
+            kind: 'picker',
+            label: t('fingerboard.playMelody'),
+            detail: melody.isBundled ? t('fingerboard.follow') : undefined,
+            options: [NO_MELODY, OWN_MELODY, ...MELODY_IDS].map((value) => ({
+              value,
+              label: t(`fingerboard.melodies.${value}`),
+            })),
+            value: melody.id,
+            onChange: melody.choose,
+          },
+        ]}
+      />
+      <Section note={t('fingerboard.legend')}>
+        <Neck view={view} melody={melody} />
+      </Section>
+    </Page>
+  );
+}
+
+/** Where the notes lie on the player's instrument, and how they sound. */
+export default function Fingerboard() {
+  const instrument = useSetting('instrument');
+  // One instrument's positions and taps mean nothing on another.
+  return <InstrumentBoard key={instrument} instrument={instrument} />;
+}

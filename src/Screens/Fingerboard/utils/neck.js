@@ -1,0 +1,79 @@
+import { Note } from 'tonal';
+
+import { HANDS } from '../../../Model/Instruments/hands';
+import { INSTRUMENTS } from '../../../Model/Instruments/instruments';
+import { placesInPosition } from '../../../Model/Instruments/placements';
+import { positionsOf } from '../../../Model/Instruments/positions';
+import { notesOfKey, spellInKey } from '../../../Model/Music/scales';
+import { spellMidi } from '../../../Model/Music/spelling';
+
+// A bassist's hand spans three semitones; the rows around it give it a place.
+const MIN_ROWS = 7;
+
+/**
+ * A spot is `{string, semitone, midi}`, with semitone 0 for the open string.
+ */
+export function isSameSpot(one, other) {
+  return one?.string === other?.string && one?.semitone === other?.semitone;
+}
+
+/**
+ * Adds what a position and a key say of a spot: its `spelling`, `isInKey`,
+ * `isTonic`, and the `finger` and `stretch` if the position reaches it.
+ *
+ * @param {{key: string, mode: string}|null} view.scale Null for all notes.
+ */
+export function describeSpot(spot, { instrument, position, scale }) {
+  const { string, semitone, midi } = spot;
+  const spelling = scale
+    ? spellInKey(midi, scale.key, scale.mode)
+    : spellMidi(midi);
+  const place = placesInPosition(instrument, spelling, position).find(
+    (each) => each.string === string,
+  );
+  return {
+    ...spot,
+    spelling,
+    finger: semitone === 0 ? 0 : place?.finger,
+    stretch: Boolean(place?.stretch),
+    isInKey:
+      !scale || notesOfKey({ ...scale, low: midi, high: midi }).length > 0,
+    isTonic: Boolean(scale) && Note.chroma(scale.key) === midi % 12,
+  };
+}
+
+/** The rows to show: all that a position reaches, and those of some `spots`. */
+export function rowsFor(instrument, position, spots) {
+  const stops = [
+    ...HANDS[instrument]
+      .filter((hand) => hand.position === position)
+      .flatMap(({ reaches }) => reaches.map(({ stop }) => stop)),
+    ...spots.map(({ semitone }) => semitone).filter(Boolean),
+  ];
+  const lowest = Math.min(...stops);
+  // Leaving out a single row would save no space.
+  const firstSemitone = lowest > 2 ? lowest : 1;
+  return {
+    firstSemitone,
+    lastSemitone: Math.max(firstSemitone + MIN_ROWS - 1, ...stops),
+  };
+}
+
+/** The position that begins on a row, if any: where its first finger rests. */
+export function positionAt(instrument, semitone) {
+  return positionsOf(instrument).find((position) => {
+    const { base } = HANDS[instrument].find(
+      (hand) => hand.position === position,
+    );
+    return Math.round(base) === semitone;
+  });
+}
+
+/** The spot of a note on a string. */
+export function spotOn(instrument, string, midi) {
+  return {
+    string,
+    semitone: midi - INSTRUMENTS[instrument].strings[string],
+    midi,
+  };
+}
