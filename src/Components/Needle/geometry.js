@@ -1,0 +1,18 @@
+import { NEEDLE_RANGE_CENTS } from '../../State/Microphone/useMeter';
+
+// The needle is laid out at this size, in points, and scaled to its room. It
+// swings around a pivot far below, so that the read-out fits under the arc.
+export const WIDTH = 320;
+export const HEIGHT = 182;
+export const PIVOT_Y = 236;
+export const BAND_RADIUS = 196;
+export const DEGREES_PER_CENT = 46 / NEEDLE_RANGE_CENTS;
+
+/** The point at some distance from the pivot, in the direction of `cents`. */
+export function pointAt(cents, radius) {
+  const angle = (cents * DEGREES_PER_CENT * Math.PI) / 180;
+  return {
+    x: WIDTH / 2 + radius * Math.sin(angle),
+    y: PIVOT_Y - radius * Math.cos(angle),
+  };
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import Label from '../../../../Components/Label';
+import { themedStyles } from '../../../../Theme';
+import { useFormat } from '../../../../Translations/useFormat';
+import Beats from '../Beats';
+
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+
+const useStyles = themedStyles((colors) => ({
+  track: { backgroundColor: colors.fill, height: 4 },
+  done: { backgroundColor: colors.accent, height: '100%' },
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 12,
+    justifyContent: 'space-between',
+    minHeight: 38,
+    paddingHorizontal: 12,
+  },
+}));
+
+/** How far the session has come, and the beat or else the note it waits for. */
+export default function Pace({ session: { plan, targetIndex, results } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const total = plan.notes.length;
+  const done = { width: `${(100 * results.length) / total}%` };
+  return (
+    <View>
+      <View style={styles.track}>
+        <View style={[styles.done, done]} />
+      </View>
+      <View style={styles.row}>
+        <Label color="secondaryText" {...ONE_LINE}>
+          {t('session.progress', { number: targetIndex + 1, total })}
+        </Label>
+        {plan.pacing === 'waiting' ? (
+          <Label variant="title" color="accent" {...ONE_LINE}>
+            {t('session.play', {
+              note: format.note(plan.notes[targetIndex].spelling),
+            })}
+          </Label>
+        ) : (
+          <Beats restingCount={plan.beats[0].beatsInBar} />
+        )}
+      </View>
+    </View>
+  );
+}

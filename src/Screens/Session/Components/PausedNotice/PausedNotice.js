@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import Label from '../../../../Components/Label';
+import { useFormat } from '../../../../Translations/useFormat';
+
+const styles = StyleSheet.create({
+  notice: { flexGrow: 1, gap: 6, justifyContent: 'center', padding: 8 },
+});
+
+/** Takes the needle's place: why the session paused, and how it goes on. */
+export default function PausedNotice({ session }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { plan, trouble, targetIndex } = session;
+  const note = format.note(plan.notes[targetIndex].spelling);
+  return (
+    <ScrollView role="alert" contentContainerStyle={styles.notice}>
+      <Label centered variant="title">
+        {t('session.paused.title')}
+      </Label>
+      {trouble && <Label centered>{t(`session.trouble.${trouble}`)}</Label>}
+      <Label centered color="secondaryText">
+        {t(`session.paused.${plan.pacing}`, { note })}
+      </Label>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,55 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Dialog from '../../../../Components/Dialog';
+import PermissionCard from '../../../../Components/PermissionCard';
+import KeepAwake from '../../../../Device/KeepAwake';
+import { useMicrophonePermission } from '../../../../State/Microphone/useMicrophonePermission';
+import { isRunning } from '../../../../State/Session/createSession';
+import { useSession } from '../../../../State/Session/useSession';
+import { useLeaveGuard } from '../../utils/useLeaveGuard';
+import { useSessionFlow } from '../../utils/useSessionFlow';
+import Interlude from '../Interlude';
+import Stand from '../Stand';
+
+/** A planned session, from the first count-in until its result opens. */
+export default function Stage({ plan }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const permission = useMicrophonePermission();
+  const session = useSession(plan);
+  const guard = useLeaveGuard(session);
+  useSessionFlow(session, permission);
+
+  if (!session) {
+    return null;
+  }
+
+  function openMetronome() {
+    session.controls.pause();
+    navigation.navigate('Metronome');
+  }
+
+  return (
+    <>
+      {permission.isMissing ? (
+        <Interlude>
+          <PermissionCard permission={permission} />
+        </Interlude>
+      ) : (
+        <Stand session={session} onMetronome={openMetronome} />
+      )}
+      {isFocused && isRunning(session.phase) && <KeepAwake />}
+      {guard.isAsking && (
+        <Dialog
+          title={t('session.leave.title')}
+          message={t('session.leave.message')}
+          actions={[{ label: t('common.stop'), onPress: guard.leave }]}
+          closeLabel={t('session.leave.stay')}
+          onClose={guard.stay}
+        />
+      )}
+    </>
+  );
+}

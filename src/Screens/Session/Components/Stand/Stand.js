@@ -1,0 +1,69 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import Card from '../../../../Components/Card';
+import Needle from '../../../../Components/Needle';
+import Page from '../../../../Components/Page';
+import { ScrollingStaff } from '../../../../Components/Staff';
+import { GUTTER, themedStyles } from '../../../../Theme';
+import Pace from '../Pace';
+import PausedNotice from '../PausedNotice';
+import Status from '../Status';
+import TitleBar from '../TitleBar';
+import Transport from '../Transport';
+import WaitingControls from '../WaitingControls';
+
+const GAP = 8;
+
+const useStyles = themedStyles((colors) => ({
+  cards: { flex: 1, gap: GAP, paddingBottom: GAP, paddingHorizontal: GAP },
+  sideways: { flexDirection: 'row' },
+  music: { flex: 8 },
+  staff: { borderBottomWidth: 1, borderColor: colors.fill, flex: 1 },
+  side: { flex: 5, gap: GAP },
+  meter: { flex: 1, padding: GUTTER / 4 },
+}));
+
+/** What the player sees from the music stand, upright or sideways. */
+export default function Stand({ session, onMetronome }) {
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const isSideways = width > height;
+  const { plan, phase, targetIndex } = session;
+  const transport = <Transport session={session} isCompact={isSideways} />;
+
+  return (
+    <Page scrolls={false} footer={!isSideways && transport}>
+      <TitleBar exercise={plan.exercise} onMetronome={onMetronome} />
+      <View style={[styles.cards, isSideways && styles.sideways]}>
+        <Card flush style={styles.music}>
+          <Pace session={session} />
+          <View style={styles.staff}>
+            <ScrollingStaff
+              plan={plan}
+              position={session.position}
+              targetIndex={targetIndex}
+              verdicts={session.results}
+            />
+          </View>
+          <Status session={session} />
+        </Card>
+        <View style={styles.side}>
+          <Card flush style={styles.meter}>
+            {phase === 'paused' ? (
+              <PausedNotice session={session} />
+            ) : (
+              <Needle
+                meter={session.meter}
+                toleranceCents={session.toleranceCents}
+              />
+            )}
+          </Card>
+          {plan.pacing === 'waiting' && (
+            <WaitingControls session={session} isCompact={isSideways} />
+          )}
+          {isSideways && transport}
+        </View>
+      </View>
+    </Page>
+  );
+}

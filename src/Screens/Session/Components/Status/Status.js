@@ -1,0 +1,109 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useRecoilValue } from 'recoil';
+
+import Icon from '../../../../Components/Icon';
+import Label from '../../../../Components/Label';
+import VerdictMark, { verdictColor } from '../../../../Components/VerdictMark';
+import { beatState } from '../../../../State/Session/useSession';
+import { themedStyles, useTheme } from '../../../../Theme';
+import { useFormat } from '../../../../Translations/useFormat';
+import { describeResult } from '../../utils/describeResult';
+
+const MARK_SIZE = 48;
+
+const useStyles = themedStyles((colors) => ({
+  // Tall enough for two lines of detail, so that the staff never changes size.
+  line: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 12,
+    minHeight: 76,
+    paddingHorizontal: 12,
+  },
+  mark: {
+    alignItems: 'center',
+    height: MARK_SIZE,
+    justifyContent: 'center',
+    width: MARK_SIZE,
+  },
+  count: { backgroundColor: colors.accent, borderRadius: MARK_SIZE / 2 },
+  number: { fontSize: 32 },
+  words: { flex: 1 },
+}));
+
+function Line({ mark, title, detail, titleColor }) {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.line}>
+      <View style={styles.mark}>{mark}</View>
+      <View style={styles.words}>
+        <Label
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={titleColor && { color: titleColor }}
+        >
+          {title}
+        </Label>
+        <Label numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          {detail}
+        </Label>
+      </View>
+    </View>
+  );
+}
+
+function Count() {
+  const styles = useStyles();
+  const now = useRecoilValue(beatState);
+  return (
+    <View style={[styles.mark, styles.count]}>
+      <Label
+        variant="display"
+        color="onAccent"
+        allowFontScaling={false}
+        style={styles.number}
+      >
+        {now && now.beat + 1}
+      </Label>
+    </View>
+  );
+}
+
+/**
+ * The count-in, then the latest verdict. It is no live region: a screen
+ * reader's voice would be scored as the player.
+ */
+export default function Status({ session }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { colors } = useTheme();
+  const { plan, phase, targetIndex, results } = session;
+  const latest = results[results.length - 1];
+  const startOn = t('session.firstNote', {
+    note: format.note(plan.notes[targetIndex].spelling),
+  });
+
+  if (phase === 'countIn') {
+    return (
+      <Line mark={<Count />} title={t('session.countIn')} detail={startOn} />
+    );
+  }
+  if (latest) {
+    return (
+      <Line
+        mark={<VerdictMark verdict={latest.verdict} size={MARK_SIZE - 6} />}
+        titleColor={verdictColor(latest.verdict, colors)}
+        {...describeResult(latest, session, t, format)}
+      />
+    );
+  }
+  return (
+    <Line
+      mark={<Icon name="musical-note" size={MARK_SIZE - 12} />}
+      title={t(phase === 'playing' ? 'session.yourTurn' : 'session.getReady')}
+      detail={plan.pacing === 'waiting' ? t('session.holdInTune') : startOn}
+    />
+  );
+}

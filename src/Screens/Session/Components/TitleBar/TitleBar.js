@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Button from '../../../../Components/Button';
+import Label from '../../../../Components/Label';
+import { describeExercise } from '../../../../Translations/describeExercise';
+
+// The music needs the room more than its title does.
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+
+const styles = StyleSheet.create({
+  bar: { alignItems: 'center', flexDirection: 'row', padding: 4 },
+  titles: { flex: 1 },
+});
+
+/** Back, what is being played, and the way to the metronome. */
+export default function TitleBar({ exercise, onMetronome }) {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const { title, detail } = describeExercise(exercise, t, i18n.language);
+  return (
+    <View style={styles.bar}>
+      <Button
+        iconOnly
+        kind="plain"
+        icon="chevron-back"
+        label={t('common.back')}
+        onPress={navigation.goBack}
+      />
+      <View style={styles.titles}>
+        <Label role="heading" variant="heading" {...ONE_LINE}>
+          {title}
+        </Label>
+        <Label variant="caption" color="secondaryText" {...ONE_LINE}>
+          {detail}
+        </Label>
+      </View>
+      <Button
+        iconOnly
+        kind="plain"
+        icon="timer-outline"
+        label={t('common.screens.Metronome')}
+        hint={t('session.metronomeHint')}
+        onPress={onMetronome}
+      />
+    </View>
+  );
+}

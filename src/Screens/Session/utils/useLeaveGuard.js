@@ -1,0 +1,25 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+
+/**
+ * Once a note has been judged, every way back pauses the session and asks
+ * first. Leaving then goes through the result, as Stop does.
+ */
+export function useLeaveGuard(session) {
+  const [isAsking, setIsAsking] = useState(false);
+  const hasNotes = Boolean(session?.results.length);
+
+  usePreventRemove(hasNotes && !session.outcome, () => {
+    session.controls.pause();
+    setIsAsking(session.phase !== 'ended');
+  });
+
+  return {
+    isAsking,
+    stay: () => setIsAsking(false),
+    leave() {
+      setIsAsking(false);
+      session.controls.stop();
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { hzToMidi, midiToHz } from '../../../Model/Music/frequency';
+import { spellMidi } from '../../../Model/Music/spelling';
+
+// Long enough to average a bow's wobble, short enough to follow a turning peg.
+const WINDOW_MS = 400;
+// In semitones. A reading this far from the average is another note, or a slip
+// of the detector; it is believed if the next ones are as far.
+const JUMP = 0.6;
+const JUMPS_TO_BELIEVE = 3;
+
+function meanOf(readings) {
+  return readings.reduce((sum, { midi }) => sum + midi, 0) / readings.length;
+}
+
+/**
+ * Steadies the tuner's readings, and measures them against the nearest note.
+ * @returns {(reading: Object) => ?{hz, cents, spelling}}
+ */
+export function createSteadier(referenceHz) {
+  let recent = [];
+  let jumps = 0;
+
+  return function steady({ atMs, hz }) {
+    if (hz === null) {
+      return null;
+    }
+    const midi = hzToMidi(hz, referenceHz);
+    recent = recent.filter((each) => atMs - each.atMs < WINDOW_MS);
+    const hasJumped =
+      recent.length > 0 && Math.abs(midi - meanOf(recent)) > JUMP;
+    jumps = hasJumped ? jumps + 1 : 0;
+    if (jumps >= JUMPS_TO_BELIEVE) {
+      recent = [];
+      jumps = 0;
+    }
+    if (jumps === 0) {
+      recent.push({ atMs, midi });
+    }
+    const mean = meanOf(recent);
+    const nearest = Math.round(mean);
+    return {
+      hz: midiToHz(mean, referenceHz),
+      cents: 100 * (mean - nearest),
+      spelling: spellMidi(nearest),
+    };
+  };
+}

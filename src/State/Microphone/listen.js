@@ -1,0 +1,80 @@
+import { onBackground } from '../../Device/appState';
+import { startMicrophone } from '../../Device/microphone';
+
+// Checks are counted, not timed, so that a busy JavaScript thread, which holds
+// up chunks and timers alike, doesn't pass for a dead microphone.
+const CHECK_EVERY_MS = 500;
+const EMPTY_CHECKS_UNTIL_LOST = 4;
+
+const INTERRUPTIONS = {
+  failed: 'microphoneLost',
+  interrupted: 'interrupted',
+  routeChanged: 'routeChanged',
+};
+
+/**
+ * Opens the microphone until it is closed or runs into trouble. Closing is
+ * safe at any moment, even while it opens, and no callback follows it.
+ * @param {Object} handlers
+ * @param {(sampleRate: number) => void} handlers.onOpen before the first chunk
+ * @param {(samples: Int16Array) => void} handlers.onChunk
+ * @param {(trouble: string) => void} handlers.onTrouble once, after closing,
+ *   with a key of the `session.trouble` texts
+ * @returns {() => void} closes the microphone
+ */
+export function listen({ onOpen, onChunk, onTrouble }) {
+  let isClosed = false;
+  let microphone = null;
+  let watchdog = null;
+  let emptyChecks = 0;
+  const stopWatchingApp = onBackground(() => fail('background'));
+
+  function close() {
+    if (!isClosed) {
+      isClosed = true;
+      stopWatchingApp();
+      clearInterval(watchdog);
+      microphone?.stop();
+    }
+  }
+
+  function fail(trouble) {
+    if (!isClosed) {
+      close();
+      onTrouble(trouble);
+    }
+  }
+
+  function checkForChunks() {
+    emptyChecks += 1;
+    if (emptyChecks > EMPTY_CHECKS_UNTIL_LOST) {
+      fail('microphoneLost');
+    }
+  }
+
+  function passOn(samples) {
+    if (microphone && !isClosed) {
+      emptyChecks = 0;
+      onChunk(samples);
+    }
+  }
+
+  function adopt(opened) {
+    if (isClosed) {
+      opened.stop();
+      return;
+    }
+    microphone = opened;
+    watchdog = setInterval(checkForChunks, CHECK_EVERY_MS);
+    onOpen(opened.sampleRate);
+  }
+
+  startMicrophone({
+    onChunk: passOn,
+    onInterrupted: (reason) => fail(INTERRUPTIONS[reason]),
+  }).then(adopt, (error) =>
+    fail(error.code === 'permission' ? 'permission' : 'microphoneFailed'),
+  );
+
+  return close;
+}

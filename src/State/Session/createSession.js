@@ -1,0 +1,168 @@
+import { DEFAULT_DELAY_MS } from '../../Device/speaker';
+import { createAim } from './heardAgainst';
+import { startMsOf, startTimedLeg } from './startTimedLeg';
+import { startWaitingLeg } from './startWaitingLeg';
+
+/** Whether a session in this phase holds the microphone. */
+export function isRunning(phase) {
+  return phase === 'starting' || phase === 'countIn' || phase === 'playing';
+}
+
+function noteResultOf(verdict, note) {
+  return {
+    index: note.index,
+    verdict: verdict.verdict,
+    detectedHz: verdict.detectedHz,
+    centsOffset: verdict.centsOffset,
+    onsetErrorMs: verdict.onsetErrorMs,
+    targetMidi: note.midi,
+    targetOnsetMs: Math.round(note.onsetMs),
+    spelling: note.spelling,
+    string: note.string,
+    finger: note.finger,
+  };
+}
+
+/**
+ * Runs one session. It is played in legs, one from each start or resume, and
+ * only a leg holds the microphone and the speaker. Any control may be called
+ * in any phase; one that makes no sense there does nothing.
+ *
+ *     ready → starting → countIn → playing → ended
+ *                ↑__________ paused ←__|
+ *
+ * @param {Object} options.recorder From `createSessionRecorder`.
+ * @param {Object} options.display Where it shows itself: `onState(state)`,
+ *   `onBeat(beat)`, `onTime(nowMs, fromMs)`, `onReading(reading, pitch)` and
+ *   `onHalt(resumeMs)`, which has no time at the end.
+ * @param {(delayMs: number) => void} options.onDelayMeasured
+ */
+export function createSession({
+  plan,
+  settings: { referenceHz, toleranceCents, audioDelayMs },
+  recorder,
+  display,
+  onDelayMeasured,
+}) {
+  const isWaiting = plan.pacing === 'waiting';
+  const aim = createAim(plan, referenceHz);
+  let storedDelayMs = audioDelayMs ?? DEFAULT_DELAY_MS;
+  let leg = null;
+  let state = null;
+
+  function update(change) {
+    state = { ...state, ...change };
+    display.onState(state);
+  }
+
+  function isAllJudged() {
+    return state.results.length === plan.notes.length;
+  }
+
+  function leaveLeg(how) {
+    const left = leg;
+    leg = null;
+    left?.[how]();
+    recorder.pause();
+  }
+
+  function pause(trouble = null) {
+    if (leg) {
+      leaveLeg('pause');
+      const firstUnjudged = Math.min(
+        state.results.length,
+        plan.notes.length - 1,
+      );
+      const targetIndex = isWaiting ? state.targetIndex : firstUnjudged;
+      display.onHalt(startMsOf(plan, targetIndex));
+      update({ phase: 'paused', trouble, targetIndex });
+    }
+  }
+
+  function end() {
+    if (state.phase !== 'ended') {
+      const ending = isAllJudged() ? 'completed' : 'aborted';
+      leaveLeg('stop');
+      display.onHalt();
+      update({ phase: 'ended', trouble: null });
+      recorder.finish(ending).then((outcome) => update({ outcome }));
+    }
+  }
+
+  const events = {
+    onBegin(phase) {
+      recorder.start();
+      update({ phase });
+    },
+    onBeat(beat, isCountIn) {
+      display.onBeat(beat);
+      if (!isCountIn && state.phase === 'countIn') {
+        update({ phase: 'playing' });
+      }
+    },
+    onTarget(targetIndex, handoverMs) {
+      aim.moveTo(targetIndex, handoverMs);
+      update({ targetIndex });
+    },
+    onReading(reading) {
+      if (leg) {
+        display.onReading(reading, aim.measure(reading));
+      }
+    },
+    onVerdict(verdict) {
+      // A waiting note that was paused after its first landing lands again.
+      if (verdict.index === state.results.length) {
+        const result = noteResultOf(verdict, plan.notes[verdict.index]);
+        recorder.addNote(result);
+        update({ results: [...state.results, result] });
+      }
+    },
+    onDelayMeasured(delayMs) {
+      storedDelayMs = delayMs;
+      onDelayMeasured(delayMs);
+    },
+    onTime: display.onTime,
+    onTrouble: pause,
+    onEnd: end,
+  };
+
+  function play() {
+    if (leg || state.phase === 'ended') {
+      return;
+    }
+    if (!isWaiting && isAllJudged()) {
+      end();
+      return;
+    }
+    aim.moveTo(state.targetIndex);
+    leg = (isWaiting ? startWaitingLeg : startTimedLeg)({
+      plan,
+      fromIndex: state.targetIndex,
+      settings: { referenceHz, toleranceCents, storedDelayMs },
+      events,
+    });
+    update({ phase: 'starting', trouble: null });
+  }
+
+  update({
+    plan,
+    referenceHz,
+    toleranceCents,
+    phase: 'ready',
+    trouble: null,
+    targetIndex: 0,
+    results: [],
+    outcome: null,
+  });
+
+  return {
+    /** Starts, or resumes at the first note that is still to be played. */
+    play,
+    pause: () => pause(),
+    /** Ends the session and saves it. `outcome` follows when that is done. */
+    stop: end,
+    skip: () => leg?.skip?.(),
+    /** Ignores the next `ms` of sound, while the app plays the target. */
+    deafen: (ms) => leg?.deafen?.(ms),
+  };
+}
