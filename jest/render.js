@@ -33,7 +33,7 @@ export async function installPlayer({ settings, isPro = false } = {}) {
 
 /** Lets the queries and saves that are under way finish. */
 export function settle() {
-  return act(() => new Promise((resolve) => setTimeout(resolve, 20)));
+  return act(() => new Promise((resolve) => setTimeout(resolve, 40)));
 }
 
 function Elsewhere() {

@@ -13,6 +13,9 @@ jest.mock('../src/Device/microphone');
 jest.mock('../src/Device/permissions');
 jest.mock('../src/Device/speaker');
 
+// The stack navigator touches a deprecated API, which would warn in every file.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
+
 // Views that need a native screen to measure, as their libraries supply them.
 jest.mock(
   'react-native-safe-area-context',
