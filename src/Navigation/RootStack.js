@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { StatusBar } from 'react-native';
@@ -20,10 +20,18 @@ const NO_HEADER = { headerShown: false };
 // A swipe with the bow hand must not end a session.
 const FULL_SCREEN = { ...NO_HEADER, gestureEnabled: false };
 
+const systemFont = (fontWeight) => ({ fontFamily: 'System', fontWeight });
+const FONTS = {
+  regular: systemFont('400'),
+  medium: systemFont('500'),
+  bold: systemFont('600'),
+  heavy: systemFont('700'),
+};
+
 function navigationTheme({ dark, colors }) {
   return {
     dark,
-    fonts: DefaultTheme.fonts,
+    fonts: FONTS,
     colors: {
       background: colors.background,
       border: colors.separator,

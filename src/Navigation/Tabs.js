@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from '../Components/Icon';
 import { useTheme } from '../Theme';
@@ -10,6 +11,11 @@ import SettingsStack from './SettingsStack';
 import TunerStack from './TunerStack';
 
 const Tab = createBottomTabNavigator();
+
+const BAR_HEIGHT = 54;
+
+// Long labels need the tab's whole width, and accents its whole height.
+const LABEL = { lineHeight: 14, marginHorizontal: -5, maxWidth: '120%' };
 
 const TABS = [
   { name: 'PracticeTab', icon: 'musical-notes', stack: PracticeStack },
@@ -32,12 +38,17 @@ function tabIcon(name) {
 export default function Tabs() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
         tabBarAllowFontScaling: false,
+        tabBarHideOnKeyboard: true,
         tabBarInactiveTintColor: colors.secondaryText,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: LABEL,
+        tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
       }}
     >
       {TABS.map(({ name, icon, stack }) => (

@@ -37,6 +37,7 @@ export default function PlayerRows({ title, kind }) {
         {
           kind,
           id: 'instrument',
+          perLine: 3,
           label: t('settings.instrument'),
           options: optionsOf(INSTRUMENTS, 'instruments'),
           value: settings.instrument,

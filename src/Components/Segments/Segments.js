@@ -23,9 +23,11 @@ const useStyles = themedStyles((colors) => ({
  * A few choices side by side, of which one is on.
  * @param {{value, label, spoken?, disabled?}[]} props.options `spoken`
  *   replaces the label for screen readers.
+ * @param {number} [props.perLine] The most choices on one line.
  */
-export default function Segments({ label, options, value, onChange }) {
+export default function Segments({ label, options, value, perLine, onChange }) {
   const styles = useStyles();
+  const share = perLine && { minWidth: `${100 / (perLine + 1)}%` };
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -37,7 +39,7 @@ export default function Segments({ label, options, value, onChange }) {
             aria-checked={isChosen}
             aria-label={option.spoken}
             disabled={Boolean(option.disabled)}
-            style={[styles.segment, isChosen && styles.chosen]}
+            style={[styles.segment, share, isChosen && styles.chosen]}
             onPress={() => onChange(option.value)}
           >
             <Label centered color={isChosen ? 'onAccent' : 'text'}>

@@ -56,12 +56,6 @@ function MicrophoneStep({ onBack }) {
     <Page
       footer={
         <>
-          <Button
-            kind="main"
-            label={t('onboarding.allow')}
-            busy={isAsking}
-            onPress={ask}
-          />
           <View style={styles.buttons}>
             <Button
               kind="plain"
@@ -76,6 +70,12 @@ function MicrophoneStep({ onBack }) {
               onPress={finish}
             />
           </View>
+          <Button
+            kind="main"
+            label={t('onboarding.allow')}
+            busy={isAsking}
+            onPress={ask}
+          />
         </>
       }
     >
