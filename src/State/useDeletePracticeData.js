@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
+import { deleteImportedFiles } from './Pieces';
 import { useRepository } from './repository';
 
 /** A mutation that removes every session and imported piece, with its file. */
@@ -9,6 +10,7 @@ export function useDeletePracticeData() {
   return useMutation({
     async mutationFn() {
       await repository.deletePracticeData();
+      await deleteImportedFiles();
     },
     onSettled: () => queryClient.resetQueries(),
   });

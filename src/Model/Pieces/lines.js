@@ -1,7 +1,8 @@
 import { INSTRUMENTS } from '../Instruments/instruments.js';
 
-// A line suits an instrument in spite of a few notes that need another tuning.
-const SHARE_IN_RANGE = 0.9;
+// A line still suits an instrument when some notes need another tuning or an
+// extension. Those are drawn grey.
+const SHARE_IN_RANGE = 0.75;
 
 function sum(numbers) {
   return numbers.reduce((total, number) => total + number, 0);
@@ -69,7 +70,7 @@ export function instrumentsFor(piece) {
   );
 }
 
-// How part names begin or end in the app's languages.
+// What the parts are called in the app's languages.
 const PART_NAMES = {
   violin: /viol[ií]n|violon(?!c|e)|geige|\bvl?n\b/i,
   viola: /viola|bratsche|\balto\b|\bvla\b/i,

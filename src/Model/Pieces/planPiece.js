@@ -29,6 +29,11 @@ function accompanimentOf(piece, line, { first, bars }) {
     .sort((a, b) => a.start - b.start);
 }
 
+function entryBar(piece, { partId, staff }) {
+  const { notes } = piece.parts.find((part) => part.partId === partId);
+  return notes.find((note) => note.staff === staff).bar;
+}
+
 /**
  * An exercise on a piece: its likeliest line from the start at full tempo,
  * unless `choices` say otherwise.
@@ -48,7 +53,9 @@ export function pieceExercise(piece, type, instrument, choices = {}) {
   if (!line) {
     return null;
   }
-  const bars = sharedBars(piece).slice(0, FIRST_BARS_OFFERED);
+  // Nobody wants to count rests alone.
+  const first = type === 'piece' ? entryBar(piece, line) : 0;
+  const bars = sharedBars(piece).slice(first, first + FIRST_BARS_OFFERED);
   const {
     barFrom = bars[0].number,
     barTo = bars[bars.length - 1].number,

@@ -29,9 +29,10 @@ export function sharedBars({ parts }) {
       bars[index].length = Math.max(bars[index].length, length);
     }),
   );
-  let previous = 0;
+  let previous = bars[0]?.number;
   return bars.map(({ number, length, time }) => {
-    previous = Math.max(previous, number);
+    // Parts may disagree; whatever they say, no number is skipped.
+    previous += number > previous ? 1 : 0;
     return {
       number: previous,
       length: ticksOf(length) > 0 ? length : (4 * time[0]) / time[1],

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { pickFile } from '../../Device/files';
 import { useRepository } from '../repository';
@@ -33,7 +33,7 @@ export function useImport() {
     return () => running.current?.abort();
   }, []);
 
-  const start = useCallback(async () => {
+  async function start() {
     if (running.current) {
       return null;
     }
@@ -51,6 +51,7 @@ export function useImport() {
       if (!picked) {
         return null;
       }
+      setFailure(null);
       onProgress(0);
       const options = { instrument, signal, onProgress };
       const entry = await importPiece(repository, picked, options);
@@ -63,7 +64,7 @@ export function useImport() {
       running.current = null;
       setPercent(null);
     }
-  }, [instrument, queryClient, repository]);
+  }
 
   function dismiss() {
     running.current?.abort();

@@ -1,0 +1,99 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Card from '../../../../Components/Card';
+import Label from '../../../../Components/Label';
+import Page from '../../../../Components/Page';
+import Rows from '../../../../Components/Rows';
+import { Staff } from '../../../../Components/Staff';
+import StartButton from '../../../../Components/StartButton';
+import { linesFor } from '../../../../Model/Pieces/lines';
+import {
+  pieceExercise,
+  pieceMinutes,
+  planPiece,
+} from '../../../../Model/Pieces/planPiece';
+import { sharedBars } from '../../../../Model/Pieces/timeline';
+import { useSettings } from '../../../../State/settings';
+import { GUTTER } from '../../../../Theme';
+import { pieceRows } from '../../utils/pieceRows';
+
+// The whole session's sound is rendered ahead into one file.
+const MAX_MINUTES = 30;
+
+const styles = StyleSheet.create({
+  text: { gap: 2, paddingHorizontal: GUTTER, paddingVertical: 12 },
+});
+
+/** Chooses the part, bars and tempo of a piece, and starts it. */
+export default function PieceForm({ piece, type }) {
+  const { t } = useTranslation();
+  const { instrument, level } = useSettings();
+  const [choices, setChoices] = useState({});
+  const lines = useMemo(() => linesFor(piece, instrument), [piece, instrument]);
+  const bars = useMemo(() => sharedBars(piece), [piece]);
+  const exercise = useMemo(
+    () => pieceExercise(piece, type, instrument, choices),
+    [piece, type, instrument, choices],
+  );
+
+  // The form answers a tap first; planning and engraving follow.
+  const planned = useDeferredValue(exercise);
+  const plan = useMemo(
+    () =>
+      pieceMinutes(piece, planned.params) > MAX_MINUTES
+        ? null
+        : planPiece(piece, planned, level),
+    [piece, planned, level],
+  );
+
+  const isPlayable = plan?.notes.length > 0;
+  const unscored = plan?.unscored.length ?? 0;
+  const isOrchestra = type === 'orchestra';
+  const rows = pieceRows({
+    piece,
+    lines,
+    bars,
+    params: exercise.params,
+    choose: (change) => setChoices({ ...choices, ...change }),
+    t,
+  });
+
+  return (
+    <Page
+      footer={
+        <>
+          {!isPlayable && (
+            <Label role="alert" variant="caption" color="off">
+              {plan
+                ? t('pieces.nothingToScore')
+                : t('pieces.tooLong', { minutes: MAX_MINUTES })}
+            </Label>
+          )}
+          <StartButton exercise={planned} plan={isPlayable ? plan : null} />
+        </>
+      }
+    >
+      <Card flush>
+        <View style={styles.text}>
+          <Label role="heading" aria-level={2} variant="heading">
+            {piece.title}
+          </Label>
+          {Boolean(piece.composer) && (
+            <Label variant="caption" color="secondaryText">
+              {piece.composer}
+            </Label>
+          )}
+          {isOrchestra && <Label>{t('pieces.headphones')}</Label>}
+        </View>
+        {/* Orchestra mode is sight-reading, so it shows no music ahead. */}
+        {plan && !isOrchestra && <Staff score={plan.score} />}
+      </Card>
+      <Rows
+        rows={rows}
+        note={unscored > 0 && t('pieces.unscored', { count: unscored })}
+      />
+    </Page>
+  );
+}

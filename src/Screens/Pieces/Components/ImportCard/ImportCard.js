@@ -1,0 +1,104 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import Button from '../../../../Components/Button';
+import Card from '../../../../Components/Card';
+import Label from '../../../../Components/Label';
+import Rows from '../../../../Components/Rows';
+import { useImport } from '../../../../State/Pieces/useImport';
+import { useIsPro } from '../../../../State/Pro';
+import { useToast } from '../../../../State/toast';
+import { themedStyles } from '../../../../Theme';
+
+const useStyles = themedStyles((colors) => ({
+  track: {
+    backgroundColor: colors.fill,
+    borderRadius: 4,
+    height: 8,
+    overflow: 'hidden',
+  },
+  done: { backgroundColor: colors.accent, height: '100%' },
+}));
+
+/**
+ * The import action, then its progress or its failure. It starts by itself
+ * when the screen is opened with the `startImport` param.
+ */
+export default function ImportCard({ onImported }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isRequested = useRoute().params?.startImport;
+  const isPro = useIsPro();
+  const toast = useToast();
+  const { start, percent, failure, dismiss } = useImport();
+
+  async function importFile() {
+    if (!isPro) {
+      navigation.navigate('Paywall');
+      return;
+    }
+    const entry = await start();
+    if (entry) {
+      onImported();
+      toast(t('pieces.imported', { title: entry.title }));
+    }
+  }
+
+  const onRequest = useEffectEvent(importFile);
+  useEffect(
+    function importOnRequest() {
+      if (isRequested) {
+        navigation.setParams({ startImport: undefined });
+        onRequest();
+      }
+    },
+    [isRequested, navigation],
+  );
+
+  if (percent !== null) {
+    return (
+      <Card>
+        <Label>{t('pieces.importing')}</Label>
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('pieces.importing')}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          style={styles.track}
+        >
+          <View style={[styles.done, { width: `${percent}%` }]} />
+        </View>
+        <Button kind="plain" label={t('common.cancel')} onPress={dismiss} />
+      </Card>
+    );
+  }
+  const action = {
+    kind: 'link',
+    icon: 'download-outline',
+    color: 'accent',
+    label: t('pieces.import'),
+    hint: t(isPro ? 'pieces.importHint' : 'pieces.proHint'),
+    badge: t('common.pro'),
+    trailingIcon: null,
+    onPress: importFile,
+  };
+  return (
+    <>
+      <Rows rows={[action]} />
+      {failure && (
+        <Card role="alert" aria-live="assertive">
+          <Label bold color="off">
+            {t('pieces.unreadable')}
+          </Label>
+          <Label>{t(`pieces.causes.${failure}`)}</Label>
+          <Button kind="plain" label={t('common.close')} onPress={dismiss} />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import Icon from '../../../../Components/Icon';
+import Separator from '../../../../Components/Rows/Separator';
+import TextRow from '../../../../Components/Rows/TextRow';
+import Touchable from '../../../../Components/Touchable';
+import { RADIUS, themedStyles } from '../../../../Theme';
+import { useFormat } from '../../../../Translations/useFormat';
+
+const useStyles = themedStyles((colors) => ({
+  row: { backgroundColor: colors.surface, overflow: 'hidden' },
+  first: { borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
+  last: { borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
+}));
+
+/**
+ * One piece of the library, drawn as part of its group's card.
+ * @param {?Function} props.onEdit For a long press; null on bundled pieces.
+ */
+export default function PieceRow({
+  piece,
+  bestScore,
+  isLocked,
+  isFirst,
+  isLast,
+  onOpen,
+  onEdit,
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const facts = [
+    t('pieces.difficulty', { level: piece.difficulty }),
+    bestScore >= 0 && t('pieces.best', { score: format.percent(bestScore) }),
+    isLocked && t('pieces.needsPro'),
+  ];
+  const lines = [piece.composer, facts.filter(Boolean).join(' · ')];
+  const editing = onEdit && {
+    accessibilityActions: [{ name: 'longpress', label: t('pieces.edit') }],
+    onAccessibilityAction: onEdit,
+    onLongPress: onEdit,
+  };
+
+  return (
+    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <Separator />}
+      <Touchable
+        accessibilityHint={t(isLocked ? 'pieces.proHint' : 'pieces.openHint')}
+        onPress={onOpen}
+        {...editing}
+      >
+        <TextRow label={piece.title} detail={lines.filter(Boolean).join('\n')}>
+          <Icon
+            name={isLocked ? 'lock-closed' : 'chevron-forward'}
+            size={18}
+            color="muted"
+          />
+        </TextRow>
+      </Touchable>
+    </View>
+  );
+}
