@@ -25,10 +25,11 @@ function keyFor(focus, { low, high }) {
 function neighboursOf(note, { notes, fifths }, { low, high }) {
   const midi = midiOf(note);
   const distance = (other) => Math.abs(midiOf(other) - midi);
+  const steps = (other) => Math.abs(letterStepOf(other) - letterStepOf(note));
   const near = notes
     .filter((other) => distance(other) > 0)
     .filter((other) => distance(other) <= NEIGHBOUR_SEMITONES)
-    .filter((other) => letterStepOf(other) !== letterStepOf(note))
+    .filter((other) => steps(other) === 1 || steps(other) === 2)
     .filter((other) => midiOf(other) >= low && midiOf(other) <= high)
     .sort((a, b) => distance(a) - distance(b));
   return near.length > 0

@@ -64,14 +64,18 @@ function strokesOf(bars) {
 }
 
 /** Writes a string and finger on each single note in the instrument's range. */
-function addFingering(strokes, instrument, position) {
+function addFingering(strokes, { instrument, level }, { type, params }) {
+  // A beginner knows one position, but a scale may teach its usual shifts.
+  const avoidShifts = level === 'beginner' && type !== 'scale';
+  const options = { position: params.position, avoidShifts };
   const firstEvents = strokes
     .filter(({ midis }) => midis.length === 1)
     .map(({ events }) => events[0]);
   const spellings = firstEvents.map(({ pitches }) => pitches[0]);
-  fingerLine(instrument, spellings, { position }).forEach((place, index) => {
+  fingerLine(instrument, spellings, options).forEach((place, index) => {
     firstEvents[index].string = place?.string;
     firstEvents[index].finger = place?.finger;
+    firstEvents[index].shifted = place?.shifted;
   });
 }
 
@@ -99,7 +103,7 @@ function notesOf(strokes, msAt) {
     const { onsetMs, durationMs } = timed(msAt, start, end);
     if (canBeJudged(stroke, durationMs)) {
       const index = notes.length;
-      const { pitches, string, finger } = events[0];
+      const { pitches, string, finger, shifted } = events[0];
       events.forEach((event) => (event.noteIndex = index));
       notes.push({
         index,
@@ -107,6 +111,7 @@ function notesOf(strokes, msAt) {
         spelling: pitches[0],
         string,
         finger,
+        shifted,
         start,
         onsetMs,
         durationMs,
@@ -145,14 +150,14 @@ export function planScore(
   written,
   { exercise, countInBars = 1, sightBars = null, accompaniment = [] },
 ) {
-  const { pacing = 'timed', metronome, position } = exercise.params;
+  const { pacing = 'timed', metronome } = exercise.params;
   const isTimed = pacing === 'timed';
   const lead = offBeatStart(written.bars[0]);
   const score = copyWithLead(written, lead);
   const msAt = tempoMap(score.tempos);
 
   const strokes = strokesOf(score.bars);
-  addFingering(strokes, score.instrument, position);
+  addFingering(strokes, score, exercise);
   const { notes, unscored } = notesOf(strokes, msAt);
   const backing = accompaniment.map(({ midi, start, duration }) => ({
     midi,

@@ -13,6 +13,7 @@ const NOTES_IN_PHRASE = 8;
 
 // What multiplies a move's weight.
 const TOWARDS_PHRASE_GOAL = 2.5;
+const LEAP_TO_DISTANT_GOAL = 3;
 const TURNING_AFTER_LEAP = 4;
 const LEAP_AFTER_LEAP = 0.25;
 const STRAIGHT_BACK = 0.25;
@@ -87,11 +88,13 @@ function isRunOfSteps(notes) {
 function weightOf({ to, semitones, steps, isUnsingable }, melody, goal) {
   const [from, before, earlier] = melody.slice(-3).reverse();
   const direction = Math.sign(to.midi - from.midi);
+  const toGoal = direction * (goal.midi - from.midi);
   const lastMove = before ? from.midi - before.midi : 0;
   const isAfterLeap = Math.abs(lastMove) >= LEAP_SEMITONES;
   const isTurning = direction !== Math.sign(lastMove);
   const rules = [
-    [direction === Math.sign(goal.midi - from.midi), TOWARDS_PHRASE_GOAL],
+    [toGoal > 0, TOWARDS_PHRASE_GOAL],
+    [toGoal > 12 && semitones >= LEAP_SEMITONES, LEAP_TO_DISTANT_GOAL],
     [isAfterLeap && isTurning && steps <= 2, TURNING_AFTER_LEAP],
     [isAfterLeap && semitones >= LEAP_SEMITONES, LEAP_AFTER_LEAP],
     [to === before, from === earlier ? SEESAW : STRAIGHT_BACK],

@@ -68,9 +68,12 @@ function shiftEffort(weights, from, to) {
   if (from.finger === 0) {
     return weights.shiftOverOpenString + travel;
   }
-  const [lower, upper] = semitones > 0 ? [from, to] : [to, from];
+  const [lower, upper] = to.midi > from.midi ? [from, to] : [to, from];
+  const isAgainstTheLine =
+    from.string === to.string && semitones * (to.midi - from.midi) < 0;
   return (
     weights.shift +
+    (isAgainstTheLine ? weights.shiftAgainstTheLine : 0) +
     travel +
     (from.string === to.string ? 0 : weights.shiftWithCrossing) +
     (upper.finger === 1 ? 0 : weights.shiftWithoutFirstFinger) +

@@ -27,7 +27,8 @@ const COMMON = {
   shiftOverOpenString: 2,
   perSemitoneShifted: 0.12,
   shiftWithCrossing: 1,
-  shiftWithoutFirstFinger: 1.5,
+  shiftAgainstTheLine: 2,
+  shiftWithoutFirstFinger: 2,
   shiftByLowerFinger: [0, 0, 0, 0, 0, 0],
 };
 
@@ -39,7 +40,6 @@ const VIOLIN = {
   shift: 2.5,
   shiftOverOpenString: 4,
   shiftWithCrossing: 2,
-  shiftWithoutFirstFinger: 2,
   shiftByLowerFinger: [0, 0.6, 0, 1.2, 3],
 };
 
@@ -54,7 +54,7 @@ const LARGE_BOWED = {
 export const EFFORT_WEIGHTS = {
   violin: VIOLIN,
   viola: VIOLIN,
-  cello: { ...LARGE_BOWED, thumb: 4, perSemitoneFromHome: 0.1 },
+  cello: { ...LARGE_BOWED, thumb: 4, slide: 8, perSemitoneFromHome: 0.1 },
   doubleBass: {
     ...LARGE_BOWED,
     openStringInPosition: 3,

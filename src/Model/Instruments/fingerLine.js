@@ -14,8 +14,28 @@ function startEffort({ hand, finger }, position) {
     return 0;
   }
   const actual =
-    finger === 0 && position > FIRST_POSITION ? Infinity : hand.position;
-  return PER_POSITION_FROM_START * Math.min(Math.abs(actual - position), 20);
+    finger === 0 ? Math.min(hand.position, FIRST_POSITION) : hand.position;
+  return PER_POSITION_FROM_START * Math.abs(actual - position);
+}
+
+/** Each distinct note's placements, with what they cost. */
+function optionsByNote(instrument, spellings, home, avoidShifts) {
+  const effortOf = noteEffort(instrument, home);
+  const notes = [...new Set(spellings)];
+  const anywhere = notes.map((note) => placementsOf(instrument, note));
+  const atHome = anywhere.map((placements) =>
+    placements.filter(({ hand }) => hand.position === home),
+  );
+  const staysHome = avoidShifts && atHome.every(({ length }) => length > 0);
+  return new Map(
+    (staysHome ? atHome : anywhere).map((placements, index) => [
+      notes[index],
+      placements.map((placement) => ({
+        placement,
+        effort: effortOf(placement),
+      })),
+    ]),
+  );
 }
 
 function keepHopeful(ways) {
@@ -55,24 +75,23 @@ function extendWays(instrument, ways, options) {
  *
  * @param {string} instrument
  * @param {string[]} spellings
- * @param {{position?: number}} [options] Where the hand starts and stays until
- *   the notes run out. Without it the hand keeps as near first position as is
+ * @param {object} [options]
+ * @param {number} [options.position] Where the hand starts and stays until the
+ *   notes run out. Without it the hand keeps as near first position as is
  *   comfortable.
+ * @param {boolean} [options.avoidShifts] If the position reaches every note,
+ *   never leaves it, even where a shift would be easier.
  * @returns {({string: number, finger: number, position: number,
  *   shifted: boolean}|null)[]} One entry a note; null for a note outside the
  *   instrument's range. `shifted` says that the hand moved to reach it.
  */
-export function fingerLine(instrument, spellings, { position } = {}) {
-  const effortOf = noteEffort(instrument, position ?? FIRST_POSITION);
-  const optionsOf = new Map(
-    [...new Set(spellings)].map((spelling) => [
-      spelling,
-      placementsOf(instrument, spelling).map((placement) => ({
-        placement,
-        effort: effortOf(placement),
-      })),
-    ]),
-  );
+export function fingerLine(
+  instrument,
+  spellings,
+  { position, avoidShifts } = {},
+) {
+  const home = position ?? FIRST_POSITION;
+  const optionsOf = optionsByNote(instrument, spellings, home, avoidShifts);
 
   let ways = null;
   const playable = [];

@@ -1,0 +1,77 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { planExercise } from '../../Model/Exercises/planExercise';
+import { useSetting } from '../../State/settings';
+import { prepareBacking } from '../../State/Sound/backingCache';
+import Button from '../Button';
+import Page from '../Page';
+import Rows from '../Rows';
+import Preview from './Components/Preview';
+
+/**
+ * The frame of the scale and random-note setup screens: the exercise in
+ * notation, the form under it, and Start pinned at the bottom.
+ *
+ * @param {object} props.exercise The same object until a choice changes.
+ * @param {object} props.options What each limited field offers.
+ * @param {(change: object) => void} props.choose
+ * @param {(form: object) => object[]} props.groupsOf Describes the form's
+ *   groups of rows; see utils/sharedRows.js.
+ */
+export default function ExerciseSetup({ exercise, options, choose, groupsOf }) {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const referenceHz = useSetting('referenceHz');
+  const hasStarted = useRef(false);
+
+  // The form answers a tap first; planning and engraving follow.
+  const previewed = useDeferredValue(exercise);
+  const plan = useMemo(() => planExercise(previewed), [previewed]);
+
+  useFocusEffect(
+    useCallback(
+      function prepareClicks() {
+        prepareBacking(plan, referenceHz);
+      },
+      [plan, referenceHz],
+    ),
+  );
+
+  useFocusEffect(
+    useCallback(function allowStart() {
+      hasStarted.current = false;
+    }, []),
+  );
+
+  function start() {
+    if (!hasStarted.current) {
+      hasStarted.current = true;
+      navigation.navigate('Session', { exercise });
+    }
+  }
+
+  const { instrument, params } = exercise;
+  const { language } = i18n;
+  const groups = groupsOf({ instrument, params, options, choose, t, language });
+
+  return (
+    <Page
+      footer={
+        <Button
+          kind="main"
+          icon="play"
+          label={t('common.start')}
+          hint={t('setup.startHint')}
+          onPress={start}
+        />
+      }
+    >
+      <Preview plan={plan} />
+      {groups.map((group) => (
+        <Rows key={group.title} {...group} />
+      ))}
+    </Page>
+  );
+}

@@ -1,0 +1,96 @@
+import { keysOf } from '../../../Model/Music/keys';
+import { noteName } from '../../../Model/Music/noteNames';
+import { LIMITS } from '../../../Model/Settings/limits';
+import { modeName } from '../../../Translations/musicWords';
+
+/**
+ * What the rows of a setup screen are described from.
+ *
+ * @typedef {object} Form
+ * @property {string} instrument
+ * @property {object} params The exercise's parameters as they stand.
+ * @property {object} options What each limited field offers.
+ * @property {(change: object) => void} choose
+ * @property {Function} t
+ * @property {string} language
+ */
+
+/** The props that tie a row to the parameter `name`. */
+export function field({ params, choose, t }, name, label = t(`setup.${name}`)) {
+  return {
+    id: name,
+    label,
+    value: params[name],
+    onChange: (value) => choose({ [name]: value }),
+  };
+}
+
+/** A field's options as a row takes them, with those ruled out disabled. */
+export function labelled(options, labelOf) {
+  return options.map((option) => ({
+    value: option.value,
+    label: labelOf(option),
+    disabled: Boolean(option.reason),
+  }));
+}
+
+export function keyRow(form) {
+  return {
+    kind: 'picker',
+    ...field(form, 'key'),
+    options: keysOf(form.params.mode).map((key) => ({
+      value: key,
+      label: noteName(key, form.language),
+    })),
+  };
+}
+
+export function modeRow(form, modes) {
+  return {
+    kind: 'picker',
+    ...field(form, 'mode'),
+    options: modes.map((mode) => ({
+      value: mode,
+      label: modeName(mode, form.t),
+    })),
+  };
+}
+
+/**
+ * The group that chooses between waiting and keeping time.
+ * @param {object[]} [timedRows] More rows that only matter at a tempo.
+ */
+export function paceGroup(form, timedRows = []) {
+  const { params, choose, t } = form;
+  const isWaiting = params.pacing === 'waiting';
+  const waiting = {
+    kind: 'switch',
+    label: t('music.exercise.waiting'),
+    detail: t('setup.waitingOn'),
+    value: isWaiting,
+    onChange: (isOn) => choose({ pacing: isOn ? 'waiting' : 'timed' }),
+  };
+  if (isWaiting) {
+    return {
+      title: t('setup.pace'),
+      note: t('setup.waitingNote'),
+      rows: [waiting],
+    };
+  }
+
+  const tempo = {
+    kind: 'number',
+    ...field(form, 'bpm', t('common.tempo')),
+    unit: t('common.units.bpm'),
+    limit: LIMITS.bpm,
+  };
+  const metronome = {
+    kind: 'switch',
+    ...field(form, 'metronome'),
+    detail: params.metronome ? undefined : t('setup.countInOnly'),
+  };
+  return {
+    title: t('setup.pace'),
+    rows: [waiting, tempo, ...timedRows, metronome],
+  };
+}

@@ -1,0 +1,34 @@
+import { useMemo, useState } from 'react';
+
+import ExerciseSetup from '../../Components/ExerciseSetup';
+import { freshSeed, randomSetup } from '../../Model/Exercises/randomSetup';
+import { useSettings } from '../../State/settings';
+import { useChoices } from '../../State/Setup/useChoices';
+import { randomGroups } from './utils/randomGroups';
+
+/**
+ * Chooses random notes and starts them. A typed seed is remembered, as it may
+ * be homework; otherwise each visit draws new notes.
+ */
+export default function RandomSetup() {
+  const { instrument, level, defaultBpm } = useSettings();
+  const [choices, choose] = useChoices('random');
+  const [seed, setSeed] = useState(freshSeed);
+  const setup = useMemo(
+    () => randomSetup({ instrument, level, defaultBpm }, { seed, ...choices }),
+    [instrument, level, defaultBpm, seed, choices],
+  );
+
+  function drawSeed() {
+    setSeed(freshSeed(setup.exercise.params.seed));
+    choose({ seed: null });
+  }
+
+  return (
+    <ExerciseSetup
+      {...setup}
+      choose={choose}
+      groupsOf={(form) => randomGroups(form, drawSeed)}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { enter, pick, renderScreen, settle, tap } from '../../../jest/render';
+import ScaleSetup from './ScaleSetup';
+
+function open(settings) {
+  return renderScreen(ScaleSetup, { settings, leadsTo: ['Session'] });
+}
+
+test('one tap starts a beginner on C major, waiting for each note', async () => {
+  const { route } = await open();
+  await tap('Start');
+  expect(route().name).toBe('Session');
+  expect(route().params.exercise).toMatchObject({
+    type: 'scale',
+    instrument: 'violin',
+    params: { key: 'C', mode: 'major', octaves: 1, pacing: 'waiting' },
+  });
+});
+
+test('every field reaches the exercise', async () => {
+  const { route } = await open();
+  await pick('Key', 'A');
+  await pick('Mode', 'Melodic minor');
+  await tap('2', 'radio');
+  await tap('Up and down', 'radio');
+  await pick('Starting position', '3rd position');
+  await tap('A 5', 'radio');
+  fireEvent(screen.getByLabelText('Wait for me'), 'valueChange', false);
+  await enter('Tempo', '96');
+  await pick('Note value', 'Eighth notes');
+  fireEvent(screen.getByLabelText('Metronome'), 'valueChange', false);
+  await tap('1', 'radio');
+  await tap('Start');
+  expect(route().params.exercise.params).toEqual({
+    key: 'A',
+    mode: 'melodicMinor',
+    octaves: 1,
+    direction: 'upDown',
+    position: 3,
+    startOctave: 5,
+    pacing: 'timed',
+    bpm: 96,
+    noteValue: 0.5,
+    metronome: false,
+    level: 'beginner',
+  });
+});
+
+test('says why octaves are disabled, and gives them back when they fit', async () => {
+  await open({ instrument: 'guitar' });
+  await pick('Key', 'E');
+  await tap('3', 'radio');
+  await pick('Key', 'C');
+  expect(screen.getByRole('radio', { name: '3' })).toBeDisabled();
+  expect(screen.getByRole('radio', { name: '2' })).toBeChecked();
+  expect(screen.getByText(/3 octaves would go above B5/)).toBeOnTheScreen();
+  await pick('Key', 'G');
+  expect(screen.getByRole('radio', { name: '3' })).toBeChecked();
+});
+
+test('a faster tempo lengthens notes that could not be judged', async () => {
+  const { route } = await open({ level: 'advanced' });
+  await pick('Note value', 'Sixteenth notes');
+  await enter('Tempo', '121');
+  expect(screen.getByText(/too short to judge above 120/)).toBeOnTheScreen();
+  await tap('Start');
+  expect(route().params.exercise.params.noteValue).toBe(0.5);
+});
+
+test('keeps choices apart by instrument', async () => {
+  const choices = { 'scale.violin.beginner': { key: 'A' } };
+  const { repository } = await open({ instrument: 'cello', choices });
+  expect(screen.getByText('C major')).toBeOnTheScreen();
+  await pick('Key', 'G');
+  expect((await repository.loadSettings()).choices).toEqual({
+    ...choices,
+    'scale.cello.beginner': { key: 'G' },
+  });
+});
+
+test('a double tap starts one session, and Start works again after it', async () => {
+  const { navigation, route } = await open();
+  const start = screen.getByRole('button', { name: 'Start' });
+  fireEvent.press(start);
+  const first = route();
+  fireEvent.press(start);
+  await settle();
+  expect(route().params).toBe(first.params);
+
+  act(() => navigation.goBack());
+  await tap('Start');
+  expect(route().name).toBe('Session');
+});
