@@ -1,4 +1,5 @@
 const LIST_LENGTH = 5;
+const DRILL_LENGTH = 3;
 
 // Ranks in cents. A missed note says less than a wrong or very sour one, and
 // a late note in tune comes after every note that is out of tune.
@@ -14,4 +15,14 @@ export function worstNotes(notes) {
     .filter(({ verdict }) => verdict !== 'inTune')
     .sort((a, b) => rank(b) - rank(a) || a.index - b.index)
     .slice(0, LIST_LENGTH);
+}
+
+/** The spellings of the worst notes that a finger could have put right. */
+export function notesToDrill(notes) {
+  const stopped = notes.filter(
+    ({ verdict, finger }) =>
+      finger !== 0 && (verdict === 'sharp' || verdict === 'flat'),
+  );
+  const spellings = worstNotes(stopped).map(({ spelling }) => spelling);
+  return [...new Set(spellings)].slice(0, DRILL_LENGTH);
 }

@@ -1,0 +1,1 @@
+export { default, CHART_TEXT_HEIGHT } from './ChartText';

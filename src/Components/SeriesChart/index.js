@@ -1,0 +1,2 @@
+export { default } from './SeriesChart';
+export { PERCENT_TICKS, ticksFor } from './ticks';

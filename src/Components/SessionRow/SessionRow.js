@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { GUTTER } from '../../Theme';
+import { describeExercise } from '../../Translations/describeExercise';
+import { useFormat } from '../../Translations/useFormat';
+import AccuracyRing from '../AccuracyRing';
+import Label from '../Label';
+import Touchable from '../Touchable';
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 12,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+  },
+  words: { flex: 1, gap: 1 },
+});
+
+/** A finished session's score, exercise and time. Other props go to its button. */
+export default function SessionRow({ session, style, children, ...rest }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { title, detail } = describeExercise(
+    session.exercise,
+    t,
+    format.language,
+  );
+  const when = [
+    format.dateTime(session.startedAt),
+    session.state === 'aborted' && t('result.stopped'),
+  ];
+  return (
+    <Touchable
+      accessibilityHint={t('progress.openHint')}
+      style={[styles.row, style]}
+      {...rest}
+    >
+      <AccuracyRing percent={session.accuracyPct} size={52} />
+      <View style={styles.words}>
+        <Label numberOfLines={2}>{title}</Label>
+        <Label variant="caption" color="secondaryText">
+          {detail}
+        </Label>
+        <Label variant="caption" color="secondaryText">
+          {when.filter(Boolean).join(' · ')}
+        </Label>
+      </View>
+      {children}
+    </Touchable>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import Button from '../../../../Components/Button';
+import Card from '../../../../Components/Card';
+import Section from '../../../../Components/Section';
+import SessionRow from '../../../../Components/SessionRow';
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', flexDirection: 'row', paddingRight: 12 },
+  session: { flex: 1, paddingLeft: 12, paddingRight: 8 },
+});
+
+/** The last score, and a button that plays the same notes again. */
+export default function LastSession({ session, onOpen, onRepeat }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('home.lastSession')}>
+      <Card flush style={styles.card}>
+        <SessionRow
+          session={session}
+          style={styles.session}
+          onPress={() => onOpen(session.id)}
+        />
+        <Button
+          iconOnly
+          icon="repeat"
+          label={t('home.repeat')}
+          onPress={() => onRepeat(session.exercise)}
+        />
+      </Card>
+    </Section>
+  );
+}

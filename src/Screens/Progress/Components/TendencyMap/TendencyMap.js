@@ -1,0 +1,136 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Button from '../../../../Components/Button';
+import Card from '../../../../Components/Card';
+import FingerboardDiagram from '../../../../Components/FingerboardDiagram';
+import Label from '../../../../Components/Label';
+import Section from '../../../../Components/Section';
+import VerdictMark from '../../../../Components/VerdictMark';
+import { freshSeed } from '../../../../Model/Exercises/randomSetup';
+import { INSTRUMENTS } from '../../../../Model/Instruments/instruments';
+import { drillOn } from '../../../../Model/Statistics/suggestion';
+import { useSettings } from '../../../../State/settings';
+import { stringName } from '../../../../Translations/musicWords';
+import { useFormat } from '../../../../Translations/useFormat';
+import { describeTendency } from '../../utils/describeTendency';
+import TendencySpot, { MARKS } from '../TendencySpot';
+
+/** The neck is shown this far, which covers first position, until asked for more. */
+const FIRST_SEMITONES = 7;
+
+const styles = StyleSheet.create({
+  card: { gap: 12 },
+  key: { columnGap: 16, flexDirection: 'row', flexWrap: 'wrap' },
+  entry: { alignItems: 'center', flexDirection: 'row', gap: 4 },
+});
+
+function idOf({ string, midi }) {
+  return `${string} ${midi}`;
+}
+
+function strength({ tendency, cents }) {
+  return tendency === 'sharp' || tendency === 'flat' ? Math.abs(cents) : 0;
+}
+
+/** Where on the neck the player is sharp or flat, and a drill for each place. */
+export default function TendencyMap({ statistics, onPlay, onTune }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const settings = useSettings();
+  const [chosenId, setChosenId] = useState(null);
+  const [isWhole, setIsWhole] = useState(false);
+  const { instrument, tendencies } = statistics;
+  if (tendencies.length === 0) {
+    return null;
+  }
+
+  function semitoneOf({ string, midi }) {
+    return midi - INSTRUMENTS[instrument].strings[string];
+  }
+
+  const highest = Math.max(...tendencies.map(semitoneOf));
+  const hasLowNotes = tendencies.some((s) => semitoneOf(s) <= FIRST_SEMITONES);
+  const isCut = !isWhole && hasLowNotes && highest > FIRST_SEMITONES;
+  const lastSemitone = isCut ? FIRST_SEMITONES : Math.max(1, highest);
+  const shown = tendencies.filter((spot) => semitoneOf(spot) <= lastSemitone);
+  const byId = new Map(shown.map((spot) => [idOf(spot), spot]));
+  const chosen =
+    byId.get(chosenId) ??
+    shown.reduce((most, spot) =>
+      strength(spot) > strength(most) ? spot : most,
+    );
+
+  function renderSpot(place) {
+    const spot = byId.get(idOf(place));
+    return (
+      spot && (
+        <TendencySpot
+          spot={spot}
+          instrument={instrument}
+          isChosen={spot === chosen}
+          onPress={() => setChosenId(idOf(spot))}
+        />
+      )
+    );
+  }
+
+  return (
+    <Section title={t('progress.map.title')} note={t('progress.map.hint')}>
+      <Card style={styles.card}>
+        <View aria-hidden style={styles.key}>
+          {Object.entries(MARKS).map(([tendency, verdict]) => (
+            <View key={tendency} style={styles.entry}>
+              <VerdictMark verdict={verdict} size={12} />
+              <Label variant="caption" color="secondaryText">
+                {t(`progress.map.${tendency}`)}
+              </Label>
+            </View>
+          ))}
+        </View>
+        <FingerboardDiagram
+          instrument={instrument}
+          lastSemitone={lastSemitone}
+          renderSpot={renderSpot}
+        />
+        {isCut && (
+          <Button
+            kind="plain"
+            icon="chevron-down"
+            label={t('progress.map.more')}
+            onPress={() => setIsWhole(true)}
+          />
+        )}
+        <View accessible aria-live="polite">
+          <Label>
+            <Label bold>{format.note(chosen.spelling)}</Label> ·{' '}
+            {stringName(instrument, chosen.string, t, format.language)}
+          </Label>
+          <Label variant="caption" color="secondaryText">
+            {t('progress.map.tries', {
+              count: chosen.tries,
+              number: format.number(chosen.tries),
+            })}{' '}
+            · {describeTendency(chosen, t, format)}
+          </Label>
+        </View>
+        {semitoneOf(chosen) === 0 ? (
+          <Button
+            icon="speedometer-outline"
+            label={t('advice.openTuner')}
+            onPress={onTune}
+          />
+        ) : (
+          <Button
+            icon="play"
+            label={t('advice.practise')}
+            onPress={() =>
+              onPlay(drillOn([chosen.spelling], settings, freshSeed()))
+            }
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,1 @@
+export { default, MARKS } from './TendencySpot';

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../../Components/Button';
+import Dialog from '../../../../Components/Dialog';
+import { useDeleteSession } from '../../../../State/History/queries';
+import { useToast } from '../../../../State/toast';
+
+/** The button that deletes a session, after a question. */
+export default function DeleteSession({ id, onDeleted }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const deletion = useDeleteSession();
+  const [isAsking, setIsAsking] = useState(false);
+
+  function confirm() {
+    setIsAsking(false);
+    deletion.mutate(id, {
+      onSuccess: onDeleted,
+      onError: () => toast(t('result.deleteFailed')),
+    });
+  }
+
+  return (
+    <>
+      <Button
+        kind="destructive"
+        icon="trash-outline"
+        label={t('result.delete')}
+        busy={deletion.isPending}
+        onPress={() => setIsAsking(true)}
+      />
+      {isAsking && (
+        <Dialog
+          title={t('result.deleteTitle')}
+          message={t('result.deleteMessage')}
+          actions={[
+            {
+              kind: 'destructive',
+              label: t('common.delete'),
+              onPress: confirm,
+            },
+          ]}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+}

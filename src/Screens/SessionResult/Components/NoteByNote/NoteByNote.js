@@ -1,0 +1,54 @@
+import { Fragment, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Card from '../../../../Components/Card';
+import Separator from '../../../../Components/Rows/Separator';
+import Section from '../../../../Components/Section';
+import { midiToHz } from '../../../../Model/Music/frequency';
+import { worstNotes } from '../../../../Model/Statistics/worstNotes';
+import { useTonePlayer } from '../../../../State/Sound/useTonePlayer';
+import CentsChart from '../CentsChart';
+import NoteRow from '../NoteRow';
+
+const TONE_MS = 900;
+
+/** The chart of all notes and the list of the worst. A tap on one plays it. */
+export default function NoteByNote({ result }) {
+  const { t } = useTranslation();
+  const { playHz } = useTonePlayer();
+  const worst = worstNotes(result.notes);
+  const [chosen, setChosen] = useState(worst[0] ?? result.notes[0]);
+
+  const choose = useCallback(
+    function showAndPlay(note) {
+      const targetHz = midiToHz(note.targetMidi, result.referenceHz);
+      setChosen(note);
+      playHz([targetHz, note.detectedHz].filter(Boolean), { noteMs: TONE_MS });
+    },
+    [playHz, result.referenceHz],
+  );
+
+  return (
+    <>
+      <Section title={t('result.chart.title')} note={t('result.chart.hint')}>
+        <Card flush>
+          <CentsChart result={result} chosen={chosen} onChoose={choose} />
+          <Separator />
+          <NoteRow inFull note={chosen} result={result} onPress={choose} />
+        </Card>
+      </Section>
+      {worst.length > 0 && (
+        <Section title={t('result.worst')}>
+          <Card flush>
+            {worst.map((note, place) => (
+              <Fragment key={note.index}>
+                {place > 0 && <Separator />}
+                <NoteRow note={note} result={result} onPress={choose} />
+              </Fragment>
+            ))}
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+}

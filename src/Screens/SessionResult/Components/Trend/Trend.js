@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+
+import Card from '../../../../Components/Card';
+import Label from '../../../../Components/Label';
+import Section from '../../../../Components/Section';
+import SeriesChart, { PERCENT_TICKS } from '../../../../Components/SeriesChart';
+import { summarise } from '../../../../Model/Scoring/summarise';
+import { meanOf, sampleOf } from '../../../../Model/Statistics/samples';
+import { useFormat } from '../../../../Translations/useFormat';
+
+function meanIn(sessions, figure) {
+  const values = sessions.map((session) => session[figure]);
+  return meanOf(sampleOf(values.filter((value) => value !== null)));
+}
+
+/** A session against the last completed ones of the same exercise. */
+export default function Trend({ result, earlier }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isCompleted = result.state === 'completed';
+  const now = { ...result, ...summarise(result.notes) };
+  const isTimed = result.exercise.params.pacing !== 'waiting';
+
+  if (earlier.length === 0) {
+    return (
+      <Section title={t('result.trend.title')}>
+        <Card>
+          <Label color="secondaryText">
+            {t(isCompleted ? 'result.trend.first' : 'result.trend.stopped')}
+          </Label>
+        </Card>
+      </Section>
+    );
+  }
+
+  const points = (isCompleted ? [...earlier, now] : earlier).map((session) => ({
+    value: session.accuracyPct,
+    label:
+      session === now ? t('result.trend.this') : format.date(session.startedAt),
+    note: isTimed ? `♩${Math.round(session.exercise.params.bpm)}` : undefined,
+  }));
+  const spoken = points.map(({ value, label, note }) =>
+    [
+      label,
+      format.percent(value),
+      note && `${note.slice(1)} ${t('common.units.bpm')}`,
+    ]
+      .filter(Boolean)
+      .join(', '),
+  );
+
+  return (
+    <Section title={t('result.trend.title')}>
+      <Card>
+        <Label>
+          {isCompleted
+            ? t('result.trend.against', {
+                count: earlier.length,
+                now: format.percent(now.accuracyPct),
+                before: format.percent(meanIn(earlier, 'accuracyPct')),
+              })
+            : t('result.trend.stopped')}
+        </Label>
+        {isCompleted && (
+          <Label variant="caption" color="secondaryText">
+            {t('result.trend.cents', {
+              now: format.number(now.meanAbsCents, 1),
+              before: format.number(meanIn(earlier, 'meanAbsCents'), 1),
+            })}
+          </Label>
+        )}
+        <SeriesChart
+          kind="line"
+          description={`${t('result.trend.chart')}: ${spoken.join('; ')}`}
+          points={points}
+          ticks={PERCENT_TICKS}
+          write={format.percent}
+        />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Button from '../../Components/Button';
+import LoadingState from '../../Components/LoadingState';
+import Notice from '../../Components/Notice';
+import Page from '../../Components/Page';
+import { useReview, useSaveResult } from '../../State/History/queries';
+import Advice from './Components/Advice';
+import DeleteSession from './Components/DeleteSession';
+import NoteByNote from './Components/NoteByNote';
+import NotSaved from './Components/NotSaved';
+import Summary from './Components/Summary';
+import Trend from './Components/Trend';
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: 8 },
+  action: { flex: 1 },
+});
+
+/**
+ * How a session went and what to do about it. The route has the `sessionId`
+ * of a stored session, or the `result` of one that isn't stored.
+ */
+export default function SessionResult({ navigation, route }) {
+  const { t } = useTranslation();
+  const review = useReview(route.params);
+  const save = useSaveResult();
+  const isSaved = Boolean(route.params.sessionId) || save.isSuccess;
+
+  function play(exercise) {
+    navigation.replace('Session', { exercise });
+  }
+
+  function goHome() {
+    navigation.popTo('Tabs', {
+      screen: 'PracticeTab',
+      params: { screen: 'PracticeHome', pop: true },
+    });
+  }
+
+  if (!review.data) {
+    return (
+      <Page>
+        {review.data === null ? (
+          <Notice icon="trash-outline" title={t('result.gone')}>
+            <Button label={t('common.done')} onPress={goHome} />
+          </Notice>
+        ) : (
+          <LoadingState query={review} />
+        )}
+      </Page>
+    );
+  }
+
+  const { result, trend } = review.data;
+  const footer = (
+    <View style={styles.actions}>
+      <Button
+        icon="repeat"
+        label={t('result.repeat')}
+        style={styles.action}
+        onPress={() => play(result.exercise)}
+      />
+      <Button
+        kind="main"
+        label={t('common.done')}
+        style={styles.action}
+        onPress={goHome}
+      />
+    </View>
+  );
+
+  return (
+    <Page footer={footer}>
+      {!isSaved && <NotSaved result={result} save={save} />}
+      <Summary result={result} />
+      {result.notes.length > 0 && (
+        <>
+          <Advice
+            review={review.data}
+            onPlay={play}
+            onTune={() => navigation.popTo('Tabs', { screen: 'TunerTab' })}
+          />
+          <NoteByNote result={result} />
+          <Trend result={result} earlier={trend} />
+        </>
+      )}
+      {isSaved && (
+        <DeleteSession id={result.id} onDeleted={() => navigation.goBack()} />
+      )}
+    </Page>
+  );
+}

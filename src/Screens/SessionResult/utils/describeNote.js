@@ -1,0 +1,60 @@
+import { midiToHz } from '../../../Model/Music/frequency';
+import { spellMidi } from '../../../Model/Music/spelling';
+import { isWrongNote, octavesOut } from '../../../Model/Scoring/verdict';
+import { placeName } from '../../../Translations/musicWords';
+
+function verdictOf(note, referenceHz, t, format) {
+  const { verdict, centsOffset, detectedHz, targetMidi, spelling } = note;
+  const word = t(`common.verdicts.${verdict}`);
+  if (verdict === 'missed') {
+    return word;
+  }
+  const octaves = octavesOut(detectedHz, targetMidi, referenceHz);
+  const played = spellMidi(targetMidi + Math.round(centsOffset / 100));
+  return [
+    isWrongNote(centsOffset)
+      ? t('session.verdict.wrongNote', {
+          played: format.note(played, { octave: false }),
+          target: format.note(spelling, { octave: false }),
+        })
+      : word,
+    `${format.signed(centsOffset)}\u00a0${t('common.units.cents')}`,
+    octaves !== 0 &&
+      t(`session.verdict.${octaves > 0 ? 'octavesHigh' : 'octavesLow'}`, {
+        count: Math.abs(octaves),
+      }),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+function timingOf({ onsetErrorMs }, t, format) {
+  if (onsetErrorMs === null) {
+    return null;
+  }
+  const ms = format.number(Math.abs(onsetErrorMs));
+  return t(`session.verdict.${onsetErrorMs < 0 ? 'earlyBy' : 'lateBy'}`, {
+    ms,
+  });
+}
+
+/** A note result in words: `{verdict, place, pitch, timing}`; timing may be null. */
+export function describeNote(note, { exercise, referenceHz }, t, format) {
+  const { index, string, finger, targetMidi, detectedHz } = note;
+  const { instrument } = exercise;
+  const place = [
+    t('result.note.number', { number: index + 1 }),
+    string !== null &&
+      finger !== null &&
+      placeName({ instrument, string, finger }, t, format.language),
+  ];
+  return {
+    verdict: verdictOf(note, referenceHz, t, format),
+    place: place.filter(Boolean).join(' · '),
+    pitch: t(`result.note.${detectedHz === null ? 'target' : 'pitch'}`, {
+      target: format.number(midiToHz(targetMidi, referenceHz), 1),
+      played: format.number(detectedHz, 1),
+    }),
+    timing: timingOf(note, t, format),
+  };
+}
