@@ -1,18 +1,26 @@
-const P = globalThis.P ?? {};
-// A notch opens a little before its partial is due, and stays while the room rings.
+import { hzToMidi } from '../Music/frequency.js';
+import { FREE_BEFORE_MS } from '../Sound/accompaniment.js';
+
+// A notch opens a little before its partial is due. It stays while the room
+// rings, but is gone by the time that the player needs its pitch.
 const BEFORE_MS = 20;
-const RINGING_MS = P.ring ?? 300;
+const RINGING_MS = FREE_BEFORE_MS;
 
 // Wide enough to follow a note's attack, and narrow enough to spare the
 // semitone beside it.
-const WIDTH = P.width ?? 0.04;
-const NARROWEST_HZ = P.narrow ?? 12;
+const WIDTH = 0.04;
+const NARROWEST_HZ = 12;
 
-// What is left of the accompaniment is weaker than what was taken out of it,
-// and dies away no more slowly than this.
-const LEFT_OVER = P.left ?? 0.5;
-const FALL_DB_PER_MS = P.fall2 ?? 0.08;
-const SMOOTHING_MS = P.smooth ?? 20;
+// What is left of the accompaniment has less than this share of the power
+// that was taken out. On the player's own note, which it avoids, it has less.
+const LEFT_OVER = 0.7;
+const LEFT_OVER_ON_TARGET = 0.3;
+const ON_TARGET_SEMITONES = 0.55;
+const TARGET_LINGERS_MS = 80;
+
+// The power taken out is held as a room would hold it, with an RT60 of 0.75 s.
+const FALL_DB_PER_MS = 0.08;
+const SMOOTHING_MS = 20;
 
 const FULL_SCALE = 32767;
 
@@ -46,13 +54,17 @@ function applyNotch(notch, samples, length) {
  *
  * @param {object} options
  * @param {Partial[]} options.partials In plan time, in order of onset.
+ * @param {object[]} options.notes The player's, in order.
  * @param {number} options.longestChunk In samples.
  */
-export function createEchoFilter({ partials, sampleRate, longestChunk }) {
+export function createEchoFilter(options) {
+  const { partials, notes, referenceHz, sampleRate, longestChunk } = options;
   const notches = new Map();
   const work = new Float64Array(longestChunk);
   const cleaned = new Int16Array(longestChunk);
   let next = 0;
+  let oldestNote = 0;
+  let nowMs = 0;
   let removedPower = 0;
   let echoPower = 0;
 
@@ -79,7 +91,8 @@ export function createEchoFilter({ partials, sampleRate, longestChunk }) {
   function clean(chunk, fromMs) {
     const { length } = chunk;
     const lengthMs = (1000 * length) / sampleRate;
-    placeNotches(fromMs, fromMs + lengthMs);
+    nowMs = fromMs + lengthMs;
+    placeNotches(fromMs, nowMs);
     const samples = work;
     const out = cleaned;
     samples.set(chunk);
@@ -103,9 +116,25 @@ export function createEchoFilter({ partials, sampleRate, longestChunk }) {
     return out.subarray(0, length);
   }
 
-  /** Whether a reading of the cleaned sound is only the accompaniment's rest. */
-  function isOwnSound({ rms }) {
-    return (rms * FULL_SCALE) ** 2 < LEFT_OVER * echoPower;
+  function isTarget(hz) {
+    const isOver = (note) =>
+      note && note.onsetMs + note.durationMs + TARGET_LINGERS_MS < nowMs;
+    while (isOver(notes[oldestNote])) {
+      oldestNote += 1;
+    }
+    const midi = hzToMidi(hz, referenceHz);
+    for (let i = oldestNote; notes[i]?.onsetMs < nowMs; i++) {
+      if (Math.abs(midi - notes[i].midi) < ON_TARGET_SEMITONES) {
+        return true;
+      }
+    }
+    return false;
+  }
+
+  /** Whether a reading of the cleaned sound is only what the notches left. */
+  function isOwnSound({ hz, rms }) {
+    const share = isTarget(hz) ? LEFT_OVER_ON_TARGET : LEFT_OVER;
+    return (rms * FULL_SCALE) ** 2 < share * echoPower;
   }
 
   return { clean, isOwnSound };

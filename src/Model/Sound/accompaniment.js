@@ -1,21 +1,24 @@
 import { midiToHz } from '../Music/frequency.js';
 
 /**
- * The accompaniment is an organ of three drawbars a note. Few partials, all on
- * tempered pitches, are quick to render and can be taken out of what the
+ * The accompaniment is an organ with three octaves a note. Few partials, which
+ * the voices often share, are quick to render and can be taken out of what the
  * microphone hears.
  */
-const DRAWBARS = [0, 12, 19, 24, 31, 36];
-const DRAWBAR_GAINS = [1, 0.55, 0.3];
+const DRAWBARS = [0, 12, 24, 36, 48];
+const DRAWBAR_GAINS = [1, 0.55, 0.25];
 
 // Phones' speakers give nothing below C3; above B7 the file's rate ends.
 const LOWEST_MIDI = 48;
 const HIGHEST_MIDI = 107;
 
-// The player's own fundamental and octave are kept free, from early enough
-// for a room to die away until late enough for a player who lags.
+// The player's strongest harmonics are kept free, in semitones above the note.
 const KEPT_FREE = [0, 12];
-const FREE_BEFORE_MS = 200;
+const KEPT_FREE_BELOW_C4 = [0, 12, 19];
+const C4 = 60;
+
+// From early enough for a room to die away, until a player who lags is done.
+export const FREE_BEFORE_MS = 200;
 const FREE_AFTER_MS = 60;
 const SHORTEST_MS = 80;
 
@@ -33,7 +36,7 @@ function drawbarsOf({ midi }) {
 function claimsOf(notes) {
   const claims = new Map();
   for (const note of notes) {
-    for (const interval of KEPT_FREE) {
+    for (const interval of note.midi < C4 ? KEPT_FREE_BELOW_C4 : KEPT_FREE) {
       const midi = note.midi + interval;
       if (!claims.has(midi)) {
         claims.set(midi, []);

@@ -35,19 +35,19 @@ function harmonicsOf(hz) {
 /**
  * @param {object} tone
  * @param {number | number[]} tone.hz One pitch, or several to play in turn.
- * @param {number} tone.durationMs Of each.
- * @returns {Wav}
+ * @param {number | number[]} tone.durationMs Of every pitch, or of each.
+ * @returns {Wav} With the whole length as its `durationMs`.
  */
 export function toneWav({ hz, durationMs }) {
-  const pitches = [hz].flat();
-  return partialsWav({
-    durationMs: pitches.length * durationMs,
-    partials: pitches.flatMap((pitch, i) =>
-      harmonicsOf(pitch).map((harmonic) => ({
-        ...harmonic,
-        onsetMs: i * durationMs,
-        durationMs,
-      })),
-    ),
+  const harmonics = new Map();
+  let endMs = 0;
+  const partials = [hz].flat().flatMap((pitch, i) => {
+    if (!harmonics.has(pitch)) {
+      harmonics.set(pitch, harmonicsOf(pitch));
+    }
+    const span = { onsetMs: endMs, durationMs: durationMs[i] ?? durationMs };
+    endMs += span.durationMs;
+    return harmonics.get(pitch).map((harmonic) => ({ ...harmonic, ...span }));
   });
+  return { ...partialsWav({ durationMs: endMs, partials }), durationMs: endMs };
 }

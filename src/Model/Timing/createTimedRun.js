@@ -36,7 +36,7 @@ export function createTimedRun({
   clock = Date.now,
   ...scoring
 }) {
-  const { sampleRate } = scoring;
+  const { sampleRate, referenceHz } = scoring;
   const { partials } = backing;
   const isAhead = ({ onsetMs }) => onsetMs >= backing.fromMs - SAME_MS;
   const anchor = createPlaybackAnchor(clock);
@@ -68,6 +68,8 @@ export function createTimedRun({
         echo = createEchoFilter({
           partials,
           sampleRate,
+          notes: plan.notes,
+          referenceHz,
           longestChunk: LONGEST_CHUNK,
         });
       }

@@ -16,7 +16,8 @@ function createTonePlayer(onFailure) {
 
   async function playHz(hz, { noteMs = TONE_MS, onEnd } = {}) {
     stop();
-    const loading = startLoading(toneWav({ hz, durationMs: noteMs }));
+    const wav = toneWav({ hz, durationMs: noteMs });
+    const loading = startLoading(wav);
     current = loading;
     const sound = await loading.loaded.catch(onFailure);
     if (!sound || current !== loading) {
@@ -28,7 +29,7 @@ function createTonePlayer(onFailure) {
         onEnd?.();
       },
     });
-    return [hz].flat().length * noteMs;
+    return wav.durationMs;
   }
 
   return { playHz, stop };
@@ -38,8 +39,9 @@ function createTonePlayer(onFailure) {
  * Plays reference tones, one sound at a time.
  *
  * `playHz` and `playMidi` take a pitch, or a list to play in turn, and
- * optionally `{noteMs, onEnd}`. They resolve as playback starts, to its length
- * in ms, or to null if it was replaced or failed.
+ * optionally `{noteMs, onEnd}`, where `noteMs` may be a list too. They resolve
+ * as playback starts, to its length in ms, or to null if it was replaced or
+ * failed.
  */
 export function useTonePlayer() {
   const referenceHz = useSetting('referenceHz');
