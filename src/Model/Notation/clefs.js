@@ -1,7 +1,13 @@
 import { SPACE } from './units.js';
 
-// `topDegree` is the note on the top line, in letters from C0.
-const TOP_DEGREES = { treble: 38, treble8: 38, alto: 32, tenor: 30, bass: 26 };
+/** The note on each clef's top line, in letters from C0. */
+export const TOP_DEGREES = {
+  treble: 38,
+  treble8: 38,
+  alto: 32,
+  tenor: 30,
+  bass: 26,
+};
 
 // Each instrument's clefs from its home clef up, with the written MIDI note
 // above which the next one is easier to read.
@@ -26,8 +32,10 @@ const RUN = 4;
 // A higher clef is kept until the line is this many semitones under its
 // threshold, so that a tune that hovers there doesn't flip to and fro.
 const STAY_SEMITONES = 7;
-// Three ledger lines under a borrowed clef are too many even for one note.
+// Three ledger lines under a borrowed clef, or five above any, are too many
+// even for one note.
 const TOO_LOW_Y = 7 * SPACE;
+const TOO_HIGH_Y = -5 * SPACE;
 
 /** Where a written pitch sits on a staff with this clef. */
 export function yOf(degree, clef) {
@@ -51,8 +59,8 @@ function nextRung(ladder, rung, run, isSettled) {
       return forHighest;
     }
   }
-  const isTooLow = yOf(run[0].heads[0].degree, ladder[rung].clef) >= TOO_LOW_Y;
-  return isTooLow ? rungFor(ladder, midis[0]) : rung;
+  const y = yOf(run[0].heads[0].degree, ladder[rung].clef);
+  return y >= TOO_LOW_Y || y <= TOO_HIGH_Y ? rungFor(ladder, midis[0]) : rung;
 }
 
 /**

@@ -11,19 +11,20 @@ import {
   TickContext,
 } from 'vexflow/bravura';
 
+import { TOP_DEGREES } from './clefs.js';
 import { createPen } from './createPen.js';
 import { MAX_BEAM_RISE } from './heights.js';
 import { GRACE_SCALE, MIDDLE_LINE, SPACE } from './units.js';
 
 const ACCIDENTALS = { '-2': 'bb', '-1': 'b', 0: 'n', 1: '#', 2: '##' };
-const TREBLE_TOP_DEGREE = 38;
+
 const MAX_BEAM_SLOPE = 0.25;
 
 let sharedStave;
 
 /** The layout has settled the clefs, so VexFlow sees only a treble staff. */
 function keyAt(y) {
-  const degree = TREBLE_TOP_DEGREE - (2 * y) / SPACE;
+  const degree = TOP_DEGREES.treble - (2 * y) / SPACE;
   const octave = Math.floor(degree / 7);
   return `${'cdefgab'[degree - 7 * octave]}/${octave}`;
 }

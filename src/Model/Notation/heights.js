@@ -1,6 +1,6 @@
 import {
-  DOWN,
   GRACE_SCALE,
+  MIDDLE_LINE,
   SPACE,
   STAFF_HEIGHT,
   STEM_LENGTH,
@@ -14,10 +14,11 @@ export const TUPLET_HEIGHT = 12;
 // Between a finger or tuplet number and the notes or the staff.
 export const NUMBER_GAP = 5;
 
-// The treble clef, with the guitar's 8, is the tallest thing on a bare staff.
+// What clefs and key signatures take; the guitar's clef has an 8 under it.
 const CLEF_TOP = -20;
-const CLEF_BOTTOM = { treble8: 67, other: 57 };
-const HEAD_REACH = 6;
+const CLEF_BOTTOM = { treble8: 67, other: 60 };
+// A head, and the dot in the space beside it.
+const HEAD_REACH = 8;
 const FLAT_REACH = 18;
 const ACCIDENTAL_REACH = 15;
 const TIE_REACH = 14;
@@ -51,16 +52,17 @@ function reachOf(group) {
     for (const { y, accidental, tiedTo } of heads) {
       const hasSign = accidental !== undefined;
       const around = tiedTo ? TIE_REACH : HEAD_REACH;
-      const up = Math.max(
-        hasSign ? FLAT_REACH : around,
-        stem === UP ? stems : 0,
-      );
-      const down = Math.max(
-        hasSign ? ACCIDENTAL_REACH : around,
-        stem === DOWN ? stems : 0,
-      );
-      top = Math.min(top, y - up);
-      bottom = Math.max(bottom, y + down);
+      top = Math.min(top, y - (hasSign ? FLAT_REACH : around));
+      bottom = Math.max(bottom, y + (hasSign ? ACCIDENTAL_REACH : around));
+      // However far out a head is, its stem reaches the middle line.
+      if (stem === UP) {
+        top = Math.min(top, Math.min(y, MIDDLE_LINE + STEM_LENGTH) - stems);
+      } else {
+        bottom = Math.max(
+          bottom,
+          Math.max(y, MIDDLE_LINE - STEM_LENGTH) + stems,
+        );
+      }
     }
   }
   return { top, bottom };

@@ -1,4 +1,5 @@
 import { assignClefs } from './clefs.js';
+import { divideBar } from './divideBar.js';
 import { groupBeams, groupTuplets, stemDirection } from './groups.js';
 import { heightsOf } from './heights.js';
 import { linkTies, markAccidentals, writtenHeads } from './pitches.js';
@@ -24,17 +25,29 @@ function writeBar(bar, index, instrument) {
   };
 }
 
+/** A single note shows its finger, unless it only repeats the note before. */
+function markFingers(symbols) {
+  let before = null;
+  for (const symbol of symbols) {
+    const { event, heads, isGrace } = symbol;
+    const isRepeat =
+      before?.heads[0]?.midi === heads[0]?.midi &&
+      (heads[0]?.isHeld || before?.event.finger === event.finger);
+    if (heads.length === 1 && !isGrace && !isRepeat) {
+      symbol.finger = event.finger;
+    }
+    before = isGrace ? before : symbol;
+  }
+}
+
 function groupBar(bar) {
   bar.tuplets = groupTuplets(bar.symbols);
   bar.groups = groupBeams(bar.symbols, bar.tuplets, bar.time);
   for (const group of bar.groups) {
     const stem = stemDirection(group);
     for (const symbol of group) {
-      const { event, heads, isGrace } = symbol;
-      const isAttack = heads.length === 1 && !heads[0].isHeld && !isGrace;
       symbol.stem = stem;
       symbol.isBeamed = group.length > 1;
-      symbol.finger = isAttack ? (event.finger ?? undefined) : undefined;
     }
   }
 }
@@ -48,11 +61,12 @@ function groupBar(bar) {
  *   In the units of units.js. A bar has its `x`, `width` and `symbols`.
  */
 export function layoutScore(score) {
-  const bars = score.bars.map((bar, index) =>
-    writeBar(bar, index, score.instrument),
-  );
+  const bars = score.bars
+    .flatMap(divideBar)
+    .map((bar, index) => writeBar(bar, index, score.instrument));
   const symbols = bars.flatMap((bar) => bar.symbols);
   linkTies(symbols);
+  markFingers(symbols);
   markAccidentals(bars);
   assignClefs(symbols, score);
   let x = 0;

@@ -1,6 +1,7 @@
 import { Note } from 'tonal';
 
 import { INSTRUMENTS } from '../Instruments/instruments.js';
+import { letterStepOf, midiOf } from '../Music/spelling.js';
 
 // The letters (C is 0) in the order that a key signature sharpens them.
 const ORDER_OF_SHARPS = [3, 0, 4, 1, 5, 2, 6];
@@ -8,13 +9,13 @@ const ORDER_OF_SHARPS = [3, 0, 4, 1, 5, 2, 6];
 function writtenPitch(spelling, shift) {
   const spelt = Note.get(spelling);
   // There is no sign for a triple sharp or flat.
-  const { step, alt, oct, height } =
+  const { name, step, alt } =
     Math.abs(spelt.alt) > 2 ? Note.get(Note.simplify(spelling)) : spelt;
   return {
     letter: step,
     alter: alt,
-    degree: 7 * (oct + shift / 12) + step,
-    midi: height + shift,
+    degree: letterStepOf(name) + (7 * shift) / 12,
+    midi: midiOf(name) + shift,
   };
 }
 

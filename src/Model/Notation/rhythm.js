@@ -54,11 +54,16 @@ function tupletOf({ duration, tuplet }) {
 /** Whether a shape may stand at `position` without hiding a beat. */
 function showsTheBeat({ value, dots, length }, position, time) {
   const beat = beatLength(time);
-  if (isCompound(time) && length >= beat) {
+  if (!isCompound(time)) {
+    return dots === 0 && isMultiple(position, value);
+  }
+  if (length >= beat) {
     return dots === 1 && isMultiple(position, length);
   }
-  const inBeat = isCompound(time) ? position % beat : position;
-  return dots === 0 && isMultiple(inBeat, value);
+  const inBeat = (position + EPSILON / 2) % beat;
+  return (
+    dots === 0 && isMultiple(inBeat, value) && inBeat + value < beat + EPSILON
+  );
 }
 
 /** The note or rest shapes that add up to a written length. */

@@ -30,7 +30,11 @@ export function headWidth({ value, isGrace, isRest }) {
   if (isGrace) {
     return HEAD_WIDTH * GRACE_SCALE;
   }
-  if (isRest || value < 4) {
+  if (isRest) {
+    // Each flag after the first leans further out.
+    return HEAD_WIDTH + 2 * Math.max(0, -Math.log2(value) - 1);
+  }
+  if (value < 4) {
     return HEAD_WIDTH;
   }
   return value === 4 ? 17 : 24;
@@ -53,9 +57,9 @@ function inkBefore(symbol) {
 }
 
 function inkAfter(symbol) {
-  const { value, dots, stem, heads, isBeamed, isRest, isGrace } = symbol;
+  const { value, dots, stem, heads, isBeamed, isRest } = symbol;
   const hasFlag = value < 1 && stem === UP && !isBeamed && !isRest;
-  const flag = hasFlag ? FLAG_WIDTH * (isGrace ? GRACE_SCALE : 1) : 0;
+  const flag = hasFlag ? FLAG_WIDTH : 0;
   const isTied = heads.some(({ tiedTo }) => tiedTo);
   return (
     headWidth(symbol) +

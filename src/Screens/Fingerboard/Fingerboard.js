@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Page from '../../Components/Page';
 import Rows from '../../Components/Rows';
 import Section from '../../Components/Section';
 import { FIRST_POSITION, positionsOf } from '../../Model/Instruments/positions';
 import { isMinor, keysOf } from '../../Model/Music/keys';
 import { useSetting } from '../../State/settings';
 import { keyName, positionName } from '../../Translations/musicWords';
+import Frame from './Components/Frame';
 import Neck from './Components/Neck';
 import Readout from './Components/Readout';
 import { MELODY_IDS } from './utils/melodies';
@@ -33,46 +33,52 @@ function InstrumentBoard({ instrument }) {
   }
 
   return (
-    <Page footer={<Readout instrument={instrument} melody={melody} />}>
-      <Rows
-        rows={[
-          {
-            kind: 'picker',
-            label: t('fingerboard.position'),
-            options: positionsOf(instrument).map((value) => ({
-              value,
-              label: positionName(value, t),
-            })),
-            value: position,
-            onChange: setPosition,
-          },
-          {
-            kind: 'picker',
-            label: t('fingerboard.key'),
-            options: SCALES.map((scale, value) => ({
-              value,
-              label: scale ? scaleName(scale) : t('fingerboard.allNotes'),
-            })),
-            value: scaleIndex,
-            onChange: setScaleIndex,
-          },
-          {
-            kind: 'picker',
-            label: t('fingerboard.playMelody'),
-            detail: melody.isBundled ? t('fingerboard.follow') : undefined,
-            options: [NO_MELODY, OWN_MELODY, ...MELODY_IDS].map((value) => ({
-              value,
-              label: t(`fingerboard.melodies.${value}`),
-            })),
-            value: melody.id,
-            onChange: melody.choose,
-          },
-        ]}
-      />
+    <Frame
+      readout={<Readout instrument={instrument} melody={melody} />}
+      controls={
+        <Rows
+          note={melody.isBundled && t('fingerboard.follow')}
+          rows={[
+            {
+              kind: 'picker',
+              label: t('fingerboard.position'),
+              options: positionsOf(instrument).map((value) => ({
+                value,
+                label: positionName(value, t),
+              })),
+              value: position,
+              onChange: setPosition,
+            },
+            {
+              kind: 'picker',
+              label: t('fingerboard.key'),
+              options: SCALES.map((scale, value) => ({
+                value,
+                label: scale ? scaleName(scale) : t('fingerboard.allNotes'),
+              })),
+              value: scaleIndex,
+              onChange: setScaleIndex,
+            },
+            {
+              kind: 'picker',
+              label: t('fingerboard.playMelody'),
+
+              options: [NO_MELODY, OWN_MELODY, ...MELODY_IDS].map((value) => ({
+                value,
+                label: t(`fingerboard.melodies.${value}`),
+              })),
+              value: melody.id,
+              onChange: melody.choose,
+            },
+          ]}
+        />
+      }
+    >
+      {' '}
       <Section note={t('fingerboard.legend')}>
         <Neck view={view} melody={melody} />
       </Section>
-    </Page>
+    </Frame>
   );
 }
 

@@ -7,7 +7,8 @@ import Page from '../../Components/Page';
 import Rows from '../../Components/Rows';
 import KeepAwake from '../../Device/KeepAwake';
 import { LIMITS } from '../../Model/Settings/limits';
-import { useSettings, useUpdateSettings } from '../../State/settings';
+import { useSetting } from '../../State/settings';
+import { useChoices } from '../../State/Setup/useChoices';
 import { useMetronomePlayer } from '../../State/Sound/useMetronomePlayer';
 
 const BEATS_PER_BAR = { min: 1, max: 12, step: 1 };
@@ -17,9 +18,9 @@ const DEFAULTS = { beatsPerBar: 4, accent: true, subdivision: 1 };
 /** A metronome that remembers its values, and is silent once it is left. */
 export default function Metronome() {
   const { t } = useTranslation();
-  const { defaultBpm, choices } = useSettings();
-  const updateSettings = useUpdateSettings();
-  const values = { bpm: defaultBpm, ...DEFAULTS, ...choices.metronome };
+  const defaultBpm = useSetting('defaultBpm');
+  const [choices, choose] = useChoices('metronome');
+  const values = { bpm: defaultBpm, ...DEFAULTS, ...choices };
   const { isPlaying, start, stop } = useMetronomePlayer(values);
 
   useFocusEffect(
@@ -34,13 +35,7 @@ export default function Metronome() {
   function field(name) {
     return {
       value: values[name],
-      onChange: (value) =>
-        updateSettings((settings) => ({
-          choices: {
-            ...settings.choices,
-            metronome: { ...settings.choices.metronome, [name]: value },
-          },
-        })),
+      onChange: (value) => choose({ [name]: value }),
     };
   }
 

@@ -7,6 +7,9 @@ import { OPENING_MARGIN } from '../utils/fitStaff';
 import Ink from './Ink';
 import Panel from './Panel';
 
+// The cover reaches past its edges, or music would show through a part pixel.
+const BLEED = 2;
+
 function Cover({ band, width, color }) {
   return (
     <>
@@ -17,9 +20,10 @@ function Cover({ band, width, color }) {
         </LinearGradient>
       </Defs>
       <Rect
-        y={band.top}
-        width={width}
-        height={band.bottom - band.top}
+        x={-BLEED}
+        y={band.top - BLEED}
+        width={width + BLEED}
+        height={band.bottom - band.top + 2 * BLEED}
         fill="url(#staffCover)"
       />
     </>

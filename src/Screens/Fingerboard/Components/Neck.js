@@ -44,7 +44,7 @@ export default function Neck({ view, melody }) {
   return (
     <FingerboardDiagram
       instrument={instrument}
-      {...rowsFor(instrument, position, id === NO_MELODY ? [] : notes)}
+      {...rowsFor(view, id === NO_MELODY ? [] : notes)}
       renderSpot={renderSpot}
       renderMargin={renderMargin}
     />

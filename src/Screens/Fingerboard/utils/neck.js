@@ -43,11 +43,17 @@ export function describeSpot(spot, { instrument, position, scale }) {
 }
 
 /** The rows to show: all that a position reaches, and those of some `spots`. */
-export function rowsFor(instrument, position, spots) {
+export function rowsFor(view, spots) {
+  const { instrument, position } = view;
+  const isReached = (semitone) =>
+    INSTRUMENTS[instrument].strings.some(
+      (open, string) =>
+        describeSpot({ string, semitone, midi: open + semitone }, view).finger,
+    );
+  const hands = HANDS[instrument].filter((hand) => hand.position === position);
+  const reaches = hands.flatMap((hand) => hand.reaches.map(({ stop }) => stop));
   const stops = [
-    ...HANDS[instrument]
-      .filter((hand) => hand.position === position)
-      .flatMap(({ reaches }) => reaches.map(({ stop }) => stop)),
+    ...[...new Set(reaches)].filter(isReached),
     ...spots.map(({ semitone }) => semitone).filter(Boolean),
   ];
   const lowest = Math.min(...stops);

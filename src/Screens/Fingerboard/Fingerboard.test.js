@@ -1,0 +1,80 @@
+import { act, screen, within } from '@testing-library/react-native';
+
+import { pick, renderScreen, settle, tap } from '../../../jest/render';
+import { fakeSpeaker, fakeSystem } from '../../Device/testing/fakeDevice';
+import Fingerboard from './Fingerboard';
+
+const F_SHARP = 'F sharp 4, second finger on the D string';
+const G = 'G 4, third finger on the D string';
+
+function highlighted() {
+  return within(screen.getByTestId('current-spot'))
+    .getAllByText(/./)
+    .map(({ props }) => props.children);
+}
+
+function lastSoundMs() {
+  return fakeSpeaker.played.at(-1).durationMs;
+}
+
+test('a tap names a note, shows its finger and plays it', async () => {
+  await renderScreen(Fingerboard);
+  await tap(F_SHARP);
+  expect(screen.getByText('F♯4')).toBeVisible();
+  expect(screen.getByText('second finger on the D string')).toBeVisible();
+  expect(highlighted()).toEqual(['F♯', 2]);
+  expect(fakeSpeaker.playing).toHaveLength(1);
+});
+
+test('the finger follows the position', async () => {
+  await renderScreen(Fingerboard);
+  await tap(G);
+  await pick('Position', '3rd position');
+  expect(highlighted()).toEqual(['G', 1]);
+});
+
+test('a key spells its notes and leaves the others unnamed', async () => {
+  await renderScreen(Fingerboard);
+  await pick('Key', 'A♭ major');
+  expect(screen.getAllByText('D♭').length).toBeGreaterThan(0);
+  expect(screen.queryByText('E')).toBeNull();
+  await tap('E 5, open E string, not in the key');
+  expect(highlighted()).toEqual(['E', 0]);
+});
+
+test('notes tapped in turn are played back, and can be cleared', async () => {
+  await renderScreen(Fingerboard);
+  await pick('Play melody', 'Your own');
+  for (const note of [F_SHARP, G, F_SHARP]) {
+    await tap(note);
+  }
+  await tap('Listen');
+  expect(lastSoundMs()).toBeCloseTo(1500, -2);
+
+  await tap('Clear the melody');
+  expect(fakeSpeaker.playing).toEqual([]);
+  expect(screen.getByRole('button', { name: 'Listen' })).toBeDisabled();
+});
+
+test('a bundled melody waits for each highlighted note', async () => {
+  await renderScreen(Fingerboard);
+  await pick('Play melody', 'Ode to Joy');
+  await tap(G);
+  expect(screen.getByText(/1 of 30/)).toBeVisible();
+  await tap(F_SHARP);
+  await tap(F_SHARP);
+  expect(highlighted()).toEqual(['G', 3]);
+});
+
+test('listening moves the highlight, until the app is left', async () => {
+  await renderScreen(Fingerboard);
+  await pick('Play melody', 'Ode to Joy');
+  await tap('Listen');
+  await screen.findByText(/([2-9]|\d\d) of 30/, {}, { timeout: 20000 });
+  expect(lastSoundMs()).toBeCloseTo(32 * 600, -2);
+
+  act(() => fakeSystem.toBackground());
+  await settle();
+  expect(fakeSpeaker.playing).toEqual([]);
+  expect(screen.getByRole('button', { name: 'Listen' })).toBeVisible();
+});
