@@ -25,6 +25,8 @@ async function bundle(entry) {
     configFile: false,
     logLevel: 'error',
     define: { 'process.env.NODE_ENV': '"production"' },
+    // As Metro does: a package's browser build may need what Hermes lacks.
+    resolve: { mainFields: ['module', 'main'], conditions: ['react-native'] },
     build: {
       write: false,
       minify: false,
@@ -64,18 +66,20 @@ function transform(code, pass) {
 /**
  * Calls a module's default export on Hermes.
  *
- * @param {URL} entry The module. Its default export is a synchronous function.
+ * @param {URL} entry The module. Its default export is a function.
  * @param {*} [data] The function's argument, as JSON: the VM reads no files.
- * @returns {Promise<*>} What the function returned, through JSON.
+ * @returns {Promise<*>} What the function returned or resolved to, through JSON.
  */
 export async function runOnHermes(entry, data = null) {
   const code = PASSES.reduce(transform, await bundle(fileURLToPath(entry)));
   const argument = `JSON.parse(${JSON.stringify(JSON.stringify(data))})`;
-  const call = `(entry.default || entry)(${argument})`;
+  const call = `Promise.resolve((entry.default || entry)(${argument})).then(
+    (result) => print(JSON.stringify([result])),
+    (error) => setTimeout(() => { throw error; }, 0));`;
   const folder = mkdtempSync(join(tmpdir(), 'hermes-'));
   try {
     const file = join(folder, 'bundle.js');
-    writeFileSync(file, `${code}\nprint(JSON.stringify([${call}]));`);
+    writeFileSync(file, `${code}\n${call}`);
     const output = execFileSync(VM, ['-O', '-w', file], {
       encoding: 'utf8',
       maxBuffer: Infinity,

@@ -2,7 +2,7 @@ const FULL_SCALE = 32768;
 // The low-pass filter is this many output samples long, which push unrolls.
 const FILTER_SPAN = 4;
 // Of the output rate. Aliased partials keep their period, so a soft edge does.
-const CUTOFF = 0.36;
+const CUTOFF = 0.31;
 const CAPACITY = 16384;
 const KEPT = 4096;
 const CLIPPED = 32000;

@@ -47,5 +47,7 @@ export function findPeak(band, lag, reach, length, peak) {
   const turn = Math.acos(Math.max(-0.9, cosine));
   const shift = Math.atan((right - left) / (2 * middle * Math.sin(turn)));
   peak.lag = at + shift / turn;
+  peak.doubt =
+    Math.max(0, turn * turn - (6.283 / at) ** 2) * (shift / turn) ** 2;
   peak.height = Math.min(1, middle / Math.cos(shift));
 }

@@ -6,7 +6,7 @@ export function fit(target, sound, lagMs) {
   const off = Math.abs(foldCents(sound.cents - 100 * target.midi));
   const wrong = Math.min(1, Math.max(0, (off - 40) / 30));
   const overlapMs =
-    Math.min(sound.endMs, target.onsetMs + durationMs + Math.max(0, lagMs)) -
+    Math.min(sound.heldMs, target.onsetMs + durationMs + Math.max(0, lagMs)) -
     Math.max(sound.onsetMs, target.onsetMs);
   if (errorMs > Math.max(durationMs - 40, wrong < 1 ? 260 : 0)) return 0;
   if (overlapMs < (wrong < 1 ? -60 : 30)) return 0;
@@ -17,11 +17,11 @@ export function fit(target, sound, lagMs) {
   );
   const timing = Math.min(1.3, away / Math.max(durationMs, 200));
   return (
-    2 +
+    2.2 +
     0.7 * Math.min(1, cover) -
     wrong * (1 + (off > 260 ? 0.4 : 0)) -
     1.6 * timing -
-    sound.doubt * (1 + 0.5 * wrong)
+    sound.doubt * (1 + 0.37 * wrong)
   );
 }
 

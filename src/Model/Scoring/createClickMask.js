@@ -3,7 +3,7 @@ const STEPS = 25;
 const CLICK_MS = 25;
 const EARLY_MS = 5;
 const MIN_FALL_DB = 6;
-const MARGIN_DB = 5;
+const MARGIN_DB = 3.7;
 
 export function createClickMask(clicksMs, firstNoteMs, windowMs) {
   const learnt = new Float32Array(STEPS).fill(-Infinity);
@@ -37,9 +37,8 @@ export function createClickMask(clicksMs, firstNoteMs, windowMs) {
     if (near && ms < firstNoteMs) {
       heard[step] = db;
     }
-    mask.covers = near && db < learnt[step] + MARGIN_DB;
-    mask.disturbs =
-      near && sinceMs < CLICK_MS + windowMs && db < learnt[step] + 20;
+    mask.covers = near && db < learnt[step] + 3.7;
+    mask.disturbs = near && sinceMs < 25 + windowMs && db < learnt[step] + 20;
   }
 
   return mask;

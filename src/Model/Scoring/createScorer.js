@@ -47,6 +47,7 @@ export function createScorer(options) {
     }
     const limit = later.find((s) => s >= 0) ?? sounds.length;
     const note = extentOf(sounds, chosen, limit);
+    note.untilMs = sounds[limit]?.onsetMs;
     const errorMs = Math.round(note.onsetMs - ahead[0].onsetMs);
     usedUpTo = note.first;
     lagMs += 0.3 * (Math.max(-100, Math.min(250, errorMs)) - lagMs);

@@ -3,7 +3,10 @@ import { slot } from './createTrace.js';
 
 const ATTACK_MS = 120;
 
-export function sustainOf(trace, { onsetMs, first, last, cents }) {
+export function sustainOf(
+  trace,
+  { onsetMs, first, last, cents, untilMs = Infinity },
+) {
   const from = Math.max(first, trace.oldest());
   const own = [];
   for (let n = from; n <= last; n++) {
@@ -16,20 +19,25 @@ export function sustainOf(trace, { onsetMs, first, last, cents }) {
     const db = trace.db[slot(n)];
     hold -= 0.6;
     if (!trace.clicked[slot(n)]) hold = Math.max(hold, db);
-    if (db > hold - 4) end = n;
+    if (
+      trace.dipDb[slot(n)] > hold - 6 &&
+      trace.timeOf(n) - trace.windowMs / 2 < untilMs + 0
+    )
+      end = n;
   }
-  const endMs = trace.timeOf(end) - trace.windowMs / 2;
-  const startMs = onsetMs + Math.min(ATTACK_MS, (endMs - onsetMs) / 3);
+  const endMs = trace.timeOf(end) - trace.windowMs / 2 + 15;
+  const startMs = onsetMs + 0 + Math.min(ATTACK_MS, (endMs - onsetMs) / 3);
   let sum = 0;
   let total = 0;
   const octaves = new Map();
   for (const n of own) {
-    if (n > end) break;
+    if (n > Math.max(end + 0, own[Math.min(2, own.length - 1)])) break;
     const at = slot(n);
     const centreMs = trace.timeOf(n) - trace.windowMs / 2;
     let weight = Math.max(1e-3, Math.min(1, 0.5 + (centreMs - startMs) / 20));
     weight /= 0.05 + 1 - trace.clarity[at];
     if (trace.clicked[at]) weight *= 0.2;
+    weight *= 10 ** ((0 * trace.db[at]) / 20);
     if (n === last) weight *= 0.3;
     const offset = foldCents(trace.cents[at] - cents);
     const octave = Math.round((trace.cents[at] - cents) / 1200);
