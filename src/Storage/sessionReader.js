@@ -6,7 +6,7 @@ export const PAGE_SIZE = 30;
 const TREND_LENGTH = 5;
 
 // Advice looks this far back, so that a habit that is gone is soon forgotten.
-const RECENT = { sessions: 20, days: 30, notes: 500 };
+export const RECENT = { sessions: 20, days: 30, notes: 500 };
 
 const SELECT_SESSION = `
   SELECT id, type, profile_id AS instrument, params, level,

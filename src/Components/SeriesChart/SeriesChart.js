@@ -12,19 +12,19 @@ const TOP = 20;
 const UNDER_PLOT = 12;
 const LABEL_WIDTH = 64;
 const MAX_BAR_WIDTH = 22;
-const EMPTY_DOT_RADIUS = 1.5;
+const REST_DOT_RADIUS = 1.5;
 
 /** A point this wide has room for its value and for a full-size dot. */
 const ROOMY_STEP = 32;
 
 /**
- * A line or bars over evenly spaced points. A point without a value is a grey
- * dot under the axis, and the line is dashed across it.
+ * A line or bars over evenly spaced points. The line is dashed across points
+ * without a value.
  *
  * @param {string} props.description What the chart shows, for screen readers.
  * @param {'line'|'bars'} props.kind
- * @param {{value: ?number, label?: string, note?: string}[]} props.points
- *   `label` and `note` are written under the axis.
+ * @param {{value: ?number, label?, note?, isRest?}[]} props.points
+ *   `label` and `note` are written under the axis; `isRest` puts a grey dot there.
  * @param {number[]} props.ticks Ascending; the first and last bound the plot.
  * @param {(value: number) => string} props.write Words a tick or a value.
  * @param {number} [props.height] Of the plot, in points.
@@ -58,7 +58,7 @@ export default function SeriesChart({
     y: point.value === null ? bottom + UNDER_PLOT / 2 : yOf(point.value),
   }));
   const filled = placed.filter(({ value }) => value !== null);
-  const empty = placed.filter(({ value }) => value === null);
+  const rests = placed.filter(({ isRest }) => isRest);
   const grid = ticks.map((tick) => `M${AXIS_WIDTH} ${yOf(tick)}H${width}`);
   const { joined, bridged } = linePaths(filled);
   const stroke = { fill: 'none', stroke: colors.accent };
@@ -92,7 +92,7 @@ export default function SeriesChart({
           <Svg width={width} height={fullHeight}>
             <Path d={grid.join('')} stroke={colors.fill} />
             <Path d={grid[0]} stroke={colors.separator} />
-            <Path d={dotsPath(empty, EMPTY_DOT_RADIUS)} fill={colors.muted} />
+            <Path d={dotsPath(rests, REST_DOT_RADIUS)} fill={colors.muted} />
             {kind === 'bars' ? (
               <Path
                 d={barsPath(

@@ -32,23 +32,26 @@ const OWN_SHARE = 1 / 2;
 /** How many tries the spread of the player's other notes is worth. */
 const GUESS_WEIGHT = 10;
 
-const DRILL_NOTES = 4;
+const DRILL_NOTES = 3;
 
 /**
  * The stopped tries, each with `own`: its lean less that of its string in
  * that session, read from the open string or else from the other fingers.
  */
 function stoppedTries(tries) {
+  const baselines = new Map();
   const strings = groupsOf(tries, (t) => `${t.sessionId} ${t.string}`);
+  for (const onString of strings.values()) {
+    const open = meanLean(onString.filter(isOpen));
+    for (const [finger, own] of groupsOf(onString, (t) => t.finger)) {
+      const baseline =
+        open ?? meanLean(onString.filter((t) => t.finger !== finger)) ?? 0;
+      own.forEach((t) => baselines.set(t, baseline));
+    }
+  }
   return tries
     .filter((t) => !isOpen(t))
-    .map((t) => {
-      const beside = strings.get(`${t.sessionId} ${t.string}`);
-      const baseline =
-        meanLean(beside.filter(isOpen)) ??
-        meanLean(beside.filter(({ finger }) => finger !== t.finger));
-      return { ...t, own: t.lean - (baseline ?? 0) };
-    });
+    .map((t) => ({ ...t, own: t.lean - baselines.get(t) }));
 }
 
 /** The groups that lean beyond doubt, the furthest first. */
@@ -83,8 +86,9 @@ function shared(group, field) {
 function describe(group) {
   const cents = meanLean(group);
   const side = Math.sign(cents);
+  // By the sum of their leans, so that one bad try doesn't pick a note.
   const focus = [...groupsOf(group, (t) => t.targetMidi).values()]
-    .sort((a, b) => side * (meanLean(b) - meanLean(a)))
+    .sort((a, b) => side * (leansOf(b).sum - leansOf(a).sum))
     .slice(0, DRILL_NOTES)
     .map((note) => note[note.length - 1].spelling);
   return {

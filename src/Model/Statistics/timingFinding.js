@@ -17,10 +17,15 @@ function runMeans(notes) {
   return [...groupsOf(notes, (note) => note.sessionId).values()].flatMap(
     (session) => {
       const runs = Math.max(1, Math.floor(session.length / RUN_LENGTH));
-      const byRun = groupsOf(session, (note) =>
-        Math.floor((session.indexOf(note) * runs) / session.length),
+      const length = session.length / runs;
+      return Array.from({ length: runs }, (_, run) =>
+        meanError(
+          session.slice(
+            Math.round(run * length),
+            Math.round((run + 1) * length),
+          ),
+        ),
       );
-      return [...byRun.values()].map(meanError);
     },
   );
 }

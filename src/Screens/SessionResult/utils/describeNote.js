@@ -18,7 +18,10 @@ function verdictOf(note, referenceHz, t, format) {
           target: format.note(spelling, { octave: false }),
         })
       : word,
-    `${format.signed(centsOffset)}\u00a0${t('common.units.cents')}`,
+    t('result.note.cents', {
+      count: Math.round(Math.abs(centsOffset)),
+      signed: format.signed(centsOffset),
+    }),
     octaves !== 0 &&
       t(`session.verdict.${octaves > 0 ? 'octavesHigh' : 'octavesLow'}`, {
         count: Math.abs(octaves),

@@ -41,6 +41,7 @@ export default function Charts({ statistics: { points, span } }) {
           points={values.map((value, index) => ({
             value,
             label: labels[index],
+            isRest: points[index].sessions === 0,
           }))}
           ticks={ticks ?? ticksFor(values)}
           write={write}

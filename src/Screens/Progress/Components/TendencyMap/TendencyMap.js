@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
 import Card from '../../../../Components/Card';
+import Dialog from '../../../../Components/Dialog';
 import FingerboardDiagram from '../../../../Components/FingerboardDiagram';
 import Label from '../../../../Components/Label';
 import Section from '../../../../Components/Section';
@@ -30,16 +31,12 @@ function idOf({ string, midi }) {
   return `${string} ${midi}`;
 }
 
-function strength({ tendency, cents }) {
-  return tendency === 'sharp' || tendency === 'flat' ? Math.abs(cents) : 0;
-}
-
 /** Where on the neck the player is sharp or flat, and a drill for each place. */
 export default function TendencyMap({ statistics, onPlay, onTune }) {
   const { t } = useTranslation();
   const format = useFormat();
   const settings = useSettings();
-  const [chosenId, setChosenId] = useState(null);
+  const [chosen, setChosen] = useState(null);
   const [isWhole, setIsWhole] = useState(false);
   const { instrument, tendencies } = statistics;
   if (tendencies.length === 0) {
@@ -54,13 +51,23 @@ export default function TendencyMap({ statistics, onPlay, onTune }) {
   const hasLowNotes = tendencies.some((s) => semitoneOf(s) <= FIRST_SEMITONES);
   const isCut = !isWhole && hasLowNotes && highest > FIRST_SEMITONES;
   const lastSemitone = isCut ? FIRST_SEMITONES : Math.max(1, highest);
-  const shown = tendencies.filter((spot) => semitoneOf(spot) <= lastSemitone);
-  const byId = new Map(shown.map((spot) => [idOf(spot), spot]));
-  const chosen =
-    byId.get(chosenId) ??
-    shown.reduce((most, spot) =>
-      strength(spot) > strength(most) ? spot : most,
-    );
+  const byId = new Map(tendencies.map((spot) => [idOf(spot), spot]));
+
+  function remedy() {
+    const isOpen = semitoneOf(chosen) === 0;
+    return {
+      icon: isOpen ? 'speedometer-outline' : 'play',
+      label: t(isOpen ? 'advice.openTuner' : 'advice.practise'),
+      onPress() {
+        setChosen(null);
+        if (isOpen) {
+          onTune();
+        } else {
+          onPlay(drillOn([chosen.spelling], settings, freshSeed()));
+        }
+      },
+    };
+  }
 
   function renderSpot(place) {
     const spot = byId.get(idOf(place));
@@ -69,8 +76,7 @@ export default function TendencyMap({ statistics, onPlay, onTune }) {
         <TendencySpot
           spot={spot}
           instrument={instrument}
-          isChosen={spot === chosen}
-          onPress={() => setChosenId(idOf(spot))}
+          onPress={() => setChosen(spot)}
         />
       )
     );
@@ -102,35 +108,16 @@ export default function TendencyMap({ statistics, onPlay, onTune }) {
             onPress={() => setIsWhole(true)}
           />
         )}
-        <View accessible aria-live="polite">
-          <Label>
-            <Label bold>{format.note(chosen.spelling)}</Label> ·{' '}
-            {stringName(instrument, chosen.string, t, format.language)}
-          </Label>
-          <Label variant="caption" color="secondaryText">
-            {t('progress.map.tries', {
-              count: chosen.tries,
-              number: format.number(chosen.tries),
-            })}{' '}
-            · {describeTendency(chosen, t, format)}
-          </Label>
-        </View>
-        {semitoneOf(chosen) === 0 ? (
-          <Button
-            icon="speedometer-outline"
-            label={t('advice.openTuner')}
-            onPress={onTune}
-          />
-        ) : (
-          <Button
-            icon="play"
-            label={t('advice.practise')}
-            onPress={() =>
-              onPlay(drillOn([chosen.spelling], settings, freshSeed()))
-            }
-          />
-        )}
       </Card>
+      {chosen && (
+        <Dialog
+          title={`${format.note(chosen.spelling)} · ${stringName(instrument, chosen.string, t, format.language)}`}
+          message={`${t('progress.map.tries', { count: chosen.tries, number: format.number(chosen.tries) })} · ${describeTendency(chosen, t, format)}`}
+          actions={[remedy()]}
+          closeLabel={t('common.close')}
+          onClose={() => setChosen(null)}
+        />
+      )}
     </Section>
   );
 }

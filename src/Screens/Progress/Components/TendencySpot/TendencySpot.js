@@ -25,16 +25,15 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     height: 38,
     justifyContent: 'center',
-    maxWidth: 60,
+    maxWidth: 50,
     width: '100%',
   },
-  chosen: { borderColor: colors.accent, borderWidth: 2 },
   lean: { alignItems: 'center', flexDirection: 'row', gap: 2, height: 14 },
   cents: { fontSize: 11 },
 }));
 
 /** One place on the tendency map: its note, its mark and its mean cents. */
-export default function TendencySpot({ spot, instrument, isChosen, onPress }) {
+export default function TendencySpot({ spot, instrument, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
@@ -50,7 +49,7 @@ export default function TendencySpot({ spot, instrument, isChosen, onPress }) {
       style={styles.target}
       onPress={onPress}
     >
-      <View style={[styles.spot, isChosen && styles.chosen]}>
+      <View style={styles.spot}>
         <Label bold allowFontScaling={false} variant="caption">
           {format.note(spelling, { octave: false })}
         </Label>

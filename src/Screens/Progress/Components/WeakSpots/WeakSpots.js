@@ -8,6 +8,8 @@ import { keyName } from '../../../../Translations/musicWords';
 import { useFormat } from '../../../../Translations/useFormat';
 import { describeTendency } from '../../utils/describeTendency';
 
+const KEYS_SHOWN = 3;
+
 /** The weakest notes and keys. A tap starts a drill or the key's scale. */
 export default function WeakSpots({ statistics, onPlay }) {
   const { t } = useTranslation();
@@ -40,11 +42,13 @@ export default function WeakSpots({ statistics, onPlay }) {
       () => drillOn([note.spelling], settings, freshSeed()),
     ),
   );
-  const keyRows = weakKeys.map((weak) =>
-    row(weak, keyName(...weak.key.split(' '), t, format.language), null, () =>
-      scaleIn(weak.key, settings),
-    ),
-  );
+  const keyRows = weakKeys
+    .slice(0, KEYS_SHOWN)
+    .map((weak) =>
+      row(weak, keyName(...weak.key.split(' '), t, format.language), null, () =>
+        scaleIn(weak.key, settings),
+      ),
+    );
   const none = { kind: 'text', label: t('progress.weak.none') };
 
   return (

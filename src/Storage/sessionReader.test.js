@@ -1,0 +1,96 @@
+import {
+  D_MAJOR,
+  simulatedPlayer,
+} from '../Model/Statistics/testing/simulatedPlayer.js';
+import { openRepository } from './openRepository.js';
+import { PAGE_SIZE, RECENT } from './sessionReader.js';
+import { exerciseOf, resultOf } from './testing/practiceHistory.js';
+import { strictDatabase } from './testing/strictDatabase.js';
+
+const START = Date.UTC(2027, 0, 6, 12);
+const SCALE = exerciseOf('scale', 'violin', { key: 'D' });
+const play = simulatedPlayer(1, { slips: 0.1 });
+
+let database;
+let repository;
+beforeEach(async () => {
+  database = await strictDatabase();
+  repository = await openRepository(database);
+});
+afterEach(() => database.close());
+
+async function store(minute, more, exercise = SCALE, targets = D_MAJOR) {
+  const startedAt = START + minute * 60000;
+  const result = resultOf(exercise, play(targets), startedAt, more);
+  await repository.finishSession(result);
+  return result;
+}
+
+test('a session of 500 notes comes back as it was stored', async () => {
+  const targets = Array.from({ length: 500 }, (_, i) => D_MAJOR[i % 8]);
+  const result = await store(0, {}, SCALE, targets);
+  expect(await repository.getSession(result.id)).toMatchObject(result);
+  expect(await repository.getSession('other')).toBeNull();
+});
+
+test('pages hold each session once, also when they began together', async () => {
+  const count = 2 * PAGE_SIZE + 5;
+  for (let index = 0; index < count; index++) {
+    await store(Math.floor(index / 7), { id: `s${100 + index}` });
+  }
+  const filter = { instrument: 'violin' };
+  const first = await repository.listSessions(filter);
+  const second = await repository.listSessions(filter, first.at(-1));
+  const third = await repository.listSessions(filter, second.at(-1));
+  expect([...first, ...second, ...third].map(({ id }) => id)).toEqual(
+    Array.from({ length: count }, (_, index) => `s${99 + count - index}`),
+  );
+});
+
+test('the trend has the 5 completed sessions before, at any tempo', async () => {
+  const faster = exerciseOf('scale', 'violin', { key: 'D', bpm: 100 });
+  for (const minute of [0, 1, 2, 3, 4]) {
+    await store(minute, { id: `m${minute}` });
+  }
+  await store(5, { id: 'faster' }, faster);
+  await store(6, { state: 'aborted' });
+  await store(7, {}, exerciseOf('scale', 'violin', { key: 'G' }));
+  await store(8, {}, exerciseOf('scale', 'viola', { key: 'D' }));
+  const now = await store(9);
+  await store(10);
+  const trend = await repository.trendBefore(now);
+  expect(trend.map(({ id }) => id)).toEqual(['m1', 'm2', 'm3', 'm4', 'faster']);
+});
+
+test('advice reads the latest notes of the last 30 days, oldest first', async () => {
+  const longAgo = await store(-40 * 24 * 60);
+  const first = await store(0);
+  expect(await repository.notesBefore(first)).toEqual([]);
+  await repository.deleteSession(longAgo.id);
+
+  const targets = Array.from({ length: 300 }, (_, i) => D_MAJOR[i % 8]);
+  await store(1, {}, SCALE, targets);
+  const latest = await store(2, {}, SCALE, targets);
+  const notes = await repository.notesBefore(await store(3));
+  expect(notes).toHaveLength(RECENT.notes);
+  expect(notes.slice(-300)).toMatchObject(latest.notes);
+});
+
+test('a best score comes from completed sessions on the instrument', async () => {
+  const piece = {
+    type: 'piece',
+    instrument: 'violin',
+    params: { pieceId: '7' },
+  };
+  const clean = play(D_MAJOR, { spread: 0, slips: 0 });
+  const half = play(D_MAJOR, {
+    spread: 0,
+    slips: 0,
+    lean: ({ string }) => (string === 1 ? 30 : 0),
+  });
+  await store(0, { notes: half }, piece);
+  await store(1, { notes: clean, state: 'aborted' }, piece);
+  await store(2, { notes: clean }, { ...piece, instrument: 'viola' });
+  await store(3);
+  expect(await repository.bestScores('violin')).toEqual({ 7: 50 });
+});
