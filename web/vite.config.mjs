@@ -1,3 +1,4 @@
+import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { fileURLToPath } from 'node:url';
 import { defineConfig, transformWithOxc } from 'vite';
@@ -36,12 +37,34 @@ function jsxInJs() {
   };
 }
 
+/** Tells reanimated what each animated style depends on, as Metro does. */
+function worklets() {
+  return {
+    name: 'worklets',
+    transform: {
+      filter: {
+        id: { include: /\.js$/, exclude: /node_modules/ },
+        code: 'react-native-reanimated',
+      },
+      handler: (code, id) =>
+        transformAsync(code, {
+          filename: id,
+          configFile: false,
+          plugins: [
+            ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+          ],
+          sourceMaps: true,
+        }).then((result) => ({ code: result.code, map: result.map })),
+    },
+  };
+}
+
 export default defineConfig(({ mode }) => ({
   root: fromHere('.'),
   // Relative addresses let the static build be served from any folder.
   base: './',
   cacheDir: fromHere('../node_modules/.vite'),
-  plugins: [jsxInJs(), react()],
+  plugins: [jsxInJs(), worklets(), react()],
   define: { __DEV__: String(mode !== 'production'), global: 'globalThis' },
   resolve: {
     alias: { 'react-native': 'react-native-web' },

@@ -18,6 +18,8 @@ export const LIGHT = {
     inTune: '#17702E',
     inTuneFill: '#DFF3E4',
     near: '#945300',
+    // Amber is brown once it is dark enough for text, so marks have their own.
+    nearMark: '#D47700',
     off: '#C70014',
     scrim: 'rgba(0, 0, 0, 0.45)',
   },
@@ -39,6 +41,7 @@ export const DARK = {
     inTune: '#30D158',
     inTuneFill: '#16331F',
     near: '#FFB340',
+    nearMark: '#FFB340',
     off: '#FF7069',
     scrim: 'rgba(0, 0, 0, 0.7)',
   },
