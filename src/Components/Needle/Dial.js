@@ -4,7 +4,7 @@ import Svg, { Line, Path } from 'react-native-svg';
 
 import { NEEDLE_RANGE_CENTS as RANGE } from '../../State/Microphone/useMeter';
 import { useTheme } from '../../Theme';
-import { BAND_RADIUS, HEIGHT, pointAt, WIDTH } from './geometry';
+import { BAND_RADIUS, HEIGHT, pointAt, WIDTH, ZONE_COLORS } from './face';
 
 const BAND_WIDTH = 14;
 const RESTING_OPACITY = 0.28;
@@ -62,7 +62,7 @@ function Dial({ toleranceCents, zone, side }) {
             opacity={
               band.zone === zone && band.side === side ? 1 : RESTING_OPACITY
             }
-            stroke={colors[band.zone]}
+            stroke={colors[ZONE_COLORS[band.zone]]}
             strokeWidth={BAND_WIDTH}
           />
         ))}

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
-import { needleZone, pitchVerdict } from '../../Model/Scoring/verdict';
+import { needleZone } from '../../Model/Scoring/verdict';
 import { spokenNoteName } from '../../Translations/musicWords';
 import { useFormat } from '../../Translations/useFormat';
 import Dial from './Dial';
-import { HEIGHT, WIDTH } from './geometry';
+import { HEIGHT, WIDTH, ZONE_COLORS } from './face';
 import Pointer from './Pointer';
 import Readout from './Readout';
 
@@ -19,18 +19,26 @@ const styles = StyleSheet.create({
   face: { overflow: 'hidden', position: 'absolute' },
 });
 
-function describe({ pitch, level }, toleranceCents, t, format) {
+/** What to change, if anything. A bad level comes first: it spoils the pitch. */
+function adviceKey({ pitch, level }, zone) {
+  if (level === 'quiet' || level === 'loud') {
+    return `tuner.level.${level}`;
+  }
+  if (pitch && zone !== 'inTune') {
+    return pitch.cents > 0 ? 'tuner.needle.sharp' : 'tuner.needle.flat';
+  }
+  return null;
+}
+
+function spoken(pitch, advice, t, format) {
   const heard = pitch
     ? [
         spokenNoteName(pitch.spelling, t, format.language),
-        t(`common.verdicts.${pitchVerdict(pitch.cents, toleranceCents)}`),
         `${format.signed(pitch.cents)} ${t('common.units.cents')}`,
+        advice ?? t('common.verdicts.inTune'),
       ]
-    : [t('tuner.needle.listening')];
-  const warning = t(`tuner.level.${level}`, { defaultValue: '' });
-  return [t('tuner.needle.label'), ...heard, warning]
-    .filter(Boolean)
-    .join(', ');
+    : [advice ?? t('tuner.needle.listening')];
+  return [t('tuner.needle.label'), ...heard].join(', ');
 }
 
 /**
@@ -43,9 +51,11 @@ function Needle({ meter, toleranceCents }) {
   const format = useFormat();
   const readout = useRecoilValue(meter.readoutState);
   const [scale, setScale] = useState(1);
-  const { pitch, level } = readout;
+  const { pitch } = readout;
   const zone = pitch && needleZone(pitch.cents, toleranceCents);
   const side = pitch && zone !== 'inTune' ? Math.sign(pitch.cents) : 0;
+  const key = adviceKey(readout, zone);
+  const advice = key && t(key);
 
   function fit({ nativeEvent: { layout } }) {
     setScale(
@@ -58,7 +68,7 @@ function Needle({ meter, toleranceCents }) {
     <View
       accessible
       role="img"
-      aria-label={describe(readout, toleranceCents, t, format)}
+      aria-label={spoken(pitch, advice, t, format)}
       style={styles.room}
       onLayout={fit}
     >
@@ -66,8 +76,12 @@ function Needle({ meter, toleranceCents }) {
         style={[styles.face, { width: WIDTH * scale, height: HEIGHT * scale }]}
       >
         <Dial toleranceCents={toleranceCents} zone={zone} side={side} />
-        <Pointer cents={meter.cents} color={zone ?? 'muted'} scale={scale} />
-        <Readout pitch={pitch} level={level} zone={zone} scale={scale} />
+        <Pointer
+          cents={meter.cents}
+          color={ZONE_COLORS[zone] ?? 'muted'}
+          scale={scale}
+        />
+        <Readout pitch={pitch} advice={advice} zone={zone} scale={scale} />
       </View>
     </View>
   );

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useTheme } from '../../Theme';
-import { BAND_RADIUS, DEGREES_PER_CENT, PIVOT_Y, WIDTH } from './geometry';
+import { BAND_RADIUS, DEGREES_PER_CENT, PIVOT_Y, WIDTH } from './face';
 
 const LENGTH = 60;
 // With a rim in the card's colour, which parts it from the band beneath.

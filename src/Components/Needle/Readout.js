@@ -19,10 +19,9 @@ const styles = StyleSheet.create({
 });
 
 /** The words under the arc. They grow with the dial, not the system's text. */
-export default function Readout({ pitch, level, zone, scale }) {
+export default function Readout({ pitch, advice, zone, scale }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const isWarning = level === 'quiet' || level === 'loud';
 
   function lineAt(top, height) {
     return [styles.line, { top: top * scale, height: height * scale }];
@@ -38,16 +37,18 @@ export default function Readout({ pitch, level, zone, scale }) {
 
   return (
     <>
-      <View style={[lineAt(116, 20), styles.ends]}>
+      <View
+        style={[lineAt(104, 20), styles.ends, { marginHorizontal: 10 * scale }]}
+      >
         {[-NEEDLE_RANGE_CENTS, NEEDLE_RANGE_CENTS].map((cents) => (
           <Label key={cents} color="secondaryText" {...sized(14)}>
-            {`  ${format.signed(cents)}  `}
+            {format.signed(cents)}
           </Label>
         ))}
       </View>
       <View style={lineAt(72, 68)}>
         {pitch && (
-          <Label variant="display" color={zone} {...sized(56)}>
+          <Label variant="display" {...sized(56)}>
             {format.note(pitch.spelling)}
           </Label>
         )}
@@ -70,9 +71,9 @@ export default function Readout({ pitch, level, zone, scale }) {
         )}
       </View>
       <View style={lineAt(160, 20)}>
-        {isWarning && (
+        {advice && (
           <Label bold {...sized(15)}>
-            {t(`tuner.level.${level}`)}
+            {advice}
           </Label>
         )}
       </View>

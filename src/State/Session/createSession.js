@@ -1,4 +1,5 @@
 import { DEFAULT_DELAY_MS } from '../../Device/speaker';
+import { prepareBacking } from '../Sound/backingCache';
 import { createAim } from './heardAgainst';
 import { startMsOf, startTimedLeg } from './startTimedLeg';
 import { startWaitingLeg } from './startWaitingLeg';
@@ -74,7 +75,9 @@ export function createSession({
         plan.notes.length - 1,
       );
       const targetIndex = isWaiting ? state.targetIndex : firstUnjudged;
-      display.onHalt(startMsOf(plan, targetIndex));
+      const resumeMs = startMsOf(plan, targetIndex);
+      prepareBacking(plan, referenceHz, resumeMs);
+      display.onHalt(resumeMs);
       update({ phase: 'paused', trouble, targetIndex });
     }
   }
@@ -82,6 +85,9 @@ export function createSession({
   function end() {
     if (state.phase !== 'ended') {
       const ending = isAllJudged() ? 'completed' : 'aborted';
+      if (state.phase === 'paused') {
+        prepareBacking(null);
+      }
       leaveLeg('stop');
       display.onHalt();
       update({ phase: 'ended', trouble: null });

@@ -44,8 +44,8 @@ export default function Stage({ plan }) {
       {guard.isAsking && (
         <Dialog
           title={t('session.leave.title')}
-          message={t('session.leave.message')}
-          actions={[{ label: t('common.stop'), onPress: guard.leave }]}
+
+          actions={[{ label: t('session.leave.stop'), onPress: guard.leave }]}
           closeLabel={t('session.leave.stay')}
           onClose={guard.stay}
         />

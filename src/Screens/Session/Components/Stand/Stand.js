@@ -4,7 +4,7 @@ import Card from '../../../../Components/Card';
 import Needle from '../../../../Components/Needle';
 import Page from '../../../../Components/Page';
 import { ScrollingStaff } from '../../../../Components/Staff';
-import { GUTTER, themedStyles } from '../../../../Theme';
+import { themedStyles } from '../../../../Theme';
 import Pace from '../Pace';
 import PausedNotice from '../PausedNotice';
 import Status from '../Status';
@@ -17,10 +17,11 @@ const GAP = 8;
 const useStyles = themedStyles((colors) => ({
   cards: { flex: 1, gap: GAP, paddingBottom: GAP, paddingHorizontal: GAP },
   sideways: { flexDirection: 'row' },
-  music: { flex: 8 },
+  music: { flex: 1 },
   staff: { borderBottomWidth: 1, borderColor: colors.fill, flex: 1 },
-  side: { flex: 5, gap: GAP },
-  meter: { flex: 1, padding: GUTTER / 4 },
+  below: { gap: GAP, height: '44%' },
+  beside: { gap: GAP, width: '42%' },
+  meter: { flex: 1, padding: GAP / 2 },
 }));
 
 /** What the player sees from the music stand, upright or sideways. */
@@ -29,11 +30,14 @@ export default function Stand({ session, onMetronome }) {
   const { width, height } = useWindowDimensions();
   const isSideways = width > height;
   const { plan, phase, targetIndex } = session;
-  const transport = <Transport session={session} isCompact={isSideways} />;
 
   return (
-    <Page scrolls={false} footer={!isSideways && transport}>
-      <TitleBar exercise={plan.exercise} onMetronome={onMetronome} />
+    <Page scrolls={false}>
+      <TitleBar
+        isWide={isSideways}
+        exercise={plan.exercise}
+        onMetronome={onMetronome}
+      />
       <View style={[styles.cards, isSideways && styles.sideways]}>
         <Card flush style={styles.music}>
           <Pace session={session} />
@@ -47,7 +51,7 @@ export default function Stand({ session, onMetronome }) {
           </View>
           <Status session={session} />
         </Card>
-        <View style={styles.side}>
+        <View style={isSideways ? styles.beside : styles.below}>
           <Card flush style={styles.meter}>
             {phase === 'paused' ? (
               <PausedNotice session={session} />
@@ -61,7 +65,7 @@ export default function Stand({ session, onMetronome }) {
           {plan.pacing === 'waiting' && (
             <WaitingControls session={session} isCompact={isSideways} />
           )}
-          {isSideways && transport}
+          <Transport session={session} isCompact={isSideways} />
         </View>
       </View>
     </Page>

@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
 });
 
 /** Back, what is being played, and the way to the metronome. */
-export default function TitleBar({ exercise, onMetronome }) {
+export default function TitleBar({ exercise, isWide, onMetronome }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const { title, detail } = describeExercise(exercise, t, i18n.language);
@@ -37,7 +37,7 @@ export default function TitleBar({ exercise, onMetronome }) {
         </Label>
       </View>
       <Button
-        iconOnly
+        iconOnly={!isWide}
         kind="plain"
         icon="timer-outline"
         label={t('common.screens.Metronome')}

@@ -6,7 +6,7 @@ export const WIDTH = 320;
 export const HEIGHT = 182;
 export const PIVOT_Y = 236;
 export const BAND_RADIUS = 196;
-export const DEGREES_PER_CENT = 46 / NEEDLE_RANGE_CENTS;
+export const DEGREES_PER_CENT = 42 / NEEDLE_RANGE_CENTS;
 
 /** The point at some distance from the pivot, in the direction of `cents`. */
 export function pointAt(cents, radius) {
@@ -16,3 +16,6 @@ export function pointAt(cents, radius) {
     y: PIVOT_Y - radius * Math.cos(angle),
   };
 }
+
+/** The theme's colour for the marks of each of `needleZone`'s zones. */
+export const ZONE_COLORS = { inTune: 'inTune', near: 'nearMark', off: 'off' };
