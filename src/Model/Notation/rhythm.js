@@ -6,7 +6,9 @@ const SHORTEST = VALUES[VALUES.length - 1];
 const DOT_FACTORS = [1, 1.5, 1.75];
 const SHAPES = VALUES.flatMap((value) =>
   DOT_FACTORS.map((factor, dots) => ({ value, dots, length: value * factor })),
-).filter(({ length }) => isMultiple(length, SHORTEST));
+)
+  .filter(({ length }) => isMultiple(length, SHORTEST))
+  .sort((a, b) => b.length - a.length);
 
 const WHOLE = { value: 4, dots: 0 };
 const GRACE = { value: 1 / 2, dots: 0 };

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Rows from '../../Components/Rows';
@@ -25,7 +25,10 @@ function InstrumentBoard({ instrument }) {
   const { t, i18n } = useTranslation();
   const [position, setPosition] = useState(FIRST_POSITION);
   const [scaleIndex, setScaleIndex] = useState(0);
-  const view = { instrument, position, scale: SCALES[scaleIndex] };
+  const view = useMemo(
+    () => ({ instrument, position, scale: SCALES[scaleIndex] }),
+    [instrument, position, scaleIndex],
+  );
   const melody = useMelody(view);
 
   function scaleName({ key, mode }) {
@@ -74,7 +77,6 @@ function InstrumentBoard({ instrument }) {
         />
       }
     >
-      {' '}
       <Section note={t('fingerboard.legend')}>
         <Neck view={view} melody={melody} />
       </Section>

@@ -13,6 +13,16 @@ const HIGHLIGHT = { reach: 12, padding: 3, radius: 6 };
 // Staff lines run this far into the next bar, or rounding would leave a seam.
 const OVERLAP = 1;
 
+const Mark = memo(VerdictShape);
+
+function verdictOf({ noteIndex }, { verdicts }) {
+  return verdicts?.[noteIndex]?.verdict;
+}
+
+function isTarget({ noteIndex }, { targetIndex }) {
+  return noteIndex !== undefined && noteIndex === targetIndex;
+}
+
 function Highlight({ note, band, color }) {
   const { reach, padding, radius } = HIGHLIGHT;
   const left = Math.min(note.x - reach, note.ink.left - padding);
@@ -30,23 +40,23 @@ function Highlight({ note, band, color }) {
   );
 }
 
-/** One bar in an `Svg` of its own, engraved when it is first shown. */
-function Bar({ layout, index, band, targetIndex, verdicts }) {
+/**
+ * One bar in an `Svg` of its own, engraved when it is first shown. In a session
+ * it also takes `targetIndex` and `verdicts`.
+ */
+function Bar({ layout, index, band, ...progress }) {
   const { colors } = useTheme();
   const { frame, notes, width } = useMemo(
     () => engraveBar(layout, index),
     [layout, index],
   );
   const isLast = index === layout.bars.length - 1;
-  const verdictOf = ({ noteIndex }) => verdicts?.[noteIndex]?.verdict;
-  const isTarget = ({ noteIndex }) =>
-    noteIndex !== undefined && noteIndex === targetIndex;
 
   function colorOf(note) {
-    if (verdictOf(note)) {
-      return verdictColor(verdictOf(note), colors);
+    if (verdictOf(note, progress)) {
+      return verdictColor(verdictOf(note, progress), colors);
     }
-    if (isTarget(note)) {
+    if (isTarget(note, progress)) {
       return colors.accent;
     }
     return note.isMuted ? colors.muted : colors.text;
@@ -57,20 +67,27 @@ function Bar({ layout, index, band, targetIndex, verdicts }) {
       band={band}
       width={width + OVERLAP}
       linesTo={layout.bars[index].width + (isLast ? 0 : OVERLAP)}
-      behind={notes.filter(isTarget).map((note) => (
-        <Highlight key={note.x} note={note} band={band} color={colors.accent} />
-      ))}
+      behind={notes
+        .filter((note) => isTarget(note, progress))
+        .map((note) => (
+          <Highlight
+            key={note.x}
+            note={note}
+            band={band}
+            color={colors.accent}
+          />
+        ))}
     >
       {notes.map((note) => (
         <Ink key={note.x} ink={note.ink} color={colorOf(note)} />
       ))}
       <Ink ink={frame} color={colors.text} />
       {notes
-        .filter((note) => note.isAttack && verdictOf(note))
+        .filter((note) => note.isAttack && verdictOf(note, progress))
         .map((note) => (
-          <VerdictShape
+          <Mark
             key={note.x}
-            verdict={verdictOf(note)}
+            verdict={verdictOf(note, progress)}
             x={note.x}
             y={layout.bottom + MARK_LANE / 2}
             size={MARK_SIZE}
@@ -80,4 +97,19 @@ function Bar({ layout, index, band, targetIndex, verdicts }) {
   );
 }
 
-export default memo(Bar);
+/** A new target or verdict redraws only the bar that it falls in. */
+function looksTheSame(before, after) {
+  const { layout, index, band } = after;
+  return (
+    before.layout === layout &&
+    before.index === index &&
+    before.band === band &&
+    layout.bars[index].symbols.every(
+      ({ event }) =>
+        isTarget(event, before) === isTarget(event, after) &&
+        verdictOf(event, before) === verdictOf(event, after),
+    )
+  );
+}
+
+export default memo(Bar, looksTheSame);

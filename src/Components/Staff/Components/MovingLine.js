@@ -16,6 +16,8 @@ const PLAY_LINE_WIDTH = 2;
 
 const useStyles = themedStyles((colors) => ({
   layer: { position: 'absolute', left: 0, top: 0 },
+  // Lets a browser slide the bars as a picture, as phones do anyway.
+  moving: { willChange: 'transform' },
   playLine: {
     backgroundColor: colors.accent,
     borderRadius: PLAY_LINE_WIDTH / 2,
@@ -69,7 +71,7 @@ export default function MovingLine({
       {!isWaiting && (
         <View style={[styles.playLine, { left: playLine * scale }]} />
       )}
-      <Animated.View style={[styles.layer, slide]}>
+      <Animated.View style={[styles.layer, styles.moving, slide]}>
         {shown[0] === 0 && (
           <View style={[styles.layer, { left: -behind * scale }]}>
             <Panel band={band} width={behind + 1} />

@@ -1,7 +1,9 @@
+import { useCallback, useEffect, useRef } from 'react';
+
 import FingerboardDiagram from '../../../Components/FingerboardDiagram';
 import Label from '../../../Components/Label';
 import { HALF_POSITION } from '../../../Model/Instruments/positions';
-import { describeSpot, isSameSpot, positionAt, rowsFor } from '../utils/neck';
+import { isSameSpot, positionAt, rowsFor } from '../utils/neck';
 import { NO_MELODY } from '../utils/useMelody';
 import Spot from './Spot';
 
@@ -12,14 +14,21 @@ export default function Neck({ view, melody }) {
   const { instrument, position } = view;
   const { current, notes, id } = melody;
 
+  // One handler for good, so that a tap redraws two spots and not sixty.
+  const tap = useRef(melody.tap);
+  const onTap = useCallback((spot) => tap.current(spot), []);
+
+  useEffect(function followMelody() {
+    tap.current = melody.tap;
+  });
+
   function renderSpot(spot) {
-    const isCurrent = isSameSpot(spot, current);
     return (
       <Spot
-        instrument={instrument}
-        note={{ ...describeSpot(spot, view), ...(isCurrent && current) }}
-        isCurrent={isCurrent}
-        onPress={() => melody.tap(spot)}
+        {...spot}
+        view={view}
+        current={isSameSpot(spot, current) ? current : null}
+        onTap={onTap}
       />
     );
   }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,6 +9,7 @@ import { noteName } from '../../../Model/Music/noteNames';
 import { themedStyles } from '../../../Theme';
 import { spokenNoteName } from '../../../Translations/musicWords';
 import { describePlace } from '../utils/describePlace';
+import { describeSpot } from '../utils/neck';
 
 // Six strings leave no room for larger text; the read-out has it in full.
 const MAX_FONT_SCALE = 1.15;
@@ -45,11 +47,14 @@ const useStyles = themedStyles((colors) => ({
 /**
  * A note on the neck: its name, and its finger if the position reaches it. A
  * note outside the key is only a dot until it is tapped.
+ * @param {object|null} props.current The highlighted note, if it is this one.
  */
-export default function Spot({ note, instrument, isCurrent, onPress }) {
+function Spot({ view, current, onTap, ...spot }) {
   const styles = useStyles();
   const { t, i18n } = useTranslation();
   const { language } = i18n;
+  const note = { ...describeSpot(spot, view), ...current };
+  const isCurrent = current !== null;
   const { spelling, finger, stretch, isInKey, isTonic } = note;
   const isReached = finger !== undefined;
   const text = {
@@ -60,7 +65,7 @@ export default function Spot({ note, instrument, isCurrent, onPress }) {
   const nameColor = isReached ? 'text' : 'secondaryText';
   const spoken = [
     spokenNoteName(spelling, t, language),
-    describePlace(note, instrument, t, language),
+    describePlace(note, view.instrument, t, language),
     !isInKey && t('fingerboard.outOfKey'),
   ];
 
@@ -68,7 +73,7 @@ export default function Spot({ note, instrument, isCurrent, onPress }) {
     <Touchable
       aria-label={spoken.filter(Boolean).join(', ')}
       style={styles.target}
-      onPress={onPress}
+      onPress={() => onTap(spot)}
     >
       {isInKey || isCurrent ? (
         <View
@@ -100,3 +105,5 @@ export default function Spot({ note, instrument, isCurrent, onPress }) {
     </Touchable>
   );
 }
+
+export default memo(Spot);
