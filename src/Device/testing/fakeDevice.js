@@ -1,6 +1,7 @@
 // The controls of the fakes that src/Device/__mocks__ puts in the app's hands.
 import { createStandIn } from '../Store/createStandIn';
 import { fakeDatabase } from './fakeDatabase';
+import { fakeFiles } from './fakeFiles';
 import { fakeMicrophone } from './fakeMicrophone';
 import { fakePermissions } from './fakePermissions';
 import { fakeSpeaker } from './fakeSpeaker';
@@ -10,6 +11,7 @@ export const fakeStore = createStandIn();
 
 export {
   fakeDatabase,
+  fakeFiles,
   fakeMicrophone,
   fakePermissions,
   fakeSpeaker,
@@ -20,6 +22,7 @@ export {
 export function resetDevice() {
   [
     fakeDatabase,
+    fakeFiles,
     fakeMicrophone,
     fakePermissions,
     fakeSpeaker,

@@ -1,0 +1,123 @@
+import { localDay } from '../Model/Statistics/days.js';
+import { openRepository } from '../Storage/openRepository.js';
+import { loadHome, loadProgress, loadReview } from '../Storage/screenData.js';
+import { storeHistory } from '../Storage/testing/practiceHistory.js';
+import { openDatabase as openInMemory } from './database.node';
+import { PLATFORMS, startPhone } from './testing/Native/startPhone';
+
+const SCHEMA = [
+  ['CREATE TABLE parent (id INTEGER PRIMARY KEY, at INTEGER, name TEXT)'],
+  ['CREATE TABLE child (id INTEGER REFERENCES parent ON DELETE CASCADE)'],
+];
+const ADD_PARENT = 'INSERT INTO parent VALUES (?, ?, ?)';
+
+function openOn(platform) {
+  if (platform === 'node') {
+    return openInMemory();
+  }
+  startPhone(platform);
+  return require('./database').openDatabase();
+}
+
+describe.each([...PLATFORMS, 'node'])('on %s', (platform) => {
+  let database;
+
+  beforeEach(async () => {
+    database = await openOn(platform);
+    await database.batch(SCHEMA);
+  });
+
+  test('reads back times, text and nulls', async () => {
+    await database.batch([
+      [ADD_PARENT, [1, 1799216477277, 'Étude “Ré” 🎻']],
+      [ADD_PARENT, [2, null, null]],
+    ]);
+
+    expect(await database.query('SELECT * FROM parent')).toEqual([
+      { id: 1, at: 1799216477277, name: 'Étude “Ré” 🎻' },
+      { id: 2, at: null, name: null },
+    ]);
+    expect(await database.query('SELECT * FROM child')).toEqual([]);
+  });
+
+  test('a batch applies all its statements or none', async () => {
+    const batch = [1, 1, 2].map((id) => [ADD_PARENT, [id, 0, '']]);
+
+    await expect(database.batch(batch)).rejects.toThrow(/UNIQUE/);
+    expect(await database.query('SELECT * FROM parent')).toEqual([]);
+  });
+
+  test('foreign keys cascade', async () => {
+    await database.batch([
+      [ADD_PARENT, [1, 0, '']],
+      ['INSERT INTO child VALUES (1)'],
+      ['DELETE FROM parent'],
+    ]);
+
+    expect(await database.query('SELECT * FROM child')).toEqual([]);
+  });
+
+  test('a bad statement rejects and holds up nothing', async () => {
+    await expect(database.query('SELECT * FROM nowhere')).rejects.toThrow(
+      /nowhere/,
+    );
+    expect(await database.query('SELECT 1 AS one')).toEqual([{ one: 1 }]);
+  });
+
+  test('closing waits for writes, and later calls reject', async () => {
+    const written = database.batch([[ADD_PARENT, [1, 0, '']]]);
+    await database.close();
+
+    await written;
+    await expect(database.query('SELECT 1')).rejects.toBeDefined();
+  });
+});
+
+describe('when the native side fails', () => {
+  test('opening rejects, and can be tried again', async () => {
+    const { sqlite } = startPhone('ios');
+    const { openDatabase } = require('./database');
+    sqlite.breakdown = 'disk I/O error';
+    await expect(openDatabase()).rejects.toMatchObject({ code: 'cannotOpen' });
+
+    sqlite.breakdown = null;
+    await openDatabase();
+    expect(sqlite.options.dblocation).toBe('nosync');
+  });
+
+  test('calls reject instead of waiting for ever', async () => {
+    const { sqlite } = startPhone('android');
+    const database = await require('./database').openDatabase();
+    sqlite.breakdown = 'database not open';
+    await expect(database.query('SELECT 1')).rejects.toThrow('not open');
+    await expect(database.batch(SCHEMA)).rejects.toThrow('not open');
+
+    sqlite.breakdown = null;
+    await database.batch(SCHEMA);
+  });
+});
+
+test('the screens read the same although Android binds text', async () => {
+  const now = Date.UTC(2027, 0, 6, 12);
+  const today = localDay(now);
+
+  async function readScreens(platform) {
+    const repository = await openRepository(await openOn(platform));
+    await storeHistory(repository, { sessions: 40, days: 20, now });
+    const home = await loadHome(repository, 'violin', today);
+    const filter = { instrument: 'violin', type: null, fromDay: today - 7 };
+    return [
+      home,
+      await loadReview(repository, home.last),
+      await loadProgress(repository, { ...filter, period: 'week' }, today),
+      await loadProgress(
+        repository,
+        { ...filter, type: 'scale', period: 'all' },
+        today,
+      ),
+      await repository.listSessions(filter, home.last),
+    ];
+  }
+
+  expect(await readScreens('android')).toEqual(await readScreens('node'));
+});

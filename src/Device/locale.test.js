@@ -1,0 +1,18 @@
+import { startPhone } from './testing/Native/startPhone';
+
+function localeOf(languageTag) {
+  const [languageCode, countryCode] = languageTag.split('-');
+  return { languageTag, languageCode, countryCode, isRTL: false };
+}
+
+test.each([
+  [['de-AT'], 'de'],
+  [['pt-BR', 'es-MX', 'en-US'], 'es'],
+  [['ja-JP'], 'en'],
+])('%j gives %s', (preferred, language) => {
+  startPhone('ios', {
+    RNLocalize: { getLocales: () => preferred.map(localeOf) },
+  });
+
+  expect(require('./locale').deviceLanguage(['de', 'en', 'es'])).toBe(language);
+});

@@ -1,0 +1,72 @@
+import { openDatabase } from '../../database.node';
+import { crossBridge } from './bridge';
+
+const ANDROID_WRITE = /^\s*(insert|update|delete)\s/i;
+// Older versions of SQLite take no more.
+const MAX_PARAMETERS = 999;
+
+/** The SQLite module's native half, on real SQLite. */
+export function createSqlite(platform) {
+  let opening = null;
+
+  function bind(sql, params) {
+    if (platform === 'android' && params.length > MAX_PARAMETERS) {
+      throw new Error('too many SQL variables');
+    }
+    const isBoundAsText = platform === 'android' && !ANDROID_WRITE.test(sql);
+    return params.map((value) =>
+      isBoundAsText ? String(value ?? '') : (value ?? null),
+    );
+  }
+
+  // A statement that fails is reported inside a success, and the rest go on.
+  async function execute({ qid, sql, params }) {
+    try {
+      const rows = await (await sqlite.open()).query(sql, bind(sql, params));
+      const isLeftOut = platform === 'android' && rows.length === 0;
+      return { qid, type: 'success', result: isLeftOut ? {} : { rows } };
+    } catch ({ message }) {
+      return { qid, type: 'error', result: { message } };
+    }
+  }
+
+  const sqlite = {
+    options: null,
+    /** While set, opening and every whole batch fail with this text. */
+    breakdown: null,
+
+    /** The database itself. */
+    open() {
+      opening ??= openDatabase().then(async (database) => {
+        await database.query('PRAGMA foreign_keys = OFF');
+        return database;
+      });
+      return opening;
+    },
+
+    module: {
+      async open(options, succeed, fail) {
+        await crossBridge();
+        sqlite.options = options;
+        (sqlite.breakdown ? fail : succeed)(sqlite.breakdown);
+      },
+      async backgroundExecuteSqlBatch({ executes }, succeed, fail) {
+        await crossBridge();
+        if (sqlite.breakdown) {
+          fail(sqlite.breakdown);
+          return;
+        }
+        const results = [];
+        for (const statement of executes) {
+          results.push(await execute(statement));
+        }
+        succeed(results);
+      },
+      async close(options, succeed) {
+        await crossBridge();
+        succeed('database removed');
+      },
+    },
+  };
+  return sqlite;
+}
