@@ -8,11 +8,17 @@ const BOX = 20;
 const DISC = 'M0 -9A9 9 0 0 0 0 9A9 9 0 0 0 0 -9Z';
 
 // `body` has the verdict's colour, and `cut` that of the surface behind it.
+// A `markColor` is brighter than text may be.
 const MARKS = {
   inTune: { color: 'inTune', body: DISC, cut: 'M-4.5 0.5L-1.3 3.7L4.5 -3.5' },
   sharp: { color: 'off', body: 'M0 -8L8.5 7H-8.5Z' },
   flat: { color: 'off', body: 'M0 8L8.5 -7H-8.5Z' },
-  late: { color: 'near', body: DISC, cut: 'M0 -5.5V0.5H4.5' },
+  late: {
+    color: 'near',
+    markColor: 'nearMark',
+    body: DISC,
+    cut: 'M0 -5.5V0.5H4.5',
+  },
   missed: { color: 'secondaryText', body: 'M-6 -6L6 6M6 -6L-6 6', weight: 3.5 },
 };
 
@@ -24,8 +30,8 @@ export function verdictColor(verdict, colors) {
 /** A verdict's mark inside an `Svg`, centred on `x` and `y`. */
 export function VerdictShape({ verdict, x, y, size }) {
   const { colors } = useTheme();
-  const { body, cut, weight = 2 } = MARKS[verdict];
-  const color = verdictColor(verdict, colors);
+  const { body, cut, markColor, weight = 2 } = MARKS[verdict];
+  const color = colors[markColor] ?? verdictColor(verdict, colors);
   return (
     <G
       testID={`verdict-${verdict}`}

@@ -55,10 +55,9 @@ export default function MovingLine({
   });
   const { scale } = band;
   const playLine = opening + behind;
-  const slide = useAnimatedStyle(
-    () => ({ transform: [{ translateX: (playLine - x.value) * scale }] }),
-    [playLine, scale, x],
-  );
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: (playLine - x.value) * scale }],
+  }));
   const { clef, fifths } = track.cues[cueIndex];
   const shown = barsInView(layout, track, cueIndex, {
     behind: behind + LEAD,

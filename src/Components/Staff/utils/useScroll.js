@@ -39,10 +39,8 @@ export function useScroll(track, { isWaiting, position, targetIndex }) {
     [glide, isWaiting, targetX],
   );
 
-  const x = useDerivedValue(
-    () =>
-      isWaiting ? glide.value : interpolate(position.value, times, xs, 'clamp'),
-    [glide, isWaiting, position, times, xs],
+  const x = useDerivedValue(() =>
+    isWaiting ? glide.value : interpolate(position.value, times, xs, 'clamp'),
   );
 
   useAnimatedReaction(
@@ -55,7 +53,6 @@ export function useScroll(track, { isWaiting, position, targetIndex }) {
         scheduleOnRN(setCueIndex, index);
       }
     },
-    [x, cueXs, cueIndices],
   );
 
   return { x, cueIndex: Math.min(cueIndex, cues.length - 1) };
