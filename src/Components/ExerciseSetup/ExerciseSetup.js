@@ -1,13 +1,10 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useRef } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { planExercise } from '../../Model/Exercises/planExercise';
-import { useSetting } from '../../State/settings';
-import { prepareBacking } from '../../State/Sound/backingCache';
-import Button from '../Button';
 import Page from '../Page';
 import Rows from '../Rows';
+import StartButton from '../StartButton';
 import Preview from './Components/Preview';
 
 /**
@@ -22,52 +19,17 @@ import Preview from './Components/Preview';
  */
 export default function ExerciseSetup({ exercise, options, choose, groupsOf }) {
   const { t, i18n } = useTranslation();
-  const navigation = useNavigation();
-  const referenceHz = useSetting('referenceHz');
-  const hasStarted = useRef(false);
 
   // The form answers a tap first; planning and engraving follow.
   const previewed = useDeferredValue(exercise);
   const plan = useMemo(() => planExercise(previewed), [previewed]);
-
-  useFocusEffect(
-    useCallback(
-      function prepareClicks() {
-        prepareBacking(plan, referenceHz);
-      },
-      [plan, referenceHz],
-    ),
-  );
-
-  useFocusEffect(
-    useCallback(function allowStart() {
-      hasStarted.current = false;
-    }, []),
-  );
-
-  function start() {
-    if (!hasStarted.current) {
-      hasStarted.current = true;
-      navigation.navigate('Session', { exercise });
-    }
-  }
 
   const { instrument, params } = exercise;
   const { language } = i18n;
   const groups = groupsOf({ instrument, params, options, choose, t, language });
 
   return (
-    <Page
-      footer={
-        <Button
-          kind="main"
-          icon="play"
-          label={t('common.start')}
-          hint={t('setup.startHint')}
-          onPress={start}
-        />
-      }
-    >
+    <Page footer={<StartButton exercise={exercise} plan={plan} />}>
       <Preview plan={plan} />
       {groups.map((group) => (
         <Rows key={group.title} {...group} />

@@ -37,8 +37,11 @@ function startOf(instrument, key, wanted) {
     (octave) =>
       midiOf(key + octave) >= low && midiOf(key + octave) + 12 <= high,
   );
+  // A finger borrowed from another letter is no place to start from.
   const liesIn = (position, octave) =>
-    placesInPosition(instrument, key + octave, position).length > 0;
+    placesInPosition(instrument, key + octave, position).some(
+      ({ respelled }) => !respelled,
+    );
 
   const positions = optionsWhere(
     positionsOf(instrument),

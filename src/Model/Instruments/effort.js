@@ -3,6 +3,10 @@ import { HANDS, THUMB } from './hands.js';
 import { INSTRUMENTS } from './instruments.js';
 import { FIRST_POSITION } from './positions.js';
 
+// Looked up once: these run for every pair of placements.
+const { abs, floor, max } = Math;
+const IMPOSSIBLE = Infinity;
+
 /**
  * What it costs to play a note in a given way, for a player whose hand belongs
  * in the position `home`.
@@ -19,10 +23,10 @@ export function noteEffort(instrument, home) {
       hand.position === home
         ? 0
         : weights.awayFromHome +
-          weights.perSemitoneFromHome * Math.abs(hand.base - homeBase);
-    const upLowString = string < topString ? Math.max(0, stop - 12) : 0;
+          weights.perSemitoneFromHome * abs(hand.base - homeBase);
+    const upLowString = string < topString ? max(0, stop - 12) : 0;
     const isUnfamiliar =
-      hand.position !== home && Math.floor(hand.position) % 2 === 0;
+      hand.position !== home && floor(hand.position) % 2 === 0;
     const isOpenInPosition = finger === 0 && home > FIRST_POSITION;
     return (
       away +
@@ -46,7 +50,7 @@ function crossingEffort(weights, from, to) {
   const isAgainstTheLine = strings * (to.midi - from.midi) <= 0;
   return (
     weights.crossing +
-    weights.skippedString * (Math.abs(strings) - 1) +
+    weights.skippedString * (abs(strings) - 1) +
     (isAgainstTheLine ? weights.crossingAgainstTheLine : 0)
   );
 }
@@ -64,11 +68,12 @@ function sameFingerEffort(weights, from, to) {
 /** A good shift has the first finger on its upper note, on one string. */
 function shiftEffort(weights, from, to) {
   const semitones = to.hand.base - from.hand.base;
-  const travel = weights.perSemitoneShifted * Math.abs(semitones);
+  const travel = weights.perSemitoneShifted * abs(semitones);
   if (from.finger === 0) {
     return weights.shiftOverOpenString + travel;
   }
-  const [lower, upper] = to.midi > from.midi ? [from, to] : [to, from];
+  const lower = to.midi > from.midi ? from : to;
+  const upper = lower === from ? to : from;
   const isAgainstTheLine =
     from.string === to.string && semitones * (to.midi - from.midi) < 0;
   return (
@@ -103,7 +108,7 @@ function handEffort(weights, from, to) {
     );
   }
   // The hand moves during an open string, not before it.
-  return to.finger === 0 ? Infinity : shiftEffort(weights, from, to);
+  return to.finger === 0 ? IMPOSSIBLE : shiftEffort(weights, from, to);
 }
 
 /** What it costs to go from one placement to the next. */

@@ -21,7 +21,7 @@ const COMMON = {
   hop: 1.5, // one finger for two notes on different strings
   bar: 0.5, // the same, straight across
   reshape: 0.3,
-  creep: 5, // reshaping under the upper fingers, in place of a shift
+  creep: 12, // reshaping under the upper fingers, in place of a shift
   // For a shift:
   shift: 3,
   shiftOverOpenString: 2,
@@ -57,7 +57,6 @@ export const EFFORT_WEIGHTS = {
   cello: { ...LARGE_BOWED, thumb: 4, slide: 8, perSemitoneFromHome: 0.1 },
   doubleBass: {
     ...LARGE_BOWED,
-    openStringInPosition: 3,
     shiftWithoutFirstFinger: 0.8,
   },
   guitar: { ...COMMON, fourthFinger: 0.1, bar: 1, skippedString: 0.2 },

@@ -2,6 +2,8 @@ import { moveEffort, noteEffort } from './effort.js';
 import { placementsOf } from './placements.js';
 import { FIRST_POSITION } from './positions.js';
 
+const { abs, min } = Math;
+
 // Outweighs any fingering, so a line starts as near its position as it can.
 const PER_POSITION_FROM_START = 1000;
 
@@ -14,11 +16,14 @@ function startEffort({ hand, finger }, position) {
     return 0;
   }
   const actual =
-    finger === 0 ? Math.min(hand.position, FIRST_POSITION) : hand.position;
-  return PER_POSITION_FROM_START * Math.abs(actual - position);
+    finger === 0 ? min(hand.position, FIRST_POSITION) : hand.position;
+  return PER_POSITION_FROM_START * abs(actual - position);
 }
 
-/** Each distinct note's placements, with what they cost. */
+/**
+ * Each distinct note's placements, cheapest first. `movesFrom` remembers what
+ * it costs to get to one, since a piece makes the same moves over and over.
+ */
 function optionsByNote(instrument, spellings, home, avoidShifts) {
   const effortOf = noteEffort(instrument, home);
   const notes = [...new Set(spellings)];
@@ -30,40 +35,53 @@ function optionsByNote(instrument, spellings, home, avoidShifts) {
   return new Map(
     (staysHome ? atHome : anywhere).map((placements, index) => [
       notes[index],
-      placements.map((placement) => ({
-        placement,
-        effort: effortOf(placement),
-      })),
+      placements
+        .map((placement) => ({
+          placement,
+          effort: effortOf(placement),
+          movesFrom: new Map(),
+        }))
+        .sort(byEffort),
     ]),
   );
 }
 
+function byEffort(a, b) {
+  return a.effort - b.effort;
+}
+
+/** The ways that may still win, cheapest first. */
 function keepHopeful(ways) {
-  let best = Infinity;
-  for (const way of ways) {
-    best = Math.min(best, way.effort);
-  }
-  return ways.filter((way) => way.effort <= best + HOPELESS);
+  const limit = ways.sort(byEffort)[0].effort + HOPELESS;
+  return ways.filter((way) => way.effort <= limit);
 }
 
 /** The cheapest way to each placement of the next note. */
 function extendWays(instrument, ways, options) {
   const extended = [];
-  for (const { placement, effort } of options) {
+  let limit = Infinity;
+  for (let index = 0; index < options.length; index++) {
+    const { placement, effort, movesFrom } = options[index];
     let before = null;
-    let least = Infinity;
-    for (const way of ways) {
-      if (way.effort < least) {
-        const total =
-          way.effort + moveEffort(instrument, way.placement, placement);
-        if (total < least) {
-          least = total;
-          before = way;
-        }
+    let least = limit - effort;
+    for (let rank = 0; rank < ways.length; rank++) {
+      const way = ways[rank];
+      if (way.effort >= least) {
+        break;
+      }
+      let move = movesFrom.get(way.placement);
+      if (move === undefined) {
+        move = moveEffort(instrument, way.placement, placement);
+        movesFrom.set(way.placement, move);
+      }
+      if (way.effort + move < least) {
+        least = way.effort + move;
+        before = way;
       }
     }
     if (before) {
       extended.push({ placement, effort: least + effort, before });
+      limit = min(limit, least + effort + HOPELESS);
     }
   }
   return keepHopeful(extended);
@@ -112,8 +130,7 @@ export function fingerLine(
   });
 
   const fingering = spellings.map(() => null);
-  let way = ways?.reduce((a, b) => (b.effort < a.effort ? b : a));
-  for (; way; way = way.before) {
+  for (let way = ways?.[0]; way; way = way.before) {
     const { string, finger, hand } = way.placement;
     fingering[playable.pop()] = {
       string,

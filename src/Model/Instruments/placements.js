@@ -72,8 +72,8 @@ function awkwardness({ hand, stretch, respelled, finger }) {
  * first, with the finger that a player would take. Open strings belong to half
  * and first position.
  *
- * @returns {{string: number, stop: number, finger: number, stretch: boolean}[]}
- *   `stretch` marks extensions too.
+ * @returns {{string: number, stop: number, finger: number, stretch: boolean,
+ *   respelled: boolean}[]} As in a Placement; `stretch` marks extensions too.
  */
 export function placesInPosition(instrument, spelling, position) {
   const inPosition = placementsOf(instrument, spelling)
@@ -82,10 +82,11 @@ export function placesInPosition(instrument, spelling, position) {
     .sort((a, b) => a.string - b.string || awkwardness(a) - awkwardness(b));
   return inPosition
     .filter(({ string }, index) => string !== inPosition[index - 1]?.string)
-    .map(({ hand, string, stop, finger, stretch }) => ({
+    .map(({ hand, string, stop, finger, stretch, respelled }) => ({
       string,
       stop,
       finger,
       stretch: finger > 0 && Boolean(stretch || hand.extended),
+      respelled: Boolean(respelled),
     }));
 }

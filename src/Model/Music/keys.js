@@ -1,4 +1,4 @@
-import { Key, Note } from 'tonal';
+import { Note } from 'tonal';
 
 export const MODES = [
   'major',
@@ -37,5 +37,6 @@ export function fifthsOf(key, mode) {
   if (mode === 'chromatic') {
     return 0;
   }
-  return (isMinor(mode) ? Key.minorKey(key) : Key.majorKey(key)).alteration;
+  const [fifthsFromC] = Note.get(key).coord;
+  return isMinor(mode) ? fifthsFromC - 3 : fifthsFromC;
 }

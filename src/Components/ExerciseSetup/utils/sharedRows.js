@@ -58,9 +58,9 @@ export function modeRow(form, modes) {
 
 /**
  * The group that chooses between waiting and keeping time.
- * @param {object[]} [timedRows] More rows that only matter at a tempo.
+ * @param {{rows: object[], note: string}} [timed] More that matters at a tempo.
  */
-export function paceGroup(form, timedRows = []) {
+export function paceGroup(form, timed = { rows: [] }) {
   const { params, choose, t } = form;
   const isWaiting = params.pacing === 'waiting';
   const waiting = {
@@ -91,6 +91,7 @@ export function paceGroup(form, timedRows = []) {
   };
   return {
     title: t('setup.pace'),
-    rows: [waiting, tempo, ...timedRows, metronome],
+    note: timed.note,
+    rows: [waiting, metronome, tempo, ...timed.rows],
   };
 }

@@ -49,15 +49,11 @@ function directionRow(form) {
 }
 
 function positionRow(form) {
-  const { params, options, choose, t, language } = form;
-  const note = noteName(params.key, language);
+  const { options, choose, t } = form;
   return {
     kind: 'picker',
     ...field(form, 'position'),
     options: labelled(options.position, ({ value }) => positionName(value, t)),
-    detail:
-      ruledOut(options.position).length > 0 &&
-      t('setup.reasons.noTonicInPosition', { note }),
     onChange: (position) => choose({ position, startOctave: null }),
   };
 }
@@ -79,22 +75,38 @@ function startOctaveRow(form) {
   };
 }
 
+function noteValueName(value, t) {
+  return t(`setup.noteValues.${NOTE_VALUE_NAMES[value]}`);
+}
+
 function noteValueRow(form) {
-  const { params, options, t } = form;
-  const nameOf = (value) => t(`setup.noteValues.${NOTE_VALUE_NAMES[value]}`);
-  const tonic = midiOf(params.key + params.startOctave);
-  const reasons = ruledOut(options.noteValue).map((value) =>
-    t('setup.reasons.tooShort', {
-      value: nameOf(value),
-      bpm: fastestBpm(tonic, value),
-    }),
-  );
   return {
     kind: 'picker',
     ...field(form, 'noteValue'),
-    options: labelled(options.noteValue, ({ value }) => nameOf(value)),
-    detail: reasons.join(' '),
+    options: labelled(form.options.noteValue, ({ value }) =>
+      noteValueName(value, form.t),
+    ),
   };
+}
+
+function whyNotShorter({ params, options, t }) {
+  const tonic = midiOf(params.key + params.startOctave);
+  return ruledOut(options.noteValue)
+    .map((value) =>
+      t('setup.reasons.tooShort', {
+        value: noteValueName(value, t),
+        bpm: fastestBpm(tonic, value),
+      }),
+    )
+    .join(' ');
+}
+
+function whyNotEveryPosition({ params, options, t, language }) {
+  const note = noteName(params.key, language);
+  return (
+    ruledOut(options.position).length > 0 &&
+    t('setup.reasons.noTonicInPosition', { note })
+  );
 }
 
 /** The groups of rows of Scale setup, each as the props of `Rows`. */
@@ -110,7 +122,11 @@ export function scaleGroups(form) {
       title: t('setup.notes'),
       rows: [key, modeRow(form, MODES), octavesRow(form), directionRow(form)],
     },
-    { title: t('setup.hand'), rows: [positionRow(form), startOctaveRow(form)] },
-    paceGroup(form, [noteValueRow(form)]),
+    {
+      title: t('setup.hand'),
+      note: whyNotEveryPosition(form),
+      rows: [positionRow(form), startOctaveRow(form)],
+    },
+    paceGroup(form, { rows: [noteValueRow(form)], note: whyNotShorter(form) }),
   ];
 }
