@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { statSync } from 'node:fs';
+
+import { inProject, releaseBundle } from './project.mjs';
+
+const HERMESC = {
+  linux: 'linux64-bin/hermesc',
+  darwin: 'osx-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+}[process.platform];
+
+const STAND_IN = 'src/Device/Store/createStandIn.js';
+const NATIVE_STORE = 'src/Device/Store/createNativeStore.js';
+const NOT_FOR_PHONES =
+  /\/src\/.*(\/testing\/|__mocks__|\.(web|node|test)\.js$)/;
+
+function checkBundle(platform) {
+  const bundle = releaseBundle('index.js', platform);
+  const sources = bundle.sources.map((path) => path.replaceAll('\\', '/'));
+  const has = (path) => sources.some((source) => source.endsWith(path));
+
+  // Were the stand-in renamed, its absence would prove nothing.
+  statSync(inProject(STAND_IN));
+  assert.ok(!has(STAND_IN), 'The billing stand-in is in the bundle');
+  assert.ok(has(NATIVE_STORE), 'The native store is not in the bundle');
+  assert.deepEqual(
+    sources.filter((path) =>
+      NOT_FOR_PHONES.test(path.split('node_modules')[0]),
+    ),
+    [],
+  );
+
+  const bytecode = `${bundle.file}.hbc`;
+  execFileSync(
+    inProject('node_modules/hermes-compiler/hermesc', HERMESC),
+    ['-O', '-w', '-emit-binary', '-out', bytecode, bundle.file],
+    { stdio: 'pipe' },
+  );
+  return `${(statSync(bytecode).size / 1e6).toFixed(1)} MB of bytecode`;
+}
+
+export const bundleChecks = {
+  'the iOS release bundle compiles, with no stand-in': () => checkBundle('ios'),
+  'the Android release bundle compiles, with no stand-in': () =>
+    checkBundle('android'),
+};
