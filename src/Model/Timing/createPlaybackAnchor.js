@@ -46,7 +46,7 @@ export function createPlaybackAnchor(clock) {
 
   /** Positions that stand still say nothing: playback is yet to start, or over. */
   function reportPosition(playerMs) {
-    if (!(playerMs > lastPlayerMs) || streamMs === 0) {
+    if (!(playerMs > 0) || playerMs === lastPlayerMs || streamMs === 0) {
       return;
     }
     lastPlayerMs = playerMs;

@@ -1,0 +1,82 @@
+import { quarterNotes } from '../Timing/testing/plans.js';
+import { simulateLoop } from '../Timing/testing/simulateLoop.js';
+import {
+  ensembleParts,
+  pupilsTry,
+  simulateOrchestra,
+} from './testing/orchestra.js';
+
+// A sample of what `npm run bench:sound` sweeps in full.
+const SAMPLE = [
+  [
+    'ensemble-mozart-nachtmusik-allegro P1 violin',
+    { speakerDb: -8, clipAt: 0.25, delayMs: 300 },
+  ],
+  [
+    'ensemble-mozart-nachtmusik-minuet P3 viola',
+    { speakerDb: -28, delayMs: 0 },
+  ],
+  [
+    'ensemble-ode-to-joy P4 doubleBass',
+    { speakerDb: -18, clipAt: 0.5, delayMs: 170 },
+  ],
+];
+
+const scored = ({ verdicts }) =>
+  verdicts.filter(({ verdict }) => verdict !== 'missed');
+
+let planOf;
+beforeAll(async () => {
+  const parts = await ensembleParts({ barTo: 4 });
+  planOf = (name) => parts.find((part) => part.name === name).plan;
+});
+
+test.each(SAMPLE)(
+  'a silent player misses every note of %s',
+  (name, speaker) => {
+    const run = simulateOrchestra(planOf(name), speaker);
+    expect(run.verdicts).toHaveLength(planOf(name).notes.length);
+    expect(scored(run)).toEqual([]);
+  },
+);
+
+test('a player 10 dB above the loudspeaker gets at most 5 % wrong verdicts', () => {
+  const isRight = SAMPLE.flatMap(([name, speaker], seed) => {
+    const { played, expected } = pupilsTry(planOf(name), seed);
+    const { verdicts } = simulateOrchestra(planOf(name), {
+      ...speaker,
+      played,
+      playerAboveDb: 10,
+    });
+    return expected.map((verdict, i) => verdicts[i].verdict === verdict);
+  });
+  expect(
+    isRight.filter(Boolean).length / isRight.length,
+  ).toBeGreaterThanOrEqual(0.95);
+});
+
+describe('with one other voice', () => {
+  const plan = quarterNotes({ bpm: 120 });
+  const shifted = (semitones) =>
+    plan.notes.map((note) => ({ ...note, midi: note.midi + semitones }));
+
+  test.each([0, -12, 12, -7, -4])(
+    '%d semitones away, it is not scored',
+    (semitones) => {
+      const duet = { ...plan, accompaniment: shifted(semitones) };
+      expect(scored(simulateOrchestra(duet, { clipAt: 0.3 }))).toEqual([]);
+    },
+  );
+
+  test('with headphones, a player who strays into it is still heard', () => {
+    const duet = { ...plan, accompaniment: shifted(-2) };
+    const { verdicts } = simulateLoop(duet, {
+      speakerDb: null,
+      delayMs: 0,
+      played: shifted(-2),
+    });
+    expect(verdicts.map(({ verdict }) => verdict)).toEqual(
+      Array(8).fill('flat'),
+    );
+  });
+});

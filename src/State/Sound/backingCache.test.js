@@ -1,0 +1,61 @@
+import { fakeSpeaker } from '../../Device/testing/fakeDevice';
+import { quarterNotes } from '../../Model/Timing/testing/plans';
+import { prepareBacking, takeBacking } from './backingCache';
+import { SETTLE_MS } from './startLoading';
+
+const referenceHz = 440;
+
+async function prepare(...args) {
+  prepareBacking(...args);
+  await jest.advanceTimersByTimeAsync(SETTLE_MS);
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('a session takes the sound that its setup prepared, once', async () => {
+  await prepare(quarterNotes(), referenceHz);
+  const [prepared] = fakeSpeaker.loaded;
+
+  const { sound } = await takeBacking(quarterNotes(), { referenceHz });
+  expect(fakeSpeaker.loaded).toHaveLength(1);
+  expect(fakeSpeaker.loaded[0]).toBe(prepared);
+
+  prepareBacking(null);
+  sound.play();
+  expect(fakeSpeaker.playing).toHaveLength(1);
+});
+
+test('only the latest choice is kept', async () => {
+  await prepare(quarterNotes({ bpm: 60 }), referenceHz);
+  prepareBacking(quarterNotes({ bpm: 61 }), referenceHz);
+  await prepare(quarterNotes({ bpm: 240 }), referenceHz);
+  expect(fakeSpeaker.loaded).toHaveLength(1);
+  expect(fakeSpeaker.loaded[0].durationMs).toBeLessThan(5000);
+
+  await prepare({ ...quarterNotes(), pacing: 'waiting' }, referenceHz);
+  expect(fakeSpeaker.loaded).toHaveLength(0);
+});
+
+test('a backing for another start is rendered anew', async () => {
+  await prepare(quarterNotes(), referenceHz);
+  const { backing } = await takeBacking(quarterNotes(), {
+    fromMs: 1200,
+    referenceHz,
+  });
+  expect(backing.fromMs).toBe(1200);
+  expect(fakeSpeaker.loaded).toHaveLength(1);
+});
+
+test('a failure in setup is tried again, and one at the start is reported', async () => {
+  fakeSpeaker.failure = new Error('disk full');
+  await prepare(quarterNotes(), referenceHz);
+  await expect(takeBacking(quarterNotes(), { referenceHz })).rejects.toThrow(
+    'disk full',
+  );
+
+  await prepare(quarterNotes(), referenceHz);
+  fakeSpeaker.failure = null;
+  await takeBacking(quarterNotes(), { referenceHz });
+  expect(fakeSpeaker.loaded).toHaveLength(1);
+});
