@@ -9,9 +9,9 @@ const STEP_MS = 20;
 
 // The evidence of several clicks must add up at one lag. One click's share is
 // capped below what is needed, so that no single accident is ever a match.
-const MOST_FROM_ONE = 15;
-const NEEDED = 19;
-const NEEDED_FOR_EACH = 2.5;
+const MOST_FROM_ONE = 22;
+const NEEDED = 24;
+const NEEDED_FOR_EACH = 4.5;
 
 /** Adds one click's evidence to the totals, and returns the best lag. */
 function addEvidence(totals, evidence) {

@@ -11,9 +11,10 @@ import { CENTRE_HZ } from './createBaseband.js';
 /** Baseband samples searched for one click: about 640 ms. */
 export const WINDOW = 2048;
 
-// A peak is compared with the correlation from 1 to 12 ms on either side.
+// A peak is compared with the correlation from 1 to 6 ms away, on the side
+// where that is stronger.
 const GUARD = 3;
-const SURROUND = 36;
+const SURROUND = 16;
 
 let shared = null;
 
@@ -79,7 +80,7 @@ function sharpnessOf(correlation) {
   for (let i = reach; i < WINDOW - reach && mean > 0; i++) {
     const before = sums[i - GUARD] - sums[i - reach];
     const after = sums[i + reach + 1] - sums[i + GUARD + 1];
-    const around = (before + after) / (2 * SURROUND);
+    const around = (before > after ? before : after) / SURROUND;
     sharpness[i] = (sums[i + 1] - sums[i]) / (around > mean ? around : mean);
   }
   return sharpness;
