@@ -5,6 +5,26 @@ import { beatsOf, offBeatStart } from './beats.js';
 import { tempoMap } from './tempoMap.js';
 
 /**
+ * One line of written music. Times are in quarter notes from its start.
+ *
+ * @typedef {object} Score
+ * @property {string} instrument
+ * @property {string} level
+ * @property {{at: number, bpm: number}[]} tempos
+ * @property {{number: number, start: number, length: number, time: number[],
+ *   fifths: number, events: Event[]}[]} bars Events fill a bar without a gap.
+ *
+ * @typedef {object} Event
+ * @property {number} start
+ * @property {number} duration 0 for a grace note.
+ * @property {string[]} pitches Spellings: none for a rest, several for a chord.
+ * @property {boolean} [tie] Tied to the next event.
+ * @property {boolean} [slurred] Under one slur with the previous event.
+ * @property {boolean} [grace]
+ * @property {{actual: number, normal: number}} [tuplet]
+ */
+
+/**
  * A copy of the score that planning may write into. When the music starts off
  * the beat, `lead` quarters of rest go before it, so that time 0 is a beat.
  */
@@ -137,8 +157,8 @@ function endOf(sounds) {
  * range or too short to hear are listed under `unscored`. The plan ends with
  * its last sound, so closing rests keep nobody waiting.
  *
- * @param {object} written A score, as docs/exercises.md describes it. It is
- *   left as it is; `plan.score` has the fingers and note indices.
+ * @param {Score} written Left as it is; `plan.score` is a copy whose events
+ *   have `string`, `finger` and, if scored, their `noteIndex` in `plan.notes`.
  * @param {object} options
  * @param {object} options.exercise
  * @param {number} [options.countInBars] By default one, or none when waiting.

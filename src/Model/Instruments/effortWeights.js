@@ -35,6 +35,7 @@ const COMMON = {
 const VIOLIN = {
   ...COMMON,
   fourthFinger: 0.3,
+  perSemitoneUpLowString: 0.6,
   evenPosition: 0.35, // players learn, and find, the odd ones first
   slide: 2,
   shift: 2.5,

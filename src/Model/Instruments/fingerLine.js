@@ -7,13 +7,16 @@ const { abs, min } = Math;
 // Outweighs any fingering, so a line starts as near its position as it can.
 const PER_POSITION_FROM_START = 1000;
 
+// As much as a shift, or a line would start high up merely to save one.
+const FREE_START_ELSEWHERE = 3;
+
 // A way this much dearer than the best cannot catch up within one shift.
 // Dropping such ways keeps long pieces fast.
 const HOPELESS = 7;
 
 function startEffort({ hand, finger }, position) {
   if (position === undefined) {
-    return 0;
+    return hand.position === FIRST_POSITION ? 0 : FREE_START_ELSEWHERE;
   }
   const actual =
     finger === 0 ? min(hand.position, FIRST_POSITION) : hand.position;

@@ -9,11 +9,11 @@ function withoutNulls(values) {
 }
 
 /**
- * What the player has chosen on a setup screen. Each instrument and level
+ * What the player has chosen on a form. Each instrument and level
  * keeps its own choices, so one pupil doesn't inherit another's, and a field
  * that was never touched goes on following the settings.
  *
- * @param {'scale'|'random'} type
+ * @param {string} type Names the form, such as 'scale' or 'metronome'.
  * @returns {[object, (change: object) => void]} A field set to null is
  *   forgotten.
  */
