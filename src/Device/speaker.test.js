@@ -2,7 +2,7 @@ import { toneWav } from '../Model/Sound/toneWav.js';
 import { settle } from './testing/Native/bridge';
 import { PLATFORMS, startPhone } from './testing/Native/startPhone';
 
-const tone = () => toneWav({ hz: 440, durationMs: 1000 });
+const tone = (durationMs = 1000) => toneWav({ hz: 440, durationMs });
 
 describe.each(PLATFORMS)('on %s', (platform) => {
   let disk;
@@ -19,9 +19,11 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     ({ loadSound } = require('./speaker'));
   });
 
-  test('the player gets the WAV byte for byte', async () => {
-    await loadSound(tone());
-    const parts = Array.from(tone(), (part) => Buffer.from(part, 'base64'));
+  test('the player gets a long WAV byte for byte', async () => {
+    await loadSound(tone(20000));
+    const parts = Array.from(tone(20000), (part) =>
+      Buffer.from(part, 'base64'),
+    );
 
     expect(players.all[0].file.equals(Buffer.concat(parts))).toBe(true);
   });
