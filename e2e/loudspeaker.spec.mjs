@@ -1,0 +1,43 @@
+import { expect, test } from './harness/test.mjs';
+
+const DELAY_MS = 220;
+
+/** Runs in the page: the microphone hears whatever the app plays, delayed. */
+function feedSpeakerToMicrophone(delayMs) {
+  let air = null;
+  const airOf = (context) =>
+    (air ??= new DelayNode(context, { delayTime: delayMs / 1000 }));
+  const { connect } = AudioNode.prototype;
+  AudioBufferSourceNode.prototype.connect = function connectAloud(output) {
+    connect.call(this, airOf(this.context));
+    return connect.call(this, output);
+  };
+  AudioContext.prototype.createMediaStreamSource = function listenToAir() {
+    return airOf(this).connect(new GainNode(this, { gain: 0.3 }));
+  };
+}
+
+test('check 10: on the loudspeaker, the orchestra is not taken for the player', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(feedSpeakerToMicrophone, DELAY_MS);
+  await app.onboard();
+  await app.tap(/^Orchestra mode/);
+  await app.tap(/^Ode to Joy/);
+  await app.enter('Tempo', '120');
+  await app.enter('To bar', '4');
+  await app.tap('Start');
+
+  const notes = page
+    .getByRole('group', { name: 'Chart of cents by note' })
+    .getByRole('button');
+  await expect(notes).toHaveCount(15, { timeout: 60000 });
+  await expect(notes.and(page.getByLabel(/missed/i))).toHaveCount(15);
+
+  // The count-in has measured the delay, which shows that the app was heard.
+  await app.tap('Done');
+  await app.tab('Settings');
+  const row = await app.button(/^Audio delay/).innerText();
+  expect(Math.abs(Number(row.match(/\d+/)) - DELAY_MS)).toBeLessThanOrEqual(40);
+});
