@@ -13,11 +13,14 @@ import Panel from './Panel';
 // A bar is mounted this many units before it is due, in case React is busy.
 const LEAD = 40;
 const PLAY_LINE_WIDTH = 2;
+// Music is cut off this many points in, where the opening surely covers it.
+const INSET = 2;
 
 const useStyles = themedStyles((colors) => ({
   layer: { position: 'absolute', left: 0, top: 0 },
+  window: { flex: 1, marginLeft: INSET, overflow: 'hidden' },
   // Lets a browser slide the bars as a picture, as phones do anyway.
-  moving: { willChange: 'transform' },
+  moving: { left: -INSET, willChange: 'transform' },
   playLine: {
     backgroundColor: colors.accent,
     borderRadius: PLAY_LINE_WIDTH / 2,
@@ -70,28 +73,30 @@ export default function MovingLine({
       {!isWaiting && (
         <View style={[styles.playLine, { left: playLine * scale }]} />
       )}
-      <Animated.View style={[styles.layer, styles.moving, slide]}>
-        {shown[0] === 0 && (
-          <View style={[styles.layer, { left: -behind * scale }]}>
-            <Panel band={band} width={behind + 1} />
-          </View>
-        )}
-        {shown.map((index) => (
-          <View
-            key={index}
-            testID={`bar-${index}`}
-            style={[styles.layer, { left: layout.bars[index].x * scale }]}
-          >
-            <Bar
-              layout={layout}
-              index={index}
-              band={band}
-              targetIndex={targetIndex}
-              verdicts={verdicts}
-            />
-          </View>
-        ))}
-      </Animated.View>
+      <View style={styles.window}>
+        <Animated.View style={[styles.layer, styles.moving, slide]}>
+          {shown[0] === 0 && (
+            <View style={[styles.layer, { left: -behind * scale }]}>
+              <Panel band={band} width={behind + 1} />
+            </View>
+          )}
+          {shown.map((index) => (
+            <View
+              key={index}
+              testID={`bar-${index}`}
+              style={[styles.layer, { left: layout.bars[index].x * scale }]}
+            >
+              <Bar
+                layout={layout}
+                index={index}
+                band={band}
+                targetIndex={targetIndex}
+                verdicts={verdicts}
+              />
+            </View>
+          ))}
+        </Animated.View>
+      </View>
       <View style={styles.layer}>
         <Opening
           isPinned

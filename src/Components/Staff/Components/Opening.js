@@ -7,9 +7,6 @@ import { OPENING_MARGIN } from '../utils/fitStaff';
 import Ink from './Ink';
 import Panel from './Panel';
 
-// The cover reaches past its edges, or music would show through a part pixel.
-const BLEED = 2;
-
 function Cover({ band, width, color }) {
   return (
     <>
@@ -20,10 +17,9 @@ function Cover({ band, width, color }) {
         </LinearGradient>
       </Defs>
       <Rect
-        x={-BLEED}
-        y={band.top - BLEED}
-        width={width + BLEED}
-        height={band.bottom - band.top + 2 * BLEED}
+        y={band.top}
+        width={width}
+        height={band.bottom - band.top}
         fill="url(#staffCover)"
       />
     </>

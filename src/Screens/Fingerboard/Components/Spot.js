@@ -63,20 +63,22 @@ function Spot({ view, current, onTap, ...spot }) {
     style: styles.text,
   };
   const nameColor = isReached ? 'text' : 'secondaryText';
-  const spoken = [
+  const words = [
     spokenNoteName(spelling, t, language),
     describePlace(note, view.instrument, t, language),
     !isInKey && t('fingerboard.outOfKey'),
   ];
+  // The spot is a picture, and its description names the button.
+  const picture = {
+    role: 'img',
+    'aria-label': words.filter(Boolean).join(', '),
+  };
 
   return (
-    <Touchable
-      aria-label={spoken.filter(Boolean).join(', ')}
-      style={styles.target}
-      onPress={() => onTap(spot)}
-    >
+    <Touchable style={styles.target} onPress={() => onTap(spot)}>
       {isInKey || isCurrent ? (
         <View
+          {...picture}
           testID={isCurrent ? 'current-spot' : undefined}
           style={[
             styles.note,
@@ -100,7 +102,7 @@ function Spot({ view, current, onTap, ...spot }) {
           )}
         </View>
       ) : (
-        <View style={styles.dot} />
+        <View {...picture} style={styles.dot} />
       )}
     </Touchable>
   );
