@@ -10,6 +10,19 @@ export const DEFAULT_DELAY_MS = 50;
 // position. This is longer than the audio thread renders in one go.
 const START_LEAD_SECONDS = 0.025;
 
+// Decoding resamples to the hardware's rate, at up to 12 MB a minute. Longer
+// sounds keep their own rate, and are resampled more coarsely as they play.
+const LONGEST_RESAMPLED_SECONDS = 300;
+const SAMPLE_RATE_OFFSET = 24;
+
+function decoderFor(file, context) {
+  const sampleRate = new DataView(file).getUint32(SAMPLE_RATE_OFFSET, true);
+  const seconds = file.byteLength / Int16Array.BYTES_PER_ELEMENT / sampleRate;
+  return seconds > LONGEST_RESAMPLED_SECONDS
+    ? new OfflineAudioContext(1, 1, sampleRate)
+    : context;
+}
+
 async function decode(wav) {
   const context = audioContext();
   const parts = [];
@@ -19,7 +32,8 @@ async function decode(wav) {
     }
     parts.push(toByteArray(part));
   }
-  return context.decodeAudioData(await new Blob(parts).arrayBuffer());
+  const file = await new Blob(parts).arrayBuffer();
+  return decoderFor(file, context).decodeAudioData(file);
 }
 
 /** See speaker.js. */

@@ -1,14 +1,7 @@
-const HEADER_BYTES = 44;
-const SAMPLE_RATE_OFFSET = 24;
+import { decodeWav } from '../../Model/Sound/testing/decodeWav.js';
 
 function decode(wav) {
-  const file = Buffer.concat(
-    Array.from(wav, (part) => Buffer.from(part, 'base64')),
-  );
-  const sampleRate = file.readUInt32LE(SAMPLE_RATE_OFFSET);
-  const samples = new Int16Array(
-    new Uint8Array(file.subarray(HEADER_BYTES)).buffer,
-  );
+  const { sampleRate, pcm: samples } = decodeWav(wav);
   const durationMs = (samples.length / sampleRate) * 1000;
   return { sampleRate, samples, durationMs };
 }
