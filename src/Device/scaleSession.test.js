@@ -58,7 +58,7 @@ async function startSession(platform) {
   const exercise = defaultExercise('scale', SETTINGS, CHOICES);
   const plan = planExercise(exercise);
   const shown = {};
-  const session = createSession({
+  const { controls } = createSession({
     plan,
     settings: SETTINGS,
     recorder: createSessionRecorder({
@@ -76,7 +76,7 @@ async function startSession(platform) {
     },
     onDelayMeasured() {},
   });
-  session.play();
+  controls.play();
   while (shown.phase === 'starting') {
     await settle();
   }
@@ -89,9 +89,8 @@ async function startSession(platform) {
     phone.players.startLatencyMs - startMs + SETTINGS.audioDelayMs;
   return {
     ...phone,
-    database,
     repository,
-    session,
+    controls,
     shown,
     samples: perform(plan, heardAtMs),
   };
@@ -125,7 +124,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     ['an app switch', ({ turn }) => turn('background')],
   ])('%s pauses it and frees the devices', async (_, disturb) => {
     const phone = await startSession(platform);
-    const { recorder, players, session, shown, samples } = phone;
+    const { recorder, players, controls, shown, samples } = phone;
     await recorder.hear(samples.subarray(0, samples.length / 2));
     disturb(phone);
     await settle();
@@ -133,7 +132,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     expect(shown.phase).toBe('paused');
     expect(recorder.isRecording).toBe(false);
     expect(players.all.some(({ isPlaying }) => isPlaying)).toBe(false);
-    session.stop();
+    controls.stop();
     await settle();
   });
 });
