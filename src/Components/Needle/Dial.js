@@ -1,18 +1,28 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { NEEDLE_RANGE_CENTS as RANGE } from '../../State/Microphone/useMeter';
 import { useTheme } from '../../Theme';
 import { BAND_RADIUS, HEIGHT, pointAt, WIDTH, ZONE_COLORS } from './face';
 
 const BAND_WIDTH = 14;
+const TICK_RADIUS = BAND_RADIUS + 12;
 const RESTING_OPACITY = 0.28;
-const TICK_CENTS = 5;
-const TICKS = Array.from(
-  { length: (2 * RANGE) / TICK_CENTS + 1 },
-  (_, index) => index * TICK_CENTS - RANGE,
-);
+
+/** One path of ticks, evenly spread over the range. */
+function ticks(stepCents, length) {
+  let path = '';
+  for (let cents = -RANGE; cents <= RANGE; cents += stepCents) {
+    const inner = pointAt(cents, TICK_RADIUS);
+    const outer = pointAt(cents, TICK_RADIUS + length);
+    path += `M${inner.x} ${inner.y}L${outer.x} ${outer.y}`;
+  }
+  return path;
+}
+
+const SHORT_TICKS = ticks(5, 6);
+const LONG_TICKS = ticks(25, 12);
 
 function bandsFor(tolerance) {
   return [
@@ -28,24 +38,6 @@ function arc(from, to) {
   const start = pointAt(from, BAND_RADIUS);
   const end = pointAt(to, BAND_RADIUS);
   return `M${start.x} ${start.y}A${BAND_RADIUS} ${BAND_RADIUS} 0 0 1 ${end.x} ${end.y}`;
-}
-
-function Tick({ cents }) {
-  const { colors } = useTheme();
-  const isLong = cents % (RANGE / 2) === 0;
-  const inner = pointAt(cents, BAND_RADIUS + 12);
-  const outer = pointAt(cents, BAND_RADIUS + (isLong ? 24 : 18));
-  return (
-    <Line
-      x1={inner.x}
-      y1={inner.y}
-      x2={outer.x}
-      y2={outer.y}
-      stroke={cents === 0 ? colors.text : colors.muted}
-      strokeLinecap="round"
-      strokeWidth={isLong ? 2.5 : 1.25}
-    />
-  );
 }
 
 /** The scale behind the needle. The band that the needle is in lights up. */
@@ -66,9 +58,8 @@ function Dial({ toleranceCents, zone, side }) {
             strokeWidth={BAND_WIDTH}
           />
         ))}
-        {TICKS.map((cents) => (
-          <Tick key={cents} cents={cents} />
-        ))}
+        <Path d={SHORT_TICKS} stroke={colors.muted} strokeWidth={1.25} />
+        <Path d={LONG_TICKS} stroke={colors.secondaryText} strokeWidth={2.5} />
       </Svg>
     </View>
   );

@@ -16,15 +16,12 @@ const styles = StyleSheet.create({ pointer: { position: 'absolute' } });
 function Pointer({ cents, color, scale }) {
   const { colors } = useTheme();
   const arm = BAND_RADIUS * scale;
-  const swing = useAnimatedStyle(
-    () => ({
-      transform: [
-        { rotate: `${cents.value * DEGREES_PER_CENT}deg` },
-        { translateY: -arm },
-      ],
-    }),
-    [cents, arm],
-  );
+  const swing = useAnimatedStyle(() => ({
+    transform: [
+      { rotate: `${cents.value * DEGREES_PER_CENT}deg` },
+      { translateY: -arm },
+    ],
+  }));
   const atPivot = {
     backgroundColor: colors[color],
     borderColor: colors.surface,

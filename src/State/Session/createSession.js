@@ -49,11 +49,23 @@ export function createSession({
   const aim = createAim(plan, referenceHz);
   let storedDelayMs = audioDelayMs ?? DEFAULT_DELAY_MS;
   let leg = null;
-  let state = null;
+  let isClosed = false;
+  let state = {
+    plan,
+    referenceHz,
+    toleranceCents,
+    phase: 'ready',
+    trouble: null,
+    targetIndex: 0,
+    results: [],
+    outcome: null,
+  };
 
   function update(change) {
     state = { ...state, ...change };
-    display.onState(state);
+    if (!isClosed) {
+      display.onState(state);
+    }
   }
 
   function isAllJudged() {
@@ -150,25 +162,22 @@ export function createSession({
     update({ phase: 'starting', trouble: null });
   }
 
-  update({
-    plan,
-    referenceHz,
-    toleranceCents,
-    phase: 'ready',
-    trouble: null,
-    targetIndex: 0,
-    results: [],
-    outcome: null,
-  });
-
   return {
-    /** Starts, or resumes at the first note that is still to be played. */
-    play,
-    pause: () => pause(),
-    /** Ends the session and saves it. `outcome` follows when that is done. */
-    stop: end,
-    skip: () => leg?.skip?.(),
-    /** Ignores the next `ms` of sound, while the app plays the target. */
-    deafen: (ms) => leg?.deafen?.(ms),
+    firstState: state,
+    controls: {
+      /** Starts, or resumes at the first note that is still to be played. */
+      play,
+      pause: () => pause(),
+      /** Ends the session and saves it. `outcome` follows when that is done. */
+      stop: end,
+      skip: () => leg?.skip?.(),
+      /** Ignores the next `ms` of sound, while the app plays the target. */
+      deafen: (ms) => leg?.deafen?.(ms),
+    },
+    /** Stops and saves, with no more word to a display that has gone. */
+    close() {
+      isClosed = true;
+      end();
+    },
   };
 }

@@ -32,7 +32,7 @@ function wait(ms = 0) {
 
 function open(plan) {
   const session = { beats: [], pitches: [], delays: [] };
-  const controls = createSession({
+  const { firstState, controls } = createSession({
     plan,
     settings,
     recorder: createSessionRecorder({
@@ -50,7 +50,7 @@ function open(plan) {
     },
     onDelayMeasured: (ms) => session.delays.push(ms),
   });
-  return Object.assign(session, controls);
+  return Object.assign(session, firstState, controls);
 }
 
 async function start(plan) {
@@ -220,6 +220,13 @@ describe('a waiting session', () => {
     expect(session.outcome.result.state).toBe('completed');
     expect(fakeSpeaker.played).toHaveLength(0);
     expectAllReleased();
+  });
+
+  test('pauses when the player has walked away', async () => {
+    fakeMicrophone.sampleRate = 16000;
+    const session = await start(waiting);
+    await fakeMicrophone.feedSilence(121000);
+    expect(session).toMatchObject({ phase: 'paused', trouble: 'idle' });
   });
 
   test('keeps a landing across a pause, once', async () => {

@@ -1,6 +1,9 @@
 import { createWaitingScorer } from '../../Model/Scoring/createWaitingScorer';
 import { listen } from '../Microphone/listen';
 
+// Left alone, it would wait for ever and count it all as practice.
+const IDLE_MS = 120000;
+
 /**
  * One stretch of a session that waits for each note, up to a pause or the end.
  * @param {number} options.fromIndex The first note to play.
@@ -8,6 +11,23 @@ import { listen } from '../Microphone/listen';
  */
 export function startWaitingLeg({ plan, fromIndex, settings, events }) {
   let scorer = null;
+  let heardAtMs = 0;
+  let isIdle = false;
+
+  function noteReading(reading) {
+    if (reading.hz !== null) {
+      heardAtMs = reading.atMs;
+    }
+    isIdle = reading.atMs - heardAtMs > IDLE_MS;
+    events.onReading(reading);
+  }
+
+  function push(samples) {
+    scorer.push(samples);
+    if (isIdle) {
+      events.onTrouble('idle');
+    }
+  }
 
   function advance(index) {
     if (index < plan.notes.length) {
@@ -26,7 +46,7 @@ export function startWaitingLeg({ plan, fromIndex, settings, events }) {
       referenceHz: settings.referenceHz,
       toleranceCents: settings.toleranceCents,
       notes: plan.notes.slice(fromIndex),
-      onReading: events.onReading,
+      onReading: noteReading,
       onVerdict: events.onVerdict,
       onAdvance: advance,
     });
@@ -35,7 +55,7 @@ export function startWaitingLeg({ plan, fromIndex, settings, events }) {
 
   const closeMicrophone = listen({
     onOpen: open,
-    onChunk: (samples) => scorer.push(samples),
+    onChunk: push,
     onTrouble: events.onTrouble,
   });
 

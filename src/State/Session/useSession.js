@@ -1,12 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
-import { atom, useRecoilCallback, useRecoilValue } from 'recoil';
+import { atom, useRecoilState, useSetRecoilState } from 'recoil';
 
 import { createSessionRecorder } from '../History/createSessionRecorder';
 import { useMeter } from '../Microphone/useMeter';
 import { useRepository } from '../repository';
-import { settingsState, useUpdateSettings } from '../settings';
+import { useSettings, useUpdateSettings } from '../settings';
 import { createPlayhead } from './createPlayhead';
 import { createSession } from './createSession';
 
@@ -22,61 +22,65 @@ export const beatState = atom({ key: 'beat', ...UNFROZEN });
  * Holds a session for as long as the caller is mounted, and stops it after.
  * The caller renders when a phase or a note changes, never for a reading.
  *
- * @returns null at first; then `createSession`'s state, its `controls`, the
- *   needle's `meter` and the staff's `position` (a shared value in plan ms)
+ * @returns `createSession`'s state, its `controls`, the needle's `meter` and
+ *   the staff's `position` (a shared value in plan ms)
  */
 export function useSession(plan) {
   const repository = useRepository();
   const queryClient = useQueryClient();
+  // A session is judged throughout by the settings that it began with.
+  const [settings] = useState(useSettings());
   const updateSettings = useUpdateSettings();
   const meter = useMeter('session');
   const position = useSharedValue(0);
-  const state = useRecoilValue(sessionState);
-  const [controls, setControls] = useState(null);
+  const [stored, setStored] = useRecoilState(sessionState);
+  const setBeat = useSetRecoilState(beatState);
 
-  const open = useRecoilCallback(
-    ({ set, snapshot }) =>
-      () => {
-        const settings = snapshot.getLoadable(settingsState).getValue();
-        const playhead = createPlayhead(position);
-        let isShown = true;
-
-        const session = createSession({
-          plan,
-          settings,
-          recorder: createSessionRecorder({
-            repository,
-            queryClient,
-            exercise: plan.exercise,
-            settings,
-          }),
-          display: {
-            onState: (next) => isShown && set(sessionState, next),
-            onBeat: (beat) => set(beatState, beat),
-            onTime: playhead.follow,
-            onReading: meter.show,
-            onHalt(resumeMs) {
-              playhead.rest(resumeMs);
-              meter.clear();
-              set(beatState, null);
-            },
-          },
-          onDelayMeasured: (audioDelayMs) => updateSettings({ audioDelayMs }),
-        });
-        setControls(session);
-
-        return function close() {
-          isShown = false;
-          session.stop();
-          set(sessionState, (last) => (last?.plan === plan ? null : last));
-        };
+  const session = useMemo(() => {
+    const playhead = createPlayhead(position);
+    const { exercise } = plan;
+    return createSession({
+      plan,
+      settings,
+      recorder: createSessionRecorder({
+        repository,
+        queryClient,
+        exercise,
+        settings,
+      }),
+      display: {
+        onState: setStored,
+        onBeat: setBeat,
+        onTime: playhead.follow,
+        onReading: meter.show,
+        onHalt(resumeMs) {
+          playhead.rest(resumeMs);
+          meter.clear();
+          setBeat(null);
+        },
       },
-    [plan, repository, queryClient, updateSettings, meter, position],
+      onDelayMeasured: (audioDelayMs) => updateSettings({ audioDelayMs }),
+    });
+  }, [
+    plan,
+    settings,
+    repository,
+    queryClient,
+    updateSettings,
+    meter,
+    position,
+    setStored,
+    setBeat,
+  ]);
+
+  useEffect(
+    function closeWithScreen() {
+      return session.close;
+    },
+    [session],
   );
 
-  useEffect(open, [open]);
-
-  return controls && state?.plan === plan
-    ? { ...state, controls, meter, position }
-    : null;
+  // The atom may still hold the session before this one.
+  const state = stored?.plan === plan ? stored : session.firstState;
+  return { ...state, controls: session.controls, meter, position };
 }

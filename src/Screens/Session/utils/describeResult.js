@@ -30,11 +30,7 @@ function describePitch(result, { plan, referenceHz }, t, format) {
   ];
 }
 
-function describeTiming({ verdict, onsetErrorMs }, { plan }, t, format) {
-  if (plan.pacing === 'waiting') {
-    const wasCorrected = verdict === 'sharp' || verdict === 'flat';
-    return wasCorrected && t('session.verdict.atFirst');
-  }
+function describeTiming({ onsetErrorMs }, t, format) {
   return (
     Math.abs(onsetErrorMs ?? 0) > IN_TIME_MS &&
     t(`session.verdict.${onsetErrorMs > 0 ? 'lateBy' : 'earlyBy'}`, {
@@ -50,10 +46,15 @@ function describeTiming({ verdict, onsetErrorMs }, { plan }, t, format) {
 export function describeResult(result, session, t, format) {
   const details = [
     ...describePitch(result, session, t, format),
-    describeTiming(result, session, t, format),
+    describeTiming(result, t, format),
   ];
+  // When the music waits, such a note has been put right since.
+  const wasCorrected =
+    session.plan.pacing === 'waiting' &&
+    ['sharp', 'flat'].includes(result.verdict);
+  const words = wasCorrected ? 'session.verdict.atFirst' : 'common.verdicts';
   return {
-    title: t(`common.verdicts.${result.verdict}`),
+    title: t(`${words}.${result.verdict}`),
     detail: details.filter(Boolean).join(' · '),
   };
 }

@@ -57,7 +57,7 @@ test.each([
     { verdict: 'inTune', cents: 0, onsetErrorMs: -180 },
   ],
   [
-    'Flat: F♯4 · −30 cents · at first',
+    'Flat at first: F♯4 · −30 cents',
     { pacing: 'waiting', verdict: 'flat', cents: -30 },
   ],
 ])('%s', (words, note) => {

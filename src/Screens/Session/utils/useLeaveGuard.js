@@ -7,7 +7,7 @@ import { useState } from 'react';
  */
 export function useLeaveGuard(session) {
   const [isAsking, setIsAsking] = useState(false);
-  const hasNotes = Boolean(session?.results.length);
+  const hasNotes = session.results.length > 0;
 
   usePreventRemove(hasNotes && !session.outcome, () => {
     session.controls.pause();

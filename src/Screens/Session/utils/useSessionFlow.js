@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 export function useSessionFlow(session, { status, isMissing, recheck }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { controls, phase, trouble, outcome } = session ?? {};
+  const { controls, phase, trouble, outcome } = session;
 
   useEffect(
     function startOnceAllowed() {
@@ -19,7 +19,7 @@ export function useSessionFlow(session, { status, isMissing, recheck }) {
   useEffect(
     function pauseWhenHidden() {
       if (!isFocused || isMissing) {
-        controls?.pause();
+        controls.pause();
       }
     },
     [controls, isFocused, isMissing],

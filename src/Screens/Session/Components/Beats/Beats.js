@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRecoilValue } from 'recoil';
@@ -24,7 +25,7 @@ const useStyles = themedStyles((colors) => ({
 }));
 
 /** One light for each beat of the bar, large enough for the corner of an eye. */
-export default function Beats({ restingCount }) {
+function Beats({ restingCount }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useRecoilValue(beatState);
@@ -45,3 +46,5 @@ export default function Beats({ restingCount }) {
     </View>
   );
 }
+
+export default memo(Beats);

@@ -11,6 +11,7 @@ const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 const useStyles = themedStyles((colors) => ({
   track: { backgroundColor: colors.fill, height: 4 },
   done: { backgroundColor: colors.accent, height: '100%' },
+  count: { flexShrink: 1 },
   row: {
     alignItems: 'center',
     flexDirection: 'row',
@@ -34,7 +35,7 @@ export default function Pace({ session: { plan, targetIndex, results } }) {
         <View style={[styles.done, done]} />
       </View>
       <View style={styles.row}>
-        <Label color="secondaryText" {...ONE_LINE}>
+        <Label color="secondaryText" style={styles.count} {...ONE_LINE}>
           {t('session.progress', { number: targetIndex + 1, total })}
         </Label>
         {plan.pacing === 'waiting' ? (

@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 
 import Label from '../../../../Components/Label';
 import { useFormat } from '../../../../Translations/useFormat';
@@ -14,12 +15,23 @@ export default function PausedNotice({ session }) {
   const format = useFormat();
   const { plan, trouble, targetIndex } = session;
   const note = format.note(plan.notes[targetIndex].spelling);
+  const reason = trouble && t(`session.trouble.${trouble}`);
+
+  useEffect(
+    function announceReason() {
+      if (reason) {
+        AccessibilityInfo.announceForAccessibility(reason);
+      }
+    },
+    [reason],
+  );
+
   return (
     <ScrollView role="alert" contentContainerStyle={styles.notice}>
       <Label centered variant="title">
         {t('session.paused.title')}
       </Label>
-      {trouble && <Label centered>{t(`session.trouble.${trouble}`)}</Label>}
+      {reason && <Label centered>{reason}</Label>}
       <Label centered color="secondaryText">
         {t(`session.paused.${plan.pacing}`, { note })}
       </Label>

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Dialog from '../../../../Components/Dialog';
@@ -15,21 +15,11 @@ import Stand from '../Stand';
 /** A planned session, from the first count-in until its result opens. */
 export default function Stage({ plan }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const permission = useMicrophonePermission();
   const session = useSession(plan);
   const guard = useLeaveGuard(session);
   useSessionFlow(session, permission);
-
-  if (!session) {
-    return null;
-  }
-
-  function openMetronome() {
-    session.controls.pause();
-    navigation.navigate('Metronome');
-  }
 
   return (
     <>
@@ -38,7 +28,7 @@ export default function Stage({ plan }) {
           <PermissionCard permission={permission} />
         </Interlude>
       ) : (
-        <Stand session={session} onMetronome={openMetronome} />
+        <Stand session={session} />
       )}
       {isFocused && isRunning(session.phase) && <KeepAwake />}
       {guard.isAsking && (

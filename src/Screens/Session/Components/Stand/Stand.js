@@ -1,10 +1,11 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import Card from '../../../../Components/Card';
 import Needle from '../../../../Components/Needle';
 import Page from '../../../../Components/Page';
 import { ScrollingStaff } from '../../../../Components/Staff';
 import { themedStyles } from '../../../../Theme';
+import { useRoom } from '../../utils/useRoom';
 import Pace from '../Pace';
 import PausedNotice from '../PausedNotice';
 import Status from '../Status';
@@ -20,24 +21,23 @@ const useStyles = themedStyles((colors) => ({
   music: { flex: 1 },
   staff: { borderBottomWidth: 1, borderColor: colors.fill, flex: 1 },
   below: { gap: GAP, height: '44%' },
+  // With a second row of buttons.
+  belowWaiting: { gap: GAP, height: '51%' },
   beside: { gap: GAP, width: '42%' },
   meter: { flex: 1, padding: GAP / 2 },
 }));
 
 /** What the player sees from the music stand, upright or sideways. */
-export default function Stand({ session, onMetronome }) {
+export default function Stand({ session }) {
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
-  const isSideways = width > height;
+  const { isSideways } = useRoom();
   const { plan, phase, targetIndex } = session;
+  const isWaiting = plan.pacing === 'waiting';
+  const below = isWaiting ? styles.belowWaiting : styles.below;
 
   return (
     <Page scrolls={false}>
-      <TitleBar
-        isWide={isSideways}
-        exercise={plan.exercise}
-        onMetronome={onMetronome}
-      />
+      <TitleBar exercise={plan.exercise} />
       <View style={[styles.cards, isSideways && styles.sideways]}>
         <Card flush style={styles.music}>
           <Pace session={session} />
@@ -51,7 +51,7 @@ export default function Stand({ session, onMetronome }) {
           </View>
           <Status session={session} />
         </Card>
-        <View style={isSideways ? styles.beside : styles.below}>
+        <View style={isSideways ? styles.beside : below}>
           <Card flush style={styles.meter}>
             {phase === 'paused' ? (
               <PausedNotice session={session} />
@@ -62,10 +62,8 @@ export default function Stand({ session, onMetronome }) {
               />
             )}
           </Card>
-          {plan.pacing === 'waiting' && (
-            <WaitingControls session={session} isCompact={isSideways} />
-          )}
-          <Transport session={session} isCompact={isSideways} />
+          {isWaiting && <WaitingControls session={session} />}
+          <Transport phase={phase} controls={session.controls} />
         </View>
       </View>
     </Page>

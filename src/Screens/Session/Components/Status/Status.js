@@ -102,7 +102,11 @@ export default function Status({ session }) {
   return (
     <Line
       mark={<Icon name="musical-note" size={MARK_SIZE - 12} />}
-      title={t(phase === 'playing' ? 'session.yourTurn' : 'session.getReady')}
+      title={t(
+        phase === 'playing'
+          ? `session.playing.${plan.pacing}`
+          : 'session.getReady',
+      )}
       detail={plan.pacing === 'waiting' ? t('session.holdInTune') : startOn}
     />
   );

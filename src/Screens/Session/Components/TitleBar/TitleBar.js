@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../../../Components/Button';
 import Label from '../../../../Components/Label';
 import { describeExercise } from '../../../../Translations/describeExercise';
+import { useRoom } from '../../utils/useRoom';
 
 // The music needs the room more than its title does.
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
@@ -14,10 +16,11 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
 });
 
-/** Back, what is being played, and the way to the metronome. */
-export default function TitleBar({ exercise, isWide, onMetronome }) {
+/** Back, what is being played, and the metronome, which pauses by covering it. */
+function TitleBar({ exercise }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
+  const { isSideways, hasLargeText } = useRoom();
   const { title, detail } = describeExercise(exercise, t, i18n.language);
   return (
     <View style={styles.bar}>
@@ -37,13 +40,15 @@ export default function TitleBar({ exercise, isWide, onMetronome }) {
         </Label>
       </View>
       <Button
-        iconOnly={!isWide}
+        iconOnly={!isSideways || hasLargeText}
         kind="plain"
         icon="timer-outline"
         label={t('common.screens.Metronome')}
         hint={t('session.metronomeHint')}
-        onPress={onMetronome}
+        onPress={() => navigation.navigate('Metronome')}
       />
     </View>
   );
 }
+
+export default memo(TitleBar);

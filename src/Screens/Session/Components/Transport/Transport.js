@@ -1,7 +1,9 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
+import { useRoom } from '../../utils/useRoom';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
@@ -10,14 +12,15 @@ const styles = StyleSheet.create({
 });
 
 /** Stop, and Pause or Resume. */
-export default function Transport({ session: { phase, controls }, isCompact }) {
+function Transport({ phase, controls }) {
   const { t } = useTranslation();
+  const { isSideways, hasLargeText } = useRoom();
   const isPaused = phase === 'paused';
   return (
     <View style={styles.row}>
       <Button
         icon="stop"
-        iconOnly={isCompact}
+        iconOnly={isSideways || hasLargeText}
         label={t('common.stop')}
         disabled={phase === 'ended'}
         style={styles.stop}
@@ -25,6 +28,7 @@ export default function Transport({ session: { phase, controls }, isCompact }) {
       />
       <Button
         kind="main"
+        iconOnly={isSideways && hasLargeText}
         icon={isPaused ? 'play' : 'pause'}
         label={t(isPaused ? 'session.resume' : 'session.pause')}
         disabled={phase === 'ended'}
@@ -34,3 +38,5 @@ export default function Transport({ session: { phase, controls }, isCompact }) {
     </View>
   );
 }
+
+export default memo(Transport);

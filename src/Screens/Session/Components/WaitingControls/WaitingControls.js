@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../../../Components/Button';
 import { TONE_MS } from '../../../../Model/Sound/toneWav';
 import { useTonePlayer } from '../../../../State/Sound/useTonePlayer';
+import { useRoom } from '../../utils/useRoom';
 
 // Covers a late start of playback, and the way from speaker to microphone.
 const TONE_MARGIN_MS = 700;
@@ -15,8 +16,9 @@ const styles = StyleSheet.create({
 });
 
 /** Lets a player who is stuck hear the target, or move on without it. */
-export default function WaitingControls({ session, isCompact }) {
+export default function WaitingControls({ session }) {
   const { t } = useTranslation();
+  const { isSideways, hasLargeText } = useRoom();
   const { playMidi, stop } = useTonePlayer();
   const { plan, phase, targetIndex, controls } = session;
 
@@ -36,7 +38,7 @@ export default function WaitingControls({ session, isCompact }) {
   }
 
   const shared = {
-    iconOnly: isCompact,
+    iconOnly: isSideways || hasLargeText,
     disabled: phase !== 'playing',
     style: styles.button,
   };
