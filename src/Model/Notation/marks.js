@@ -19,7 +19,7 @@ export function drawGlyphs(pen, glyphs) {
 }
 
 /** Strokes a line through `[x, y]` points. */
-export function drawLine(pen, [first, ...rest]) {
+function drawLine(pen, [first, ...rest]) {
   pen.beginPath();
   pen.moveTo(...first);
   rest.forEach((point) => pen.lineTo(...point));
