@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +45,7 @@ export default function Progress({ navigation }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [filter, setFilter] = useState(FIRST_FILTER);
-  const { statistics, sessions } = useProgress(filter);
+  const { statistics, sessions } = useProgress(filter, useIsFocused());
   const { data } = statistics;
   const rows = sessions.data ?? [];
 

@@ -28,8 +28,10 @@ export function useHome() {
 /**
  * The queries behind Progress: its `statistics`, and its `sessions` by the
  * page. While a new filter loads, the old one's data stays.
+ *
+ * @param {boolean} isShown While false, changes wait to be read.
  */
-export function useProgress({ period, type }) {
+export function useProgress({ period, type }, isShown) {
   const repository = useRepository();
   const instrument = useSetting('instrument');
   const today = useToday();
@@ -40,6 +42,7 @@ export function useProgress({ period, type }) {
     queryKey: [HISTORY, 'progress', choice, today],
     queryFn: () => loadProgress(repository, choice, today),
     placeholderData: keepPreviousData,
+    enabled: isShown,
   });
   const sessions = useInfiniteQuery({
     queryKey: [HISTORY, 'sessions', filter],
@@ -48,6 +51,7 @@ export function useProgress({ period, type }) {
     getNextPageParam: (page) => page[PAGE_SIZE - 1],
     select: flatten,
     placeholderData: keepPreviousData,
+    enabled: isShown,
   });
   return { statistics, sessions };
 }

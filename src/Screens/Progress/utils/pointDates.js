@@ -1,7 +1,6 @@
 import { noonOf } from '../../../Model/Statistics/days';
 
 const WEEK = 7;
-const AXIS_LABELS = 4;
 
 /** Beyond this many days, a date needs its year more than its day. */
 const LONG_DAYS = 300;
@@ -10,7 +9,7 @@ function daysCovered(points) {
   return points[points.length - 1].to - points[0].from + 1;
 }
 
-/** A label for some of a chart's points: each day of a week, else a few dates. */
+/** Each day of a week by name, else the first, middle and last date. */
 export function axisLabels(points, format) {
   const days = daysCovered(points);
   if (days <= WEEK) {
@@ -20,10 +19,11 @@ export function axisLabels(points, format) {
   }
   const options =
     days > LONG_DAYS ? { month: 'short', year: 'numeric' } : undefined;
-  const every = Math.ceil(points.length / AXIS_LABELS);
-  return points.map(({ to }, index) =>
-    (points.length - 1 - index) % every === 0
-      ? format.date(noonOf(to), options)
+  const last = points.length - 1;
+  const labelled = [0, Math.round(last / 2), last];
+  return points.map(({ from, to }, index) =>
+    labelled.includes(index)
+      ? format.date(noonOf(index === 0 ? from : to), options)
       : undefined,
   );
 }

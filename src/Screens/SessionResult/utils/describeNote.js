@@ -1,20 +1,23 @@
 import { midiToHz } from '../../../Model/Music/frequency';
-import { spellMidi } from '../../../Model/Music/spelling';
+import { spellInKey } from '../../../Model/Music/scales';
 import { isWrongNote, octavesOut } from '../../../Model/Scoring/verdict';
 import { placeName } from '../../../Translations/musicWords';
 
-function verdictOf(note, referenceHz, t, format) {
+function verdictOf(note, { exercise, referenceHz }, t, format) {
   const { verdict, centsOffset, detectedHz, targetMidi, spelling } = note;
   const word = t(`common.verdicts.${verdict}`);
   if (verdict === 'missed') {
     return word;
   }
   const octaves = octavesOut(detectedHz, targetMidi, referenceHz);
-  const played = spellMidi(targetMidi + Math.round(centsOffset / 100));
+  const { key = 'C', mode = 'major' } = exercise.params;
+  const playedMidi = targetMidi + Math.round(centsOffset / 100);
   return [
     isWrongNote(centsOffset)
       ? t('session.verdict.wrongNote', {
-          played: format.note(played, { octave: false }),
+          played: format.note(spellInKey(playedMidi, key, mode), {
+            octave: false,
+          }),
           target: format.note(spelling, { octave: false }),
         })
       : word,
@@ -42,7 +45,8 @@ function timingOf({ onsetErrorMs }, t, format) {
 }
 
 /** A note result in words: `{verdict, place, pitch, timing}`; timing may be null. */
-export function describeNote(note, { exercise, referenceHz }, t, format) {
+export function describeNote(note, result, t, format) {
+  const { exercise, referenceHz } = result;
   const { index, string, finger, targetMidi, detectedHz } = note;
   const { instrument } = exercise;
   const place = [
@@ -52,7 +56,7 @@ export function describeNote(note, { exercise, referenceHz }, t, format) {
       placeName({ instrument, string, finger }, t, format.language),
   ];
   return {
-    verdict: verdictOf(note, referenceHz, t, format),
+    verdict: verdictOf(note, result, t, format),
     place: place.filter(Boolean).join(' · '),
     pitch: t(`result.note.${detectedHz === null ? 'target' : 'pitch'}`, {
       target: format.number(midiToHz(targetMidi, referenceHz), 1),

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
@@ -46,13 +46,13 @@ export default function CentsChart({ result, chosen, onChoose }) {
   const chosenPlace = notes.indexOf(chosen);
   const offset = useRef(0);
 
-  function centreOn(place) {
-    const left = (place + 0.5) * columnWidth - width / 2;
-    list.current?.scrollToOffset({
-      offset: Math.max(0, left),
-      animated: false,
-    });
-  }
+  const centreOn = useCallback(
+    (place) => {
+      const left = Math.max(0, (place + 0.5) * columnWidth - width / 2);
+      list.current?.scrollToOffset({ offset: left, animated: false });
+    },
+    [columnWidth, width],
+  );
 
   function follow({ nativeEvent }) {
     offset.current = nativeEvent.contentOffset.x;
@@ -67,13 +67,10 @@ export default function CentsChart({ result, chosen, onChoose }) {
         scrolls &&
         (left < offset.current || right > offset.current + width)
       ) {
-        list.current?.scrollToOffset({
-          offset: Math.max(0, (left + right - width) / 2),
-          animated: false,
-        });
+        centreOn(chosenPlace);
       }
     },
-    [chosenPlace, columnWidth, scrolls, width],
+    [centreOn, chosenPlace, columnWidth, scrolls, width],
   );
 
   return (

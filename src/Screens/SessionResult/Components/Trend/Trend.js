@@ -8,6 +8,8 @@ import { summarise } from '../../../../Model/Scoring/summarise';
 import { meanOf, sampleOf } from '../../../../Model/Statistics/samples';
 import { useFormat } from '../../../../Translations/useFormat';
 
+const SHORT_DATE = { day: 'numeric', month: 'numeric' };
+
 function meanIn(sessions, figure) {
   const values = sessions.map((session) => session[figure]);
   return meanOf(sampleOf(values.filter((value) => value !== null)));
@@ -33,21 +35,23 @@ export default function Trend({ result, earlier }) {
     );
   }
 
-  const points = (isCompleted ? [...earlier, now] : earlier).map((session) => ({
-    value: session.accuracyPct,
-    label:
-      session === now ? t('result.trend.this') : format.date(session.startedAt),
-    note: isTimed ? `♩${Math.round(session.exercise.params.bpm)}` : undefined,
-  }));
-  const spoken = points.map(({ value, label, note }) =>
-    [
+  function pointOf(session) {
+    const bpm = Math.round(session.exercise.params.bpm);
+    const label =
+      session === now
+        ? t('result.trend.this')
+        : format.date(session.startedAt, SHORT_DATE);
+    const score = `${label}, ${format.percent(session.accuracyPct)}`;
+    return {
+      value: session.accuracyPct,
       label,
-      format.percent(value),
-      note && `${note.slice(1)} ${t('common.units.bpm')}`,
-    ]
-      .filter(Boolean)
-      .join(', '),
-  );
+      note: isTimed ? `♩${bpm}` : undefined,
+      spoken: isTimed ? `${score}, ${bpm} ${t('common.units.bpm')}` : score,
+    };
+  }
+
+  const points = (isCompleted ? [...earlier, now] : earlier).map(pointOf);
+  const spoken = points.map((point) => point.spoken);
 
   return (
     <Section title={t('result.trend.title')}>

@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+
+import { pick, renderScreen, tap, testRepository } from '../../../jest/render';
+import { fakeDatabase } from '../../Device/testing/fakeDevice';
+import { localDay, noonOf } from '../../Model/Statistics/days';
+import {
+  D_MAJOR,
+  simulatedPlayer,
+} from '../../Model/Statistics/testing/simulatedPlayer';
+import { exerciseOf, resultOf } from '../../Storage/testing/practiceHistory';
+import Progress from './Progress';
+
+const SCALE = exerciseOf('scale', 'violin', { key: 'D' });
+const leadsTo = ['Session', 'SessionResult', 'PracticeTab'];
+const play = simulatedPlayer(1, { spread: 0, spreadMs: 0 });
+
+/** Three days in a row with a flat F♯, after a worse day the week before. */
+async function show(settings) {
+  const repository = await testRepository();
+  for (const daysAgo of [9, 2, 1, 0]) {
+    const isOff = ({ spelling, finger }) =>
+      spelling === 'F#4' || (daysAgo === 9 && finger === 1);
+    const notes = play(D_MAJOR, { lean: (note) => (isOff(note) ? -16 : 0) });
+    const startedAt = noonOf(localDay(Date.now()) - daysAgo);
+    await repository.finishSession(
+      resultOf(SCALE, notes, startedAt, { durationSec: 60 }),
+    );
+  }
+  return renderScreen(Progress, { leadsTo, settings });
+}
+
+test('shows the week against the week before', async () => {
+  await show();
+  await screen.findByText('Violin · 3 sessions');
+  for (const text of ['+25 pts', '−4.0 cents', '+2.0 min', '3']) {
+    expect(screen.getByText(text)).toBeTruthy();
+  }
+});
+
+test('each chart has its values as text', async () => {
+  await show();
+  const charts = await screen.findAllByRole('img');
+  expect(charts.map(({ props }) => props['aria-label'])).toEqual([
+    expect.stringMatching(/^Mean accuracy\.( [^:]+: 88%;?){3}$/),
+    expect.stringMatching(/^Mean deviation in cents\.( [^:]+: 2;?){3}$/),
+    expect.stringMatching(/^Minutes per day\.( [^:]+: 1;?){3}$/),
+  ]);
+});
+
+test('filters by period and type', async () => {
+  await show();
+  await tap('30 days', 'radio');
+  await screen.findByText('Violin · 4 sessions');
+  await pick('Exercises', 'Pieces');
+  await tap('Show all sessions');
+  expect(await screen.findByText('Violin · 4 sessions')).toBeTruthy();
+});
+
+test('a weak note starts its drill', async () => {
+  const { route } = await show();
+  await tap(/0 of 3 in tune · 16 cents flat/);
+  expect(route().params.exercise.params.focus).toEqual([66]);
+});
+
+test('the map leads to the same drill', async () => {
+  const { route } = await show();
+  await tap('F sharp 4, D string, 16 cents flat');
+  await tap('Practise this');
+  expect(route().params.exercise.params.focus).toEqual([66]);
+});
+
+test('another instrument has no sessions yet', async () => {
+  const { route } = await show({ instrument: 'cello' });
+  await screen.findByText('No sessions yet');
+  await tap('Start practising');
+  expect(route().name).toBe('PracticeTab');
+});
+
+test('a failed read offers a retry', async () => {
+  await show();
+  await screen.findByText('Violin · 3 sessions');
+  fakeDatabase.readFailure = new Error('busy');
+  await tap('All time', 'radio');
+  await screen.findByText('Your sessions could not be read');
+  fakeDatabase.readFailure = null;
+  await tap('Try again');
+  expect(await screen.findByText('Violin · 4 sessions')).toBeTruthy();
+});

@@ -1,0 +1,141 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  renderScreen,
+  settle,
+  tap,
+  testRepository,
+} from '../../../jest/render';
+import { fakeDatabase, fakeSpeaker } from '../../Device/testing/fakeDevice';
+import { planExercise } from '../../Model/Exercises/planExercise';
+import { drillOn } from '../../Model/Statistics/suggestion';
+import {
+  D_MAJOR,
+  simulatedPlayer,
+} from '../../Model/Statistics/testing/simulatedPlayer';
+import { exerciseOf, resultOf } from '../../Storage/testing/practiceHistory';
+import SessionResult from './SessionResult';
+
+const SCALE = exerciseOf('scale', 'violin', { key: 'D' });
+const START = Date.UTC(2027, 0, 6, 12);
+const play = simulatedPlayer(1, { spread: 0, spreadMs: 0 });
+
+function leaning(cents) {
+  return { lean: ({ spelling }) => cents[spelling] ?? 0 };
+}
+
+function scale(minute, habits, more) {
+  return resultOf(SCALE, play(D_MAJOR, habits), START + minute * 60000, more);
+}
+
+function flatScales(count) {
+  const habits = leaning({ 'F#4': -18 });
+  return Array.from({ length: count }, (_, minute) => scale(minute, habits));
+}
+
+function show(params) {
+  return renderScreen(SessionResult, { params, leadsTo: ['Session', 'Tabs'] });
+}
+
+/** Stores some results and opens the last. */
+async function showLast(results) {
+  const repository = await testRepository();
+  for (const result of results) {
+    await repository.finishSession(result);
+  }
+  return show({ sessionId: results.at(-1).id });
+}
+
+test('shows the figures and the worst notes, and names a wrong one', async () => {
+  await showLast([scale(0, leaning({ E4: 20, 'F#4': -100 }))]);
+  expect(await screen.findByText('75%')).toBeTruthy();
+  expect(screen.getByText('15.0 cents')).toBeTruthy();
+  expect(screen.getByLabelText('Sharp: 1')).toBeTruthy();
+  expect(screen.getByText('E4 · Sharp, +20 cents')).toBeTruthy();
+  expect(
+    screen.getByLabelText('Note 3, F sharp 4: F instead of F♯, −100 cents'),
+  ).toBeTruthy();
+  expect(screen.getByText('No clear pattern yet')).toBeTruthy();
+});
+
+test('a tap on a note shows it, and plays two tones', async () => {
+  await showLast([scale(0, { lateMs: 60, ...leaning({ B4: 10 }) })]);
+  await tap(/^Note 6, B 4/);
+  expect(
+    screen.getByText('Note 6 · first finger on the A string'),
+  ).toBeTruthy();
+  expect(screen.getByText('Played 496.7 Hz, target 493.9 Hz')).toBeTruthy();
+  expect(screen.getByText('60 ms late')).toBeTruthy();
+  await settle();
+  expect(fakeSpeaker.played[0].durationMs).toBeGreaterThanOrEqual(1800);
+});
+
+test('a finding leads to a drill on its note', async () => {
+  const { route } = await showLast(flatScales(7));
+  await screen.findByText(
+    'F♯4, second finger on the D string, was flat in 7 of 7 tries, by about 18 cents.',
+  );
+  expect(screen.getByText(/88%, against 88% over the 5 sessions/)).toBeTruthy();
+  await tap('Practise this');
+  expect(route()).toMatchObject({
+    name: 'Session',
+    params: { exercise: { type: 'random', params: { focus: [66] } } },
+  });
+});
+
+test('a drill says whether its notes improved', async () => {
+  const player = { instrument: 'violin', level: 'advanced', defaultBpm: 60 };
+  const drill = drillOn(['F#4'], player, 1);
+  const notes = play(planExercise(drill).notes, leaning({ 'F#4': -4 }));
+  await showLast([...flatScales(7), resultOf(drill, notes, START + 600000)]);
+  await screen.findByText('The drill helped');
+  expect(screen.getByText(/^F♯4: 4 cents off .* against 18/)).toBeTruthy();
+});
+
+test('open strings that are off lead to the Tuner', async () => {
+  const { route } = await showLast([scale(0, { lean: () => -20 })]);
+  await screen.findByText(/^Your open D string was about 20 cents flat/);
+  await tap('Open the Tuner');
+  expect(route().params).toEqual({ screen: 'TunerTab' });
+});
+
+test('Repeat replays the exercise', async () => {
+  const { route } = await showLast([scale(0)]);
+  await tap('Repeat');
+  expect(route().params).toEqual({ exercise: SCALE });
+});
+
+test.each([0, 3])('a stop after %i notes is shown as not saved', async (n) => {
+  const notes = play(D_MAJOR.slice(0, n));
+  await show({ result: scale(0, {}, { state: 'aborted', notes }) });
+  await screen.findByText('Not saved');
+  expect(screen.queryByText('Try again')).toBeNull();
+  expect(screen.queryByText('Delete session')).toBeNull();
+});
+
+test('a failed save is retried until it works', async () => {
+  const result = scale(0);
+  const { repository } = await show({ result });
+  fakeDatabase.writeFailure = new Error('disk full');
+  await tap('Try again');
+  await screen.findByText('Still not saved');
+
+  fakeDatabase.writeFailure = null;
+  await tap('Try again');
+  await screen.findByText('Delete session');
+  expect(await repository.getSession(result.id)).toMatchObject(result);
+});
+
+test('a failed deletion says so and keeps the session', async () => {
+  const { repository } = await showLast([scale(0)]);
+  fakeDatabase.writeFailure = new Error('disk full');
+  await tap('Delete session');
+  await tap('Delete');
+  await screen.findByText(/could not be deleted/);
+  expect(await repository.lastSession('violin')).not.toBeNull();
+});
+
+test('a session that is gone says so', async () => {
+  await show({ sessionId: 'gone' });
+  expect(await screen.findByText('This session has been deleted')).toBeTruthy();
+});

@@ -1,0 +1,48 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { openRepository } from './openRepository.js';
+import { loadProgress } from './screenData.js';
+import { naiveSession } from './testing/naiveStatistics.js';
+import { strictDatabase } from './testing/strictDatabase.js';
+
+// The file is never written again: it stands for what players have on their
+// phones. Each release that changes the schema adds its own.
+test('a database of release 1.0.0 opens whole', async () => {
+  const file = readFileSync(join(__dirname, 'testing/releases/1.0.0.sqlite'));
+  const repository = await openRepository(await strictDatabase(file));
+  await repository.recoverSessions();
+
+  expect(await repository.loadSettings()).toMatchObject({
+    onboarded: true,
+    instrument: 'violin',
+    language: 'de',
+    referenceHz: 442.5,
+    audioDelayMs: 83,
+  });
+  expect(await repository.loadEntitlement()).toMatchObject({ isPro: true });
+  expect(await repository.listPieces()).toMatchObject([
+    { id: 'air', title: 'Air für Geige' },
+  ]);
+  expect(await repository.getPieceScore('air')).toHaveLength(2);
+  expect(await repository.bestScores('violin')).toEqual({ air: 75 });
+  expect(await repository.lastSession('cello')).toMatchObject({
+    state: 'aborted',
+    noteCount: 5,
+  });
+
+  const sessions = await repository.listSessions({ instrument: 'violin' });
+  expect(sessions).toHaveLength(10);
+  for (const { id } of sessions) {
+    const result = await repository.getSession(id);
+    expect(result).toMatchObject(naiveSession(result));
+  }
+
+  const everything = { instrument: 'violin', type: null, period: 'all' };
+  const { tendencies } = await loadProgress(
+    repository,
+    everything,
+    sessions[0].day,
+  );
+  expect(tendencies.reduce((sum, { tries }) => sum + tries, 0)).toBe(222);
+});
