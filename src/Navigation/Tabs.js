@@ -9,10 +9,9 @@ import PracticeStack from './PracticeStack';
 import ProgressStack from './ProgressStack';
 import SettingsStack from './SettingsStack';
 import TunerStack from './TunerStack';
+import { useBars } from './useBars';
 
 const Tab = createBottomTabNavigator();
-
-const BAR_HEIGHT = 54;
 
 // Long labels need the tab's whole width, and accents its whole height.
 const LABEL = { lineHeight: 14, marginHorizontal: -5, maxWidth: '120%' };
@@ -38,6 +37,7 @@ function tabIcon(name) {
 export default function Tabs() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { barHeight, isSlim } = useBars();
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
@@ -46,9 +46,9 @@ export default function Tabs() {
         tabBarAllowFontScaling: false,
         tabBarHideOnKeyboard: true,
         tabBarInactiveTintColor: colors.secondaryText,
-        tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: LABEL,
-        tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+        tabBarLabelPosition: isSlim ? 'beside-icon' : 'below-icon',
+        tabBarLabelStyle: isSlim ? undefined : LABEL,
+        tabBarStyle: { height: barHeight + insets.bottom },
       }}
     >
       {TABS.map(({ name, icon, stack }) => (

@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PICKER_IS_WHEEL } from '../../../Device/pickerStyle';
+import { PICKER_IS_WHEEL, UNSEEN_OPACITY } from '../../../Device/pickerStyle';
 import { themedStyles } from '../../../Theme';
 import Icon from '../../Icon';
 import Touchable from '../../Touchable';
@@ -10,8 +10,11 @@ import TextRow from '../TextRow';
 
 const useStyles = themedStyles((colors) => ({
   // The system's menu opens from an invisible control that covers the row.
-  // Android drops a view with no opacity at all from its accessibility tree.
-  cover: { ...StyleSheet.absoluteFill, height: '100%', opacity: 0.01 },
+  cover: {
+    ...StyleSheet.absoluteFill,
+    height: '100%',
+    opacity: UNSEEN_OPACITY,
+  },
   wheelItem: { color: colors.text },
   focused: { backgroundColor: colors.fill },
 }));

@@ -1,0 +1,89 @@
+// Checks of whatever screen is showing.
+import axe from 'axe-core';
+
+import { TYPE } from '../../src/Theme/metrics.js';
+
+/** The serious and critical findings of axe. */
+export async function accessibilityFaults(page) {
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.evaluate(axe.source);
+  }
+  const { violations } = await page.evaluate(() =>
+    window.axe.run({ resultTypes: ['violations'] }),
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+    );
+}
+
+/** Runs in the page. */
+function findCutOff(scales) {
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const texts = [];
+  while (walker.nextNode()) {
+    const { parentElement } = walker.currentNode;
+    if (
+      parentElement.checkVisibility() &&
+      !parentElement.closest('svg, select, [aria-hidden=true]')
+    ) {
+      texts.push(walker.currentNode);
+    }
+  }
+
+  // A browser has no font scale, so this does what a phone's setting does.
+  const enlarged = [...new Set(texts.map((text) => text.parentElement))]
+    .filter((element) => !element.closest('h1, [role=tab]'))
+    .map((element) => [
+      element,
+      element.style.fontSize,
+      parseFloat(getComputedStyle(element).fontSize),
+    ]);
+  enlarged.forEach(([element, , size]) => {
+    element.style.fontSize = `${size * (scales[size] ?? 1)}px`;
+  });
+
+  function isClipped(text) {
+    const range = document.createRange();
+    range.selectNode(text);
+    const box = range.getBoundingClientRect();
+    // Glyph boxes overhang their line a little.
+    const slack = parseFloat(getComputedStyle(text.parentElement).fontSize) / 5;
+    let scrollsX = false;
+    let scrollsY = false;
+    for (let frame = text.parentElement; frame; frame = frame.parentElement) {
+      const { overflowX, overflowY } = getComputedStyle(frame);
+      const edge = frame.getBoundingClientRect();
+      const isOutX = box.left < edge.left - 1 || box.right > edge.right + 1;
+      const isOutY =
+        box.top < edge.top - slack || box.bottom > edge.bottom + slack;
+      if (
+        (isOutX && !scrollsX && overflowX === 'hidden') ||
+        (isOutY && !scrollsY && overflowY === 'hidden')
+      ) {
+        return true;
+      }
+      scrollsX ||= overflowX === 'auto';
+      scrollsY ||= overflowY === 'auto';
+    }
+    return false;
+  }
+
+  const cutOff = texts.filter(isClipped).map((text) => text.data);
+  enlarged.forEach(([element, before]) => {
+    element.style.fontSize = before;
+  });
+  return cutOff;
+}
+
+const LARGEST = Object.fromEntries(
+  Object.values(TYPE).map(({ fontSize, maxScale }) => [fontSize, maxScale]),
+);
+
+/** The texts that are cut off, at the usual size and at the largest. */
+export async function cutOffTexts(page) {
+  const usual = await page.evaluate(findCutOff, {});
+  const large = await page.evaluate(findCutOff, LARGEST);
+  return [...usual, ...large.map((text) => `when large: ${text}`)];
+}
