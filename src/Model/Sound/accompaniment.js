@@ -50,8 +50,14 @@ function claimsOf(notes) {
   return claims;
 }
 
-/** What is left of a stretch of time once the claims are cut out of it. */
+/**
+ * What is left of a stretch of time once the claims are cut out of it.
+ * Stretches come in order, so claims that are over are dropped from the list.
+ */
 function unclaimed(fromMs, toMs, claims = []) {
+  while (claims[0]?.toMs <= fromMs) {
+    claims.shift();
+  }
   const spans = [];
   let onsetMs = fromMs;
   for (let i = 0; i < claims.length && claims[i].fromMs < toMs; i++) {
@@ -83,6 +89,7 @@ function loudestOf(partials) {
  * The sinusoids of a plan's accompaniment from `fromMs` on, thinned out where
  * they would double the player.
  *
+ * @param {Plan} plan Its notes and accompaniment are in order of onset.
  * @returns {Partial[]} In plan time, in order of onset.
  */
 export function accompanimentPartials(plan, { fromMs, referenceHz }) {
@@ -93,7 +100,7 @@ export function accompanimentPartials(plan, { fromMs, referenceHz }) {
     drawbarsOf(note).forEach((midi, drawbar) => {
       const hz = midiToHz(midi, referenceHz);
       for (const span of unclaimed(onsetMs, endOf(note), claims.get(midi))) {
-        partials.push({ ...span, hz, gain: DRAWBAR_GAINS[drawbar] });
+        partials.push({ hz, gain: DRAWBAR_GAINS[drawbar], ...span });
       }
     });
   }

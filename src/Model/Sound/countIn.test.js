@@ -1,7 +1,7 @@
 import { countInFor } from './countIn.js';
 
-function beatsFrom(ms, count, beatsInBar, durationMs, first = 0) {
-  return Array.from({ length: count }, (_, i) => ({
+function beatsFrom(ms, length, beatsInBar, durationMs, first = 0) {
+  return Array.from({ length }, (_, i) => ({
     ms: ms + i * durationMs,
     beat: (first + i) % beatsInBar,
     beatsInBar,
