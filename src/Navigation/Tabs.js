@@ -14,7 +14,8 @@ import { useBars } from './useBars';
 const Tab = createBottomTabNavigator();
 
 // Long labels need the tab's whole width, and accents its whole height.
-const LABEL = { lineHeight: 14, marginHorizontal: -5, maxWidth: '120%' };
+const LABEL_BELOW = { lineHeight: 14, marginHorizontal: -5, maxWidth: '120%' };
+const LABEL_BESIDE = { fontSize: 12, marginEnd: 0, marginStart: 4 };
 
 const TABS = [
   { name: 'PracticeTab', icon: 'musical-notes', stack: PracticeStack },
@@ -47,7 +48,7 @@ export default function Tabs() {
         tabBarHideOnKeyboard: true,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarLabelPosition: isSlim ? 'beside-icon' : 'below-icon',
-        tabBarLabelStyle: isSlim ? undefined : LABEL,
+        tabBarLabelStyle: isSlim ? LABEL_BESIDE : LABEL_BELOW,
         tabBarStyle: { height: barHeight + insets.bottom },
       }}
     >
