@@ -32,7 +32,7 @@ function TitleBar({ exercise }) {
         onPress={navigation.goBack}
       />
       <View style={styles.titles}>
-        <Label role="heading" variant="heading" {...ONE_LINE}>
+        <Label role="heading" aria-level={1} variant="heading" {...ONE_LINE}>
           {title}
         </Label>
         <Label variant="caption" color="secondaryText" {...ONE_LINE}>

@@ -1,0 +1,42 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
+
+import { renderScreen } from '../../../jest/render';
+import { useMeter } from '../../State/Microphone/useMeter';
+import { DEGREES_PER_CENT } from './face';
+import Needle from './Needle';
+
+let meter;
+
+function Meter() {
+  meter = useMeter('test');
+  return <Needle meter={meter} toleranceCents={10} />;
+}
+
+function show(atMs, cents) {
+  const pitch = cents === null ? null : { hz: 440, cents, spelling: 'Bb4' };
+  act(() => meter.show({ atMs, level: 'ok' }, pitch));
+}
+
+function pointsAt() {
+  const [{ rotate }] = getAnimatedStyle(screen.getByTestId('needle')).transform;
+  return parseFloat(rotate) / DEGREES_PER_CENT;
+}
+
+test('swings with each reading, as far as its stop', async () => {
+  await renderScreen(Meter);
+  show(0, 20);
+  await waitFor(() => expect(pointsAt()).toBeCloseTo(20));
+  show(20, -300);
+  await waitFor(() => expect(pointsAt()).toBeCloseTo(-50));
+});
+
+test('holds its read-out through a bow change, but not through a rest', async () => {
+  await renderScreen(Meter);
+  show(0, -15);
+  show(100, null);
+  expect(screen.getByText('B♭4')).toBeTruthy();
+  expect(screen.getByText('Flat: go higher')).toBeTruthy();
+  show(400, null);
+  expect(screen.getByText('Listening…')).toBeTruthy();
+});
