@@ -37,7 +37,7 @@ function describeLean(finding, instrument, t, format) {
     subject = `${note}, ${place},`;
   }
   return {
-    title: t(`advice.${kind}Title.${side}`, { note, subject }),
+    title: t(`advice.${kind}Title.${side}`, { note }),
     sentence: t(`advice.lean.${side}`, {
       subject,
       cents: format.number(Math.abs(cents)),

@@ -30,7 +30,8 @@ export default function SessionRow({ session, style, children, ...rest }) {
   );
   const when = [
     format.dateTime(session.startedAt),
-    session.state === 'aborted' && t('result.stopped'),
+    session.state === 'aborted' &&
+      t('result.stopped', { count: session.noteCount }),
   ];
   return (
     <Touchable

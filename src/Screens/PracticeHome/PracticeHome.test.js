@@ -17,10 +17,10 @@ test.each([
   ['Pieces', 'Pieces', undefined],
   ['Orchestra mode', 'Pieces', { ensemble: true }],
   ['Metronome', 'Metronome', undefined],
-  [/Import MusicXML/, 'Pieces', { startImport: true }],
+  ['Import MusicXML', 'Pieces', { startImport: true }],
 ])('%s leads to %s', async (label, name, params) => {
   const { route } = await renderScreen(PracticeHome, { leadsTo });
-  await tap(label);
+  await tap(new RegExp(label));
   expect([route().name, route().params]).toEqual([name, params]);
 });
 

@@ -53,6 +53,10 @@ export default function Progress({ navigation }) {
     navigation.navigate('Session', { exercise });
   }
 
+  function tune() {
+    navigation.navigate('TunerTab');
+  }
+
   function loadMore() {
     if (sessions.hasNextPage && !sessions.isFetching && !sessions.isError) {
       sessions.fetchNextPage();
@@ -131,12 +135,12 @@ export default function Progress({ navigation }) {
         <>
           <PeriodFigures statistics={data} />
           <Charts statistics={data} />
-          <WeakSpots statistics={data} onPlay={play} />
+          <WeakSpots statistics={data} onPlay={play} onTune={tune} />
           <TendencyMap
             key={data.instrument}
             statistics={data}
             onPlay={play}
-            onTune={() => navigation.navigate('TunerTab')}
+            onTune={tune}
           />
           <Section title={t('progress.history')} />
         </>

@@ -14,8 +14,8 @@ import Summary from './Components/Summary';
 import Trend from './Components/Trend';
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: 8 },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  action: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
 });
 
 /**

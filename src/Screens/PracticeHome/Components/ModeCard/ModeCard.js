@@ -12,12 +12,7 @@ const styles = StyleSheet.create({
 /** One way to practise; two stand side by side. */
 export default function ModeCard({ icon, title, about, onPress }) {
   return (
-    <Card
-      aria-label={title}
-      accessibilityHint={about}
-      style={styles.card}
-      onPress={onPress}
-    >
+    <Card style={styles.card} onPress={onPress}>
       <Icon name={icon} size={26} />
       <View style={styles.words}>
         <Label bold>{title}</Label>

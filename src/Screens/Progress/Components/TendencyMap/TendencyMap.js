@@ -10,12 +10,12 @@ import Label from '../../../../Components/Label';
 import Section from '../../../../Components/Section';
 import VerdictMark from '../../../../Components/VerdictMark';
 import { freshSeed } from '../../../../Model/Exercises/randomSetup';
-import { INSTRUMENTS } from '../../../../Model/Instruments/instruments';
 import { drillOn } from '../../../../Model/Statistics/suggestion';
 import { useSettings } from '../../../../State/settings';
 import { stringName } from '../../../../Translations/musicWords';
 import { useFormat } from '../../../../Translations/useFormat';
 import { describeTendency } from '../../utils/describeTendency';
+import { semitoneOf } from '../../utils/semitoneOf';
 import TendencySpot, { MARKS } from '../TendencySpot';
 
 /** The neck is shown this far, which covers first position, until asked for more. */
@@ -43,18 +43,15 @@ export default function TendencyMap({ statistics, onPlay, onTune }) {
     return null;
   }
 
-  function semitoneOf({ string, midi }) {
-    return midi - INSTRUMENTS[instrument].strings[string];
-  }
-
-  const highest = Math.max(...tendencies.map(semitoneOf));
-  const hasLowNotes = tendencies.some((s) => semitoneOf(s) <= FIRST_SEMITONES);
+  const semitones = tendencies.map((spot) => semitoneOf(spot, instrument));
+  const highest = Math.max(...semitones);
+  const hasLowNotes = Math.min(...semitones) <= FIRST_SEMITONES;
   const isCut = !isWhole && hasLowNotes && highest > FIRST_SEMITONES;
   const lastSemitone = isCut ? FIRST_SEMITONES : Math.max(1, highest);
   const byId = new Map(tendencies.map((spot) => [idOf(spot), spot]));
 
   function remedy() {
-    const isOpen = semitoneOf(chosen) === 0;
+    const isOpen = semitoneOf(chosen, instrument) === 0;
     return {
       icon: isOpen ? 'speedometer-outline' : 'play',
       label: t(isOpen ? 'advice.openTuner' : 'advice.practise'),

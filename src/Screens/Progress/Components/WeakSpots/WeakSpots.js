@@ -7,15 +7,16 @@ import { useSettings } from '../../../../State/settings';
 import { keyName } from '../../../../Translations/musicWords';
 import { useFormat } from '../../../../Translations/useFormat';
 import { describeTendency } from '../../utils/describeTendency';
+import { semitoneOf } from '../../utils/semitoneOf';
 
 const KEYS_SHOWN = 3;
 
-/** The weakest notes and keys. A tap starts a drill or the key's scale. */
-export default function WeakSpots({ statistics, onPlay }) {
+/** The weakest notes and keys. A tap leads to a drill, a scale or the Tuner. */
+export default function WeakSpots({ statistics, onPlay, onTune }) {
   const { t } = useTranslation();
   const format = useFormat();
   const settings = useSettings();
-  const { weakNotes, weakKeys } = statistics;
+  const { instrument, weakNotes, weakKeys } = statistics;
 
   function row(spot, label, more, makeExercise) {
     const record = t('progress.weak.record', {
@@ -33,15 +34,22 @@ export default function WeakSpots({ statistics, onPlay }) {
     };
   }
 
-  const noteRows = weakNotes.map((note) =>
-    row(
+  // No finger can put an open string right.
+  const tuning = {
+    hint: t('advice.openTuner'),
+    trailingIcon: 'speedometer-outline',
+    onPress: onTune,
+  };
+  const noteRows = weakNotes.map((note) => ({
+    ...row(
       note,
       format.note(note.spelling),
       ['sharp', 'flat'].includes(note.tendency) &&
         describeTendency(note, t, format),
       () => drillOn([note.spelling], settings, freshSeed()),
     ),
-  );
+    ...(semitoneOf(note, instrument) === 0 && tuning),
+  }));
   const keyRows = weakKeys
     .slice(0, KEYS_SHOWN)
     .map((weak) =>

@@ -44,8 +44,9 @@ export default function Summary({ result }) {
   );
   const facts = [
     format.dateTime(result.startedAt),
-    t('result.played', { count: noteCount }),
-    result.state === 'aborted' && t('result.stopped'),
+    t(result.state === 'aborted' ? 'result.stopped' : 'result.played', {
+      count: noteCount,
+    }),
   ];
 
   return (
