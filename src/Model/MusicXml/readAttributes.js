@@ -1,4 +1,5 @@
 import { childrenNamed, fieldsOf, numberOf, textOf } from './elements.js';
+import { simplestFifths } from './lineOfFifths.js';
 import { refusal } from './refusal.js';
 
 const BEAT_TYPES = [1, 2, 4, 8, 16, 32, 64];
@@ -36,16 +37,12 @@ export function readKey(key) {
 export function readTranspose(transpose) {
   const fields = fieldsOf(transpose);
   const chromatic = Math.round(numberOf(fields.chromatic, 0));
-  const diatonic = numberOf(fields.diatonic, Math.round((chromatic * 7) / 12));
+  const diatonic = Math.round(numberOf(fields.diatonic, (chromatic * 7) / 12));
   const semitones = chromatic + 12 * numberOf(fields['octave-change'], 0);
   const fifths = 7 * chromatic - 12 * diatonic;
   if (!Number.isSafeInteger(semitones) || !Number.isSafeInteger(fifths)) {
     throw refusal('badValue');
   }
-  // Some programs fold the octave into one of the two counts only.
-  return { semitones, fifths: Math.abs(fifths) > 7 ? fold(fifths) : fifths };
-}
-
-function fold(fifths) {
-  return fifths - 12 * Math.round(fifths / 12);
+  // Some programs put the octave into only one of the two counts.
+  return { semitones, fifths: simplestFifths(fifths) };
 }

@@ -17,7 +17,7 @@ const STEPS = new Map([
   ['B', { semitones: 11, fifths: 5 }],
 ]);
 
-// C-1 to B9: MusicXML's octaves, and one below for transposing instruments.
+// B9, the top of MusicXML's octaves.
 const HIGHEST_MIDI = 131;
 
 /**
@@ -29,12 +29,10 @@ export function readPitch(pitch, transposition) {
   const fields = fieldsOf(pitch);
   const step = STEPS.get(textOf(fields.step).toUpperCase());
   const alter = Math.round(numberOf(fields.alter, 0));
+  const octave = numberOf(fields.octave);
   const midi =
-    12 * (numberOf(fields.octave, NaN) + 1) +
-    step?.semitones +
-    alter +
-    transposition.semitones;
-  if (!Number.isInteger(midi) || midi < 0 || midi > HIGHEST_MIDI) {
+    12 * (octave + 1) + step?.semitones + alter + transposition.semitones;
+  if (!Number.isInteger(octave) || !(midi >= 0 && midi <= HIGHEST_MIDI)) {
     throw refusal('badValue');
   }
   return { midi, fifths: step.fifths + 7 * alter + transposition.fifths };

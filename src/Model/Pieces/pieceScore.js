@@ -1,6 +1,4 @@
-import { Note } from 'tonal';
-
-import { spellAs } from '../Music/spelling.js';
+import { simplestFifths, spellAt } from '../MusicXml/lineOfFifths.js';
 import { LIMITS } from '../Settings/limits.js';
 import { barEvents } from './barEvents.js';
 import { linkTies } from './soundingNotes.js';
@@ -10,30 +8,13 @@ import { barStarts, tempoChanges } from './timeline.js';
 const MODERATE_BPM = 80;
 
 const MOST_ACCIDENTALS = 7;
-// F double flat to B double sharp, on the line of fifths.
-const FLATTEST = -15;
-const PITCH_CLASSES = Array.from({ length: 35 }, (_, index) =>
-  Note.transposeFifths('C', FLATTEST + index),
-);
-
-/** The same sound with the fewest accidentals; twelve fifths change nothing. */
-function simplest(fifths) {
-  return fifths - 12 * Math.round(fifths / 12);
-}
 
 /** How far along the line of fifths a key moves with `shift` semitones. */
 function keyChange(fifths, shift) {
-  const moved = fifths + simplest(7 * shift);
+  const moved = fifths + simplestFifths(7 * shift);
   return (
-    (Math.abs(moved) > MOST_ACCIDENTALS ? simplest(moved) : moved) - fifths
-  );
-}
-
-function spell(midi, fifths) {
-  return spellAs(
-    PITCH_CLASSES[fifths - FLATTEST] ??
-      PITCH_CLASSES[simplest(fifths) - FLATTEST],
-    midi,
+    (Math.abs(moved) > MOST_ACCIDENTALS ? simplestFifths(moved) : moved) -
+    fifths
   );
 }
 
@@ -41,7 +22,7 @@ function pitchesOf(notes, shift, change) {
   return [...notes]
     .sort((a, b) => a.midi - b.midi)
     .filter((note, index, all) => note.midi !== all[index - 1]?.midi)
-    .map((note) => spell(note.midi + shift, note.fifths + change));
+    .map((note) => spellAt(note.midi + shift, note.fifths + change));
 }
 
 function isTiedTo(event, next, links) {

@@ -6,6 +6,8 @@ import Card from '../../../../Components/Card';
 import Label from '../../../../Components/Label';
 import Page from '../../../../Components/Page';
 import Rows from '../../../../Components/Rows';
+import Separator from '../../../../Components/Rows/Separator';
+import TextRow from '../../../../Components/Rows/TextRow';
 import { Staff } from '../../../../Components/Staff';
 import StartButton from '../../../../Components/StartButton';
 import { linesFor } from '../../../../Model/Pieces/lines';
@@ -85,10 +87,20 @@ export default function PieceForm({ piece, type }) {
               {piece.composer}
             </Label>
           )}
-          {isOrchestra && <Label>{t('pieces.headphones')}</Label>}
         </View>
         {/* Orchestra mode is sight-reading, so it shows no music ahead. */}
-        {plan && !isOrchestra && <Staff score={plan.score} />}
+        {isOrchestra ? (
+          <>
+            <Separator />
+            <TextRow
+              icon="headset-outline"
+              label={t('pieces.headphones')}
+              detail={t('pieces.orchestraNote')}
+            />
+          </>
+        ) : (
+          plan && <Staff score={plan.score} />
+        )}
       </Card>
       <Rows
         rows={rows}

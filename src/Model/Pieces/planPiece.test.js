@@ -1,0 +1,171 @@
+import { read } from '../MusicXml/testing/read.js';
+import {
+  attributes,
+  backup,
+  DUO,
+  note,
+  quarters,
+  score,
+  TIE,
+  time,
+} from '../MusicXml/testing/writeMusicXml.js';
+import { instrumentsFor, linesFor } from './lines.js';
+import { packPiece, unpackPiece } from './packPiece.js';
+import { pieceExercise, pieceMinutes, planPiece } from './planPiece.js';
+
+const BAR = quarters('G4 A4 B4 C5');
+
+async function planOf(parts, choices, type = 'piece') {
+  const piece = await read(score(parts));
+  const exercise = pieceExercise(piece, type, 'violin', choices);
+  return planPiece(piece, exercise, 'beginner');
+}
+
+function written({ score: { bars } }) {
+  const text = ({ pitches, duration, tie, tuplet }) =>
+    `${pitches.join('+') || 'r'}:${Number(duration.toFixed(3))}` +
+    `${tuplet ? 't' : ''}${tie ? '~' : ''}`;
+  return bars.map(({ events }) => events.map(text).join(' ')).join(' | ');
+}
+
+function triplet(pitch, duration) {
+  return note(
+    pitch,
+    duration,
+    '<time-modification><actual-notes>3</actual-notes><normal-notes>2</normal-notes></time-modification>',
+  );
+}
+
+test.each([
+  ['dots and ties', [note('G4', 36, TIE), note('G4')], 'G4:3~ | G4:1'],
+  [
+    'a rest in a triplet',
+    [note(null) + triplet(null, 4) + triplet('A4', 4) + triplet('B4', 4)],
+    'r:1 r:0.333t A4:0.333t B4:0.333t',
+  ],
+  [
+    'triplets rounded to 256 divisions',
+    [
+      attributes('<divisions>256</divisions>') +
+        triplet('A4', 85).repeat(2) +
+        triplet('A4', 86),
+    ],
+    'A4:0.333t A4:0.333t A4:0.333t',
+  ],
+  [
+    'two voices',
+    [
+      note('E5', 24) +
+        backup(24) +
+        note('G4', 12, '<voice>2</voice>') +
+        note('A4', 12, '<voice>2</voice>'),
+    ],
+    'G4+E5:1 A4:1',
+  ],
+  ['an empty bar', [note('G4'), '', note('A4')], 'G4:1 | r:4 | A4:1'],
+  [
+    'a clarinet part',
+    [
+      attributes(
+        '<transpose><diatonic>-1</diatonic><chromatic>-2</chromatic></transpose>',
+      ) + quarters('C5 F#5'),
+    ],
+    'Bb4:1 E5:1',
+  ],
+])('the staff shows %s', async (_, bars, expected) => {
+  expect(written(await planOf({ Violin: bars }))).toBe(expected);
+});
+
+test('a range of bars takes the key, metre and tempo that hold there', async () => {
+  const change = attributes(`<key><fifths>-3</fifths></key>${time(2, 4)}`);
+  const bars = [
+    `<sound tempo="200"/>${BAR}`,
+    `${change}<sound tempo="120"/>${quarters('G4 G4')}`,
+    `${note('Eb4')}<sound tempo="60"/>${note('F4')}`,
+    quarters('G4 G4'),
+  ];
+  const choices = { barFrom: 3, barTo: 3, tempoPct: 50 };
+  const plan = await planOf({ Violin: bars }, choices);
+  expect(plan.score.bars).toMatchObject([
+    { number: 3, time: [2, 4], fifths: -3 },
+  ]);
+  expect(plan.notes.map(({ durationMs }) => durationMs)).toEqual([1000, 2000]);
+  expect(plan.exercise.params.bpm).toBe(60);
+  expect(
+    pieceMinutes(await read(score({ Violin: bars })), choices),
+  ).toBeCloseTo(3 / 60);
+});
+
+test('alone, a player starts at their entry; in the orchestra, at bar 1', async () => {
+  const parts = { Violin: [note(null, 48), BAR], Flute: [BAR, BAR] };
+  expect((await planOf(parts)).exercise.params.barFrom).toBe(2);
+  expect((await planOf(parts, {}, 'orchestra')).exercise.params.barFrom).toBe(
+    1,
+  );
+});
+
+test('the orchestra plays the other parts, lined up bar by bar', async () => {
+  const plan = await planOf(
+    {
+      Violin: [`<sound tempo="60"/>${BAR}`, BAR],
+      Cello: [note('C3', 24), note('D3', 24, TIE) + note('D3', 24)],
+    },
+    {},
+    'orchestra',
+  );
+  expect(plan).toMatchObject({ countInBars: 2, sightBars: 2 });
+  expect(plan.accompaniment).toEqual([
+    { midi: 48, onsetMs: 0, durationMs: 2000 },
+    { midi: 50, onsetMs: 4000, durationMs: 4000 },
+  ]);
+});
+
+test('grace notes, chords, slurred repeats and low notes are not scored', async () => {
+  const slur = (type) => `<notations><slur type="${type}"/></notations>`;
+  const plan = await planOf({
+    Violin: [
+      note('B4', 0, '<grace/>') +
+        note('A4', 12, slur('start')) +
+        note('A4', 12, slur('stop')) +
+        quarters('A4 C3 D4') +
+        note('B4', 12, '<chord/>'),
+    ],
+  });
+  expect(plan.notes.map(({ spelling }) => spelling)).toEqual(['A4', 'A4']);
+  expect(plan.unscored).toHaveLength(5);
+});
+
+describe('lines', () => {
+  const tab = (staff) =>
+    attributes(`<clef number="${staff}"><sign>TAB</sign></clef>`);
+  const twoStaves =
+    note('E4') + backup(12) + note('E4', 12, '<staff>2</staff>');
+
+  test.each([
+    ['staff and tablature', { Guitar: [tab(2) + twoStaves] }, 1],
+    ['tablature as a part', { Guitar: [BAR], Tab: [tab(1) + BAR] }, 1],
+    ['tablature alone', { Guitar: [tab(1) + BAR] }, 1],
+    ['a piano', { Piano: [twoStaves] }, 2],
+    ['a silent part', { Guitar: [BAR], Tacet: [note(null)] }, 1],
+  ])('of %s', async (_, parts, count) => {
+    expect(linesFor(await read(score(parts)), 'guitar')).toHaveLength(count);
+  });
+
+  test('a part named for the instrument is offered first', async () => {
+    const { params } = pieceExercise(await read(DUO), 'piece', 'viola');
+    expect(params.partId).toBe('P2');
+  });
+
+  test('a low part suits the low instruments', async () => {
+    const piece = await read(score({ Bass: [quarters('C2 D2 E2 G3')] }));
+    expect(instrumentsFor(piece)).toEqual(['cello', 'doubleBass']);
+  });
+});
+
+test('a piece comes back from its chunks as it was', async () => {
+  const piece = await read(score({ A: Array(1200).fill(BAR), B: [BAR] }));
+  const pace = async () => {};
+  const chunks = await packPiece(piece, pace);
+  expect(Math.max(...chunks.map(({ length }) => length))).toBeLessThan(200000);
+  expect(await unpackPiece(chunks, pace)).toEqual(piece);
+});

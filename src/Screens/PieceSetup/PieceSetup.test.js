@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+
+import { enter, pick, renderScreen, tap } from '../../../jest/render';
+import { DUO, note, score } from '../../Model/MusicXml/testing/writeMusicXml';
+import { storeImport } from '../../State/Pieces/testing/storeImport';
+import PieceSetup from './PieceSetup';
+
+function open(params, player = { isPro: true }) {
+  return renderScreen(PieceSetup, { params, leadsTo: ['Session'], ...player });
+}
+
+test('starts the part, bars and tempo that were chosen', async () => {
+  const { route } = await open({
+    pieceId: 'ensemble-ode-to-joy',
+    orchestra: true,
+  });
+  await pick('Your part', 'Violin II');
+  await enter('Tempo', '75');
+  await enter('From bar', '9');
+  await enter('To bar', '12');
+  expect(screen.getByText('Use headphones if you can')).toBeOnTheScreen();
+  await tap('Start');
+
+  expect(route().params.exercise).toMatchObject({
+    type: 'orchestra',
+    params: { partId: 'P2', barFrom: 9, barTo: 12, tempoPct: 75, bpm: 75 },
+  });
+});
+
+test('says how many notes are not scored', async () => {
+  await open({ pieceId: await storeImport(DUO) });
+  await pick('Your part', 'Viola');
+  expect(screen.getByText(/^1 note is grey/)).toBeOnTheScreen();
+});
+
+test.each([
+  [[note('A4') + note('E5', 12, '<chord/>')], /no note that can be scored/],
+  [Array(20).fill(note('A4', 2400)), /up to 30 minutes/],
+])('case %# says why it cannot start', async (bars, reason) => {
+  await open({ pieceId: await storeImport(score({ Violin: bars })) });
+  expect(await screen.findByText(reason)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+});
+
+test.each([
+  ['No part for your instrument', () => 'solo-spanish-romance'],
+  ['This piece has been deleted', () => 'import-gone'],
+  ['This piece needs PRO', () => storeImport(DUO)],
+])('%s', async (title, idOf) => {
+  await open({ pieceId: await idOf() }, { isPro: false });
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+});
