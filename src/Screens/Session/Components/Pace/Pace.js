@@ -6,7 +6,7 @@ import { themedStyles } from '../../../../Theme';
 import { useFormat } from '../../../../Translations/useFormat';
 import Beats from '../Beats';
 
-const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+const MAX_TEXT_SCALE = 1.3;
 
 const useStyles = themedStyles((colors) => ({
   track: { backgroundColor: colors.fill, height: 4 },
@@ -35,11 +35,19 @@ export default function Pace({ session: { plan, targetIndex, results } }) {
         <View style={[styles.done, done]} />
       </View>
       <View style={styles.row}>
-        <Label color="secondaryText" style={styles.count} {...ONE_LINE}>
+        <Label
+          color="secondaryText"
+          style={styles.count}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
           {t('session.progress', { number: targetIndex + 1, total })}
         </Label>
         {plan.pacing === 'waiting' ? (
-          <Label variant="title" color="accent" {...ONE_LINE}>
+          <Label
+            variant="title"
+            color="accent"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          >
             {t('session.play', {
               note: format.note(plan.notes[targetIndex].spelling),
             })}

@@ -40,15 +40,12 @@ function Line({ mark, title, detail, titleColor }) {
       <View style={styles.words}>
         <Label
           variant="title"
-          numberOfLines={1}
           maxFontSizeMultiplier={1.2}
           style={titleColor && { color: titleColor }}
         >
           {title}
         </Label>
-        <Label numberOfLines={2} maxFontSizeMultiplier={1.3}>
-          {detail}
-        </Label>
+        <Label maxFontSizeMultiplier={1.3}>{detail}</Label>
       </View>
     </View>
   );

@@ -9,7 +9,7 @@ import { describeExercise } from '../../../../Translations/describeExercise';
 import { useRoom } from '../../utils/useRoom';
 
 // The music needs the room more than its title does.
-const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+const COMPACT = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
 
 const styles = StyleSheet.create({
   bar: { alignItems: 'center', flexDirection: 'row', padding: 4 },
@@ -32,10 +32,10 @@ function TitleBar({ exercise }) {
         onPress={navigation.goBack}
       />
       <View style={styles.titles}>
-        <Label role="heading" aria-level={1} variant="heading" {...ONE_LINE}>
+        <Label role="heading" aria-level={1} variant="heading" {...COMPACT}>
           {title}
         </Label>
-        <Label variant="caption" color="secondaryText" {...ONE_LINE}>
+        <Label variant="caption" color="secondaryText" {...COMPACT}>
           {detail}
         </Label>
       </View>
