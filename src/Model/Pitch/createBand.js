@@ -3,9 +3,13 @@ const FULL_SCALE = 32768;
 const FILTER_SPAN = 4;
 // Of the output rate. Aliased partials keep their period, so a soft edge does.
 const CUTOFF = 0.31;
+// Three gentle poles here leave little of a click, which lies above 1.7 kHz.
+const MUFFLE_HZ = 600;
 const CAPACITY = 16384;
-const KEPT = 4096;
+const KEPT = 1024;
 const CLIPPED = 32000;
+// -120 dBFS, so that digital silence has a finite level.
+const SILENCE = 1e-12;
 
 /** A Hann-windowed sinc, cut into one piece for each output that it feeds. */
 function lowPassPieces(factor) {
@@ -25,12 +29,21 @@ function lowPassPieces(factor) {
   );
 }
 
+/** Moves running sums to the front, and restarts them to keep them exact. */
+function keepRecent(sums, from) {
+  const spent = sums[from];
+  for (let i = 0; i <= KEPT; i++) {
+    sums[i] = sums[from + i] - spent;
+  }
+}
+
 /**
  * Keeps the recent sound of one frequency band, at a reduced rate.
  *
  * `samples[end - 1]` is the newest sample, as a share of full scale, and at
- * least 4096 lie before `end`. `energy[i]` is the sum of the squares before
- * `samples[i]`. `clipped` tells whether the last hop reached full scale.
+ * least 1024 lie before `end`. `energy[i]` is the sum of the squares before
+ * `samples[i]`, and `muffledEnergy` the same of the sound below a click's
+ * frequencies. `clipped` tells whether the last hop reached full scale.
  *
  * @param {object} options `onHop` is called after every `hopMs` or just over.
  */
@@ -40,44 +53,57 @@ export function createBand({ sampleRate, bandRate, highPassHz, hopMs, onHop }) {
   const hop = Math.ceil((rate * hopMs) / 1000);
   const pieces = lowPassPieces(factor);
   const leak = Math.exp((-2 * Math.PI * highPassHz) / rate);
-  const sums = new Float64Array(FILTER_SPAN);
+  const muffle = 1 - Math.exp((-2 * Math.PI * MUFFLE_HZ) / rate);
   const band = {
     rate,
     hop,
     samples: new Float32Array(CAPACITY),
     energy: new Float64Array(CAPACITY + 1),
+    muffledEnergy: new Float64Array(CAPACITY + 1),
     end: KEPT,
     atMs: 0,
     clipped: false,
     push,
   };
-  const state = { phase: 0, filled: 0, low: 0, high: 0, hops: 0 };
+  // The filters' memory between chunks.
+  const memory = {
+    phase: 0,
+    filled: 0,
+    sum1: 0,
+    sum2: 0,
+    sum3: 0,
+    sum4: 0,
+    low: 0,
+    high: 0,
+    soft1: 0,
+    soft2: 0,
+    soft3: 0,
+  };
+  let hops = 0;
 
   function finishHop() {
     band.end += hop;
-    state.hops += 1;
-    band.atMs = (1000 * state.hops * hop) / rate;
+    hops += 1;
+    band.atMs = (1000 * hops * hop) / rate;
     onHop();
     band.clipped = false;
     if (band.end + hop > CAPACITY) {
       const from = band.end - KEPT;
-      const spent = band.energy[from];
       band.samples.copyWithin(0, from, band.end);
-      for (let i = 0; i <= KEPT; i++) {
-        band.energy[i] = band.energy[from + i] - spent;
-      }
+      keepRecent(band.energy, from);
+      keepRecent(band.muffledEnergy, from);
       band.end = KEPT;
     }
   }
 
   // Runs for every input sample, so it works on locals alone.
   function push(pcm) {
-    const { samples, energy } = band;
+    const { samples, energy, muffledEnergy } = band;
     const [first, second, third, fourth] = pieces;
     const length = pcm.length;
     const step = factor;
-    let { phase, filled, low, high } = state;
-    let [sum1, sum2, sum3, sum4] = sums;
+    let { phase, filled, sum1, sum2, sum3, sum4 } = memory;
+    let { low, high, soft1, soft2, soft3 } = memory;
     for (let i = 0; i < length; i++) {
       const x = pcm[i];
       sum1 += x * first[phase];
@@ -92,9 +118,13 @@ export function createBand({ sampleRate, bandRate, highPassHz, hopMs, onHop }) {
         sum2 = sum1;
         sum1 = 0;
         phase = 0;
+        soft1 += muffle * (high - soft1);
+        soft2 += muffle * (soft1 - soft2);
+        soft3 += muffle * (soft2 - soft3);
         const at = band.end + filled;
         samples[at] = high;
         energy[at + 1] = energy[at] + high * high;
+        muffledEnergy[at + 1] = muffledEnergy[at] + soft3 * soft3;
         if (x > CLIPPED || x < -CLIPPED) {
           band.clipped = true;
         }
@@ -104,15 +134,15 @@ export function createBand({ sampleRate, bandRate, highPassHz, hopMs, onHop }) {
         }
       }
     }
-    sums.set([sum1, sum2, sum3, sum4]);
-    Object.assign(state, { phase, filled, low, high });
+    Object.assign(memory, { phase, filled, sum1, sum2, sum3, sum4 });
+    Object.assign(memory, { low, high, soft1, soft2, soft3 });
   }
 
   return band;
 }
 
-/** The level in dBFS of `length` samples that end `back` before the newest. */
-export function levelOf({ energy, end }, length, back = 0) {
-  const sum = energy[end - back] - energy[end - back - length];
-  return 10 * Math.log10(Math.max(sum / length, 1e-12));
+/** The level in dBFS of the `length` samples before `end`. */
+export function levelOf(energy, end, length) {
+  const sum = energy[end] - energy[end - length];
+  return 10 * Math.log10(Math.max(sum / length, SILENCE));
 }

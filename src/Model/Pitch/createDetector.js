@@ -1,161 +1,111 @@
-import { PitchDetector } from 'pitchy';
-import { findPeak } from './periodicity.js';
+import { createComb } from './createComb.js';
+import {
+  createPeriodFinder,
+  isSamePeriod,
+  MIN_CLARITY,
+  WINDOW,
+} from './createPeriodFinder.js';
+import { copyPeak, createPeak } from './periodicity.js';
 
-export const WINDOW = 256;
-export const MIN_CLARITY = 0.8;
+// A note this clear is followed without pitchy on every second reading.
+const FOLLOW_CLARITY = 0.93;
+// Two readings this clear make a note that may ring on under the next.
+const HELD_CLARITY = 0.9;
+const RINGING_READINGS = 8;
+// Less clear than this, a reading may be two notes at once.
+const MIXED_CLARITY = 0.92;
+// With less energy left, what lies under the old note is only the room.
+const MIN_RESIDUE = 0.2;
+// How far the search for a peak may reach beyond the window.
+const MARGIN = 16;
+// A plucked note is still the same one while it stays this clear and fades.
+const FADING_CLARITY = 0.98;
+const FADING_READINGS = 5;
+const PLUCK_DB = 0.5;
 
-export function createDetector(band, { lowHz, highHz }) {
-  const pitchy = PitchDetector.forFloat32Array(WINDOW);
-  pitchy.clarityThreshold = 0.85;
-  const input = new Float32Array(WINDOW);
-  const longest = band.rate / lowHz;
-  const shortest = band.rate / highHz;
-  const peak = { lag: 0, height: 0 };
-  const found = { hz: null, clarity: 0, fresh: false };
-  const plain = { lag: 0, height: 0 };
-  const other = { lag: 0, height: 0 };
-  const SIZE = WINDOW + 16;
-  const rest = {
-    samples: new Float32Array(SIZE),
-    energy: new Float64Array(SIZE + 1),
-    end: SIZE,
-  };
-  let last = 0,
-    lastHeight = 0,
-    followed = false,
-    held = 0,
-    sinceHeld = 99,
-    recent = false;
+/**
+ * Reads the pitch of a band, once a hop.
+ *
+ * @returns {function(object)} Takes a frame with its level, `db`, and sets its
+ *   `clarity`, and its `hz` or null.
+ */
+export function createDetector(band, { lowHz, highHz, isPlucked }) {
+  const { measure, search, refine } = createPeriodFinder({
+    shortest: band.rate / highHz,
+    longest: band.rate / lowHz,
+  });
+  const residue = createComb(WINDOW + MARGIN);
+  const best = createPeak();
+  const other = createPeak();
+  let lastPeriod = NaN;
+  let lastDb = 0;
+  let mayFollow = false;
+  let fadingFor = 0;
+  let heldPeriod = NaN;
+  let sinceHeld = Infinity;
 
-  function measure(sound, lag, reach) {
-    findPeak(sound, lag, reach, WINDOW - Math.round(lag), peak);
+  function follow() {
+    measure(band, lastPeriod, best);
+    return best.height >= FOLLOW_CLARITY;
   }
 
-  function search(sound, out) {
-    const { samples, end } = sound;
-    for (let i = 0, j = end - WINDOW; i < WINDOW; i++, j++) {
-      input[i] = samples[j];
-    }
-    const period = 1 / pitchy.findPitch(input, 1)[0];
-    out.height = 0;
-    if (!(period >= shortest && period <= 1 * longest)) return;
-    measure(sound, period, 1);
-    const base = peak.height;
-    let doubt = peak.doubt;
-    out.lag = peak.lag;
-    out.height = base;
-    if (base < 0.6) return;
-    const found = out.lag;
-    for (let n = 2; n <= 5; n++) {
-      const lag = found / n;
-      if (lag >= shortest && lag < 30) {
-        measure(sound, lag, 0.5);
-        if (
-          peak.height >= MIN_CLARITY &&
-          Math.abs(peak.lag / lag - 1) < 0.04 &&
-          !better(found, base, peak.lag, peak.height, peak.doubt)
-        ) {
-          out.lag = peak.lag;
-          out.height = peak.height;
-        }
-      }
-    }
-    if (out.lag === found && base < 0.985) {
-      for (let n = 2; n <= 5 && n * found <= longest; n++) {
-        measure(sound, n * found, 1 + 0.03 * found);
-        if (better(peak.lag, peak.height, out.lag, out.height, doubt)) {
-          out.lag = peak.lag;
-          out.height = peak.height;
-        }
-      }
-    }
-  }
-
-  function better(long, longHeight, short, shortHeight, doubt) {
-    if (shortHeight < MIN_CLARITY) return longHeight > shortHeight + 0.1;
-    let share = 0.25;
-    if (recent && near(long, last)) share = 0.55;
-    else if (recent && near(short, last)) share = 0.2;
-    if (long / short < 2.5) share *= 0.7;
-    return 1 - longHeight < share * (1 - shortHeight - 0.01 - 0.5 * doubt);
-  }
-
-  function refine(sound, period) {
-    const most = Math.min(4, Math.floor((0.5 * WINDOW) / period));
-    let best = period;
-    for (let n = 1; n < most;) {
-      n = Math.min(most, 4 * n);
-      const lag = n * best;
-      findPeak(
-        sound,
-        lag,
-        Math.min(8, 0.2 * best),
-        Math.max(sound === band && 1 ? band.hop : 0, WINDOW - Math.round(lag)),
-        peak,
-      );
-      if (peak.height < 0.6) {
-        break;
-      }
-      best = peak.lag / n;
-    }
-    return best;
-  }
-
-  function cancel(period) {
-    const { samples, end } = band;
-    const whole = Math.floor(period);
-    const far = (period - whole) * 1;
-    const near = 1 - far;
-    let sum = 0;
-    for (let i = 0, j = end - SIZE; i < SIZE; i++, j++) {
-      const x =
-        samples[j] - near * samples[j - whole] - far * samples[j - whole - 1];
-      rest.samples[i] = x;
-      sum += x * x;
-      rest.energy[i + 1] = sum;
-    }
-    return sum / (band.energy[end] - band.energy[end - SIZE]);
-  }
-  const near = (a, b) => Math.abs(a / b - 1) < 0.035;
-
-  return function detect() {
-    let sound = band;
-    let best = plain;
-    followed = !followed && lastHeight >= 0.93;
-    if (followed) {
-      measure(band, last, 1 + 0.02 * last);
-      followed = peak.height >= 0.93;
-      plain.lag = peak.lag;
-      plain.height = peak.height;
-    }
-    if (!followed) search(band, plain);
-    sinceHeld += 1;
+  /** A string's second harmonic outlasts its first, but is no new note. */
+  function keepOctave() {
     if (
-      sinceHeld <= 8 &&
-      plain.height < 0.92 &&
-      !(plain.height >= 0.8 && near(plain.lag, held)) &&
-      cancel(held) > 0.2
+      fadingFor >= FADING_READINGS &&
+      isSamePeriod(2 * best.lag, lastPeriod)
     ) {
-      search(rest, other);
-      if (other.height > plain.height && !near(other.lag, held)) {
-        best = other;
-        sound = rest;
+      measure(band, lastPeriod, other);
+      if (other.height >= FADING_CLARITY) {
+        copyPeak(other, best);
       }
     }
-    recent = best.height >= MIN_CLARITY;
-    found.clarity = best.height;
-    found.hz = null;
-    lastHeight = 0;
-    if (best.height >= MIN_CLARITY) {
-      const period = refine(sound, best.lag);
-      found.hz = band.rate / period;
-      if (sound === band) lastHeight = best.height;
-      if (lastHeight >= 0.9 && near(period, last)) {
-        held = period;
-        sinceHeld = 0;
-      }
-      last = period;
+  }
+
+  /** Looks for a new note under the last, and returns whether there is one. */
+  function uncover() {
+    const goesOn =
+      best.height >= MIN_CLARITY && isSamePeriod(best.lag, heldPeriod);
+    if (
+      sinceHeld >= RINGING_READINGS ||
+      best.height >= MIXED_CLARITY ||
+      goesOn ||
+      residue.apply(band, heldPeriod, -1) < MIN_RESIDUE
+    ) {
+      return false;
     }
-    return found;
+    search(residue, lastPeriod, other);
+    if (other.height <= best.height || isSamePeriod(other.lag, heldPeriod)) {
+      return false;
+    }
+    copyPeak(other, best);
+    return true;
+  }
+
+  return function detect(frame) {
+    const followed = mayFollow && follow();
+    if (frame.db > lastDb + PLUCK_DB) {
+      fadingFor = 0;
+    }
+    if (!followed) {
+      search(band, lastPeriod, best);
+      keepOctave();
+    }
+    const sound = uncover() ? residue : band;
+    const isPitched = best.height >= MIN_CLARITY;
+    const period = isPitched ? refine(sound, best.lag) : NaN;
+    const isHeld =
+      sound === band &&
+      best.height >= HELD_CLARITY &&
+      isSamePeriod(period, lastPeriod);
+
+    heldPeriod = isHeld ? period : heldPeriod;
+    sinceHeld = isHeld ? 0 : sinceHeld + 1;
+    fadingFor = isHeld && isPlucked ? fadingFor + 1 : 0;
+    mayFollow = !followed && sound === band && best.height >= FOLLOW_CLARITY;
+    lastPeriod = period;
+    lastDb = frame.db;
+    frame.clarity = best.height;
+    frame.hz = isPitched ? band.rate / period : null;
   };
 }

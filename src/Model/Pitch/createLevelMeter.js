@@ -1,15 +1,17 @@
-// All levels are dBFS in the instrument's band; rates are per frame of 20 ms.
-const AUDIBLE_DB = -66;
+// Levels are in dBFS; rates are per frame of 20 ms.
+const AUDIBLE_DB = -70;
 const QUIET_DB = -50;
 // The room's own level is the lowest heard lately.
 const ROOM_RISE_DB = 0.02;
 const ABOVE_ROOM_DB = 5;
+// The first frames are low only because the window is still filling.
+const FILLING_MS = 80;
 // A sound that never stops is the room's only if it is softer than this.
-const DRONE_DB = -50;
+const DRONE_DB = -52;
 const HUM_DB = -28;
 const MAINS_HZ = [50, 60, 100, 120, 150, 180];
 const MAINS_SPREAD = 0.012;
-// The level's word stays for half a second, long enough to be read.
+// The level's name stays for half a second, long enough to be read.
 const HOLD_FRAMES = 25;
 const PEAK_FALL_DB = 0.1;
 
@@ -22,16 +24,33 @@ function isMains(hz) {
   return false;
 }
 
-/** Tells the player's sound from the room's, and names its level. */
-export function createLevelMeter() {
+/** Whether a level is worth looking for a pitch in. */
+export function isAudible(db) {
+  return db > AUDIBLE_DB;
+}
+
+/**
+ * Tells the player's sound from the room's, and names its level.
+ *
+ * @returns {function(object, boolean)} Takes a frame and whether it clipped.
+ *   Sets the frame's `level`, and takes away a pitch that is the room's.
+ */
+export function createLevelMeter(highPassHz) {
   let roomDb = 0;
   let peakDb = -Infinity;
   let sincePitch = Infinity;
   let sinceClipping = Infinity;
 
-  function isRoom({ hz, db }) {
-    const ceiling = isMains(hz) ? HUM_DB : DRONE_DB;
-    return db < Math.min(roomDb + ABOVE_ROOM_DB, ceiling);
+  /** A note's level before the band's high-pass took from it. */
+  function fullDb({ hz, db }) {
+    return db + 10 * Math.log10(1 + (highPassHz / hz) ** 2);
+  }
+
+  function isRoom(frame) {
+    return (
+      frame.db < roomDb + ABOVE_ROOM_DB &&
+      fullDb(frame) < (isMains(frame.hz) ? HUM_DB : DRONE_DB)
+    );
   }
 
   function name() {
@@ -44,22 +63,21 @@ export function createLevelMeter() {
     return peakDb < QUIET_DB ? 'quiet' : 'ok';
   }
 
-  /** Sets the frame's `level`, and takes away a pitch that is the room's. */
-  function update(frame, clipped) {
-    if (frame.db > AUDIBLE_DB || frame.centreMs > 100) {
-      roomDb = Math.min(
-        roomDb + ROOM_RISE_DB,
-        frame.centreMs > 100 ? frame.db : 0,
-      );
+  return function meter(frame, clipped) {
+    if (frame.atMs > FILLING_MS) {
+      roomDb = Math.min(roomDb + ROOM_RISE_DB, frame.db);
     }
     if (frame.hz !== null && isRoom(frame)) {
       frame.hz = null;
     }
-    peakDb = Math.max(frame.db, peakDb - PEAK_FALL_DB);
-    sincePitch = frame.hz === null ? sincePitch + 1 : 0;
-    sinceClipping = clipped ? 0 : sinceClipping + 1;
+    const isPlayed = frame.hz !== null;
+    peakDb = Math.max(
+      isPlayed ? fullDb(frame) : -Infinity,
+      peakDb - PEAK_FALL_DB,
+    );
+    sincePitch = isPlayed ? 0 : sincePitch + 1;
+    // A click that clips is not the player's fault.
+    sinceClipping = clipped && isPlayed ? 0 : sinceClipping + 1;
     frame.level = name();
-  }
-
-  return { update, isAudible: (db) => db > AUDIBLE_DB };
+  };
 }

@@ -1,93 +1,127 @@
-import { align } from './align.js';
+import { align, MAX_LAG_MS } from './align.js';
+import { candidatesOf, joinNote } from './candidates.js';
 import { createClickMask } from './createClickMask.js';
 import { createListener } from './createListener.js';
 import { judge, missed } from './judge.js';
-import { extentOf, soundsOf } from './sounds.js';
 import { sustainOf } from './sustain.js';
+import { targetsOf } from './targets.js';
 
+// With a hop and a chunk on top, a verdict is final within 300 ms of the end.
 const LOOK_AHEAD_MS = 230;
+// Notes this far ahead may already be sounding, played early.
 const EARLY_MS = 500;
-const MEMORY_MS = 2000;
+// Tones that ended this long before the next note no longer matter.
+const MEMORY_MS = 1500;
+// The player's lag follows the onset errors of the last few notes.
+const LAG_RATE = 0.3;
+const MAX_LEAD_MS = 100;
+// Before the first note is heard, any lag is as likely as another.
+const LAG_CHANGE_COST = 1.6;
 
+/**
+ * Scores a stream of 16-bit samples against written notes. Chunks of any size
+ * give the same verdicts.
+ *
+ * @param {object} options Besides these, `sampleRate`, `instrument`,
+ *   `referenceHz`, `toleranceCents`, and `onReading` as for a pitch tracker.
+ * @param {{midi, onsetMs, durationMs, index?}[]} options.notes
+ * @param {object[]} [options.unscored] Notes that are played but not judged.
+ * @param {number[]} [options.clicksMs] In order, with those of the count-in.
+ * @param {function(object)} options.onVerdict Called once a note, in order.
+ * @param {function(object): boolean} [options.isOwnSound] Asked about each
+ *   Frame that has a pitch; true takes the pitch away.
+ */
 export function createScorer(options) {
   const { notes, unscored = [], clicksMs = [] } = options;
   const { onVerdict, isOwnSound } = options;
-  const targets = [
-    ...notes.map((note, index) => ({ index, ...note, scored: true })),
-    ...unscored,
-  ].sort((a, b) => a.onsetMs - b.onsetMs);
+  const targets = targetsOf(notes, unscored);
   const { push, trace, tones } = createListener(options, screen, onHeard);
-  const mask = createClickMask(clicksMs, targets[0]?.onsetMs, trace.windowMs);
+  const mask = createClickMask(trace, clicksMs, targets[0]?.onsetMs);
   let originMs = 0;
-  let nowMs = -Infinity;
   let next = 0;
-  let usedUpTo = -1;
+  // The first frame of the last tone that was given to a note.
+  let usedFrame = -1;
   let lagMs = 0;
 
+  function nowMs() {
+    return trace.timeOf(trace.count - 1) - originMs;
+  }
+
   function screen(frame) {
-    nowMs = frame.atMs - originMs;
-    mask.update(nowMs, frame.db);
+    mask.update(frame, originMs);
     if (frame.hz !== null && (mask.covers || isOwnSound?.(frame))) {
       frame.hz = null;
     }
     return mask.disturbs;
   }
 
-  function judgeNext() {
-    const target = targets[next];
+  /** The next note and those that compete with it, in stream time. */
+  function targetsAhead() {
     const ahead = [];
-    for (let t = next; targets[t]?.onsetMs < nowMs + EARLY_MS; t++) {
+    for (let t = next; targets[t]?.onsetMs < nowMs() + EARLY_MS; t++) {
       ahead.push({ ...targets[t], onsetMs: targets[t].onsetMs + originMs });
     }
-    next += 1;
-    const sounds = soundsOf(trace, tones).filter((s) => s.first > usedUpTo);
-    const [chosen, ...later] = align(ahead, sounds, lagMs);
+    return ahead;
+  }
+
+  function judgeNext() {
+    const ahead = targetsAhead();
+    const target = targets[next++];
+    const used = tones.filter(({ first }) => first <= usedFrame).length;
+    const candidates = candidatesOf(trace, tones, used, target.durationMs);
+    const lagCost = usedFrame < 0 ? 0 : LAG_CHANGE_COST;
+    const alignment = align(ahead, candidates, lagMs, lagCost);
+    const [chosen, ...later] = alignment.pairs;
     if (chosen < 0) {
       return missed(target);
     }
-    const limit = later.find((s) => s >= 0) ?? sounds.length;
-    const note = extentOf(sounds, chosen, limit);
-    note.untilMs = sounds[limit]?.onsetMs;
-    const errorMs = Math.round(note.onsetMs - ahead[0].onsetMs);
-    usedUpTo = note.first;
-    lagMs += 0.3 * (Math.max(-100, Math.min(250, errorMs)) - lagMs);
-    const sustain = sustainOf(trace, note);
+    const following = later.find((position) => position >= 0);
+    const note = joinNote(candidates.slice(chosen, following));
+    const errorMs = Math.round(note.onsetMs - ahead[0].onsetMs) || 0;
+    const usualMs = Math.max(-MAX_LEAD_MS, Math.min(MAX_LAG_MS, errorMs));
+    lagMs = alignment.lagMs + LAG_RATE * (usualMs - alignment.lagMs);
+    usedFrame = note.first;
+    const sustain = sustainOf(trace, note, candidates[following]?.onsetMs);
     return sustain ? judge(target, sustain, errorMs, options) : missed(target);
   }
 
-  function onHeard(frame) {
-    while (next < targets.length) {
-      const { onsetMs, durationMs, scored } = targets[next];
-      if (nowMs < onsetMs + durationMs + LOOK_AHEAD_MS) {
-        break;
-      }
-      const verdict = judgeNext();
-      if (scored) {
-        onVerdict(verdict);
-      }
-    }
-    const keepFromMs =
-      Math.min(frame.atMs, (targets[next]?.onsetMs ?? Infinity) + originMs) -
-      MEMORY_MS;
-    while (tones.length > 1 && trace.timeOf(tones[0].last) < keepFromMs) {
+  function isOver(target, marginMs) {
+    return nowMs() >= target.onsetMs + target.durationMs + marginMs;
+  }
+
+  function forgetOldTones() {
+    const nextMs = next < targets.length ? targets[next].onsetMs : Infinity;
+    const neededMs = Math.min(trace.timeOf(trace.count), nextMs + originMs);
+    while (tones.length && trace.timeOf(tones[0].last) < neededMs - MEMORY_MS) {
       tones.shift();
     }
   }
 
-  function finish() {
-    while (targets[next]?.onsetMs <= nowMs) {
-      const { onsetMs, durationMs, scored } = targets[next];
+  function onHeard() {
+    while (next < targets.length && isOver(targets[next], LOOK_AHEAD_MS)) {
+      const { isScored } = targets[next];
       const verdict = judgeNext();
-      if (verdict.verdict === 'missed' && nowMs < onsetMs + durationMs) {
-        break;
+      if (isScored) {
+        onVerdict(verdict);
       }
-      if (scored) {
+    }
+    forgetOldTones();
+  }
+
+  /** Judges the notes that have begun, short of one not yet heard. */
+  function finish() {
+    while (targets[next]?.onsetMs <= nowMs()) {
+      const target = targets[next];
+      const verdict = judgeNext();
+      const isCutOff = verdict.verdict === 'missed' && !isOver(target, 0);
+      if (target.isScored && !isCutOff) {
         onVerdict(verdict);
       }
     }
     next = targets.length;
   }
 
+  /** Says at which stream time the notes' 0 reaches the microphone. */
   function setOrigin(streamMs) {
     originMs = streamMs;
   }

@@ -1,125 +1,155 @@
 import { foldCents } from '../Music/frequency.js';
+import {
+  ATTACK_REACH,
+  attackAt,
+  onsetOfAttack,
+  traceOnset,
+} from './attacks.js';
 import { slot } from './createTrace.js';
-import { attackAt, dipBefore, loudest, traceOnset } from './onset.js';
 
-export const SAME_PITCH_CENTS = 50;
+const { abs, min } = Math;
+
+// Half a semitone from the mean, which holds a vibrato of ±40 cents.
+const SAME_TONE_CENTS = 50;
+// The mean follows half a second of playing: a few cycles of vibrato.
+const MEAN_FRAMES = 25;
+// Fewer frames at another pitch are a slip of the detector.
 const CHANGE_FRAMES = 3;
-const MAX_GAP_FRAMES = 8;
-const ATTACK_DELAY = 7;
+const CLICKED_CHANGE_FRAMES = 5;
+const MAX_GAP_FRAMES = 6;
+// A strong third harmonic, or a string ringing a fourth away, can make the
+// detector slip by a twelfth for a while.
+const TWELFTH_CENTS = 1902;
+const SLIP_CENTS = 20;
+const SLIP_ATTACK_DB = 6;
+const SLIP_FRAMES = 15;
+// Neither part of a tone that is split may be shorter.
+const SHORTEST_PART = 2;
 
+/** A frame further than this from a tone's pitch is not part of it. */
+export const STRAY_CENTS = 75;
+
+/**
+ * A stretch of one pitch, from one attack.
+ *
+ * @typedef {object} Tone
+ * @property {number} first Its first frame in the trace.
+ * @property {number} last Its last so far.
+ * @property {number} count The frames between that have its pitch.
+ * @property {number} cents Its mean pitch, as in the trace.
+ * @property {number} onsetMs Its start in stream time.
+ * @property {number} attack How firmly it began, in dB.
+ */
+
+function isTwelfth(cents) {
+  return abs(abs(cents) - TWELFTH_CENTS) < SLIP_CENTS;
+}
+
+/** Whether a tone was only the start of the next, read at the wrong harmonic. */
+function isSlip(tone, next) {
+  return (
+    isTwelfth(next.cents - tone.cents) &&
+    next.attack < SLIP_ATTACK_DB &&
+    next.first - tone.last <= CHANGE_FRAMES &&
+    tone.count <= SLIP_FRAMES
+  );
+}
+
+/**
+ * Divides a trace into tones, knowing nothing of the written notes. It divides
+ * at every possible attack; the alignment decides which are new notes.
+ *
+ * @returns {{tones: Tone[], update: function}} Call `update` after each frame,
+ *   and shift old tones off the list.
+ */
 export function createToneFinder(trace) {
   const tones = [];
+  // Recent frames that agree on another pitch than the current tone's.
   const rival = { first: 0, last: -1, count: 0, cents: 0 };
-  let current = null;
 
-  function absorb(tone, n, cents) {
+  function extend(tone, n, cents) {
     tone.count += 1;
-    tone.cents += foldCents(cents - tone.cents) / Math.min(tone.count, 25);
+    tone.cents += foldCents(cents - tone.cents) / min(tone.count, MEAN_FRAMES);
     tone.last = n;
   }
 
-  function begin() {
-    const { first, last, count, cents } = rival;
-    const previous = current;
-    current = { first, last, count, cents, attack: 0, onsetMs: 0 };
-    current.onsetMs = traceOnset(trace, current, previous);
-    if (previous && Math.abs(foldCents(cents - previous.cents)) < 80) {
-      for (
-        let n = Math.max(first - 12, Math.min(previous.last - 1, first - 4));
-        n < first;
-        n++
-      )
-        current.attack = Math.max(
-          current.attack,
-          1 *
-            (loudest(trace, first, last) -
-              trace.dipDb[slot(n)] +
-              25 *
-                (trace.clicked[slot(n)]
-                  ? 0
-                  : Math.min(0.3, 1 - trace.clarity[slot(n)]))),
-        );
+  function extendRival(n, cents) {
+    const isOpen = rival.count > 0 && rival.last === n - 1;
+    if (!isOpen || abs(foldCents(cents - rival.cents)) > SAME_TONE_CENTS) {
+      rival.first = n;
+      rival.count = 0;
     }
-    tones.push(current);
-    rival.count = 0;
+    // The newest frame has the octave: the first are the least sure of it.
+    rival.cents = cents + foldCents(rival.cents - cents);
+    extend(rival, n, cents);
   }
 
-  function follow(n) {
-    const cents = trace.cents[slot(n)];
-    if (Number.isNaN(cents)) {
+  function follow(n, cents) {
+    const current = tones[tones.length - 1];
+    const lastHeard = current ? current.last : -Infinity;
+    if (
+      n - lastHeard <= MAX_GAP_FRAMES &&
+      abs(cents - current.cents) <= SAME_TONE_CENTS
+    ) {
+      extend(current, n, cents);
+      rival.count = n - rival.last > 1 ? 0 : rival.count;
       return;
     }
-    const open = current !== null && n - current.last <= MAX_GAP_FRAMES;
-    if (open && Math.abs(cents - current.cents) <= 50) {
-      absorb(current, n, cents);
-      if (n - rival.last > 1) rival.count = 0;
-      return;
+    extendRival(n, cents);
+    const isClicked = trace.clicked[slot(n)];
+    if (rival.count >= (isClicked ? CLICKED_CHANGE_FRAMES : CHANGE_FRAMES)) {
+      const tone = { ...rival };
+      traceOnset(trace, tone, lastHeard);
+      if (current && isSlip(current, tone)) {
+        tone.onsetMs = current.onsetMs;
+      }
+      tones.push(tone);
+      rival.count = 0;
     }
-    const agrees =
-      rival.count > 0 &&
-      n - rival.last <= 3 &&
-      Math.abs(foldCents(cents - rival.cents)) <= 50;
-    if (agrees) {
-      absorb(rival, n, cents);
-      rival.cents = cents + foldCents(rival.cents - cents);
-    } else {
-      rival.first = n;
-      rival.last = n;
-      rival.count = 1;
-      rival.cents = cents;
+  }
+
+  /** The `count` and `cents` of a tone's frames from `first` to `last`. */
+  function partOf(tone, first, last) {
+    let sum = 0;
+    let count = 0;
+    for (let n = trace.kept(first); n <= last; n++) {
+      const offset = foldCents(trace.cents[slot(n)] - tone.cents);
+      if (abs(offset) <= STRAY_CENTS) {
+        sum += offset;
+        count += 1;
+      }
     }
-    if (rival.count >= CHANGE_FRAMES) {
-      begin();
-    }
+    return { first, last, count, cents: tone.cents + sum / count };
   }
 
   function splitAtAttack(n) {
     let at = tones.length - 1;
-    while (at >= 0 && tones[at].first > n) at -= 1;
+    while (at >= 0 && tones[at].first > n) {
+      at -= 1;
+    }
     const tone = tones[at];
-    if (
-      !tone ||
-      n < tone.first + 2 ||
-      (tone === current ? tone.last < n + 2 : tone.last < n + 4)
-    ) {
+    if (!tone || min(n - tone.first, tone.last - n) < SHORTEST_PART) {
       return;
     }
     const attack = attackAt(trace, n);
     if (attack > 0) {
-      const { last, cents } = tone;
-      const low = dipBefore(trace, n + 1, n - 3, loudest(trace, n, n + 6));
-      const onsetMs = trace.timeOf(low) - 10;
-      const piece = { first: n + 1, last, count: 0, cents, attack, onsetMs };
-      tone.last = n;
-      if (recount(piece) < 1 || recount(tone) < 1) {
-        tone.last = last;
-        recount(tone);
-        return;
-      }
-      tones.splice(at + 1, 0, piece);
-      if (tone === current) current = piece;
-    }
-  }
-
-  function recount(tone) {
-    let sum = 0;
-    let count = 0;
-    for (let n = Math.max(tone.first, trace.oldest()); n <= tone.last; n++) {
-      const off = foldCents(trace.cents[slot(n)] - tone.cents);
-      if (Math.abs(off) <= 80) {
-        sum += off;
-        count += 1;
+      const before = partOf(tone, tone.first, n);
+      const after = partOf(tone, n + 1, tone.last);
+      if (before.count > 0 && after.count > 0) {
+        const onsetMs = onsetOfAttack(trace, n);
+        Object.assign(tone, before);
+        tones.splice(at + 1, 0, { ...after, attack, onsetMs });
       }
     }
-    tone.count = count;
-    tone.cents += count ? sum / count : 0;
-    return count;
   }
 
   function update() {
     const n = trace.count - 1;
-    follow(n);
-    splitAtAttack(n - ATTACK_DELAY);
+    const cents = trace.cents[slot(n)];
+    if (!Number.isNaN(cents)) {
+      follow(n, cents);
+    }
+    splitAtAttack(n - ATTACK_REACH - 1);
   }
 
   return { tones, update };

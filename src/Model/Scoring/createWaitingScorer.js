@@ -1,23 +1,32 @@
 import { foldCents } from '../Music/frequency.js';
+import { candidatesOf, continues, doubtAs } from './candidates.js';
 import { createListener } from './createListener.js';
 import { slot } from './createTrace.js';
 import { judge, missed } from './judge.js';
-import { samePitch, soundsOf } from './sounds.js';
 import { sustainOf } from './sustain.js';
+import { targetsOf } from './targets.js';
+import { isWrongNote } from './verdict.js';
 
 // The first landing is measured before a player can hear it and correct it.
 const LANDING_MS = 400;
 // A shorter sound is a finger on its way, not a landing.
 const MIN_LANDING_MS = 200;
-// Long enough to average a cycle or two of vibrato.
+// Long enough to average two cycles of vibrato.
 const HOLD_MS = 360;
 // Readings may drop out for this share of the hold.
 const MAX_UNHEARD = 0.25;
+const SEMITONE_CENTS = 100;
 // The room rings on after the app's own tone.
 const ROOM_TAIL_MS = 250;
-// A sound with more doubt than this is the last note, still sounding.
-const MAX_DOUBT = 1;
+// A tone is weighed once it has this many frames.
+const FEWEST_FRAMES = 6;
+// With more doubt than this, a repeated note is the last one still sounding.
+const MAX_DOUBT = 2;
 const KEPT_TONES = 16;
+
+function centsOff(cents, target) {
+  return foldCents(cents - 100 * target.midi);
+}
 
 /**
  * Scores notes at the player's own pace: each waits until it has been held in
@@ -28,15 +37,17 @@ const KEPT_TONES = 16;
  */
 export function createWaitingScorer(options) {
   const { notes, toleranceCents, onVerdict, onAdvance } = options;
-  const targets = notes.map((note, index) => ({ index, ...note }));
+  const targets = targetsOf(notes);
   const { push, trace, tones } = createListener(options, screen, onHeard);
   const holdFrames = Math.round(HOLD_MS / trace.hopMs);
   let next = 0;
   let deafUntilMs = 0;
-  let shownAt = -1;
+  let shownFrame = 0;
+  let isLastPlayed = false;
+  let weighed = null;
+  // The player's latest try at the current note, and the verdict on the first.
   let attempt = null;
   let landing = null;
-  let seen = null;
 
   function screen(frame) {
     if (frame.atMs < deafUntilMs) {
@@ -45,53 +56,57 @@ export function createWaitingScorer(options) {
     return false;
   }
 
-  function advance(verdict) {
-    next += 1;
-    shownAt = trace.count;
+  function moveTo(position) {
+    next = position;
+    shownFrame = trace.count;
     attempt = null;
     landing = null;
+  }
+
+  function advance(verdict) {
+    isLastPlayed = verdict.verdict !== 'missed';
+    moveTo(next + 1);
     onVerdict(verdict);
     onAdvance?.(verdict.index + 1);
   }
 
-  /** Takes up a new tone as the attempt, unless it goes on from an old one. */
-  function notice(tone) {
-    const isNew = tone !== seen;
-    const ageFrames = tone.last - tone.first;
-    if (!isNew || tone.first < shownAt || ageFrames * trace.hopMs < 100) {
-      return;
+  /** The last note, held or bowed again, is no try unless it is repeated. */
+  function isAttempt(tone) {
+    const isRight = !isWrongNote(centsOff(tone.cents, targets[next]));
+    const isNew = tone.first >= shownFrame;
+    if (!isLastPlayed || isWrongNote(centsOff(tone.cents, targets[next - 1]))) {
+      return isNew || isRight;
     }
-    seen = tone;
-    const goesOn =
+    if (!isNew || !isRight || tone === weighed) {
+      return false;
+    }
+    weighed = tone;
+    const [candidate] = candidatesOf(trace, tones, tones.length - 1);
+    return doubtAs(targets[next], candidate) <= MAX_DOUBT;
+  }
+
+  function land(afterMs) {
+    if (
+      landing === null &&
       attempt !== null &&
-      samePitch(attempt, tone) &&
-      tone.first - attempt.last < 10;
-    if (!goesOn && soundsOf(trace, tones).pop().doubt <= MAX_DOUBT) {
-      land();
-      attempt = { ...tone };
+      trace.centreOf(attempt.last) - attempt.onsetMs >= afterMs
+    ) {
+      const sustain = sustainOf(trace, attempt);
+      landing = sustain && judge(targets[next], sustain, null, options);
     }
   }
 
-  function heldMs() {
-    return trace.timeOf(attempt.last) - attempt.onsetMs;
-  }
-
-  function land() {
-    if (landing === null && attempt !== null && heldMs() >= MIN_LANDING_MS) {
-      landing = judge(targets[next], sustainOf(trace, attempt), null, options);
-    }
-  }
-
+  /** The mean is tapered, so that half a cycle of vibrato doesn't tip it. */
   function isHeldInTune() {
     const from = trace.count - holdFrames;
     let sum = 0;
     let total = 0;
     let heard = 0;
     for (let n = Math.max(from, attempt.first); n < trace.count; n++) {
-      const off = foldCents(trace.cents[slot(n)] - 100 * targets[next].midi);
-      if (Math.abs(off) < 100) {
-        const weight = Math.sin((Math.PI * (n - from + 0.5)) / holdFrames);
-        sum += weight * off;
+      const offset = centsOff(trace.cents[slot(n)], targets[next]);
+      if (Math.abs(offset) < SEMITONE_CENTS) {
+        const weight = Math.min(n - from + 1, trace.count - n);
+        sum += weight * offset;
         total += weight;
         heard += 1;
       }
@@ -102,28 +117,31 @@ export function createWaitingScorer(options) {
     );
   }
 
+  function follow(tone) {
+    if (attempt !== null && continues(attempt, tone)) {
+      attempt.last = tone.last;
+      attempt.cents += foldCents(tone.cents - attempt.cents);
+    } else if (tone.count >= FEWEST_FRAMES && isAttempt(tone)) {
+      land(MIN_LANDING_MS);
+      attempt = { ...tone };
+    }
+  }
+
   function onHeard() {
-    if (tones.length > KEPT_TONES) {
+    while (tones.length > KEPT_TONES) {
       tones.shift();
     }
     if (next === targets.length || tones.length === 0) {
       return;
     }
-    const tone = tones[tones.length - 1];
-    notice(tone);
-    if (attempt === null) {
-      return;
+    follow(tones[tones.length - 1]);
+    if (attempt !== null && isHeldInTune()) {
+      land(MIN_LANDING_MS);
+      if (landing !== null) {
+        advance(landing);
+      }
     }
-    if (samePitch(attempt, tone) && tone.first - attempt.last < 10) {
-      attempt.last = tone.last;
-      attempt.cents += foldCents(tone.cents - attempt.cents) / 4;
-    }
-    if (heldMs() >= LANDING_MS) {
-      land();
-    }
-    if (landing !== null && isHeldInTune()) {
-      advance(landing);
-    }
+    land(LANDING_MS);
   }
 
   return {
@@ -140,13 +158,12 @@ export function createWaitingScorer(options) {
     },
     /** Ends the exercise, with the current note's verdict if it has one. */
     finish() {
-      land();
-      if (landing !== null) {
-        onVerdict(landing);
+      land(MIN_LANDING_MS);
+      const verdict = landing;
+      moveTo(targets.length);
+      if (verdict !== null) {
+        onVerdict(verdict);
       }
-      next = targets.length;
-      attempt = null;
-      landing = null;
     },
   };
 }

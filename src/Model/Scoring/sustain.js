@@ -1,56 +1,76 @@
 import { foldCents } from '../Music/frequency.js';
+import { STRAY_CENTS } from './createToneFinder.js';
 import { slot } from './createTrace.js';
 
-const ATTACK_MS = 120;
+const { abs, max, min, round } = Math;
 
-export function sustainOf(
-  trace,
-  { onsetMs, first, last, cents, untilMs = Infinity },
-) {
-  const from = Math.max(first, trace.oldest());
-  const own = [];
-  for (let n = from; n <= last; n++) {
-    if (Math.abs(foldCents(trace.cents[slot(n)] - cents)) < 80) own.push(n);
+// The attack is the first third of a note, or this long at most.
+const ATTACK_MS = 120;
+// The release is what falls this far below a level that fades as a string does.
+const RELEASE_DB = 4.4;
+const FADE_DB = 0.9;
+const FEWEST_FRAMES = 3;
+// A frame of clarity 0.8 weighs half as much as a perfect one.
+const UNCLARITY = 0.2;
+const NEEDLE_CENTS = 50;
+
+function framesOf(trace, { first, last, cents }) {
+  const frames = [];
+  for (let n = trace.kept(first); n <= last; n++) {
+    if (abs(foldCents(trace.cents[slot(n)] - cents)) <= STRAY_CENTS) {
+      frames.push(n);
+    }
   }
-  if (!own.length) return null;
-  let hold = -Infinity;
-  let end = from;
-  for (const n of own) {
-    const db = trace.db[slot(n)];
-    hold -= 0.6;
-    if (!trace.clicked[slot(n)]) hold = Math.max(hold, db);
-    if (
-      trace.dipDb[slot(n)] > hold - 6 &&
-      trace.timeOf(n) - trace.windowMs / 2 < untilMs + 0
-    )
-      end = n;
+  return frames;
+}
+
+function withoutRelease(trace, frames, untilMs) {
+  let heldDb = -Infinity;
+  let count = 0;
+  frames.forEach((n, i) => {
+    heldDb = max(heldDb - FADE_DB, trace.loudest(n, n));
+    const isHeld = trace.dipDb[slot(n)] > heldDb - RELEASE_DB;
+    if (isHeld && trace.centreOf(n) < untilMs) {
+      count = i + 1;
+    }
+  });
+  return frames.slice(0, max(count, FEWEST_FRAMES));
+}
+
+/**
+ * A note's sustained centre: its mean pitch without attack and release, in the
+ * octave that was heard the most.
+ *
+ * @param {object} note A tone, or several joined.
+ * @param {number} [untilMs] Where the next note begins.
+ * @returns {?{cents: number, firstPitchAtMs: number}} With the time at which
+ *   the needle first showed it. Null if the trace no longer holds the note.
+ */
+export function sustainOf(trace, note, untilMs = Infinity) {
+  const frames = framesOf(trace, note);
+  if (frames.length === 0) {
+    return null;
   }
-  const endMs = trace.timeOf(end) - trace.windowMs / 2 + 15;
-  const startMs = onsetMs + 0 + Math.min(ATTACK_MS, (endMs - onsetMs) / 3);
+  const held = withoutRelease(trace, frames, untilMs);
+  const lengthMs = trace.centreOf(held[held.length - 1] + 1) - note.onsetMs;
+  const startMs = note.onsetMs + min(ATTACK_MS, lengthMs / 3);
+  const octaves = new Map();
   let sum = 0;
   let total = 0;
-  const octaves = new Map();
-  for (const n of own) {
-    if (n > Math.max(end + 0, own[Math.min(2, own.length - 1)])) break;
-    const at = slot(n);
-    const centreMs = trace.timeOf(n) - trace.windowMs / 2;
-    let weight = Math.max(1e-3, Math.min(1, 0.5 + (centreMs - startMs) / 20));
-    weight /= 0.05 + 1 - trace.clarity[at];
-    if (trace.clicked[at]) weight *= 0.2;
-    weight *= 10 ** ((0 * trace.db[at]) / 20);
-    if (n === last) weight *= 0.3;
-    const offset = foldCents(trace.cents[at] - cents);
-    const octave = Math.round((trace.cents[at] - cents) / 1200);
+  for (const n of held) {
+    const share = 0.5 + (trace.centreOf(n) - startMs) / trace.hopMs;
+    const weight =
+      max(1e-3, min(1, share)) / (UNCLARITY + 1 - trace.clarity[slot(n)]);
+    const offset = trace.cents[slot(n)] - note.cents;
+    const octave = round(offset / 1200);
     octaves.set(octave, (octaves.get(octave) ?? 0) + weight);
-    sum += weight * offset;
+    sum += weight * foldCents(offset);
     total += weight;
   }
   const [octave] = [...octaves].reduce((a, b) => (b[1] > a[1] ? b : a));
-  const centre = cents + 1200 * octave + sum / total;
-  const shown = own.find((n) => Math.abs(trace.cents[slot(n)] - centre) <= 50);
-  return {
-    cents: centre,
-    endMs,
-    firstPitchAtMs: trace.timeOf(shown ?? own[0]),
-  };
+  const cents = note.cents + 1200 * octave + sum / total;
+  const shown = frames.find(
+    (n) => abs(trace.cents[slot(n)] - cents) <= NEEDLE_CENTS,
+  );
+  return { cents, firstPitchAtMs: trace.timeOf(shown ?? note.last) };
 }

@@ -1,0 +1,111 @@
+// Finds where a note begins, and how firmly. An attack's strength is in dB.
+import { HIDDEN_FRAMES, slot } from './createTrace.js';
+
+const { max, min } = Math;
+
+/** The frames that `attackAt` needs on either side. */
+export const ATTACK_REACH = 6;
+// Of two dips this close together, only the deeper counts.
+const ATTACK_SPACING = 4;
+const MIN_ATTACK_DB = 3;
+// A fresh bow or pluck is noisy, which counts like a dip of up to 6 dB.
+const MAX_ROUGHNESS = 0.24;
+const ROUGHNESS_DB = 25;
+// The rise after a dip says more than the fall into it, which any ending has.
+const FALL_WEIGHT = 0.3;
+// Tracing back ends this far below the note, and follows only real steps down.
+const FOOT_DB = 15;
+const STEP_DB = 1.4;
+const TRACE_FRAMES = 8;
+const SPLIT_TRACE_FRAMES = 3;
+// A smaller rise is a slur, whose start only the change of pitch tells.
+const DETACHED_DB = 5.5;
+const SLUR_FRAMES = 10;
+const BRIDGE_FRAMES = 3;
+
+function roughnessDb(trace, n) {
+  const at = slot(n);
+  const roughness = min(MAX_ROUGHNESS, 1 - trace.clarity[at]);
+  return trace.clicked[at] ? 0 : ROUGHNESS_DB * roughness;
+}
+
+/** Level and clarity in one. The longer window shows a break a frame later. */
+function firmness(trace, n) {
+  return trace.dipDb[slot(n)] - roughnessDb(trace, n + 1);
+}
+
+/** The strength of a new attack at frame `n` within one pitch, or 0. */
+export function attackAt(trace, n) {
+  const dip = firmness(trace, n);
+  let fall = 0;
+  let rise = 0;
+  for (let k = 1; k <= ATTACK_REACH; k++) {
+    const before = firmness(trace, n - k) - dip;
+    const after = firmness(trace, n + k) - dip;
+    if (k <= ATTACK_SPACING && (before <= 0 || after < 0)) {
+      return 0;
+    }
+    fall = max(fall, before);
+    rise = max(rise, after);
+  }
+  const strength = rise + FALL_WEIGHT * (min(fall, 2 * rise) - rise);
+  return strength >= MIN_ATTACK_DB ? strength : 0;
+}
+
+/** Walks back from a frame to where the rise towards `topDb` began. */
+function footOf(trace, from, earliest, topDb) {
+  let foot = from;
+  for (let n = from; n >= earliest; n--) {
+    const db = trace.dipDb[slot(n)];
+    if (db < topDb - FOOT_DB) {
+      return n;
+    }
+    if (db < trace.dipDb[slot(foot)] - STEP_DB) {
+      foot = n;
+    }
+  }
+  return foot;
+}
+
+function timeOfFoot(trace, foot) {
+  return trace.timeOf(foot) - trace.hopMs / 2;
+}
+
+/** The stream time at which the attack that `attackAt` found began. */
+export function onsetOfAttack(trace, n) {
+  const topDb = trace.loudest(n, n + ATTACK_REACH);
+  return timeOfFoot(trace, footOf(trace, n + 1, n - SPLIT_TRACE_FRAMES, topDb));
+}
+
+/**
+ * Sets a new tone's `onsetMs` and `attack`. It began before the detector was
+ * sure of it: where the level began to rise, or else where the last tone ended.
+ *
+ * @param {number} lastHeard The last frame of the tone before, or -Infinity.
+ */
+export function traceOnset(trace, tone, lastHeard) {
+  const { first, last } = tone;
+  const topDb = trace.loudest(first, last);
+  const before = min(lastHeard, first - 1);
+  // A click may have hidden the pitch for a while.
+  let from = first;
+  while (
+    from > max(before + 1, first - HIDDEN_FRAMES) &&
+    trace.clicked[slot(from - 1)]
+  ) {
+    from -= 1;
+  }
+  const earliest = max(min(from, first - TRACE_FRAMES), before, -1);
+  const foot = footOf(trace, first, earliest, topDb);
+  if (topDb - trace.dipDb[slot(foot)] >= DETACHED_DB) {
+    tone.onsetMs = timeOfFoot(trace, foot);
+  } else {
+    const isSlur = from - before <= SLUR_FRAMES;
+    tone.onsetMs = trace.centreOf(isSlur ? before : from - 1);
+  }
+  tone.attack = 0;
+  for (let n = min(earliest, first - BRIDGE_FRAMES); n <= first; n++) {
+    const dip = trace.dipDb[slot(n)] - roughnessDb(trace, n);
+    tone.attack = max(tone.attack, topDb - dip);
+  }
+}

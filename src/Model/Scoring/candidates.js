@@ -1,0 +1,143 @@
+// Weighs each tone as the start of a note. Doubt is in the units of align.js,
+// where 1 is as bad as a wrong pitch.
+import { foldCents } from '../Music/frequency.js';
+import { slot } from './createTrace.js';
+import { repeatOdds } from './repeats.js';
+
+const { abs, max, min } = Math;
+
+const STABLE_MS = 80;
+// Two tones this close in pitch and time may be one note.
+const SAME_PITCH_CENTS = 58;
+const SAME_NOTE_FRAMES = 20;
+// From these log odds on, a tone surely plays the last pitch again.
+const SURE_ODDS = 4;
+const DOUBT_PER_ODDS = 0.5;
+// The most doubt for a change of octave, written or not, and after a slide.
+const LEAP_DOUBT = 0.5;
+const OCTAVE_DOUBT = 1.3;
+const SLIDE_DOUBT = 0.5;
+const SLIDE_FRAMES = 5;
+// An echo is softer than what came just before, and goes on fading.
+const JUST_BEFORE_FRAMES = 15;
+const ECHO_FRAMES = 40;
+const ECHO_DB = 9;
+const FADE_FRAMES = 10;
+const FADE_DB = 3;
+const ECHO_DOUBT_PER_DB = 0.3;
+// This far below the note, its reverberation no longer counts as playing.
+const RELEASED_DB = 12;
+
+/** Whether a tone could be the same note as an earlier one, in any octave. */
+export function continues(earlier, tone) {
+  return (
+    tone.first - earlier.last < SAME_NOTE_FRAMES &&
+    abs(foldCents(tone.cents - earlier.cents)) < SAME_PITCH_CENTS
+  );
+}
+
+/** Whether the tone before is only the way here from another pitch. */
+function endsSlide(tones, i) {
+  return (
+    i > 1 &&
+    tones[i - 1].count <= SLIDE_FRAMES &&
+    continues(tones[i - 2], tones[i - 1]) &&
+    !continues(tones[i - 2], tones[i])
+  );
+}
+
+/** The doubt that a tone is a new note, though it continues the last. */
+function repeatDoubt(trace, tones, i, noteMs) {
+  const odds = repeatOdds(trace, tones[i - 1], tones[i], noteMs);
+  const doubt = DOUBT_PER_ODDS * max(0, SURE_ODDS - odds);
+  return endsSlide(tones, i) ? min(doubt, SLIDE_DOUBT) : doubt;
+}
+
+/** The doubt that a tone is more than an earlier sound dying away. */
+function echoDoubt(trace, { first, last }) {
+  const early = min(last, first + FADE_FRAMES / 2);
+  const late = min(last, first + 2 * FADE_FRAMES);
+  const topDb = trace.loudest(first, early);
+  const rises = topDb > trace.loudest(first - JUST_BEFORE_FRAMES, first - 3);
+  const lasts = trace.loudest(first + FADE_FRAMES, late) > topDb - FADE_DB;
+  if (rises || lasts) {
+    return 0;
+  }
+  const dropDb = trace.loudest(first - ECHO_FRAMES, first - 1) - topDb;
+  return ECHO_DOUBT_PER_DB * max(0, dropDb - ECHO_DB);
+}
+
+function releaseOf(trace, { first, last }) {
+  const from = max(first, last - SAME_NOTE_FRAMES);
+  const floorDb = trace.loudest(from, last) - RELEASED_DB;
+  let n = last;
+  while (n > from && trace.db[slot(n)] < floorDb) {
+    n -= 1;
+  }
+  return trace.centreOf(n) + trace.hopMs / 2;
+}
+
+function isStable(trace, { onsetMs, count }, endMs) {
+  const readMs = (count - 1) * trace.hopMs + trace.windowMs;
+  return min(endMs - onsetMs, readMs) >= STABLE_MS;
+}
+
+/**
+ * The tones from position `from` on, each with `endMs`, where the note that it
+ * would start ends; `doubt`, that it starts a note at all; `isRepeat`, if it
+ * surely plays the last pitch again; and `isOctave`, if it has that pitch in
+ * another octave. `noteMs` is the written notes' length.
+ */
+export function candidatesOf(trace, tones, from, noteMs = Infinity) {
+  const candidates = [];
+  // What follows and may belong to the same note.
+  let rest = null;
+  for (let i = tones.length - 1; i >= from; i--) {
+    const tone = tones[i];
+    const note = rest
+      ? { ...tone, last: rest.last, count: tone.count + rest.count }
+      : tone;
+    const isJoined = i > 0 && continues(tones[i - 1], tone);
+    const joinDoubt = isJoined ? repeatDoubt(trace, tones, i, noteMs) : 0;
+    const doubt = joinDoubt + echoDoubt(trace, note);
+    const isRepeat = isJoined && doubt === 0;
+    const endMs = releaseOf(trace, note);
+    candidates.push({
+      ...tone,
+      endMs,
+      doubt: isStable(trace, note, endMs) ? doubt : Infinity,
+      isRepeat,
+      isOctave: isJoined && abs(tone.cents - tones[i - 1].cents) > 600,
+    });
+    rest = isJoined && !isRepeat ? note : null;
+  }
+  return candidates.reverse();
+}
+
+/**
+ * A candidate's doubt as a given note. A bare change of octave may be a slip
+ * of the detector, but hardly where the music leaps by one.
+ */
+export function doubtAs({ leapsOctave }, { doubt, isOctave }) {
+  if (!isOctave || doubt === Infinity) {
+    return doubt;
+  }
+  return min(doubt, leapsOctave ? LEAP_DOUBT : OCTAVE_DOUBT);
+}
+
+/** The first of these candidates, joined with those that continue it. */
+export function joinNote([head, ...others]) {
+  const note = { ...head };
+  for (const tone of others) {
+    if (tone.isRepeat) {
+      break;
+    }
+    if (continues(note, tone)) {
+      note.last = tone.last;
+      note.count += tone.count;
+      note.cents +=
+        (foldCents(tone.cents - note.cents) * tone.count) / note.count;
+    }
+  }
+  return note;
+}

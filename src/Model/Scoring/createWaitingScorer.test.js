@@ -1,0 +1,113 @@
+import { INSTRUMENTS } from '../Instruments/instruments.js';
+import { playNotes, toPcm } from '../Pitch/testing/player.js';
+import { reverberate } from '../Timing/testing/room.js';
+import { createWaitingScorer } from './createWaitingScorer.js';
+import { lineOf, namesOf, SETTINGS } from './testing/takes.js';
+
+function start(midis, options) {
+  const verdicts = [];
+  const advances = [];
+  const scorer = createWaitingScorer({
+    ...SETTINGS,
+    notes: lineOf(midis),
+    onVerdict: (verdict) => verdicts.push(verdict),
+    onAdvance: (index) => advances.push(index),
+    ...options,
+  });
+  function play(midi, durationMs, more) {
+    scorer.push(playNotes([{ midi, onsetMs: 100, durationMs, ...more }]));
+  }
+  return { scorer, play, verdicts, advances };
+}
+
+test('waits for each note, however long that takes', () => {
+  const { scorer, play, verdicts, advances } = start([60, 62]);
+  scorer.push(playNotes([], { lengthMs: 5000 }));
+  expect(advances).toEqual([]);
+  play(60, 600);
+  play(62, 600);
+  play(64, 600);
+  expect(advances).toEqual([1, 2]);
+  expect(verdicts).toMatchObject([
+    { index: 0, verdict: 'inTune', onsetErrorMs: null },
+    { index: 1, verdict: 'inTune', onsetErrorMs: null },
+  ]);
+});
+
+test.each([
+  [60, -30, 'flat'],
+  [61, 0, 'sharp'],
+])('stays on %i %i cents, which remains the verdict', (midi, cents, name) => {
+  const { play, verdicts } = start([60]);
+  play(midi, 1500, { cents });
+  expect(verdicts).toEqual([]);
+  play(60, 600);
+  expect(namesOf(verdicts)).toEqual([name]);
+  expect(verdicts[0].centsOffset).toBeCloseTo(100 * (midi - 60) + cents, 0);
+});
+
+test.each([-40, -150])('a note slid up from %i cents stays flat', (cents) => {
+  const { play, verdicts } = start([60]);
+  play(60, 2500, { slideCents: cents, slideMs: 1500 });
+  expect(namesOf(verdicts)).toEqual(['flat']);
+});
+
+test('a touch of the note neither lands nor moves on', () => {
+  const { play, verdicts } = start([60]);
+  play(60, 150);
+  play(59, 120);
+  expect(verdicts).toEqual([]);
+  play(60, 600);
+  expect(namesOf(verdicts)).toEqual(['inTune']);
+});
+
+test('a repeated note needs a new stroke', () => {
+  const { scorer, play, advances } = start([60, 60, 60]);
+  play(60, 3000, { vibratoCents: 25 });
+  expect(advances).toEqual([1]);
+  scorer.push(playNotes(lineOf([60, 60], 700)));
+  expect(advances).toEqual([1, 2, 3]);
+});
+
+test('bowing the last note again is not a try at the next', () => {
+  const { scorer, verdicts } = start([60, 62]);
+  scorer.push(playNotes(lineOf([60, 60, 62], 700)));
+  expect(namesOf(verdicts)).toEqual(['inTune', 'inTune']);
+});
+
+test.each(Object.values(INSTRUMENTS))(
+  'follows a $kind scale with vibrato in a room',
+  ({ kind, low }) => {
+    const midis = [0, 2, 4, 5, 7, 9, 11, 12].map((step) => low + 5 + step);
+    const { scorer, verdicts } = start(midis, { instrument: kind });
+    const line = lineOf(midis, 700).map((n) => ({ ...n, vibratoCents: 30 }));
+    scorer.push(toPcm(reverberate(playNotes(line), { rt60Ms: 500 })));
+    expect(namesOf(verdicts)).toEqual(midis.map(() => 'inTune'));
+  },
+);
+
+test('a skipped note is missed, even after a try', () => {
+  const { scorer, play, verdicts, advances } = start([60, 62]);
+  play(61, 600);
+  [1, 2, 3].forEach(scorer.skip);
+  expect(namesOf(verdicts)).toEqual(['missed', 'missed']);
+  expect(advances).toEqual([1, 2]);
+});
+
+test("does not listen to the app's own tone", () => {
+  const { scorer, play, verdicts } = start([60]);
+  scorer.deafen(1600);
+  play(60, 1500);
+  expect(verdicts).toEqual([]);
+  play(60, 600);
+  expect(namesOf(verdicts)).toEqual(['inTune']);
+});
+
+test('finishing judges a note that was tried, and no other', () => {
+  const { scorer, play, verdicts } = start([60, 62]);
+  play(60, 600, { cents: 30 });
+  scorer.finish();
+  scorer.finish();
+  scorer.skip();
+  expect(namesOf(verdicts)).toEqual(['sharp']);
+});
