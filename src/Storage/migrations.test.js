@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { unpackPiece } from '../Model/Pieces/packPiece.js';
 import { openRepository } from './openRepository.js';
 import { loadProgress } from './screenData.js';
 import { naiveSession } from './testing/naiveStatistics.js';
@@ -24,7 +25,10 @@ test('a database of release 1.0.0 opens whole', async () => {
   expect(await repository.listPieces()).toMatchObject([
     { id: 'air', title: 'Air für Geige' },
   ]);
-  expect(await repository.getPieceScore('air')).toHaveLength(2);
+  const chunks = await repository.getPieceScore('air');
+  expect(await unpackPiece(chunks, async () => {})).toMatchObject({
+    parts: [{ name: 'Violine' }],
+  });
   expect(await repository.bestScores('violin')).toEqual({ air: 75 });
   expect(await repository.lastSession('cello')).toMatchObject({
     state: 'aborted',
