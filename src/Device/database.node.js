@@ -7,10 +7,11 @@ const ENFORCE_FOREIGN_KEYS = 'PRAGMA foreign_keys = ON';
  * Opens an in-memory SQLite database, for tests and scripts.
  *
  * @param {Uint8Array} [bytes] A database file to start from.
+ * @param {object} [engine] Another release of sql.js.
  * @returns The interface of database.js, and `toBytes()` for the file.
  */
-export async function openDatabase(bytes) {
-  const { Database } = await initSqlJs();
+export async function openDatabase(bytes, engine) {
+  const { Database } = engine ?? (await initSqlJs());
   const database = new Database(bytes);
   database.run(ENFORCE_FOREIGN_KEYS);
 

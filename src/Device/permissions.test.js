@@ -1,37 +1,48 @@
 import { startPhone } from './testing/Native/startPhone';
 
-function permissionsAnswering(answer) {
-  const RNPermissions = {
-    check: jest.fn(answer),
-    request: jest.fn(answer),
-    openSettings: jest.fn(answer),
-  };
-  startPhone('ios', { RNPermissions });
-  return { RNPermissions, ...require('./permissions') };
-}
+const LIBRARY = '../../node_modules/react-native-permissions/dist/commonjs';
 
-test.each([
-  ['granted', 'granted'],
-  ['denied', 'denied'],
-  ['blocked', 'blocked'],
-  ['unavailable', 'blocked'],
-])('the system’s "%s" is %s', async (result, status) => {
-  const { RNPermissions, checkMicrophone, requestMicrophone } =
-    permissionsAnswering(async () => result);
+describe.each([
+  ['ios', 'ios.permission.MICROPHONE'],
+  ['android', 'android.permission.RECORD_AUDIO'],
+])('on %s', (platform, permission) => {
+  function permissionsAnswering(answer) {
+    const RNPermissions = {
+      check: jest.fn(answer),
+      request: jest.fn(answer),
+      openSettings: jest.fn(answer),
+    };
+    startPhone(platform, { RNPermissions });
+    // Jest resolves every import to the library's iOS file.
+    for (const name of ['methods', 'permissions']) {
+      jest.doMock(`${LIBRARY}/${name}.ios.js`, () =>
+        jest.requireActual(`${LIBRARY}/${name}.${platform}.js`),
+      );
+    }
+    return { RNPermissions, ...require('./permissions') };
+  }
 
-  expect(await checkMicrophone()).toBe(status);
-  expect(RNPermissions.request).not.toHaveBeenCalled();
-  expect(await requestMicrophone()).toBe(status);
-  expect(RNPermissions.request).toHaveBeenCalledWith(
-    'ios.permission.MICROPHONE',
-  );
-});
+  test.each([
+    ['granted', 'granted'],
+    ['denied', 'denied'],
+    ['blocked', 'blocked'],
+    ['unavailable', 'blocked'],
+  ])('the system’s "%s" is %s', async (result, status) => {
+    const { RNPermissions, checkMicrophone, requestMicrophone } =
+      permissionsAnswering(async () => result);
 
-test('a native failure leaves the player free to try again', async () => {
-  const { RNPermissions, requestMicrophone, openSettings } =
-    permissionsAnswering(() => Promise.reject(new Error('No activity')));
+    expect(await checkMicrophone()).toBe(status);
+    expect(RNPermissions.request).not.toHaveBeenCalled();
+    expect(await requestMicrophone()).toBe(status);
+    expect(RNPermissions.request).toHaveBeenCalledWith(permission);
+  });
 
-  expect(await requestMicrophone()).toBe('denied');
-  await openSettings();
-  expect(RNPermissions.openSettings).toHaveBeenCalledWith('application');
+  test('a native failure leaves the player free to try again', async () => {
+    const { RNPermissions, requestMicrophone, openSettings } =
+      permissionsAnswering(() => Promise.reject(new Error('No activity')));
+
+    expect(await requestMicrophone()).toBe('denied');
+    await openSettings();
+    expect(RNPermissions.openSettings).toHaveBeenCalledWith('application');
+  });
 });

@@ -1,0 +1,94 @@
+import { firstSettings } from '../Model/Settings/settings.js';
+import { localDay } from '../Model/Statistics/days.js';
+import { openRepository } from '../Storage/openRepository.js';
+import { loadHome, loadProgress, loadReview } from '../Storage/screenData.js';
+import { storeHistory } from '../Storage/testing/practiceHistory.js';
+import { openDatabase as openInMemory } from './database.node';
+import { startPhone } from './testing/Native/startPhone';
+
+const NOW = Date.UTC(2027, 0, 6, 12);
+const TODAY = localDay(NOW);
+const FILTER = { instrument: 'violin', type: null, fromDay: TODAY - 7 };
+const PIECE = {
+  id: '17',
+  title: 'Air',
+  composer: null,
+  instrumentKinds: ['violin'],
+  difficulty: 2,
+  musicXml: '17',
+  parts: [],
+  isEnsemble: false,
+  createdAt: NOW,
+};
+
+async function readHistory(repository) {
+  const home = await loadHome(repository, 'violin', TODAY);
+  const allScales = { ...FILTER, type: 'scale', period: 'all' };
+  return [
+    home,
+    await loadReview(repository, home.last),
+    await loadProgress(repository, { ...FILTER, period: 'week' }, TODAY),
+    await loadProgress(repository, allScales, TODAY),
+    await repository.listSessions(FILTER, home.last),
+  ];
+}
+
+async function keepHistory(repository) {
+  await storeHistory(repository, { sessions: 40, days: 20, now: NOW });
+  const { id } = await repository.lastSession('violin');
+  const { notes, ...session } = await repository.getSession(id);
+  await repository.deleteSession(id);
+  await repository.saveUnfinishedSession(
+    { ...session, id: 'killed', state: 'running' },
+    notes,
+  );
+  await repository.recoverSessions();
+  return readHistory(repository);
+}
+
+async function keepPiece(repository) {
+  await repository.addPiece(PIECE, ['first', 'second']);
+  await repository.renamePiece(PIECE.id, 'Aria');
+  const read = [
+    await repository.getPiece(PIECE.id),
+    await repository.getPieceScore(PIECE.id),
+    await repository.bestScores('violin'),
+  ];
+  await repository.deletePiece(PIECE.id);
+  return [...read, await repository.listPieces()];
+}
+
+async function keepSettings(repository) {
+  await repository.saveSettings(firstSettings('en'));
+  await repository.saveEntitlement({ isPro: true, expiresAt: NOW });
+  await repository.deletePracticeData();
+  return [await repository.loadSettings(), await repository.loadEntitlement()];
+}
+
+// Newer releases of SQLite add fractions more exactly.
+function roughly(_, value) {
+  return typeof value === 'number' ? Number(value.toFixed(6)) : value;
+}
+
+async function runEverything(database) {
+  const repository = await openRepository(await database);
+  const names = Object.keys(repository);
+  names.forEach((name) => jest.spyOn(repository, name));
+  const answers = [
+    await keepHistory(repository),
+    await keepPiece(repository),
+    await keepSettings(repository),
+  ];
+  return {
+    answers: JSON.parse(JSON.stringify(answers, roughly)),
+    untried: names.filter((name) => repository[name].mock.calls.length === 0),
+  };
+}
+
+test('the whole repository works on Android’s old SQLite, which binds text', async () => {
+  startPhone('android');
+  const android = await runEverything(require('./database').openDatabase());
+
+  expect(android.untried).toEqual([]);
+  expect(android).toEqual(await runEverything(openInMemory()));
+});
