@@ -113,6 +113,18 @@ test('the player may take any time over the payment sheet', async () => {
   expect(await bought).toMatchObject({ isPro: true });
 });
 
+test('a check from before a purchase does not undo it', async () => {
+  const getPurchases = jest
+    .fn(async () => [PAID])
+    .mockImplementationOnce(() => after(500).then(() => []));
+  const { getEntitlement, purchase } = releaseBilling({ getPurchases });
+  const checked = getEntitlement();
+  await purchase('pro_monthly');
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(await checked).toEqual({ isPro: true, ...PAID });
+});
+
 test('a late approval reaches those still listening', async () => {
   const { onEntitlementChange, emit } = releaseBilling({}, [PAID]);
   const [staying, leaving] = [jest.fn(), jest.fn()];

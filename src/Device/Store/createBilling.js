@@ -39,6 +39,9 @@ function entitlementFrom(purchases) {
  * answers, never a sheet that waits for the player.
  */
 export function createBilling(store) {
+  let askedCount = 0;
+  let newest = { turn: 0 };
+
   /** @returns {Promise<{productId, title, price, period}[]>} Never empty. */
   async function getProducts() {
     const ids = PRODUCTS.map(({ productId }) => productId);
@@ -53,8 +56,15 @@ export function createBilling(store) {
     return products;
   }
 
+  // A closing payment sheet brings the app to the front, which starts a check
+  // of its own. If that answers last, it must not take PRO away again.
   async function getEntitlement() {
-    return entitlementFrom(await inTime(store.getPurchases()));
+    const turn = ++askedCount;
+    const purchases = await inTime(store.getPurchases());
+    if (turn > newest.turn) {
+      newest = { turn, purchases };
+    }
+    return entitlementFrom(newest.purchases);
   }
 
   async function purchase(productId) {
