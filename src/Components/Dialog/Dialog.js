@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, themedStyles } from '../../Theme';
 import Button from '../Button';
@@ -12,7 +13,6 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     flexGrow: 1,
     justifyContent: 'center',
-    padding: GUTTER,
   },
   card: { gap: 12, maxWidth: 400, width: '100%' },
 }));
@@ -32,16 +32,24 @@ export default function Dialog({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  // A modal covers the whole screen, notch and home bar included.
+  const clearance = {
+    paddingTop: GUTTER + insets.top,
+    paddingBottom: GUTTER + insets.bottom,
+    paddingLeft: GUTTER + insets.left,
+    paddingRight: GUTTER + insets.right,
+  };
   return (
     <Modal
       transparent
       aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
-          contentContainerStyle={styles.centre}
+          contentContainerStyle={[styles.centre, clearance]}
           keyboardShouldPersistTaps="handled"
         >
           <Card style={styles.card}>

@@ -1,4 +1,5 @@
-import { StyleSheet, Text } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, Text } from 'react-native';
 
 import { TYPE, useTheme } from '../../Theme';
 
@@ -13,8 +14,20 @@ const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
 });
 
+/** A browser reads an alert out by itself. A phone must be told to. */
+function AlertText(props) {
+  useEffect(
+    function announce() {
+      AccessibilityInfo.announceForAccessibility(props.children);
+    },
+    [props.children],
+  );
+  return <Text {...props} />;
+}
+
 /**
- * All of the app's text. Other props go to `Text`.
+ * All of the app's text. Other props go to `Text`. With the role 'alert', its
+ * child must be one string.
  * @param {'display'|'title'|'heading'|'body'|'caption'} [props.variant]
  * @param {string} [props.color] The name of a theme colour.
  */
@@ -27,8 +40,9 @@ export default function Label({
   ...rest
 }) {
   const { colors } = useTheme();
+  const Words = rest.role === 'alert' ? AlertText : Text;
   return (
-    <Text
+    <Words
       maxFontSizeMultiplier={TYPE[variant].maxScale}
       style={[
         styles[variant],

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRecoilState } from 'recoil';
 
@@ -43,10 +43,7 @@ export default function Toast() {
   const [toast, setToast] = useRecoilState(toastState);
 
   useEffect(
-    function announceAndExpire() {
-      if (toast) {
-        AccessibilityInfo.announceForAccessibility(toast.message);
-      }
+    function expire() {
       if (toast && !toast.action) {
         const timer = setTimeout(() => setToast(null), SHOWN_MS);
         return () => clearTimeout(timer);

@@ -85,6 +85,8 @@ export default function NumberRow({
             selectTextOnFocus
             label={label}
             accessibilityHint={unit}
+            // iOS's key above the number pad is otherwise always in English.
+            inputAccessoryViewButtonLabel={t('common.done')}
             inputMode={isWhole ? 'numeric' : 'decimal'}
             style={[styles.field, { width }]}
             value={draft.text ?? format.exact(value)}

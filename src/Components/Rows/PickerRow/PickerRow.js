@@ -33,10 +33,17 @@ export default function PickerRow({ label, detail, options, value, onChange }) {
   );
   const chosen = options.find((option) => option.value === value);
 
+  // Android also reports the current choice tapped again, and -1 for none.
+  function choose(_, index) {
+    if (offered[index] && offered[index] !== chosen) {
+      onChange(offered[index].value);
+    }
+  }
+
   const pickerProps = {
     accessibilityLabel: label,
     selectedValue: String(value),
-    onValueChange: (_, index) => onChange(offered[index].value),
+    onValueChange: choose,
     children: offered.map((option) => (
       <Picker.Item
         key={String(option.value)}

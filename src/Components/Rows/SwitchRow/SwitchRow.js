@@ -16,7 +16,8 @@ export default function SwitchRow({
   return (
     <TextRow label={label} detail={detail}>
       <Switch
-        aria-label={label}
+        // A phone's switch ignores `aria-label`.
+        accessibilityLabel={label}
         accessibilityHint={detail}
         disabled={disabled}
         hitSlop={12}
