@@ -10,11 +10,13 @@ const OPTIONS = {
   parseTagValue: false,
   // Also turns on numeric references such as &#233;.
   htmlEntities: true,
+  // For each slice, so that entities can't even double a file.
+  processEntities: { maxExpandedLength: 2048 },
   // Spares the parser a path string for every tag.
   jPath: false,
 };
 
-const COMMENT = /<!--[^]*?-->/g;
+const COMMENT = /<!--[^]*?(?:-->|$)/g;
 const GENERAL_ENTITY = /<!ENTITY\s+([^\s%]+)\s+(?:"([^"]*)"|'([^']*)')?/g;
 const PREDEFINED = ['amp', 'lt', 'gt', 'quot', 'apos'];
 const MAX_ENTITIES = 64;

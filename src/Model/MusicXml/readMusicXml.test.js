@@ -113,6 +113,13 @@ test.each([
   ['entities', withDoctype('<!ENTITY a "ha"><!ENTITY b "&a;&a;">')],
   ['entities', withDoctype('<!ENTITY part SYSTEM "part.xml">')],
   ['entities', withDoctype(`<!ENTITY a "${'ha'.repeat(500)}">`)],
+  [
+    'malformed',
+    withDoctype(
+      `<!ENTITY a "${'ha'.repeat(100)}">`,
+      DUO.replace('deux', '&a;'.repeat(100)),
+    ),
+  ],
   ['notMusicXml', '<html><body>Not found</html>'],
   ['notMusicXml', '%PDF-1.7'],
   ['noParts', score({})],

@@ -17,6 +17,9 @@ const STEPS = new Map([
   ['B', { semitones: 11, fifths: 5 }],
 ]);
 
+// MusicXML lets sixteen slurs be open at once.
+const SLUR_NUMBERS = 0xf;
+
 // B9, the top of MusicXML's octaves.
 const HIGHEST_MIDI = 131;
 
@@ -61,7 +64,7 @@ export function readMarks(note) {
       marks.tieStop ||= type === 'stop';
     } else if (element.slur) {
       const type = attributeOf(element, 'type');
-      const number = attributeOf(element, 'number') ?? '1';
+      const number = (attributeOf(element, 'number') ?? 1) & SLUR_NUMBERS;
       if (type === 'start') {
         marks.slurStarts.push(number);
       } else if (type === 'stop') {

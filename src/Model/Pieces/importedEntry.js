@@ -10,6 +10,10 @@ const ASSUMED_BPM = 100;
 // What notation programs put in when the user gives no title.
 const NO_TITLE = /^(untitled( score)?|title)?$/i;
 
+function shortened(text) {
+  return [...text].slice(0, MAX_TITLE_LENGTH).join('');
+}
+
 /** A rough guide, from how fast the notes of the player's line go by. */
 function difficultyOf(piece, instrument) {
   const line = likeliestLine(linesFor(piece, instrument), instrument);
@@ -35,8 +39,8 @@ export function importedEntry(piece, fileName, instrument) {
     ? fileName.replace(/(.)\.[^.]*$/, '$1')
     : piece.title;
   return {
-    title: [...title].slice(0, MAX_TITLE_LENGTH).join(''),
-    composer: piece.composer,
+    title: shortened(title),
+    composer: shortened(piece.composer),
     instrumentKinds,
     difficulty: difficultyOf(piece, instrument),
     parts: piece.parts.map(({ partId, name }) => ({ partId, name })),

@@ -50,6 +50,7 @@ function useLibraryChange(mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
+    gcTime: 0,
     onSettled: () => refreshPieces(queryClient),
   });
 }
