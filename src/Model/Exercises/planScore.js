@@ -57,29 +57,26 @@ function strokesOf(bars) {
   const strokes = [];
   let last = null;
   let isTied = false;
-  for (const bar of bars) {
-    for (const event of bar.events) {
-      const midis = event.pitches.map(midiOf);
-      const isSounding =
-        last !== null && midis.every((midi) => last.midis.includes(midi));
-      if (midis.length === 0) {
-        last = null;
-      } else if (isTied && isSounding && midis.length === last.midis.length) {
-        last.events.push(event);
-        last.end = event.start + event.duration;
-      } else {
-        last = {
-          midis,
-          events: [event],
-          start: event.start,
-          end: event.start + event.duration,
-          isRepeat: isSounding && (isTied || Boolean(event.slurred)),
-        };
-        strokes.push(last);
-      }
-      isTied = Boolean(event.tie) && !event.grace;
+  function add(event) {
+    const { pitches, start, duration } = event;
+    const midis = pitches.map(midiOf);
+    const isHeld =
+      last !== null &&
+      (isTied || Boolean(event.slurred)) &&
+      midis.every((midi) => last.midis.includes(midi));
+    if (midis.length === 0) {
+      last = null;
+    } else if (isTied && isHeld && midis.length === last.midis.length) {
+      last.events.push(event);
+      last.end = start + duration;
+    } else {
+      const end = start + duration;
+      last = { midis, events: [event], start, end, isRepeat: isHeld };
+      strokes.push(last);
     }
+    isTied = Boolean(event.tie) && !event.grace;
   }
+  bars.forEach(({ events }) => events.forEach(add));
   return strokes;
 }
 
@@ -88,14 +85,13 @@ function addFingering(strokes, { instrument, level }, { type, params }) {
   // A beginner knows one position, but a scale may teach its usual shifts.
   const avoidShifts = level === 'beginner' && type !== 'scale';
   const options = { position: params.position, avoidShifts };
-  const firstEvents = strokes
-    .filter(({ midis }) => midis.length === 1)
-    .map(({ events }) => events[0]);
-  const spellings = firstEvents.map(({ pitches }) => pitches[0]);
+  const singles = strokes.filter(({ midis }) => midis.length === 1);
+  const spellings = singles.map(({ events }) => events[0].pitches[0]);
   fingerLine(instrument, spellings, options).forEach((place, index) => {
-    firstEvents[index].string = place?.string;
-    firstEvents[index].finger = place?.finger;
-    firstEvents[index].shifted = place?.shifted;
+    const event = singles[index].events[0];
+    event.string = place?.string;
+    event.finger = place?.finger;
+    event.shifted = place?.shifted;
   });
 }
 

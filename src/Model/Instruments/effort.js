@@ -5,7 +5,6 @@ import { FIRST_POSITION } from './positions.js';
 
 // Looked up once: these run for every pair of placements.
 const { abs, floor, max } = Math;
-const IMPOSSIBLE = Infinity;
 
 /**
  * What it costs to play a note in a given way, for a player whose hand belongs
@@ -107,8 +106,13 @@ function handEffort(weights, from, to) {
       reshapeEffort(weights, from, to) + sameFingerEffort(weights, from, to)
     );
   }
-  // The hand moves during an open string, not before it.
-  return to.finger === 0 ? IMPOSSIBLE : shiftEffort(weights, from, to);
+  return shiftEffort(weights, from, to);
+}
+
+/** What the cheapest imaginable shift from a placement costs. */
+export function leastShiftEffort(instrument, from) {
+  const weights = EFFORT_WEIGHTS[instrument];
+  return from.finger === 0 ? weights.shiftOverOpenString : weights.shift;
 }
 
 /** What it costs to go from one placement to the next. */

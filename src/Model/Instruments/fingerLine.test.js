@@ -52,3 +52,19 @@ test('passes over notes outside the range', () => {
   expect(fingerLine('violin', ['C3'])).toEqual([null]);
   expect(fingerLine('violin', [])).toEqual([]);
 });
+
+test.each([
+  ['violin', 'G3'],
+  ['cello', 'C2'],
+  ['doubleBass', 'G1'],
+  ['guitar', 'G2'],
+])('a very long %s line needs few more shifts', (instrument, tonic) => {
+  const shape = { mode: 'major', octaves: 2, direction: 'upDown' };
+  const scale = scaleFrom(tonic, shape);
+  const shiftsIn = (notes) =>
+    fingerLine(instrument, notes).filter(({ shifted }) => shifted).length;
+  const repeats = 100;
+  expect(shiftsIn(Array(repeats).fill(scale).flat())).toBeLessThanOrEqual(
+    repeats * (shiftsIn(scale) + 1),
+  );
+});

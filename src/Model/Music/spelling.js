@@ -3,9 +3,15 @@ import { Note } from 'tonal';
 // A spelling is a sounding pitch as tonal writes it: 'F#4', 'Bb3', 'F##4'.
 // The octave follows the letter, so B#3 and C4 are the same sound.
 
+// A piece asks for the same few dozen thousands of times.
+const MIDI_OF = new Map();
+
 /** The MIDI number of a spelling. */
 export function midiOf(spelling) {
-  return Note.get(spelling).height;
+  if (!MIDI_OF.has(spelling)) {
+    MIDI_OF.set(spelling, Note.get(spelling).height);
+  }
+  return MIDI_OF.get(spelling);
 }
 
 /** The line or space of a spelling, in letter steps above C0. */

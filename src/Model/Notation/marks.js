@@ -1,12 +1,12 @@
 // What is drawn around the notes: signs, ties, fingers and tuplet numbers.
 import { Flow, Glyph } from 'vexflow/bravura';
 
+import { THUMB } from '../Instruments/hands.js';
 import { FINGER_HEIGHT, NUMBER_GAP, TUPLET_HEIGHT } from './heights.js';
 import { numeral } from './signs.js';
 import { headWidth } from './spacing.js';
 import { DOWN, SPACE } from './units.js';
 
-const THUMB = 5;
 const DIGIT_HEIGHT = 2 * SPACE;
 const TIE = { gap: 1.5, offset: 5, minBow: 6, maxBow: 13, thickness: 4 };
 const BRACKET = { hook: 5, overhang: 2, gap: 9 };
