@@ -1,11 +1,10 @@
-import { HANDS } from '../Instruments/hands.js';
 import { INSTRUMENTS } from '../Instruments/instruments.js';
 import { LEVELS } from '../Instruments/levels.js';
-import { FIRST_POSITION } from '../Instruments/positions.js';
 import { keyInMode, MODES } from '../Music/keys.js';
 import { notesOfKey } from '../Music/scales.js';
 import { midiOf } from '../Music/spelling.js';
 import { optionsWhere } from './options.js';
+import { usualRange } from './usualRange.js';
 
 /** Melodic minor is left out, as it only exists as a run up or down. */
 export const RANDOM_MODES = MODES.filter((mode) => mode !== 'melodicMinor');
@@ -21,25 +20,10 @@ export function freshSeed(previous) {
   return seed === previous ? freshSeed(previous) : seed;
 }
 
-/** Beginners stay in first position, which ends early on the bass. */
-function usualTop(instrument, level) {
-  const { strings, tops } = INSTRUMENTS[instrument];
-  if (level !== 'beginner') {
-    return tops[level];
-  }
-  const { reaches } = HANDS[instrument].find(
-    ({ position }) => position === FIRST_POSITION,
-  );
-  const lastStop = Math.max(...reaches.map(({ stop }) => stop));
-  return Math.min(tops.beginner, strings[strings.length - 1] + lastStop);
-}
-
-function defaultChoices({ instrument, level, defaultBpm }) {
+function defaultChoices({ level, defaultBpm }) {
   return {
     key: 'C',
     mode: 'major',
-    low: INSTRUMENTS[instrument].low,
-    high: usualTop(instrument, level),
     count: 16,
     seed: freshSeed(),
     bpm: defaultBpm,
@@ -66,14 +50,15 @@ export function randomSetup(settings, choices = {}) {
   const { low: lowest, high: highest } = INSTRUMENTS[instrument];
   const spellings = notesOfKey({ key, mode, low: lowest, high: highest });
   const midis = spellings.map(midiOf);
+  const range = { ...usualRange(settings, spellings), ...choices };
 
   const gap = FEWEST_PITCHES - 1;
   const lowIndex = Math.min(
-    midis.filter((midi) => midi < wanted.low).length,
+    midis.filter((midi) => midi < range.low).length,
     midis.length - FEWEST_PITCHES,
   );
   const highIndex = Math.max(
-    midis.filter((midi) => midi <= wanted.high).length - 1,
+    midis.filter((midi) => midi <= range.high).length - 1,
     lowIndex + gap,
   );
   const notesWhere = (isPossible) =>

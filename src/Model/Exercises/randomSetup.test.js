@@ -71,16 +71,29 @@ test('any choices give notes in the key and range, within the level’s leaps', 
   );
 });
 
-test.each(['violin', 'viola', 'cello', 'doubleBass', 'guitar'])(
-  'a %s beginner never shifts in G or D major',
+test.each(Object.keys(INSTRUMENTS))(
+  'a %s beginner never shifts in a key of up to four sharps or flats',
   (instrument) => {
-    for (let seed = 0; seed < 40; seed++) {
-      const key = seed % 2 ? 'G' : 'D';
-      const { notes } = plan(instrument, 'beginner', { key, seed });
-      expect(notes.filter(({ shifted }) => shifted)).toEqual([]);
+    for (const key of 'C G D A E F Bb Eb Ab'.split(' ')) {
+      for (let seed = 0; seed < 10; seed++) {
+        const { notes } = plan(instrument, 'beginner', { key, seed });
+        expect([key, notes.filter(({ shifted }) => shifted)]).toEqual([
+          key,
+          [],
+        ]);
+      }
     }
   },
 );
+
+test.each([
+  ['C', 31, 47],
+  ['D', 28, 47],
+  ['F', 28, 46],
+])('a bass beginner’s %s major runs from %d to %d', (key, low, high) => {
+  const { exercise } = plan('doubleBass', 'beginner', { key });
+  expect(exercise.params).toMatchObject({ low, high });
+});
 
 test('melodies run from tonic to tonic and mostly turn back after a leap', () => {
   let leaps = 0;
