@@ -6,6 +6,7 @@ import Page from '../Page';
 import Rows from '../Rows';
 import StartButton from '../StartButton';
 import Preview from './Components/Preview';
+import { useGroupCount } from './utils/useGroupCount';
 
 /**
  * The frame of the scale and random-note setup screens: the exercise in
@@ -24,14 +25,19 @@ export default function ExerciseSetup({ exercise, options, choose, groupsOf }) {
   const previewed = useDeferredValue(exercise);
   const plan = useMemo(() => planExercise(previewed), [previewed]);
 
+  const groupCount = useGroupCount();
+
   const { instrument, params } = exercise;
   const { language } = i18n;
-  const groups = groupsOf({ instrument, params, options, choose, t, language });
+  const groups =
+    groupCount > 0
+      ? groupsOf({ instrument, params, options, choose, t, language })
+      : [];
 
   return (
     <Page footer={<StartButton exercise={exercise} plan={plan} />}>
       <Preview plan={plan} />
-      {groups.map((group) => (
+      {groups.slice(0, groupCount).map((group) => (
         <Rows key={group.title} {...group} />
       ))}
     </Page>

@@ -46,9 +46,17 @@ test('starts from the default tempo, and saves what is changed', async () => {
   await tap('3 clicks per beat', 'radio');
 
   const { choices } = await repository.loadSettings();
-  expect(Object.values(choices)).toEqual([
-    { bpm: 240, beatsPerBar: 12, accent: false, subdivision: 3 },
-  ]);
+  expect(choices).toEqual({
+    metronome: { bpm: 240, beatsPerBar: 12, accent: false, subdivision: 3 },
+  });
+});
+
+test('keeps its values whoever is playing', async () => {
+  const choices = { metronome: { bpm: 52 } };
+  await renderScreen(Metronome, {
+    settings: { instrument: 'cello', level: 'advanced', choices },
+  });
+  expect(screen.getByLabelText('Tempo')).toHaveDisplayValue('52');
 });
 
 test('refuses a bar of more than twelve beats', async () => {

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import ExerciseSetup from '../../Components/ExerciseSetup';
 import { freshSeed, randomSetup } from '../../Model/Exercises/randomSetup';
 import { useSettings } from '../../State/settings';
-import { useChoices } from '../../State/Setup/useChoices';
+import { useSetupChoices } from '../../State/Setup/useChoices';
 import { randomGroups } from './utils/randomGroups';
 
 /**
@@ -12,7 +12,7 @@ import { randomGroups } from './utils/randomGroups';
  */
 export default function RandomSetup() {
   const { instrument, level, defaultBpm } = useSettings();
-  const [choices, choose] = useChoices('random');
+  const [choices, choose] = useSetupChoices('random');
   const [seed, setSeed] = useState(freshSeed);
   const setup = useMemo(
     () => randomSetup({ instrument, level, defaultBpm }, { seed, ...choices }),

@@ -49,7 +49,7 @@ test('chromatic notes have no key', async () => {
   await open();
   await pick('Mode', 'Chromatic');
   expect(screen.getByText('Chromatic random notes')).toBeOnTheScreen();
-  expect(screen.queryByText('Key')).toBeNull();
+  expect(screen.getByText('Chromatic notes have no key.')).toBeDisabled();
 });
 
 test('refuses a count outside 8 to 64', async () => {

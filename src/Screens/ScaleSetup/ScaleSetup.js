@@ -3,13 +3,13 @@ import { useMemo } from 'react';
 import ExerciseSetup from '../../Components/ExerciseSetup';
 import { scaleSetup } from '../../Model/Exercises/scaleSetup';
 import { useSettings } from '../../State/settings';
-import { useChoices } from '../../State/Setup/useChoices';
+import { useSetupChoices } from '../../State/Setup/useChoices';
 import { scaleGroups } from './utils/scaleGroups';
 
 /** Chooses a scale and starts it. */
 export default function ScaleSetup() {
   const { instrument, level, defaultBpm } = useSettings();
-  const [choices, choose] = useChoices('scale');
+  const [choices, choose] = useSetupChoices('scale');
   const setup = useMemo(
     () => scaleSetup({ instrument, level, defaultBpm }, choices),
     [instrument, level, defaultBpm, choices],

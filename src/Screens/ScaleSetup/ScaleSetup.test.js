@@ -18,6 +18,14 @@ test('one tap starts a beginner on C major, waiting for each note', async () => 
   });
 });
 
+test('waiting shows the fields of a tempo disabled, and says why', async () => {
+  await open();
+  for (const text of ['Metronome', '60 BPM', 'Quarter notes']) {
+    expect(screen.getByText(text)).toBeDisabled();
+  }
+  expect(screen.getByText(/^Turn off “Wait for me”/)).toBeOnTheScreen();
+});
+
 test('every field reaches the exercise', async () => {
   const { route } = await open();
   await pick('Key', 'A');

@@ -1,4 +1,4 @@
-import { useSettings, useUpdateSettings } from '../settings';
+import { useSetting, useUpdateSettings } from '../settings';
 
 const NO_CHOICES = {};
 
@@ -9,18 +9,16 @@ function withoutNulls(values) {
 }
 
 /**
- * What the player has chosen on a form. Each instrument and level
- * keeps its own choices, so one pupil doesn't inherit another's, and a field
- * that was never touched goes on following the settings.
+ * What has been chosen on a form. A field that was never touched goes on
+ * following the settings.
  *
- * @param {string} type Names the form, such as 'scale' or 'metronome'.
+ * @param {string} form Its name among the saved choices.
  * @returns {[object, (change: object) => void]} A field set to null is
  *   forgotten.
  */
-export function useChoices(type) {
-  const { instrument, level, choices } = useSettings();
+export function useChoices(form) {
+  const choices = useSetting('choices');
   const updateSettings = useUpdateSettings();
-  const form = `${type}.${instrument}.${level}`;
 
   function choose(change) {
     updateSettings((settings) => ({
@@ -32,4 +30,16 @@ export function useChoices(type) {
   }
 
   return [choices[form] ?? NO_CHOICES, choose];
+}
+
+/**
+ * The choices of an exercise's setup. Each instrument and level keeps its own,
+ * so one pupil doesn't inherit another's.
+ *
+ * @param {'scale'|'random'} type
+ */
+export function useSetupChoices(type) {
+  const instrument = useSetting('instrument');
+  const level = useSetting('level');
+  return useChoices(`${type}.${instrument}.${level}`);
 }

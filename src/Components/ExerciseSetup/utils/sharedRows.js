@@ -34,6 +34,24 @@ export function labelled(options, labelOf) {
   }));
 }
 
+/** A row that has no effect at present: in its place, but grey and fixed. */
+export function disabledRow({ id, label }, value, reason) {
+  return {
+    kind: 'text',
+    id,
+    label,
+    value,
+    detail: reason,
+    color: 'secondaryText',
+    accessible: true,
+    'aria-disabled': true,
+  };
+}
+
+function chosenLabel({ options, value }) {
+  return options.find((option) => option.value === value).label;
+}
+
 export function keyRow(form) {
   return {
     kind: 'picker',
@@ -70,18 +88,11 @@ export function paceGroup(form, timed = { rows: [] }) {
     value: isWaiting,
     onChange: (isOn) => choose({ pacing: isOn ? 'waiting' : 'timed' }),
   };
-  if (isWaiting) {
-    return {
-      title: t('setup.pace'),
-      note: t('setup.waitingNote'),
-      rows: [waiting],
-    };
-  }
-
+  const unit = t('common.units.bpm');
   const tempo = {
     kind: 'number',
     ...field(form, 'bpm', t('common.tempo')),
-    unit: t('common.units.bpm'),
+    unit,
     limit: LIMITS.bpm,
   };
   const metronome = {
@@ -89,9 +100,16 @@ export function paceGroup(form, timed = { rows: [] }) {
     ...field(form, 'metronome'),
     detail: params.metronome ? undefined : t('setup.countInOnly'),
   };
+  const rows = isWaiting
+    ? [
+        disabledRow(metronome, t('setup.off')),
+        disabledRow(tempo, `${params.bpm} ${unit}`),
+        ...timed.rows.map((row) => disabledRow(row, chosenLabel(row))),
+      ]
+    : [metronome, tempo, ...timed.rows];
   return {
     title: t('setup.pace'),
-    note: timed.note,
-    rows: [waiting, metronome, tempo, ...timed.rows],
+    note: isWaiting ? t('setup.waitingNote') : timed.note,
+    rows: [waiting, ...rows],
   };
 }

@@ -1,4 +1,5 @@
 import {
+  disabledRow,
   field,
   keyRow,
   labelled,
@@ -41,7 +42,9 @@ export function randomGroups(form, drawSeed) {
       title: t('setup.notes'),
       rows: [
         seedRow(form, drawSeed),
-        params.mode !== 'chromatic' && keyRow(form),
+        params.mode === 'chromatic'
+          ? disabledRow(keyRow(form), undefined, t('setup.reasons.noKey'))
+          : keyRow(form),
         modeRow(form, RANDOM_MODES),
         { kind: 'number', ...field(form, 'count'), limit: NOTE_COUNT },
       ],
