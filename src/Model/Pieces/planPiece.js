@@ -29,9 +29,11 @@ function accompanimentOf(piece, line, { first, bars }) {
     .sort((a, b) => a.start - b.start);
 }
 
-function entryBar(piece, { partId, staff }) {
+/** The indexes of the bars with a line's first and last note. */
+function extentOf(piece, { partId, staff }) {
   const { notes } = piece.parts.find((part) => part.partId === partId);
-  return notes.find((note) => note.staff === staff).bar;
+  const own = notes.filter((note) => note.staff === staff);
+  return { entry: own[0].bar, close: own[own.length - 1].bar };
 }
 
 /**
@@ -53,8 +55,9 @@ export function pieceExercise(piece, type, instrument, choices = {}) {
   if (!line) {
     return null;
   }
+  const { entry, close } = extentOf(piece, line);
   // Nobody wants to count rests alone.
-  const first = type === 'piece' ? entryBar(piece, line) : 0;
+  const first = type === 'piece' ? entry : 0;
   const bars = sharedBars(piece).slice(first, first + FIRST_BARS_OFFERED);
   const {
     barFrom = bars[0].number,
@@ -73,6 +76,8 @@ export function pieceExercise(piece, type, instrument, choices = {}) {
       staff: line.staff,
       barFrom,
       barTo,
+      // Only the whole of a line can set the piece's best score.
+      isWhole: range.first <= entry && close < range.first + range.bars.length,
       tempoPct,
       bpm: Math.round(scaledTempos(piece, range, tempoPct)[0].bpm),
       metronome,

@@ -104,6 +104,19 @@ test('alone, a player starts at their entry; in the orchestra, at bar 1', async 
   );
 });
 
+test.each([
+  [2, 3, true],
+  [3, 4, false],
+  [1, 2, false],
+])('bars %i to %i cover all notes: %s', async (barFrom, barTo, isWhole) => {
+  const rest = note(null, 48);
+  const plan = await planOf(
+    { Violin: [rest, BAR, BAR, rest] },
+    { barFrom, barTo },
+  );
+  expect(plan.exercise.params.isWhole).toBe(isWhole);
+});
+
 test('the orchestra plays the other parts, lined up bar by bar', async () => {
   const plan = await planOf(
     {

@@ -51,7 +51,8 @@ export default function PieceSetup({ navigation, route }) {
     return (
       <Page>
         <ActivityIndicator
-          aria-label={t('pieces.opening')}
+          accessible
+          accessibilityLabel={t('pieces.opening')}
           color={colors.accent}
           style={styles.spinner}
         />

@@ -91,11 +91,11 @@ export default function ImportCard({ onImported }) {
     <>
       <Rows rows={[action]} />
       {failure && (
-        <Card role="alert" aria-live="assertive">
+        <Card>
           <Label bold color="off">
             {t('pieces.unreadable')}
           </Label>
-          <Label>{t(`pieces.causes.${failure}`)}</Label>
+          <Label role="alert">{t(`pieces.causes.${failure}`)}</Label>
           <Button kind="plain" label={t('common.close')} onPress={dismiss} />
         </Card>
       )}
