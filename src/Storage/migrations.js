@@ -62,7 +62,7 @@ export const MIGRATIONS = [
       type TEXT NOT NULL,
       params TEXT NOT NULL,
       music_key TEXT,
-      piece_id TEXT,
+      whole_piece_id TEXT,
       level TEXT NOT NULL,
       reference_hz REAL NOT NULL,
       tolerance_cents INTEGER NOT NULL,
@@ -74,16 +74,17 @@ export const MIGRATIONS = [
       in_tune_count INTEGER,
       accuracy_pct REAL,
       mean_abs_cents REAL,
-      rhythm_pct REAL
+      rhythm_pct REAL,
+      digest TEXT
     )`,
     'CREATE INDEX session_by_time ON session (profile_id, started_at, id, type)',
     'CREATE INDEX session_by_exercise ON session (exercise_id, started_at)',
     `CREATE INDEX session_by_day ON session
       (profile_id, day, type, state, duration_sec, accuracy_pct, mean_abs_cents)`,
     `CREATE INDEX session_by_key ON session
-      (profile_id, music_key, day, type, note_count, in_tune_count)`,
+      (profile_id, music_key, day, type, mean_abs_cents, note_count, in_tune_count)`,
     `CREATE INDEX session_by_piece ON session
-      (state, profile_id, piece_id, accuracy_pct)`,
+      (state, profile_id, whole_piece_id, accuracy_pct)`,
     `CREATE TABLE note_result (
       session_id TEXT NOT NULL,
       note_index INTEGER NOT NULL,

@@ -1,4 +1,4 @@
-import { FINISHED } from './sql.js';
+import { HEARD } from './sql.js';
 
 /** Stands for "no string" where a key can't be null. */
 export const NO_STRING = -1;
@@ -25,7 +25,7 @@ function shiftTotals(sessionId, operator) {
      FROM (
        SELECT s.profile_id AS profile_id, s.type AS type, ${NOTE_SUMS}
        FROM session s JOIN note_result n ON n.session_id = s.id
-       WHERE s.id = ? AND ${FINISHED}
+       WHERE s.id = ? AND ${HEARD}
        GROUP BY n.spelling, n.string
      ) part
      LEFT JOIN note_total total
@@ -35,7 +35,7 @@ function shiftTotals(sessionId, operator) {
   ];
 }
 
-/** Adds a stored session's notes to the all-time totals, if it is finished. */
+/** Adds a stored session's notes to the all-time totals, if any was heard. */
 export function addToTotals(sessionId) {
   return shiftTotals(sessionId, '+');
 }

@@ -88,12 +88,13 @@ export function pieceStore(database) {
       ]);
     },
 
-    /** Best accuracy in % of the completed sessions, by piece id. */
+    /** Best accuracy in % of the completed runs of a whole part, by piece id. */
     async bestScores(instrument) {
       const rows = await database.query(
-        `SELECT piece_id AS id, MAX(accuracy_pct) AS best FROM session
-         WHERE state = 'completed' AND profile_id = ? AND piece_id IS NOT NULL
-         GROUP BY piece_id`,
+        `SELECT whole_piece_id AS id, MAX(accuracy_pct) AS best FROM session
+         WHERE state = 'completed' AND profile_id = ?
+           AND whole_piece_id IS NOT NULL
+         GROUP BY whole_piece_id`,
         [instrument],
       );
       return Object.fromEntries(rows.map(({ id, best }) => [id, best]));

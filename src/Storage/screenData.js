@@ -19,31 +19,31 @@ export async function loadHome(repository, instrument, today) {
     repository.lastSession(instrument),
     repository.keyTotals({ instrument, fromDay: firstDayOf('month', today) }),
   ]);
-  const [last, earlierNotes] = newest
+  const [last, earlier] = newest
     ? await Promise.all([
         repository.getSession(newest.id),
-        repository.notesBefore(newest),
+        repository.digestsBefore(newest),
       ])
     : [null];
   return {
     today,
     last,
-    finding: last && findingFor(last, earlierNotes),
+    finding: last && findingFor(last, earlier),
     weakKeys: weakest(keyTotals),
   };
 }
 
 /** A result set against the sessions before it. */
 export async function loadReview(repository, result) {
-  const [trend, earlierNotes] = await Promise.all([
+  const [trend, earlier] = await Promise.all([
     repository.trendBefore(result),
-    repository.notesBefore(result),
+    repository.digestsBefore(result),
   ]);
   return {
     result,
     trend,
-    finding: findingFor(result, earlierNotes),
-    drill: drillOutcome(result, earlierNotes),
+    finding: findingFor(result, earlier),
+    drill: drillOutcome(result, earlier),
   };
 }
 
@@ -66,6 +66,7 @@ export async function loadProgress(repository, choice, today) {
     ]);
   return {
     ...choice,
+    today,
     hasSessions: last !== null,
     daysInARow,
     ...summarisePeriod(dayTotals, period, today),

@@ -1,12 +1,13 @@
 import { exerciseIdentity } from '../Model/Exercises/exerciseIdentity.js';
 import { DAY_MS } from '../Model/Statistics/days.js';
-import { allOf, FINISHED, INTEGER } from './sql.js';
+import { unpackDigest } from './digestText.js';
+import { allOf, FINISHED, HEARD, INTEGER } from './sql.js';
 
 export const PAGE_SIZE = 30;
 const TREND_LENGTH = 5;
 
 // Advice looks this far back, so that a habit that is gone is soon forgotten.
-export const RECENT = { sessions: 20, days: 30, notes: 500 };
+const RECENT = { sessions: 20, days: 30 };
 
 const SELECT_SESSION = `
   SELECT id, type, profile_id AS instrument, params, level,
@@ -17,6 +18,7 @@ const SELECT_SESSION = `
   FROM session`;
 
 const NOTE_COLUMNS = `
+  session_id || ':' || note_index AS id, session_id AS sessionId,
   note_index AS "index", target_midi AS targetMidi,
   target_onset_ms AS targetOnsetMs, spelling, string, finger, verdict,
   detected_hz AS detectedHz, cents_offset AS centsOffset,
@@ -116,26 +118,24 @@ export function sessionReader(database) {
     },
 
     /**
-     * The notes played on the instrument shortly before a session, oldest
-     * first, each with its `sessionId` and `day`.
+     * The digests of the sessions played on the instrument shortly before one,
+     * oldest first, each with its `day`.
      */
-    async notesBefore(session) {
+    async digestsBefore(session) {
       const [where, params] = allOf([
         ['profile_id = ?', session.exercise.instrument],
-        [FINISHED],
+        [HEARD],
         earlierThan(session),
         ...since(session.day - RECENT.days),
       ]);
-      const notes = await database.query(
-        `SELECT id AS sessionId, day, ${NOTE_COLUMNS}
-         FROM (
-           SELECT id, day, started_at FROM session INDEXED BY session_by_time
-           WHERE ${where} ${NEWEST_FIRST} LIMIT ${RECENT.sessions}
-         ) CROSS JOIN note_result ON session_id = id
-         ${NEWEST_FIRST}, note_index DESC LIMIT ${RECENT.notes}`,
+      const rows = await database.query(
+        `SELECT day, digest FROM session INDEXED BY session_by_time
+         WHERE ${where} ${NEWEST_FIRST} LIMIT ${RECENT.sessions}`,
         params,
       );
-      return notes.reverse();
+      return rows
+        .map(({ day, digest }) => ({ day, ...unpackDigest(digest) }))
+        .reverse();
     },
   };
 }

@@ -1,9 +1,10 @@
+import { digestOf } from '../Model/Statistics/digestOf.js';
 import {
   D_MAJOR,
   simulatedPlayer,
 } from '../Model/Statistics/testing/simulatedPlayer.js';
 import { openRepository } from './openRepository.js';
-import { PAGE_SIZE, RECENT } from './sessionReader.js';
+import { PAGE_SIZE } from './sessionReader.js';
 import { exerciseOf, resultOf } from './testing/practiceHistory.js';
 import { strictDatabase } from './testing/strictDatabase.js';
 
@@ -29,7 +30,9 @@ async function store(minute, more, exercise = SCALE, targets = D_MAJOR) {
 test('a session of 500 notes comes back as it was stored', async () => {
   const targets = Array.from({ length: 500 }, (_, i) => D_MAJOR[i % 8]);
   const result = await store(0, {}, SCALE, targets);
-  expect(await repository.getSession(result.id)).toMatchObject(result);
+  const stored = await repository.getSession(result.id);
+  expect(stored).toMatchObject(result);
+  expect(new Set(stored.notes.map(({ id }) => id)).size).toBe(500);
   expect(await repository.getSession('other')).toBeNull();
 });
 
@@ -62,21 +65,43 @@ test('the trend has the 5 completed sessions before, at any tempo', async () => 
   expect(trend.map(({ id }) => id)).toEqual(['m1', 'm2', 'm3', 'm4', 'faster']);
 });
 
-test('advice reads the latest notes of the last 30 days, oldest first', async () => {
-  const longAgo = await store(-40 * 24 * 60);
-  const first = await store(0);
-  expect(await repository.notesBefore(first)).toEqual([]);
-  await repository.deleteSession(longAgo.id);
+test('advice reads the last 20 sessions of 30 days, oldest first', async () => {
+  await store(-40 * 24 * 60);
+  expect(await repository.digestsBefore(await store(0))).toEqual([]);
 
-  const targets = Array.from({ length: 300 }, (_, i) => D_MAJOR[i % 8]);
-  await store(1, {}, SCALE, targets);
-  const latest = await store(2, {}, SCALE, targets);
-  const notes = await repository.notesBefore(await store(3));
-  expect(notes).toHaveLength(RECENT.notes);
-  expect(notes.slice(-300)).toMatchObject(latest.notes);
+  const results = [];
+  for (let minute = 1; minute <= 21; minute++) {
+    results.push(await store(minute));
+  }
+  const near = (value) => expect.closeTo(value, 0.99);
+  expect(await repository.digestsBefore(results.pop())).toEqual(
+    results.map(({ day, notes }) => {
+      const { tallies, runs } = digestOf(notes);
+      return {
+        day,
+        runs,
+        tallies: tallies.map((tally) => ({
+          ...tally,
+          sum: near(tally.sum),
+          squares: near(tally.squares),
+          distance: near(tally.distance),
+        })),
+      };
+    }),
+  );
 });
 
-test('a best score comes from completed sessions on the instrument', async () => {
+test('a session in which nothing was heard makes no note or key weak', async () => {
+  const { day } = await store(0, { notes: play(D_MAJOR, { slips: 1 }) });
+  for (const fromDay of [null, day]) {
+    const filter = { instrument: 'violin', fromDay };
+    expect(await repository.noteTotals(filter)).toEqual([]);
+    expect(await repository.keyTotals(filter)).toEqual([]);
+    expect(await repository.listSessions(filter)).toHaveLength(1);
+  }
+});
+
+test('a best score comes from completed runs of a whole part on the instrument', async () => {
   const piece = {
     type: 'piece',
     instrument: 'violin',
@@ -92,5 +117,10 @@ test('a best score comes from completed sessions on the instrument', async () =>
   await store(1, { notes: clean, state: 'aborted' }, piece);
   await store(2, { notes: clean }, { ...piece, instrument: 'viola' });
   await store(3);
+  await store(
+    4,
+    { notes: clean },
+    { ...piece, params: { pieceId: '7', isWhole: false } },
+  );
   expect(await repository.bestScores('violin')).toEqual({ 7: 50 });
 });

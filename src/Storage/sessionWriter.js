@@ -1,10 +1,12 @@
 import { exerciseIdentity } from '../Model/Exercises/exerciseIdentity.js';
 import { summarise } from '../Model/Scoring/summarise.js';
+import { digestOf } from '../Model/Statistics/digestOf.js';
 import {
   isWorthSaving,
   keyOf,
   leanOf,
 } from '../Model/Statistics/sessionRules.js';
+import { packDigest } from './digestText.js';
 import { addToTotals, takeFromTotals } from './noteTotals.js';
 import { readSession } from './sessionReader.js';
 import { putRows } from './sql.js';
@@ -34,8 +36,11 @@ function putNotes(sessionId, notes) {
   return putRows('note_result', rows);
 }
 
-function putSession(session, figures) {
+/** @param [notes] all of them, once the session has ended */
+function putSession(session, notes) {
   const { exercise } = session;
+  const { pieceId, isWhole = true } = exercise.params;
+  const figures = notes && summarise(notes);
   const exerciseId = exerciseIdentity(exercise);
   const params = JSON.stringify(exercise.params);
   return [
@@ -48,7 +53,7 @@ function putSession(session, figures) {
         type: exercise.type,
         params,
         music_key: keyOf(exercise),
-        piece_id: exercise.params.pieceId,
+        whole_piece_id: isWhole ? pieceId : null,
         level: session.level,
         reference_hz: session.referenceHz,
         tolerance_cents: session.toleranceCents,
@@ -61,6 +66,7 @@ function putSession(session, figures) {
         accuracy_pct: figures?.accuracyPct,
         mean_abs_cents: figures?.meanAbsCents,
         rhythm_pct: figures?.rhythmPct,
+        digest: notes && packDigest(digestOf(notes)),
       },
     ]),
   ];
@@ -96,7 +102,7 @@ export function sessionWriter(database) {
     const statements = removeSession(result.id);
     if (isWorthSaving(result)) {
       statements.push(
-        ...putSession(result, summarise(result.notes)),
+        ...putSession(result, result.notes),
         ...putNotes(result.id, result.notes),
         addToTotals(result.id),
       );

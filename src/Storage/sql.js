@@ -7,6 +7,9 @@ export const INTEGER = 'CAST(? AS INTEGER)';
 /** Holds for the sessions that have figures and count in statistics. */
 export const FINISHED = "state IN ('completed', 'aborted')";
 
+/** Holds for the finished sessions in which some note was heard. */
+export const HEARD = 'mean_abs_cents IS NOT NULL';
+
 /**
  * Statements that write rows, replacing those with the same key.
  *

@@ -1,5 +1,5 @@
 import { NO_STRING, NOTE_SUMS } from './noteTotals.js';
-import { allOf, FINISHED, INTEGER } from './sql.js';
+import { allOf, FINISHED, HEARD, INTEGER } from './sql.js';
 
 function matching({ instrument, type, fromDay }, ...more) {
   return allOf([
@@ -46,7 +46,7 @@ export function statisticsReader(database) {
   }
 
   function recentNotes(filter) {
-    const [where, params] = matching(filter, [FINISHED]);
+    const [where, params] = matching(filter, [HEARD]);
     return database.query(
       `SELECT ${NOTE_SUMS}
        FROM session s INDEXED BY session_by_day
@@ -87,7 +87,7 @@ export function statisticsReader(database) {
       const [where, params] = matching(
         filter,
         ['music_key IS NOT NULL'],
-        ['note_count IS NOT NULL'],
+        [HEARD],
       );
       return database.query(
         `SELECT music_key AS "key", SUM(note_count) AS tries,

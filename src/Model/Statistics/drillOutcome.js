@@ -1,6 +1,6 @@
 import { midiOf } from '../Music/spelling.js';
-import { chanceOfT, meanOf, pooledVariance, sampleOf } from './samples.js';
-import { triesOf } from './tries.js';
+import { digestOf } from './digestOf.js';
+import { chanceOfT, meanOf, mergeSamples, pooledVariance } from './samples.js';
 
 const MIN_TRIES = 3;
 const MIN_CHANGE_CENTS = 3;
@@ -8,9 +8,13 @@ const MIN_CHANGE_CENTS = 3;
 /** Both ways together: 5 % for a false "better", 5 % for a false "worse". */
 const FALSE_CHANGE_CHANCE = 0.1;
 
-function distancesOf(notes, focus) {
-  const tries = triesOf(notes).filter((t) => focus.includes(t.targetMidi));
-  return sampleOf(tries.map(({ lean }) => Math.abs(lean)));
+function distancesOf(digests, focus) {
+  return mergeSamples(
+    digests
+      .flatMap(({ tallies }) => tallies)
+      .filter(({ midi }) => focus.includes(midi))
+      .map((tally) => ({ ...tally, sum: tally.distance })),
+  );
 }
 
 function changeBetween(before, now) {
@@ -32,16 +36,17 @@ function changeBetween(before, now) {
 /**
  * Whether a drill's notes were closer to their pitch than in recent sessions.
  *
+ * @param earlier digests of the recent sessions
  * @returns `{change: 'better'|'same'|'worse'|'tooFew', focus: [spelling],
  *   centsBefore, centsNow}`, or null if the session was not a drill
  */
-export function drillOutcome(result, earlierNotes) {
+export function drillOutcome(result, earlier) {
   const { focus, notes: spellings } = result.exercise.params;
   if (!focus) {
     return null;
   }
-  const before = distancesOf(earlierNotes, focus);
-  const now = distancesOf(result.notes, focus);
+  const before = distancesOf(earlier, focus);
+  const now = distancesOf([digestOf(result.notes)], focus);
   return {
     change: changeBetween(before, now),
     focus: focus.map((midi) => spellings.find((s) => midiOf(s) === midi)),

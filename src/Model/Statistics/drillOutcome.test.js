@@ -1,3 +1,4 @@
+import { digestOf } from './digestOf.js';
 import { drillOutcome } from './drillOutcome.js';
 import { simulatedPlayer, targetsOf } from './testing/simulatedPlayer.js';
 
@@ -15,7 +16,7 @@ test.each([
   ['tooFew', 2, -20, 0],
 ])('a drill is %s after %i tries at %i cents, now %i', (change, n, was, is) => {
   const result = { exercise, notes: tries(6, is, 1) };
-  expect(drillOutcome(result, tries(n, was, 2))).toMatchObject({
+  expect(drillOutcome(result, [digestOf(tries(n, was, 2))])).toMatchObject({
     change,
     focus: ['F#4'],
   });
@@ -23,10 +24,9 @@ test.each([
 
 test('an unchanged player is seldom told of an improvement', () => {
   const praised = Array.from({ length: 400 }, (_, seed) =>
-    drillOutcome(
-      { exercise, notes: tries(6, -15, seed) },
-      tries(12, -15, 1000 + seed),
-    ),
+    drillOutcome({ exercise, notes: tries(6, -15, seed) }, [
+      digestOf(tries(12, -15, 1000 + seed)),
+    ]),
   ).filter(({ change }) => change === 'better');
   expect(praised.length / 400).toBeLessThan(0.08);
 });

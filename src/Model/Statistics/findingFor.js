@@ -1,3 +1,4 @@
+import { digestOf } from './digestOf.js';
 import { pitchFinding } from './pitchFinding.js';
 import { timingFinding } from './timingFinding.js';
 import { tuningFinding } from './tuningFinding.js';
@@ -7,17 +8,13 @@ import { tuningFinding } from './tuningFinding.js';
  * out from chance. Tuning comes first, since it spoils everything else.
  *
  * @param result a session with its notes
- * @param earlierNotes recent notes, oldest first, with `sessionId` and `day`
+ * @param earlier digests of recent sessions, oldest first, each with its `day`
  */
-export function findingFor(result, earlierNotes) {
-  const { id, day } = result;
-  const notes = [
-    ...earlierNotes,
-    ...result.notes.map((note) => ({ ...note, sessionId: id, day })),
-  ];
+export function findingFor({ day, notes }, earlier) {
+  const now = { day, ...digestOf(notes) };
   return (
-    tuningFinding(notes, result) ??
-    pitchFinding(notes, result) ??
-    timingFinding(notes, result)
+    tuningFinding(now, earlier) ??
+    pitchFinding(now, earlier) ??
+    timingFinding(now, earlier)
   );
 }

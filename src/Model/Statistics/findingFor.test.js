@@ -38,6 +38,16 @@ test('a finding goes once the habit has', () => {
   expect(findings[13]).toBeNull();
 });
 
+test('a habit is not told after a session that was free of it', () => {
+  const inSession = (id) => ({ lean: flatFSharp(id === 10 ? 8 : -25) });
+  const findings = findingsOf(1, { spread: 2, inSession }, 12);
+  expect(findings.slice(9).map((found) => found?.kind)).toEqual([
+    'note',
+    undefined,
+    'note',
+  ]);
+});
+
 test('a flat instrument is told to tune at once, and no more when tuned', () => {
   const inSession = (id) => ({ lean: () => (id < 2 ? -20 : 0) });
   const findings = findingsOf(1, { spread: 3, inSession }, 9);
@@ -58,5 +68,5 @@ test('dragging is told, but not in a session without a beat', () => {
 
 test.each([0, 1, 8])('%i missed notes give no finding', (count) => {
   const notes = simulatedPlayer(1, { slips: 1 })(D_MAJOR.slice(0, count));
-  expect(findingFor({ id: 'a', day: 1, notes }, [])).toBeNull();
+  expect(findingFor({ day: 1, notes }, [])).toBeNull();
 });

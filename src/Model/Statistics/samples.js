@@ -32,11 +32,13 @@ export function sampleOf(values) {
 }
 
 export function mergeSamples(samples) {
-  return {
-    count: sumOf(samples, ({ count }) => count),
-    sum: sumOf(samples, ({ sum }) => sum),
-    squares: sumOf(samples, ({ squares }) => squares),
-  };
+  const merged = { count: 0, sum: 0, squares: 0 };
+  for (const { count, sum, squares } of samples) {
+    merged.count += count;
+    merged.sum += sum;
+    merged.squares += squares;
+  }
+  return merged;
 }
 
 /** Null for an empty sample. */

@@ -2,9 +2,17 @@ import { isWrongNote } from '../Scoring/verdict.js';
 
 export const MIN_ABORTED_NOTES = 4;
 
+/** The most notes that one drill works on. */
+export const DRILL_NOTES = 3;
+
 /** Whether a session that has ended belongs in the history. */
 export function isWorthSaving({ state, notes }) {
   return notes.length >= (state === 'completed' ? 1 : MIN_ABORTED_NOTES);
+}
+
+/** False if every note was missed, which says nothing about any one of them. */
+export function wasHeard({ notes }) {
+  return notes.some(({ verdict }) => verdict !== 'missed');
 }
 
 /** A note's cents as evidence of a tendency: null if missed or a wrong note. */

@@ -1,12 +1,11 @@
-import { chanceOfMean, groupsOf, steadied } from './samples.js';
+import { chanceOfMean, groupsOf, mergeSamples, steadied } from './samples.js';
 import {
   FALSE_FINDING_CHANCE,
   isOpen,
-  leansOf,
   meanLean,
   noiseWithin,
-  triesOf,
-} from './tries.js';
+  splitBy,
+} from './tallies.js';
 
 /** Less than this is not worth stopping to tune for. */
 const MIN_CENTS = 8;
@@ -14,13 +13,22 @@ const MIN_CENTS = 8;
 /** How many repeats of an open string the first guess at its spread is worth. */
 const GUESS_WEIGHT = 8;
 
+function openTallies(digests) {
+  return digests.flatMap(({ tallies }) => tallies.filter(isOpen));
+}
+
 /**
  * How much readings of one open string vary. A scale has too few to tell, so
  * the spread of all notes, which is no smaller, stands in until repeats come.
  */
-function openStringNoise(tries) {
-  const guess = noiseWithin(tries, (t) => `${t.sessionId} ${t.string}`);
-  const seen = noiseWithin(tries.filter(isOpen), (t) => `${t.day} ${t.string}`);
+function openStringNoise(digests) {
+  const guess = noiseWithin(
+    digests.flatMap(({ tallies }) => splitBy(tallies, 'string')),
+  );
+  const days = [...groupsOf(digests, ({ day }) => day).values()];
+  const seen = noiseWithin(
+    days.flatMap((day) => splitBy(openTallies(day), 'string')),
+  );
   return steadied(seen, guess, GUESS_WEIGHT);
 }
 
@@ -31,15 +39,15 @@ function openStringNoise(tries) {
  *
  * @returns `{kind: 'tuning', strings: [{string, cents}]}` or null
  */
-export function tuningFinding(notes, { id, day }) {
-  const tries = triesOf(notes);
-  const noise = openStringNoise(tries);
-  const today = tries.filter((t) => isOpen(t) && t.day === day);
-  const byString = [...groupsOf(today, (t) => t.string).values()];
+export function tuningFinding(now, earlier) {
+  const digests = [...earlier, now];
+  const noise = openStringNoise(digests);
+  const today = openTallies(digests.filter(({ day }) => day === now.day));
+  const byString = splitBy(today, 'string');
   const candidates = [...byString, today];
 
   function meanNow(group) {
-    return meanLean(group.filter((t) => t.sessionId === id)) ?? 0;
+    return meanLean(group.filter((t) => now.tallies.includes(t))) ?? 0;
   }
 
   function isOff(group) {
@@ -47,7 +55,7 @@ export function tuningFinding(notes, { id, day }) {
     return (
       side * meanNow(group) >= MIN_CENTS &&
       side * meanLean(group) >= MIN_CENTS &&
-      chanceOfMean(leansOf(group), noise) <
+      chanceOfMean(mergeSamples(group), noise) <
         FALSE_FINDING_CHANCE / candidates.length
     );
   }

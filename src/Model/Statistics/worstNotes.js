@@ -1,5 +1,6 @@
+import { DRILL_NOTES } from './sessionRules.js';
+
 const LIST_LENGTH = 5;
-const DRILL_LENGTH = 3;
 
 // Ranks in cents. A missed note says less than a wrong or very sour one, and
 // a late note in tune comes after every note that is out of tune.
@@ -24,5 +25,5 @@ export function notesToDrill(notes) {
       finger !== 0 && (verdict === 'sharp' || verdict === 'flat'),
   );
   const spellings = worstNotes(stopped).map(({ spelling }) => spelling);
-  return [...new Set(spellings)].slice(0, DRILL_LENGTH);
+  return [...new Set(spellings)].slice(0, DRILL_NOTES);
 }

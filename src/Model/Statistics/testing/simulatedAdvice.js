@@ -1,3 +1,4 @@
+import { digestOf } from '../digestOf.js';
 import { findingFor } from '../findingFor.js';
 import { D_MAJOR, simulatedPlayer, targetsOf } from './simulatedPlayer.js';
 
@@ -15,8 +16,8 @@ export function findingsOf(seed, habits, sessions, targets = D_MAJOR) {
   return Array.from({ length: sessions }, (_, id) => {
     const day = Math.floor(id / SESSIONS_A_DAY);
     const notes = play(targets, habits.inSession?.(id));
-    const finding = findingFor({ id, day, notes }, earlier);
-    earlier.push(...notes.map((note) => ({ ...note, sessionId: id, day })));
+    const finding = findingFor({ day, notes }, earlier);
+    earlier.push({ day, ...digestOf(notes) });
     return finding;
   });
 }
