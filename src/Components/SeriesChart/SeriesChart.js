@@ -26,7 +26,8 @@ const ROOMY_STEP = 32;
  * @param {{value: ?number, label?, note?, isRest?}[]} props.points
  *   `label` and `note` are written under the axis; `isRest` puts a grey dot there.
  * @param {number[]} props.ticks Ascending; the first and last bound the plot.
- * @param {(value: number) => string} props.write Words a tick or a value.
+ * @param {(value: number) => string} props.write Words a value.
+ * @param {(tick: number) => string} [props.writeTick] Where ticks read differently.
  * @param {number} [props.height] Of the plot, in points.
  */
 export default function SeriesChart({
@@ -35,6 +36,7 @@ export default function SeriesChart({
   points,
   ticks,
   write,
+  writeTick = write,
   height = 110,
 }) {
   const { colors } = useTheme();
@@ -121,7 +123,7 @@ export default function SeriesChart({
               width={AXIS_WIDTH - AXIS_GAP}
               y={yOf(tick)}
             >
-              {write(tick)}
+              {writeTick(tick)}
             </ChartText>
           ))}
           {isRoomy &&

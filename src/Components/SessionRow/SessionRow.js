@@ -19,8 +19,33 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 1 },
 });
 
-/** A finished session's score, exercise and time. Other props go to its button. */
-export default function SessionRow({ session, style, children, ...rest }) {
+const TIME = { hour: 'numeric', minute: '2-digit' };
+const NAMED_DAYS = ['today', 'yesterday'];
+
+/** Within this many days, a date can't be taken for another year's. */
+const RECENT_DAYS = 180;
+
+function whenOf({ startedAt, day }, today, t, format) {
+  const name = NAMED_DAYS[today - day];
+  if (name) {
+    return t(`progress.when.${name}`, { time: format.date(startedAt, TIME) });
+  }
+  return today - day < RECENT_DAYS
+    ? format.date(startedAt, { day: 'numeric', month: 'short', ...TIME })
+    : format.dateTime(startedAt);
+}
+
+/**
+ * A finished session's score, exercise and time. Other props go to its button.
+ * @param {number} props.today The local day.
+ */
+export default function SessionRow({
+  session,
+  today,
+  style,
+  children,
+  ...rest
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const { title, detail } = describeExercise(
@@ -29,7 +54,7 @@ export default function SessionRow({ session, style, children, ...rest }) {
     format.language,
   );
   const when = [
-    format.dateTime(session.startedAt),
+    whenOf(session, today, t, format),
     session.state === 'aborted' &&
       t('result.stopped', { count: session.noteCount }),
   ];

@@ -47,6 +47,7 @@ export default function PracticeHome({ navigation }) {
       {home.data?.last && (
         <LastSession
           session={home.data.last}
+          today={home.data.today}
           onOpen={(sessionId) =>
             navigation.navigate('SessionResult', { sessionId })
           }

@@ -1,32 +1,31 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Button from '../../Components/Button';
-import Icon from '../../Components/Icon';
 import LoadingState from '../../Components/LoadingState';
 import Notice from '../../Components/Notice';
 import Page from '../../Components/Page';
-import Separator from '../../Components/Rows/Separator';
 import Section from '../../Components/Section';
-import SessionRow from '../../Components/SessionRow';
 import { useProgress } from '../../State/History/queries';
-import { GUTTER, MAX_CONTENT_WIDTH, RADIUS, themedStyles } from '../../Theme';
+import { GUTTER, MAX_CONTENT_WIDTH } from '../../Theme';
 import Charts from './Components/Charts';
 import Filters from './Components/Filters';
+import HistoryRow from './Components/HistoryRow';
 import PeriodFigures from './Components/PeriodFigures';
 import TendencyMap from './Components/TendencyMap';
 import WeakSpots from './Components/WeakSpots';
 
 const FIRST_FILTER = { period: 'week', type: null };
+const NO_ROWS = [];
 const NO_FILTER = { period: 'all', type: null };
 
 // The top must stay in place when a filter changes the rows.
 const NO_ANCHOR = { disabled: true };
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   column: {
     alignSelf: 'center',
     maxWidth: MAX_CONTENT_WIDTH,
@@ -35,55 +34,55 @@ const useStyles = themedStyles((colors) => ({
   },
   header: { gap: GUTTER, paddingBottom: 6, paddingTop: GUTTER },
   footer: { paddingBottom: GUTTER },
-  row: { backgroundColor: colors.surface, overflow: 'hidden' },
-  first: { borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
-  last: { borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
-}));
+});
 
 /** The statistics of the current instrument, above its sessions. */
 export default function Progress({ navigation }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [filter, setFilter] = useState(FIRST_FILTER);
   const { statistics, sessions } = useProgress(filter, useIsFocused());
   const { data } = statistics;
-  const rows = sessions.data ?? [];
 
-  function play(exercise) {
-    navigation.navigate('Session', { exercise });
-  }
+  // What lies under the charts is drawn after them, without holding up a tap.
+  const below = useDeferredValue(data, null);
+  const listed = useDeferredValue(sessions.data, null);
+  const hasBelow =
+    below?.instrument === data?.instrument &&
+    below?.figures.sessions > 0 &&
+    data.figures.sessions > 0;
+  const rows = (hasBelow && listed) || NO_ROWS;
 
-  function tune() {
-    navigation.navigate('TunerTab');
-  }
+  const play = useCallback(
+    (exercise) => navigation.navigate('Session', { exercise }),
+    [navigation],
+  );
+  const tune = useCallback(() => navigation.navigate('TunerTab'), [navigation]);
+  const open = useCallback(
+    (sessionId) => navigation.navigate('SessionResult', { sessionId }),
+    [navigation],
+  );
 
   function loadMore() {
-    if (sessions.hasNextPage && !sessions.isFetching && !sessions.isError) {
+    if (
+      rows === sessions.data &&
+      sessions.hasNextPage &&
+      !sessions.isFetching &&
+      !sessions.isError
+    ) {
       sessions.fetchNextPage();
     }
   }
 
   function renderSession({ item, index }) {
-    const isLast = index === rows.length - 1;
     return (
       <View style={styles.column}>
-        <View
-          style={[
-            styles.row,
-            index === 0 && styles.first,
-            isLast && styles.last,
-          ]}
-        >
-          <SessionRow
-            session={item}
-            onPress={() =>
-              navigation.navigate('SessionResult', { sessionId: item.id })
-            }
-          >
-            <Icon name="chevron-forward" size={18} color="muted" />
-          </SessionRow>
-          {!isLast && <Separator />}
-        </View>
+        <HistoryRow
+          session={item}
+          today={data.today}
+          isFirst={index === 0}
+          isLast={index === rows.length - 1}
+          onOpen={open}
+        />
       </View>
     );
   }
@@ -135,13 +134,12 @@ export default function Progress({ navigation }) {
         <>
           <PeriodFigures statistics={data} />
           <Charts statistics={data} />
-          <WeakSpots statistics={data} onPlay={play} onTune={tune} />
-          <TendencyMap
-            key={data.instrument}
-            statistics={data}
-            onPlay={play}
-            onTune={tune}
-          />
+        </>
+      )}
+      {hasBelow && (
+        <>
+          <WeakSpots statistics={below} onPlay={play} onTune={tune} />
+          <TendencyMap statistics={below} onPlay={play} onTune={tune} />
           <Section title={t('progress.history')} />
         </>
       )}

@@ -42,9 +42,15 @@ test('each chart has its values as text', async () => {
   const charts = await screen.findAllByRole('img');
   expect(charts.map(({ props }) => props['aria-label'])).toEqual([
     expect.stringMatching(/^Mean accuracy\.( [^:]+: 88%;?){3}$/),
-    expect.stringMatching(/^Mean deviation in cents\.( [^:]+: 2;?){3}$/),
-    expect.stringMatching(/^Minutes per day\.( [^:]+: 1;?){3}$/),
+    expect.stringMatching(/^Mean deviation in cents\.( [^:]+: 2.0;?){3}$/),
+    expect.stringMatching(/^Minutes per day\.( [^:]+: 1.0;?){3}$/),
   ]);
+});
+
+test('the latest sessions are dated in words', async () => {
+  await show();
+  await screen.findByText(/^Today, 12:00/);
+  expect(screen.getByText(/^Yesterday, 12:00/)).toBeTruthy();
 });
 
 test('filters by period and type', async () => {

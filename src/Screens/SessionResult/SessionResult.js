@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,6 +28,8 @@ export default function SessionResult({ navigation, route }) {
   const review = useReview(route.params);
   const save = useSaveResult();
   const isSaved = Boolean(route.params.sessionId) || save.isSuccess;
+  // What lies below the first screenful is drawn after it.
+  const isRestShown = useDeferredValue(Boolean(review.data));
 
   function play(exercise) {
     navigation.replace('Session', { exercise });
@@ -54,6 +57,7 @@ export default function SessionResult({ navigation, route }) {
   }
 
   const { result, trend } = review.data;
+  const hasNotes = result.notes.length > 0;
   const footer = (
     <View style={styles.actions}>
       <Button
@@ -75,18 +79,20 @@ export default function SessionResult({ navigation, route }) {
     <Page footer={footer}>
       {!isSaved && <NotSaved result={result} save={save} />}
       <Summary result={result} />
-      {result.notes.length > 0 && (
+      {hasNotes && (
+        <Advice
+          review={review.data}
+          onPlay={play}
+          onTune={() => navigation.popTo('Tabs', { screen: 'TunerTab' })}
+        />
+      )}
+      {hasNotes && isRestShown && (
         <>
-          <Advice
-            review={review.data}
-            onPlay={play}
-            onTune={() => navigation.popTo('Tabs', { screen: 'TunerTab' })}
-          />
           <NoteByNote result={result} />
           <Trend result={result} earlier={trend} />
         </>
       )}
-      {isSaved && (
+      {isSaved && isRestShown && (
         <DeleteSession id={result.id} onDeleted={() => navigation.goBack()} />
       )}
     </Page>

@@ -73,7 +73,7 @@ test('a tap on a note shows it, and plays two tones', async () => {
 test('a finding leads to a drill on its note', async () => {
   const { route } = await showLast(flatScales(7));
   await screen.findByText(
-    'F♯4, second finger on the D string, was flat in 7 of 7 tries, by about 18 cents.',
+    'F♯4, second finger on the D string, was flat in 7 of the last 7 tries, by about 18 cents.',
   );
   expect(screen.getByText(/88%, against 88% over the 5 sessions/)).toBeTruthy();
   await tap('Practise this');
@@ -89,7 +89,7 @@ test('a drill says whether its notes improved', async () => {
   const notes = play(planExercise(drill).notes, leaning({ 'F#4': -4 }));
   await showLast([...flatScales(7), resultOf(drill, notes, START + 600000)]);
   await screen.findByText('The drill helped');
-  expect(screen.getByText(/^F♯4: 4 cents off .* against 18/)).toBeTruthy();
+  expect(screen.getByText(/^F♯4: 4.0 cents off .* against 18.0/)).toBeTruthy();
 });
 
 test('open strings that are off lead to the Tuner', async () => {
@@ -97,6 +97,36 @@ test('open strings that are off lead to the Tuner', async () => {
   await screen.findByText(/^Your open D string was about 20 cents flat/);
   await tap('Open the Tuner');
   expect(route().params).toEqual({ screen: 'TunerTab' });
+});
+
+test('a note just outside the band does not read as on its edge', async () => {
+  await showLast([scale(0, leaning({ E4: 12.02 }))]);
+  expect(await screen.findAllByText('E4 · Sharp, +12.1 cents')).toBeTruthy();
+});
+
+test('a drill in which nothing was heard blames no note', async () => {
+  const player = { instrument: 'violin', level: 'advanced', defaultBpm: 60 };
+  const drill = drillOn(['F#4'], player, 1);
+  const notes = play(planExercise(drill).notes, { slips: 1 });
+  await showLast([resultOf(drill, notes, START)]);
+  await screen.findByText('Note by note');
+  expect(screen.getByText('No notes were heard')).toBeTruthy();
+  expect(screen.queryByText('Worst notes')).toBeNull();
+  expect(screen.getAllByText(/12 notes/)).toHaveLength(1);
+});
+
+test('the trend tells the day’s sessions apart, and compares no dash', async () => {
+  await showLast([scale(0, { slips: 1 }), scale(1)]);
+  const chart = await screen.findByLabelText(/^Accuracy by session/);
+  expect(chart.props['aria-label']).toMatch(/: \d\d:\d\d, 0%/);
+  expect(screen.queryByText(/against —/)).toBeNull();
+});
+
+test('a session without a beat says so, and counts no late notes', async () => {
+  const exercise = exerciseOf('scale', 'violin', { pacing: 'waiting' });
+  await showLast([scale(0, { lateMs: null }, { exercise })]);
+  await screen.findByText('— not timed');
+  expect(screen.queryByLabelText('Late: 0')).toBeNull();
 });
 
 test('Repeat replays the exercise', async () => {

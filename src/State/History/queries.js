@@ -1,10 +1,10 @@
 import {
-  keepPreviousData,
   useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import { firstDayOf } from '../../Model/Statistics/periods';
 import { loadHome, loadProgress, loadReview } from '../../Storage/screenData';
@@ -38,10 +38,17 @@ export function useProgress({ period, type }, isShown) {
   const choice = { instrument, period, type };
   const filter = { instrument, type, fromDay: firstDayOf(period, today) };
 
+  // Another instrument's figures may be another pupil's, so they never stay.
+  const keepForInstrument = useCallback(
+    (data, query) =>
+      query?.queryKey[2].instrument === instrument ? data : undefined,
+    [instrument],
+  );
+
   const statistics = useQuery({
     queryKey: [HISTORY, 'progress', choice, today],
     queryFn: () => loadProgress(repository, choice, today),
-    placeholderData: keepPreviousData,
+    placeholderData: keepForInstrument,
     enabled: isShown,
   });
   const sessions = useInfiniteQuery({
@@ -50,7 +57,7 @@ export function useProgress({ period, type }, isShown) {
     initialPageParam: null,
     getNextPageParam: (page) => page[PAGE_SIZE - 1],
     select: flatten,
-    placeholderData: keepPreviousData,
+    placeholderData: keepForInstrument,
     enabled: isShown,
   });
   return { statistics, sessions };

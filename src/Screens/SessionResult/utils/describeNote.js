@@ -3,7 +3,20 @@ import { spellInKey } from '../../../Model/Music/scales';
 import { isWrongNote, octavesOut } from '../../../Model/Scoring/verdict';
 import { placeName } from '../../../Translations/musicWords';
 
-function verdictOf(note, { exercise, referenceHz }, t, format) {
+/** Whole cents, unless rounding would bring a note that is out into the band. */
+function centsOf(cents, toleranceCents, t, format) {
+  const size = Math.abs(cents);
+  const isJustOut =
+    size > toleranceCents && Math.round(size) === toleranceCents;
+  const shown = isJustOut ? Math.ceil(10 * size) / 10 : Math.round(size);
+  return t('result.note.cents', {
+    count: shown,
+    signed: format.signed(Math.sign(cents) * shown, isJustOut ? 1 : 0),
+  });
+}
+
+function verdictOf(note, result, t, format) {
+  const { exercise, referenceHz, toleranceCents } = result;
   const { verdict, centsOffset, detectedHz, targetMidi, spelling } = note;
   const word = t(`common.verdicts.${verdict}`);
   if (verdict === 'missed') {
@@ -21,10 +34,7 @@ function verdictOf(note, { exercise, referenceHz }, t, format) {
           target: format.note(spelling, { octave: false }),
         })
       : word,
-    t('result.note.cents', {
-      count: Math.round(Math.abs(centsOffset)),
-      signed: format.signed(centsOffset),
-    }),
+    centsOf(centsOffset, toleranceCents, t, format),
     octaves !== 0 &&
       t(`session.verdict.${octaves > 0 ? 'octavesHigh' : 'octavesLow'}`, {
         count: Math.abs(octaves),

@@ -12,13 +12,14 @@ const styles = StyleSheet.create({
 });
 
 /** The last score, and a button that plays the same notes again. */
-export default function LastSession({ session, onOpen, onRepeat }) {
+export default function LastSession({ session, today, onOpen, onRepeat }) {
   const { t } = useTranslation();
   return (
     <Section title={t('home.lastSession')}>
       <Card flush style={styles.card}>
         <SessionRow
           session={session}
+          today={today}
           style={styles.session}
           onPress={() => onOpen(session.id)}
         />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,25 +12,30 @@ import SeriesChart, {
 import { useFormat } from '../../../../Translations/useFormat';
 import { axisLabels, spokenDates } from '../../utils/pointDates';
 
+const WHOLE_FROM = 20;
+
 const styles = StyleSheet.create({ card: { gap: 20 } });
 
 /** Accuracy, mean cents and minutes, over the same days. */
-export default function Charts({ statistics: { points, span } }) {
+function Charts({ statistics: { points, span } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const labels = axisLabels(points, format);
   const dates = spokenDates(points, format);
   const restCount = points.filter(({ sessions }) => sessions === 0).length;
 
-  function small(value) {
-    return format.number(value, value < 10 && !Number.isInteger(value) ? 1 : 0);
+  /** All values of a chart get the same digits: a tenth only if they are small. */
+  function writerFor(values) {
+    const digits = Math.max(...values) < WHOLE_FROM ? 1 : 0;
+    return (value) => format.number(value, digits);
   }
 
-  function chart(figure, { ticks, write = small, ...props }) {
+  function chart(figure, { isPercent, ...props }) {
     const title = t(`progress.charts.${figure}`);
     const values = points.map((point) =>
       point.sessions > 0 ? point[figure] : null,
     );
+    const write = isPercent ? format.percent : writerFor(values);
     const spoken = values.flatMap((value, index) =>
       value === null ? [] : [`${dates[index]}: ${write(value)}`],
     );
@@ -43,7 +49,8 @@ export default function Charts({ statistics: { points, span } }) {
             label: labels[index],
             isRest: points[index].sessions === 0,
           }))}
-          ticks={ticks ?? ticksFor(values)}
+          ticks={isPercent ? PERCENT_TICKS : ticksFor(values)}
+          writeTick={isPercent ? format.percent : format.number}
           write={write}
           {...props}
         />
@@ -60,8 +67,7 @@ export default function Charts({ statistics: { points, span } }) {
       <Card style={styles.card}>
         {chart('accuracyPct', {
           kind: 'line',
-          ticks: PERCENT_TICKS,
-          write: format.percent,
+          isPercent: true,
         })}
         {chart('meanAbsCents', { kind: 'line', height: 64 })}
         {chart('minutesADay', { kind: 'bars', height: 64 })}
@@ -69,3 +75,5 @@ export default function Charts({ statistics: { points, span } }) {
     </Section>
   );
 }
+
+export default memo(Charts);

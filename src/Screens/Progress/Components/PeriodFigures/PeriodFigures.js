@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,7 +17,7 @@ const styles = StyleSheet.create({
 });
 
 /** A period's figures, each with its change against the period before. */
-export default function PeriodFigures({ statistics }) {
+function PeriodFigures({ statistics }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { instrument, period, figures, before, daysInARow } = statistics;
@@ -89,3 +90,5 @@ export default function PeriodFigures({ statistics }) {
     </Section>
   );
 }
+
+export default memo(PeriodFigures);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -32,7 +32,7 @@ function idOf({ string, midi }) {
 }
 
 /** Where on the neck the player is sharp or flat, and a drill for each place. */
-export default function TendencyMap({ statistics, onPlay, onTune }) {
+function TendencyMap({ statistics, onPlay, onTune }) {
   const { t } = useTranslation();
   const format = useFormat();
   const settings = useSettings();
@@ -118,3 +118,5 @@ export default function TendencyMap({ statistics, onPlay, onTune }) {
     </Section>
   );
 }
+
+export default memo(TendencyMap);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Rows from '../../../../Components/Rows';
@@ -12,7 +13,7 @@ import { semitoneOf } from '../../utils/semitoneOf';
 const KEYS_SHOWN = 3;
 
 /** The weakest notes and keys. A tap leads to a drill, a scale or the Tuner. */
-export default function WeakSpots({ statistics, onPlay, onTune }) {
+function WeakSpots({ statistics, onPlay, onTune }) {
   const { t } = useTranslation();
   const format = useFormat();
   const settings = useSettings();
@@ -72,3 +73,5 @@ export default function WeakSpots({ statistics, onPlay, onTune }) {
     </>
   );
 }
+
+export default memo(WeakSpots);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import AdviceCard from '../../../../Components/AdviceCard';
 import Button from '../../../../Components/Button';
 import { freshSeed } from '../../../../Model/Exercises/randomSetup';
+import { wasHeard } from '../../../../Model/Statistics/sessionRules';
 import { drillOn, remedyFor } from '../../../../Model/Statistics/suggestion';
 import { notesToDrill } from '../../../../Model/Statistics/worstNotes';
 import { useSettings } from '../../../../State/settings';
@@ -18,6 +19,14 @@ export default function Advice({ review, onPlay, onTune }) {
   const { exercise, notes } = result;
   const settings = { ...useSettings(), instrument: exercise.instrument };
 
+  const tunerButton = (
+    <Button
+      icon="speedometer-outline"
+      label={t('advice.openTuner')}
+      onPress={onTune}
+    />
+  );
+
   function practiseButton(makeExercise) {
     return (
       <Button
@@ -25,6 +34,18 @@ export default function Advice({ review, onPlay, onTune }) {
         label={t('advice.practise')}
         onPress={() => onPlay(makeExercise(freshSeed()))}
       />
+    );
+  }
+
+  if (!wasHeard(result)) {
+    return (
+      <AdviceCard
+        icon="mic-off-outline"
+        title={t('advice.unheard.title')}
+        message={t('advice.unheard.message')}
+      >
+        {tunerButton}
+      </AdviceCard>
     );
   }
 
@@ -41,26 +62,12 @@ export default function Advice({ review, onPlay, onTune }) {
         title={words.title}
         message={words.sentence}
       >
-        {finding.kind === 'tuning' ? (
-          <Button
-            icon="speedometer-outline"
-            label={t('advice.openTuner')}
-            onPress={onTune}
-          />
-        ) : (
-          practiseButton((seed) => remedyFor(finding, exercise, settings, seed))
-        )}
+        {finding.kind === 'tuning'
+          ? tunerButton
+          : practiseButton((seed) =>
+              remedyFor(finding, exercise, settings, seed),
+            )}
       </AdviceCard>
-    );
-  }
-
-  if (notes.every(({ verdict }) => verdict === 'missed')) {
-    return (
-      <AdviceCard
-        icon="mic-off-outline"
-        title={t('advice.unheard.title')}
-        message={t('advice.unheard.message')}
-      />
     );
   }
 

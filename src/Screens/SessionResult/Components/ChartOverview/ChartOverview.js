@@ -13,15 +13,19 @@ const MIN_WINDOW = 8;
 
 /** A stroke for each note, as one path for each verdict. */
 function pathsOf(notes, step) {
-  const placed = notes.map((note, place) => ({ ...note, place }));
+  const placed = notes.map(({ verdict, centsOffset }, place) => ({
+    verdict,
+    centsOffset,
+    place,
+  }));
   return [...groupsOf(placed, ({ verdict }) => verdict)].map(
     ([verdict, group]) => ({
       verdict,
       d: group
         .map(({ place, centsOffset }) => {
           const y = yOfCents(centsOffset, HEIGHT);
-          const top = Math.min(y, HEIGHT / 2 - 1);
-          const bottom = Math.max(y, HEIGHT / 2 + 1);
+          const top = Math.min(y, HEIGHT / 2 - 2);
+          const bottom = Math.max(y, HEIGHT / 2 + 2);
           return `M${(place + 0.5) * step} ${top}V${bottom}`;
         })
         .join(''),

@@ -23,8 +23,8 @@ export default function DrillOutcome({ drill }) {
         `advice.drill.${change === 'tooFew' ? 'unknown' : 'figures'}`,
         {
           notes: focus.map((spelling) => format.note(spelling)).join(', '),
-          before: format.number(centsBefore),
-          now: format.number(centsNow),
+          before: format.number(centsBefore, 1),
+          now: format.number(centsNow, 1),
         },
       )}
     />

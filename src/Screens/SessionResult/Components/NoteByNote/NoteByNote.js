@@ -5,6 +5,7 @@ import Card from '../../../../Components/Card';
 import Separator from '../../../../Components/Rows/Separator';
 import Section from '../../../../Components/Section';
 import { midiToHz } from '../../../../Model/Music/frequency';
+import { wasHeard } from '../../../../Model/Statistics/sessionRules';
 import { worstNotes } from '../../../../Model/Statistics/worstNotes';
 import { useTonePlayer } from '../../../../State/Sound/useTonePlayer';
 import CentsChart from '../CentsChart';
@@ -16,7 +17,7 @@ const TONE_MS = 900;
 export default function NoteByNote({ result }) {
   const { t } = useTranslation();
   const { playHz } = useTonePlayer();
-  const worst = worstNotes(result.notes);
+  const worst = wasHeard(result) ? worstNotes(result.notes) : [];
   const [chosen, setChosen] = useState(worst[0] ?? result.notes[0]);
 
   const choose = useCallback(

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 
 import ChartText from '../../../../Components/ChartText';
 import Touchable from '../../../../Components/Touchable';
@@ -17,6 +17,7 @@ export const COLUMN_HEIGHT = 194;
 const NAME_Y = 169;
 const NUMBER_Y = 183;
 const MARK_SIZE = 15;
+const GAP_WIDTH = 24;
 
 const useStyles = themedStyles((colors) => ({
   column: { borderRadius: RADIUS, minWidth: 0 },
@@ -47,6 +48,17 @@ function NoteColumn({ note, result, width, isChosen, onPress }) {
       onPress={() => onPress(note)}
     >
       <Svg width={width} height={COLUMN_HEIGHT}>
+        {note.verdict === 'missed' && (
+          // Hides the band, so that the cross doesn't seem to lie in tune.
+          <Rect
+            x={x - GAP_WIDTH / 2}
+            y={PLOT.top}
+            width={GAP_WIDTH}
+            height={PLOT.height}
+            rx={4}
+            fill={colors.fill}
+          />
+        )}
         <Path
           d={`M${x} ${PLOT.top + PLOT.height / 2}V${y}`}
           stroke={verdictColor(note.verdict, colors)}

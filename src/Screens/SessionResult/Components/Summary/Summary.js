@@ -42,12 +42,17 @@ export default function Summary({ result }) {
     t,
     format.language,
   );
+  const isStopped = result.state === 'aborted';
+  const isTimed = result.exercise.params.pacing !== 'waiting';
   const facts = [
     format.dateTime(result.startedAt),
-    t(result.state === 'aborted' ? 'result.stopped' : 'result.played', {
-      count: noteCount,
-    }),
+    // The detail of random notes has their number already.
+    (isStopped || result.exercise.type !== 'random') &&
+      t(isStopped ? 'result.stopped' : 'result.played', { count: noteCount }),
   ];
+  const verdicts = Object.entries(counts).filter(
+    ([verdict]) => isTimed || verdict !== 'late',
+  );
 
   return (
     <Card style={styles.card}>
@@ -79,12 +84,13 @@ export default function Summary({ result }) {
           <Figure
             name={t('result.rhythm')}
             value={format.percent(rhythmPct)}
+            unit={!isTimed && t('result.untimed')}
             style={styles.figure}
           />
         </View>
       </View>
       <View style={styles.counts}>
-        {Object.entries(counts).map(([verdict, count]) => (
+        {verdicts.map(([verdict, count]) => (
           <View
             key={verdict}
             accessible

@@ -9,6 +9,7 @@ import { meanOf, sampleOf } from '../../../../Model/Statistics/samples';
 import { useFormat } from '../../../../Translations/useFormat';
 
 const SHORT_DATE = { day: 'numeric', month: 'numeric' };
+const TIME = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
 
 function meanIn(sessions, figure) {
   const values = sessions.map((session) => session[figure]);
@@ -40,7 +41,10 @@ export default function Trend({ result, earlier }) {
     const label =
       session === now
         ? t('result.trend.this')
-        : format.date(session.startedAt, SHORT_DATE);
+        : format.date(
+            session.startedAt,
+            session.day === result.day ? TIME : SHORT_DATE,
+          );
     const score = `${label}, ${format.percent(session.accuracyPct)}`;
     return {
       value: session.accuracyPct,
@@ -51,6 +55,7 @@ export default function Trend({ result, earlier }) {
   }
 
   const points = (isCompleted ? [...earlier, now] : earlier).map(pointOf);
+  const centsBefore = meanIn(earlier, 'meanAbsCents');
   const spoken = points.map((point) => point.spoken);
 
   return (
@@ -65,11 +70,11 @@ export default function Trend({ result, earlier }) {
               })
             : t('result.trend.stopped')}
         </Label>
-        {isCompleted && (
+        {isCompleted && now.meanAbsCents !== null && centsBefore !== null && (
           <Label variant="caption" color="secondaryText">
             {t('result.trend.cents', {
               now: format.number(now.meanAbsCents, 1),
-              before: format.number(meanIn(earlier, 'meanAbsCents'), 1),
+              before: format.number(centsBefore, 1),
             })}
           </Label>
         )}
