@@ -37,7 +37,8 @@ export default function Session({ navigation, route }) {
         </Notice>
       ) : (
         <ActivityIndicator
-          aria-label={t('session.preparing')}
+          accessible
+          accessibilityLabel={t('session.preparing')}
           style={styles.spinner}
         />
       )}
