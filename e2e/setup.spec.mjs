@@ -53,3 +53,37 @@ test('each instrument keeps its last scale over a restart', async ({ app }) => {
   await open(app, 'Scales');
   await expect(app.text('Start: open A string. No shifts.')).toBeVisible();
 });
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 360, height: 640 } });
+
+  async function choose(app, label, option) {
+    await open(app, label);
+    await app.tap(option, 'radio');
+  }
+
+  test('the fingerboard shows a whole position', async ({ app }) => {
+    await app.onboard();
+    await app.tab('Fingerboard');
+    for (const name of [
+      'G 3, open G string',
+      'C 6, fourth finger on the E string',
+    ]) {
+      await expect(app.button(name)).toBeInViewport({ ratio: 0.9 });
+    }
+  });
+
+  test('the neck follows a melody’s highlight', async ({ app, page }) => {
+    await app.onboard({ instrument: 'Double bass' });
+    await app.tab('Fingerboard');
+    await choose(app, 'Play melody', 'Minuet (Petzold)');
+    await page.setViewportSize({ width: 640, height: 360 });
+    const spot = page.getByTestId('current-spot');
+    for (let note = 1; note <= 16; note++) {
+      await expect(page.getByText(`${note} of 64`)).toBeVisible();
+      await expect(spot).toBeInViewport({ ratio: 1 });
+      // Unlike a click, this doesn't scroll to the spot first.
+      await spot.dispatchEvent('click');
+    }
+  });
+});

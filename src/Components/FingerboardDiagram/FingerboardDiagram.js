@@ -15,7 +15,12 @@ const useStyles = themedStyles((colors) => ({
   gap: { backgroundColor: colors.fill, height: 8, marginBottom: 6 },
   fret: { borderBottomColor: colors.muted, borderBottomWidth: 2 },
   board: { borderRadius: RADIUS, overflow: 'hidden' },
-  cell: { alignItems: 'center', flex: 1, justifyContent: 'center' },
+  cell: {
+    alignItems: 'center',
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET,
+  },
   margin: { alignItems: 'center', justifyContent: 'center', width: 28 },
   string: {
     backgroundColor: colors.muted,
@@ -34,7 +39,6 @@ const useStyles = themedStyles((colors) => ({
  *   What to centre on a string in a row; semitone 0 is the open string.
  * @param {(semitone: number) => React.ReactNode} [props.renderMargin] What
  *   stands to the left of a row.
- * @param {number} [props.rowHeight] In points.
  */
 export default function FingerboardDiagram({
   instrument,
@@ -42,7 +46,6 @@ export default function FingerboardDiagram({
   lastSemitone,
   renderSpot,
   renderMargin,
-  rowHeight = TOUCH_TARGET,
 }) {
   const styles = useStyles();
   const { strings, fretted } = INSTRUMENTS[instrument];
@@ -61,7 +64,7 @@ export default function FingerboardDiagram({
           const width =
             THINNEST_STRING + (strings.length - 1 - string) * STRING_STEP;
           return (
-            <View key={open} style={[styles.cell, { minHeight: rowHeight }]}>
+            <View key={open} style={styles.cell}>
               <View style={[styles.string, { width }]} />
               {renderSpot({ string, semitone, midi: open + semitone })}
             </View>

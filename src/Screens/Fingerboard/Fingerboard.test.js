@@ -1,11 +1,16 @@
 import { act, screen, within } from '@testing-library/react-native';
 
-import { pick, renderScreen, settle, tap } from '../../../jest/render';
+import { renderScreen, settle, tap } from '../../../jest/render';
 import { fakeSpeaker, fakeSystem } from '../../Device/testing/fakeDevice';
 import Fingerboard from './Fingerboard';
 
 const F_SHARP = 'F sharp 4, second finger on the D string';
 const G = 'G 4, third finger on the D string';
+
+async function pick(label, option) {
+  await tap(new RegExp(`^${label}`));
+  await tap(option, 'radio');
+}
 
 function highlighted() {
   return within(screen.getByTestId('current-spot'))
@@ -20,7 +25,7 @@ function lastSoundMs() {
 test('a tap names a note, shows its finger and plays it', async () => {
   await renderScreen(Fingerboard);
   await tap(F_SHARP);
-  expect(screen.getByText('F♯4')).toBeVisible();
+  expect(screen.getByText('F♯4 / G♭4')).toBeVisible();
   expect(screen.getByText('second finger on the D string')).toBeVisible();
   expect(highlighted()).toEqual(['F♯', 2]);
   expect(fakeSpeaker.playing).toHaveLength(1);
@@ -31,6 +36,13 @@ test('the finger follows the position', async () => {
   await tap(G);
   await pick('Position', '3rd position');
   expect(highlighted()).toEqual(['G', 1]);
+});
+
+test('with no key, every black key is a sharp, on its easier finger', async () => {
+  await renderScreen(Fingerboard);
+  expect(screen.queryByText(/♭/)).toBeNull();
+  await tap('A sharp 3, second finger on the G string');
+  expect(screen.getByText('A♯3 / B♭3')).toBeVisible();
 });
 
 test('a key spells its notes and leaves the others unnamed', async () => {

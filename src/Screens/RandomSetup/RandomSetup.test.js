@@ -3,8 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { enter, pick, renderScreen, tap } from '../../../jest/render';
 import RandomSetup from './RandomSetup';
 
-function open(settings) {
-  return renderScreen(RandomSetup, { settings, leadsTo: ['Session'] });
+async function open(settings) {
+  const opened = await renderScreen(RandomSetup, {
+    settings,
+    leadsTo: ['Session'],
+  });
+  await screen.findByText('Pace', {}, { timeout: 20000 });
+  return opened;
 }
 
 test('every field reaches the exercise', async () => {

@@ -3,8 +3,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { enter, pick, renderScreen, settle, tap } from '../../../jest/render';
 import ScaleSetup from './ScaleSetup';
 
-function open(settings) {
-  return renderScreen(ScaleSetup, { settings, leadsTo: ['Session'] });
+async function open(settings) {
+  const opened = await renderScreen(ScaleSetup, {
+    settings,
+    leadsTo: ['Session'],
+  });
+  await screen.findByText('Pace', {}, { timeout: 20000 });
+  return opened;
 }
 
 test('one tap starts a beginner on C major, waiting for each note', async () => {

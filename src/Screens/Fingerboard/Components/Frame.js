@@ -5,8 +5,10 @@ import {
   View,
 } from 'react-native';
 
+import Label from '../../../Components/Label';
 import Page from '../../../Components/Page';
-import { GUTTER } from '../../../Theme';
+import { GUTTER, MAX_CONTENT_WIDTH } from '../../../Theme';
+import { useKeepInView } from '../utils/useKeepInView';
 
 // Under this many points, a footer would leave too little of the neck in view.
 const SHORT_SCREEN = 480;
@@ -14,30 +16,50 @@ const SHORT_SCREEN = 480;
 const styles = StyleSheet.create({
   halves: { flex: 1, flexDirection: 'row' },
   half: { flex: 1 },
-  controls: { gap: 8, padding: GUTTER, paddingRight: 0, paddingTop: 8 },
-  neck: { padding: 8 },
+  column: {
+    alignSelf: 'center',
+    gap: 4,
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 6,
+    width: '100%',
+  },
+  beside: { gap: 8, paddingRight: 0 },
+  legend: { paddingVertical: 6 },
 });
 
-/** Puts the neck under its controls, or beside them on a phone held sideways. */
-export default function Frame({ controls, readout, children }) {
+/**
+ * Puts the neck under its controls, or beside them on a phone held sideways.
+ * @param {{row: number, rowCount: number}|null} props.follow The row of the
+ *   neck to keep in view.
+ */
+export default function Frame({ controls, readout, legend, follow, children }) {
   const { width, height } = useWindowDimensions();
-  if (height >= SHORT_SCREEN || height > width) {
-    return (
-      <Page footer={readout}>
-        {controls}
-        {children}
-      </Page>
-    );
-  }
+  const isUpright = height >= SHORT_SCREEN || height > width;
+  const { scroller, onNeckLayout } = useKeepInView(follow);
+
   return (
-    <Page scrolls={false}>
+    <Page scrolls={false} footer={isUpright && readout}>
       <View style={styles.halves}>
-        <ScrollView style={styles.half} contentContainerStyle={styles.controls}>
-          {readout}
-          {controls}
-        </ScrollView>
-        <ScrollView style={styles.half} contentContainerStyle={styles.neck}>
-          {children}
+        {!isUpright && (
+          <ScrollView
+            style={styles.half}
+            contentContainerStyle={[styles.column, styles.beside]}
+          >
+            {readout}
+            {controls}
+          </ScrollView>
+        )}
+        <ScrollView
+          {...scroller}
+          style={styles.half}
+          contentContainerStyle={styles.column}
+        >
+          {isUpright && controls}
+          <View onLayout={onNeckLayout}>{children}</View>
+          <Label variant="caption" color="secondaryText" style={styles.legend}>
+            {legend}
+          </Label>
         </ScrollView>
       </View>
     </Page>

@@ -3,16 +3,15 @@ import { useCallback, useEffect, useRef } from 'react';
 import FingerboardDiagram from '../../../Components/FingerboardDiagram';
 import Label from '../../../Components/Label';
 import { HALF_POSITION } from '../../../Model/Instruments/positions';
-import { isSameSpot, positionAt, rowsFor } from '../utils/neck';
-import { NO_MELODY } from '../utils/useMelody';
+import { isSameSpot, positionAt } from '../utils/neck';
 import Spot from './Spot';
 
 const NUMERALS = 'I II III IV V VI VII VIII IX X XI XII'.split(' ');
 
 /** The tappable notes around a position, with each position's numeral. */
-export default function Neck({ view, melody }) {
+export default function Neck({ view, rows, melody }) {
   const { instrument, position } = view;
-  const { current, notes, id } = melody;
+  const { current } = melody;
 
   // One handler for good, so that a tap redraws two spots and not sixty.
   const tap = useRef(melody.tap);
@@ -53,7 +52,7 @@ export default function Neck({ view, melody }) {
   return (
     <FingerboardDiagram
       instrument={instrument}
-      {...rowsFor(view, id === NO_MELODY ? [] : notes)}
+      {...rows}
       renderSpot={renderSpot}
       renderMargin={renderMargin}
     />

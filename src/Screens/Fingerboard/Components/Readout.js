@@ -26,7 +26,10 @@ export default function Readout({ instrument, melody }) {
         {current ? (
           <>
             <Label variant="heading">
-              {format.note(current.spelling)}
+              {[current.spelling, current.otherSpelling]
+                .filter(Boolean)
+                .map((spelling) => format.note(spelling))
+                .join(' / ')}
               {hasMelody && (
                 <Label variant="caption" color="secondaryText">
                   {'  '}

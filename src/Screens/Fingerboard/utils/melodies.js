@@ -1,5 +1,6 @@
 import { Interval, Note } from 'tonal';
 
+import { MS_IN_MINUTE } from '../../../Model/Exercises/tempoMap';
 import { fingerLine } from '../../../Model/Instruments/fingerLine';
 import { midiOf } from '../../../Model/Music/spelling';
 import MELODIES from '../melodies.json';
@@ -24,7 +25,7 @@ export function melodyFor(id, instrument, position) {
       ...spotOn(instrument, string, midiOf(spellings[index])),
       spelling: spellings[index],
       finger,
-      durationMs: (quarters[index] * 60000) / bpm,
+      durationMs: (quarters[index] * MS_IN_MINUTE) / bpm,
     }),
   );
 }

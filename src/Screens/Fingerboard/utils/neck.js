@@ -4,8 +4,11 @@ import { HANDS } from '../../../Model/Instruments/hands';
 import { INSTRUMENTS } from '../../../Model/Instruments/instruments';
 import { placesInPosition } from '../../../Model/Instruments/placements';
 import { positionsOf } from '../../../Model/Instruments/positions';
-import { notesOfKey, spellInKey } from '../../../Model/Music/scales';
-import { spellMidi } from '../../../Model/Music/spelling';
+import {
+  notesOfKey,
+  spellChromatic,
+  spellInKey,
+} from '../../../Model/Music/scales';
 
 // A bassist's hand spans three semitones; the rows around it give it a place.
 const MIN_ROWS = 7;
@@ -17,23 +20,34 @@ export function isSameSpot(one, other) {
   return one?.string === other?.string && one?.semitone === other?.semitone;
 }
 
+/** With no key, a black key has both its names, the sharp first. */
+function spellingsOf(midi, scale) {
+  return scale
+    ? [spellInKey(midi, scale.key, scale.mode)]
+    : [...new Set([spellChromatic(midi, true), spellChromatic(midi, false)])];
+}
+
 /**
- * Adds what a position and a key say of a spot: its `spelling`, `isInKey`,
- * `isTonic`, and the `finger` and `stretch` if the position reaches it.
+ * Adds what a position and a key say of a spot: its `spelling` and any
+ * `otherSpelling`, `isInKey`, `isTonic`, and the `finger` and `stretch` if the
+ * position reaches it.
  *
  * @param {{key: string, mode: string}|null} view.scale Null for all notes.
  */
 export function describeSpot(spot, { instrument, position, scale }) {
   const { string, semitone, midi } = spot;
-  const spelling = scale
-    ? spellInKey(midi, scale.key, scale.mode)
-    : spellMidi(midi);
-  const place = placesInPosition(instrument, spelling, position).find(
-    (each) => each.string === string,
-  );
+  const spellings = spellingsOf(midi, scale);
+  const places = spellings
+    .flatMap((spelling) => placesInPosition(instrument, spelling, position))
+    .filter((each) => each.string === string);
+  // A violinist's finger goes by the letter, so take the easier name's.
+  const place =
+    places.find(({ stretch, respelled }) => !stretch && !respelled) ??
+    places[0];
   return {
     ...spot,
-    spelling,
+    spelling: spellings[0],
+    otherSpelling: spellings[1],
     finger: semitone === 0 ? 0 : place?.finger,
     stretch: Boolean(place?.stretch),
     isInKey:
@@ -62,6 +76,14 @@ export function rowsFor(view, spots) {
   return {
     firstSemitone,
     lastSemitone: Math.max(firstSemitone + MIN_ROWS - 1, ...stops),
+  };
+}
+
+/** Where a spot lies among the rows shown, of which the open strings are 0. */
+export function rowOf({ semitone }, { firstSemitone, lastSemitone }) {
+  return {
+    row: semitone === 0 ? 0 : semitone - firstSemitone + 1,
+    rowCount: lastSemitone - firstSemitone + 2,
   };
 }
 
