@@ -1,17 +1,31 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { layoutScore } from '../../Model/Notation/layoutScore';
+import { scrollTrack } from '../../Model/Notation/scrollTrack';
 import Bar from './Components/Bar';
 import Opening from './Components/Opening';
 import { describeScore } from './utils/describeStaff';
 import { fitPreview } from './utils/fitStaff';
 import { useSize } from './utils/useSize';
 
-const styles = StyleSheet.create({ line: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  line: { alignItems: 'center' },
+  pinned: {
+    bottom: 0,
+    justifyContent: 'center',
+    left: 0,
+    pointerEvents: 'none',
+    position: 'absolute',
+    top: 0,
+  },
+});
 
-function Line({ layout, size, label }) {
+// A change of clef or key stands about this many units before its first note.
+const SIGN_LEAD = 20;
+
+function Line({ layout, tempos, size, label }) {
   const { band, opening } = useMemo(
     () => fitPreview(layout, size),
     [layout, size],
@@ -19,44 +33,53 @@ function Line({ layout, size, label }) {
   const { bars } = layout;
   const { scale } = band;
   const barsAcross = bars.filter(({ x }) => x * scale < size.width).length;
+  const { cues } = useMemo(() => scrollTrack(layout, tempos), [layout, tempos]);
+  const [cueIndex, setCueIndex] = useState(0);
+  const { clef, fifths } = cues[Math.min(cueIndex, cues.length - 1)];
+
+  function followScroll({ nativeEvent }) {
+    const edge = nativeEvent.contentOffset.x / scale + SIGN_LEAD;
+    setCueIndex(Math.max(0, cues.filter(({ x }) => x <= edge).length - 1));
+  }
+
   return (
-    <FlatList
-      horizontal
-      accessible
-      role="img"
-      aria-label={label}
-      tabIndex={0}
-      contentContainerStyle={styles.line}
-      data={bars}
-      extraData={band}
-      initialNumToRender={barsAcross}
-      maxToRenderPerBatch={2}
-      windowSize={3}
-      removeClippedSubviews={false}
-      getItemLayout={(_, index) => ({
-        index,
-        length: bars[index].width * scale,
-        offset: (opening + bars[index].x) * scale,
-      })}
-      ListHeaderComponent={
-        <Opening
-          band={band}
-          width={opening}
-          clef={bars[0].symbols[0].clef}
-          fifths={bars[0].fifths}
-        />
-      }
-      renderItem={({ item, index }) => (
-        <View style={{ width: item.width * scale }}>
-          <Bar layout={layout} index={index} band={band} />
-        </View>
-      )}
-    />
+    <>
+      <FlatList
+        horizontal
+        accessible
+        role="img"
+        aria-label={label}
+        tabIndex={0}
+        contentContainerStyle={[styles.line, { paddingLeft: opening * scale }]}
+        data={bars}
+        extraData={band}
+        initialNumToRender={barsAcross}
+        maxToRenderPerBatch={2}
+        windowSize={3}
+        removeClippedSubviews={false}
+        getItemLayout={(_, index) => ({
+          index,
+          length: bars[index].width * scale,
+          offset: (opening + bars[index].x) * scale,
+        })}
+        scrollEventThrottle={50}
+        onScroll={followScroll}
+        renderItem={({ item, index }) => (
+          <View style={{ width: item.width * scale }}>
+            <Bar layout={layout} index={index} band={band} />
+          </View>
+        )}
+      />
+      <View aria-hidden style={styles.pinned}>
+        <Opening band={band} width={opening} clef={clef} fifths={fifths} />
+      </View>
+    </>
   );
 }
 
 /**
- * A score on one line that scrolls sideways, for a look before playing.
+ * A score on one line for a look before playing. It scrolls sideways under its
+ * clef and key.
  * @param {object} props.score A plan's score, which has fingers and says which
  *   notes are scored.
  * @param {number} [props.height] In points.
@@ -70,6 +93,7 @@ export default function Staff({ score, height = 140 }) {
       {size && (
         <Line
           layout={layout}
+          tempos={score.tempos}
           size={size}
           label={describeScore(score, t, i18n.language)}
         />

@@ -7,6 +7,7 @@ import { planScore } from '../../Model/Exercises/planScore';
 import { scoreOf } from '../../Model/Notation/testing/scores';
 import '../../Translations';
 import { ScrollingStaff, Staff } from '.';
+import Opening from './Components/Opening';
 
 const BAR = 'k2 D4:1 E4:1 F#4:1 G4:1';
 const BAR_MS = 4000;
@@ -46,6 +47,24 @@ describe('Staff', () => {
     expect(screen.getByRole('img')).toHaveAccessibleName(
       'Notation, beginning D 4, E 4, F sharp 4, G 4',
     );
+  });
+
+  test('keeps the clef and key that are in force at its left edge', async () => {
+    const score = scoreOf([BAR, BAR, 'k-1 D4:1 E4:1 F4:1 G4:1']);
+    render(
+      <Staff score={planScore(score, { exercise: { params: {} } }).score} />,
+    );
+    await measure(screen.getByTestId('staff'));
+    const fifths = () => screen.UNSAFE_getByType(Opening.type).props.fifths;
+    expect(fifths()).toBe(2);
+    fireEvent.scroll(screen.getByRole('img'), {
+      nativeEvent: {
+        contentOffset: { x: 400, y: 0 },
+        contentSize: { width: 800, height: 140 },
+        layoutMeasurement: { width: 360, height: 140 },
+      },
+    });
+    expect(fifths()).toBe(-1);
   });
 
   test('draws only the start of a long score', async () => {

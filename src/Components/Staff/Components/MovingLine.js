@@ -98,13 +98,7 @@ export default function MovingLine({
         </Animated.View>
       </View>
       <View style={styles.layer}>
-        <Opening
-          isPinned
-          band={band}
-          width={opening}
-          clef={clef}
-          fifths={fifths}
-        />
+        <Opening band={band} width={opening} clef={clef} fifths={fifths} />
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useId, useMemo } from 'react';
 import { Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { engraveOpening } from '../../../Model/Notation/engrave';
@@ -8,10 +8,12 @@ import Ink from './Ink';
 import Panel from './Panel';
 
 function Cover({ band, width, color }) {
+  // A browser has one set of ids, also for the screens that are hidden.
+  const id = `cover${useId().replace(/\W/g, '')}`;
   return (
     <>
       <Defs>
-        <LinearGradient id="staffCover" x1="0" y1="0" x2="1" y2="0">
+        <LinearGradient id={id} x1="0" y1="0" x2="1" y2="0">
           <Stop offset={1 - OPENING_MARGIN / width} stopColor={color} />
           <Stop offset={1} stopColor={color} stopOpacity={0} />
         </LinearGradient>
@@ -20,26 +22,21 @@ function Cover({ band, width, color }) {
         y={band.top}
         width={width}
         height={band.bottom - band.top}
-        fill="url(#staffCover)"
+        fill={`url(#${id})`}
       />
     </>
   );
 }
 
-/**
- * The clef and key signature at the left of a staff.
- * @param {boolean} [props.isPinned] Fades out the music that slides under it.
- */
-function Opening({ band, width, clef, fifths, isPinned }) {
+/** The clef and key signature, fading out the music that slides under them. */
+function Opening({ band, width, clef, fifths }) {
   const { colors } = useTheme();
   const ink = useMemo(() => engraveOpening({ clef, fifths }), [clef, fifths]);
   return (
     <Panel
       band={band}
       width={width}
-      behind={
-        isPinned && <Cover band={band} width={width} color={colors.surface} />
-      }
+      behind={<Cover band={band} width={width} color={colors.surface} />}
     >
       <G transform={`translate(${OPENING_MARGIN})`}>
         <Ink ink={ink} color={colors.text} />

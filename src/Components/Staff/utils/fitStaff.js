@@ -33,7 +33,7 @@ function openingWidth(bars) {
 
 /** Sizes a preview to show all of a short score, and never to clip a note. */
 export function fitPreview({ bars, width, top, bottom }, size) {
-  const opening = openingWidth(bars.slice(0, 1)) - OPENING_MARGIN;
+  const opening = openingWidth(bars);
   const scale = Math.min(
     within(PREVIEW_SCALE, (size.width - PADDING_POINTS) / (opening + width)),
     size.height / (bottom - top),
