@@ -15,6 +15,7 @@ const PEAK_SHARE = 0.85;
 const HOPELESS = 0.6;
 // Above this, no longer period can be much clearer.
 const BEYOND_DOUBT = 0.985;
+// The harmonics that pitchy may take for the note: their number and period.
 const HIGHEST_HARMONIC = 5;
 const SHORTEST_HARMONIC = 2.5;
 // pitchy compares peaks at whole samples, so it can pass over short periods.
@@ -31,8 +32,10 @@ const SMOOTHING_MARGIN = 8;
 const SHARE_TO_STAY = 0.55;
 const SHARE_TO_CHANGE = 0.22;
 const OCTAVE_FACTOR = 0.7;
+// What noise and sampling take from a height is not the period's fault.
 const NOISE = 0.01;
 const SLACK_WEIGHT = 0.5;
+// Against a shorter period that is unclear anyway, this gain is enough.
 const RESCUE_GAIN = 0.1;
 // Timing several periods at once divides the error; too many blur a vibrato.
 const REFINING_PERIODS = 4;

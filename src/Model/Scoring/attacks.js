@@ -7,7 +7,7 @@ const { max, min } = Math;
 export const ATTACK_REACH = 6;
 // Of two dips this close together, only the deeper counts.
 const ATTACK_SPACING = 4;
-const MIN_ATTACK_DB = 3;
+const MIN_ATTACK_DB = 2.5;
 // A fresh bow or pluck is noisy, which counts like a dip of up to 6 dB.
 const MAX_ROUGHNESS = 0.24;
 const ROUGHNESS_DB = 25;
@@ -20,7 +20,11 @@ const TRACE_FRAMES = 8;
 const SPLIT_TRACE_FRAMES = 3;
 // A smaller rise is a slur, whose start only the change of pitch tells.
 const DETACHED_DB = 5.5;
+// After a longer gap, the last tone's end says nothing about this one's start.
 const SLUR_FRAMES = 10;
+// Players aim at the click, so a start that it hides lies early in that time.
+const HIDDEN_SHARE = 0.4;
+// An attack's strength counts at least this many frames before the pitch.
 const BRIDGE_FRAMES = 3;
 
 function roughnessDb(trace, n) {
@@ -101,7 +105,9 @@ export function traceOnset(trace, tone, lastHeard) {
     tone.onsetMs = timeOfFoot(trace, foot);
   } else {
     const isSlur = from - before <= SLUR_FRAMES;
-    tone.onsetMs = trace.centreOf(isSlur ? before : from - 1);
+    const hiddenMs = (first - from) * trace.hopMs;
+    tone.onsetMs =
+      trace.centreOf(isSlur ? before : from - 1) + HIDDEN_SHARE * hiddenMs;
   }
   tone.attack = 0;
   for (let n = min(earliest, first - BRIDGE_FRAMES); n <= first; n++) {

@@ -6,7 +6,10 @@ import { repeatOdds } from './repeats.js';
 
 const { abs, max, min } = Math;
 
+// A pitch must last this long to count as a note.
 const STABLE_MS = 80;
+// A little under the shortest note that is ever scored.
+const SHORTEST_NOTE_MS = 105;
 // Two tones this close in pitch and time may be one note.
 const SAME_PITCH_CENTS = 58;
 const SAME_NOTE_FRAMES = 20;
@@ -100,12 +103,17 @@ export function candidatesOf(trace, tones, from, noteMs = Infinity) {
     const isJoined = i > 0 && continues(tones[i - 1], tone);
     const joinDoubt = isJoined ? repeatDoubt(trace, tones, i, noteMs) : 0;
     const doubt = joinDoubt + echoDoubt(trace, note);
-    const isRepeat = isJoined && doubt === 0;
     const endMs = releaseOf(trace, note);
+    const isHeard = isStable(trace, note, endMs);
+    const isRepeat =
+      isJoined &&
+      isHeard &&
+      doubt === 0 &&
+      tone.onsetMs - tones[i - 1].onsetMs >= SHORTEST_NOTE_MS;
     candidates.push({
       ...tone,
       endMs,
-      doubt: isStable(trace, note, endMs) ? doubt : Infinity,
+      doubt: isHeard ? doubt : Infinity,
       isRepeat,
       isOctave: isJoined && abs(tone.cents - tones[i - 1].cents) > 600,
     });

@@ -2,6 +2,7 @@ import { slot } from './createTrace.js';
 
 // A click and its reverberation are followed for this many frames.
 const STEPS = 25;
+// The click itself, with room for an origin that is a little out either way.
 const CLICK_MS = 35;
 const EARLY_MS = 5;
 const LEARNT_CLICKS = 4;
@@ -15,7 +16,7 @@ const MIN_FALL_DB = 1;
 // Up to this far above the click's own level, a frame is the click's alone...
 const COVERED_DB = 4;
 // ...and up to this far, it is disturbed.
-const DISTURBED_DB = 8;
+const DISTURBED_DB = 13;
 
 /**
  * Knows where the clicks are, and learns from those before the first note how

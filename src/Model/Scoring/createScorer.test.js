@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { INSTRUMENTS } from '../Instruments/instruments.js';
-import { mix, playNotes } from '../Pitch/testing/player.js';
+import { playNotes } from '../Pitch/testing/player.js';
 import { createScorer } from './createScorer.js';
 import { lineOf, namesOf, scoreTake, SETTINGS } from './testing/takes.js';
 
@@ -137,7 +137,7 @@ describe('origin and finish', () => {
     ...note,
     index: 10 + i,
   }));
-  const samples = mix(playNotes(notes, { startMs: 1000 }));
+  const samples = playNotes(notes, { startMs: 1000 });
   const upTo = (ms) => 44.1 * ms;
 
   function start() {
@@ -210,6 +210,6 @@ test('any line, played with any offsets and gaps, reads as played', () => {
         }
       });
     }),
-    { seed: 1, numRuns: Number(process.env.RUNS ?? 30) },
+    { seed: 1, numRuns: 40 },
   );
 });

@@ -13,9 +13,10 @@ const { abs, min } = Math;
 const SAME_TONE_CENTS = 50;
 // The mean follows half a second of playing: a few cycles of vibrato.
 const MEAN_FRAMES = 25;
-// Fewer frames at another pitch are a slip of the detector.
+// Fewer frames at another pitch are a slip of the detector, or a click's ring.
 const CHANGE_FRAMES = 3;
 const CLICKED_CHANGE_FRAMES = 5;
+// After a longer silence, the same pitch is a new tone.
 const MAX_GAP_FRAMES = 6;
 // A strong third harmonic, or a string ringing a fourth away, can make the
 // detector slip by a twelfth for a while.
@@ -25,9 +26,8 @@ const SLIP_ATTACK_DB = 6;
 const SLIP_FRAMES = 15;
 // Neither part of a tone that is split may be shorter.
 const SHORTEST_PART = 2;
-
-/** A frame further than this from a tone's pitch is not part of it. */
-export const STRAY_CENTS = 75;
+// A frame further than this from a tone's pitch is not part of it.
+const STRAY_CENTS = 75;
 
 /**
  * A stretch of one pitch, from one attack.
@@ -40,6 +40,17 @@ export const STRAY_CENTS = 75;
  * @property {number} onsetMs Its start in stream time.
  * @property {number} attack How firmly it began, in dB.
  */
+
+/** The frames from a tone's first to its last that have its pitch. */
+export function framesOf(trace, { first, last, cents }) {
+  const frames = [];
+  for (let n = trace.kept(first); n <= last; n++) {
+    if (abs(foldCents(trace.cents[slot(n)] - cents)) <= STRAY_CENTS) {
+      frames.push(n);
+    }
+  }
+  return frames;
+}
 
 function isTwelfth(cents) {
   return abs(abs(cents) - TWELFTH_CENTS) < SLIP_CENTS;
@@ -109,17 +120,14 @@ export function createToneFinder(trace) {
   }
 
   /** The `count` and `cents` of a tone's frames from `first` to `last`. */
-  function partOf(tone, first, last) {
-    let sum = 0;
-    let count = 0;
-    for (let n = trace.kept(first); n <= last; n++) {
-      const offset = foldCents(trace.cents[slot(n)] - tone.cents);
-      if (abs(offset) <= STRAY_CENTS) {
-        sum += offset;
-        count += 1;
-      }
-    }
-    return { first, last, count, cents: tone.cents + sum / count };
+  function partOf({ cents }, first, last) {
+    const frames = framesOf(trace, { first, last, cents });
+    const sum = frames.reduce(
+      (total, n) => total + foldCents(trace.cents[slot(n)] - cents),
+      0,
+    );
+    const count = frames.length;
+    return { first, last, count, cents: cents + sum / count };
   }
 
   function splitAtAttack(n) {

@@ -70,10 +70,18 @@ describe.each(Object.values(INSTRUMENTS))('$kind', ({ kind, low }) => {
   test('four bow changes with no gap are four notes', () => {
     const dry = playNotes(repeats);
     const clicked = mix(dry, appClicks(clicksMs, -10));
-    for (const samples of [dry, clicked]) {
+    for (const samples of [dry, clicked, inRoom(dry)]) {
       const verdicts = score(samples, repeats, { clicksMs });
       expect(namesOf(verdicts)).toEqual(all('inTune', repeats));
     }
+  });
+
+  test('playing along with a count-in in headphones masks nothing', () => {
+    const pluck = { attackMs: 2, decayMs: 200 };
+    const line = [...lineOf([low + 5, low + 5], 500, 0), ...scale];
+    const samples = playNotes(line.map((note) => ({ ...note, ...pluck })));
+    const verdicts = score(samples, scale, { clicksMs });
+    expect(namesOf(verdicts)).toEqual(all('inTune', scale));
   });
 
   test('clicks, noise and hum score nothing', () => {

@@ -2,46 +2,59 @@
 // swing a violin's level by 10 dB, so a dip is not enough. The weights come
 // from a logistic regression on recorded takes: see docs/scoring.md.
 import { foldCents } from '../Music/frequency.js';
+import { framesOf } from './createToneFinder.js';
 import { slot } from './createTrace.js';
 
 const { abs, floor, log, max, min } = Math;
 
-const BIAS = -11.3;
+const BIAS = 0.3;
 // For: a firm attack, a fall into it, a break in clarity, a step in pitch.
 const PER_LOG_ATTACK = 3.8;
 const MAX_ATTACK_DB = 30;
 const PER_FALL_DB = 0.4;
 const MAX_FALL_DB = 20;
-const PER_ROUGHNESS = 16;
+const PER_ROUGHNESS = 10;
 const MAX_ROUGHNESS = 0.3;
-const PER_STEP_CENT = 0.2;
+const PER_STEP_CENT = 0.24;
 const STEADY_FRAMES = 10;
-// Against: a level that swings before and after as well.
-const PER_SWING_DB = 0.3;
+// Against: a level that swings before and after as well, and vibrato.
+const PER_LOG_SWING = 4.3;
 const MAX_SWING_DB = 15;
+// Under a click, the level is only an estimate.
+const CLICK_SWING_DB = 1;
+const PER_LOG_VIBRATO = 1.4;
+const LEAST_VIBRATO_CENTS = 5;
+const MAX_VIBRATO_CENTS = 60;
 // The attack itself takes this many frames on either side of its onset.
 const ATTACK_FRAMES = 5;
 const SWING_BEFORE_FRAMES = 14;
 const SWING_AFTER_FRAMES = 11;
 
-function extremesOf(trace, from, to) {
-  let low = Infinity;
-  let high = -Infinity;
+function levelsOf(trace, from, to) {
+  const levels = [];
   for (let n = from; n <= min(to, trace.count - 1); n++) {
-    low = min(low, trace.dipDb[slot(n)]);
-    high = max(high, trace.dipDb[slot(n)]);
+    levels.push(trace.dipDb[slot(n)]);
   }
-  return { low, high };
+  return levels;
+}
+
+function spanOf(values, most) {
+  return values.length ? min(most, max(...values) - min(...values)) : 0;
 }
 
 function swingOf(trace, from, to) {
-  const { low, high } = extremesOf(trace, from, to);
-  return max(0, min(MAX_SWING_DB, high - low));
+  return spanOf(levelsOf(trace, from, to), MAX_SWING_DB);
+}
+
+function vibratoOf(trace, first, last, { cents }) {
+  const frames = framesOf(trace, { first, last, cents });
+  const offsets = frames.map((n) => foldCents(trace.cents[slot(n)] - cents));
+  return spanOf(offsets, MAX_VIBRATO_CENTS);
 }
 
 function fallAt(trace, n) {
-  const { high } = extremesOf(trace, n - ATTACK_FRAMES - 1, n);
-  return min(MAX_FALL_DB, high - extremesOf(trace, n - 1, n + 3).low);
+  const high = max(...levelsOf(trace, n - ATTACK_FRAMES - 1, n));
+  return min(MAX_FALL_DB, high - min(...levelsOf(trace, n - 1, n + 3)));
 }
 
 function roughnessAt(trace, n) {
@@ -63,9 +76,13 @@ function roughnessAt(trace, n) {
 export function repeatOdds(trace, before, tone, noteMs) {
   const n = trace.frameAt(tone.onsetMs);
   const reach = floor(noteMs / trace.hopMs) - ATTACK_FRAMES;
+  const from = n - min(reach, SWING_BEFORE_FRAMES);
+  const to = n + min(reach, SWING_AFTER_FRAMES);
   const swingDb =
-    swingOf(trace, n - min(reach, SWING_BEFORE_FRAMES), n - ATTACK_FRAMES) +
-    swingOf(trace, n + ATTACK_FRAMES, n + min(reach, SWING_AFTER_FRAMES));
+    (trace.clicked[slot(n)] ? CLICK_SWING_DB : 0) +
+    swingOf(trace, from, n - ATTACK_FRAMES) +
+    swingOf(trace, n + ATTACK_FRAMES, to);
+  const vibratoCents = vibratoOf(trace, from, n - 3, tone);
   const steadiness = min(1, min(tone.count, before.count) / STEADY_FRAMES);
   return (
     BIAS +
@@ -73,6 +90,7 @@ export function repeatOdds(trace, before, tone, noteMs) {
     PER_FALL_DB * fallAt(trace, n) +
     PER_ROUGHNESS * roughnessAt(trace, n) +
     PER_STEP_CENT * steadiness * abs(foldCents(tone.cents - before.cents)) -
-    PER_SWING_DB * swingDb
+    PER_LOG_SWING * log(1 + swingDb) -
+    PER_LOG_VIBRATO * log(LEAST_VIBRATO_CENTS + vibratoCents)
   );
 }

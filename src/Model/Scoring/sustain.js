@@ -1,5 +1,5 @@
 import { foldCents } from '../Music/frequency.js';
-import { STRAY_CENTS } from './createToneFinder.js';
+import { framesOf } from './createToneFinder.js';
 import { slot } from './createTrace.js';
 
 const { abs, max, min, round } = Math;
@@ -13,16 +13,6 @@ const FEWEST_FRAMES = 3;
 // A frame of clarity 0.8 weighs half as much as a perfect one.
 const UNCLARITY = 0.2;
 const NEEDLE_CENTS = 50;
-
-function framesOf(trace, { first, last, cents }) {
-  const frames = [];
-  for (let n = trace.kept(first); n <= last; n++) {
-    if (abs(foldCents(trace.cents[slot(n)] - cents)) <= STRAY_CENTS) {
-      frames.push(n);
-    }
-  }
-  return frames;
-}
 
 function withoutRelease(trace, frames, untilMs) {
   let heldDb = -Infinity;
