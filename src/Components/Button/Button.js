@@ -1,8 +1,7 @@
-import { ActivityIndicator } from 'react-native';
-
-import { RADIUS, themedStyles, useTheme } from '../../Theme';
+import { RADIUS, themedStyles } from '../../Theme';
 import Icon from '../Icon';
 import Label from '../Label';
+import Spinner from '../Spinner';
 import Touchable from '../Touchable';
 
 const useStyles = themedStyles((colors) => ({
@@ -43,7 +42,6 @@ export default function Button({
   ...rest
 }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const color = kind === 'destructive' ? 'off' : 'accent';
   return (
     <Touchable
@@ -54,7 +52,7 @@ export default function Button({
       style={[styles.button, styles[kind], style]}
       {...rest}
     >
-      {busy && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {busy && <Spinner />}
       {icon && !busy && <Icon name={icon} color={color} />}
       {!iconOnly && (
         <Label

@@ -1,15 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import Button from '../../Components/Button';
 import Label from '../../Components/Label';
 import Page from '../../Components/Page';
 import Rows from '../../Components/Rows';
+import Spinner from '../../Components/Spinner';
 import { isStandIn } from '../../Device/billing';
 import { useIsPro, useProducts, useStore } from '../../State/Pro';
-import { useTheme } from '../../Theme';
 
 const BENEFITS = [
   { name: 'import', icon: 'document-attach-outline' },
@@ -20,7 +19,6 @@ const BENEFITS = [
 /** What PRO gives and costs. It closes once the player has PRO. */
 export default function Paywall({ navigation }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const products = useProducts();
   const { waitingFor, buy, restore } = useStore();
   const isPro = useIsPro();
@@ -48,12 +46,7 @@ export default function Paywall({ navigation }) {
           label: t(`pro.benefits.${name}`),
         }))}
       />
-      {products.isFetching && (
-        <ActivityIndicator
-          aria-label={t('pro.loading')}
-          color={colors.accent}
-        />
-      )}
+      {products.isFetching && <Spinner label={t('pro.loading')} />}
       {products.isError && !products.isFetching && (
         <Button label={t('pro.loadAgain')} onPress={() => products.refetch()} />
       )}

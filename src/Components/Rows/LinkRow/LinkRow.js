@@ -1,7 +1,6 @@
-import { ActivityIndicator } from 'react-native';
-
 import Badge from '../../Badge';
 import Icon from '../../Icon';
+import Spinner from '../../Spinner';
 import Touchable from '../../Touchable';
 import TextRow from '../TextRow';
 
@@ -28,7 +27,7 @@ export default function LinkRow({
       onLongPress={onLongPress}
     >
       <TextRow {...rest}>
-        {busy && <ActivityIndicator aria-hidden />}
+        {busy && <Spinner />}
         {Boolean(badge) && <Badge>{badge}</Badge>}
         {trailingIcon && <Icon name={trailingIcon} size={18} color="muted" />}
       </TextRow>
