@@ -10,6 +10,9 @@ const LEAP_SEMITONES = 5;
 const TRITONE = 6;
 const NOTES_IN_BAR = 4;
 const NOTES_IN_PHRASE = 8;
+// Nobody finds a note high up the neck from silence, so a melody starts within
+// two octaves of the bottom of its range.
+const START_SEMITONES = 24;
 
 // What multiplies a move's weight.
 const TOWARDS_PHRASE_GOAL = 2.5;
@@ -128,14 +131,15 @@ function pickWeighted(items, weights, random) {
  * @returns {string[]} Spellings.
  */
 export function randomMelody(params) {
-  const { mode, count, seed } = params;
+  const { mode, low, count, seed } = params;
   const random = seededRandom(seed);
   const pickFrom = (items) => items[Math.floor(random() * items.length)];
   const pool = poolOf(params);
   const resting = restingNotes(pool);
   const home = waysHome(pool, resting, count);
 
-  const melody = [pickFrom(resting)];
+  const starts = resting.filter(({ midi }) => midi <= low + START_SEMITONES);
+  const melody = [pickFrom(starts)];
   let goal = pickFrom(pool);
   while (melody.length < count) {
     const from = melody[melody.length - 1];

@@ -95,6 +95,16 @@ test.each([
   expect(exercise.params).toMatchObject({ low, high });
 });
 
+test.each(['major', 'chromatic'])(
+  'a %s melody never starts high up the neck',
+  (mode) => {
+    for (let seed = 0; seed < 30; seed++) {
+      const { notes } = plan('cello', 'advanced', { mode, seed });
+      expect(notes[0].midi).toBeLessThanOrEqual(60);
+    }
+  },
+);
+
 test('melodies run from tonic to tonic and mostly turn back after a leap', () => {
   let leaps = 0;
   let turns = 0;
