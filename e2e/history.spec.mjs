@@ -1,3 +1,5 @@
+import { historyFile } from '../bench/historyFile.mjs';
+import { installDatabase } from './harness/installDatabase.mjs';
 import { expect, test } from './harness/test.mjs';
 
 /** Finishes a beginner's first scale in silence, by skipping each note. */
@@ -40,4 +42,37 @@ test('one tap repeats the last exercise, and the result shows the trend', async 
   await expect(
     page.getByRole('img', { name: /^Accuracy by session: .*; This one, 0%$/ }),
   ).toBeVisible();
+});
+
+test('Progress follows the calendar while the app stays open', async ({
+  app,
+  page,
+}) => {
+  await page.clock.install();
+  await installDatabase(page, await historyFile({ sessions: 1, days: 1 }));
+  await app.tab('Progress');
+  await expect(app.text(/^Yesterday, /)).toBeVisible();
+
+  await page.clock.fastForward(7 * 24 * 60 * 60 * 1000);
+  await expect(app.text('No sessions match these filters')).toBeVisible();
+  await app.tap('Show all sessions');
+  await expect(app.text('Violin · 1 session')).toBeVisible();
+  await expect(page.getByText(/^Yesterday, /)).toHaveCount(0);
+});
+
+test('a change of instrument never shows the other one’s progress', async ({
+  app,
+  page,
+}) => {
+  await installDatabase(page, await historyFile({ sessions: 9, days: 3 }));
+  await app.tab('Progress');
+  await expect(app.text('Violin · 9 sessions')).toBeVisible();
+
+  await app.tab('Settings');
+  await app.pick('Instrument', 'Cello');
+  await expect(page.getByText('Violin · 9 sessions')).toHaveCount(0);
+  await app.tab('Progress');
+  await expect(app.text('No sessions yet')).toBeVisible();
+  await app.tab('Practice');
+  await expect(app.text(/^Begin with a scale/)).toBeVisible();
 });

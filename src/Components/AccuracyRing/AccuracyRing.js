@@ -7,7 +7,7 @@ import Label from '../Label';
 
 // As shares of the ring's size.
 const THICKNESS = 0.09;
-const TEXT_SIZE = 0.25;
+const TEXT_SIZE = 0.235;
 
 const styles = StyleSheet.create({
   middle: {

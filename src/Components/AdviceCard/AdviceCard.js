@@ -10,15 +10,26 @@ const styles = StyleSheet.create({
   action: { marginTop: 4 },
 });
 
-/** Something that the app tells the player. Its child is the button that acts on it. */
-export default function AdviceCard({ icon, color, title, message, children }) {
+/**
+ * Something that the app tells the player. Its child is the button that acts on it.
+ * @param {boolean} [props.isAlert] Screen readers say the title at once.
+ */
+export default function AdviceCard({
+  icon,
+  color,
+  title,
+  message,
+  isAlert,
+  children,
+}) {
   return (
     <Card>
       <View style={styles.head}>
         <Icon name={icon} color={color} />
         <Label
-          role="heading"
-          aria-level={2}
+          {...(isAlert
+            ? { role: 'alert' }
+            : { role: 'heading', 'aria-level': 2 })}
           variant="heading"
           style={styles.title}
         >

@@ -14,7 +14,8 @@ export default function LoadingState({ query }) {
   if (!query.isError) {
     return (
       <ActivityIndicator
-        aria-label={t('progress.loading')}
+        accessible
+        accessibilityLabel={t('progress.loading')}
         color={colors.accent}
         style={styles.spinner}
       />

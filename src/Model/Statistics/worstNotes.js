@@ -1,4 +1,5 @@
-import { DRILL_NOTES } from './sessionRules.js';
+import { DRILL_NOTES, leanOf } from './sessionRules.js';
+import { isOpen } from './tallies.js';
 
 const LIST_LENGTH = 5;
 
@@ -18,12 +19,22 @@ export function worstNotes(notes) {
     .slice(0, LIST_LENGTH);
 }
 
-/** The spellings of the worst notes that a finger could have put right. */
-export function notesToDrill(notes) {
-  const stopped = notes.filter(
-    ({ verdict, finger }) =>
-      finger !== 0 && (verdict === 'sharp' || verdict === 'flat'),
+/**
+ * What to work on when no habit shows: the open strings if one of them was
+ * furthest off, else the worst notes that a finger could have put right.
+ *
+ * @returns `{areOpen, spellings}`; there may be no spellings
+ */
+export function notesToMend(notes) {
+  // A wrong note in place of an open string says nothing of its tuning.
+  const sour = notes.filter(
+    (note) =>
+      ['sharp', 'flat'].includes(note.verdict) &&
+      !(isOpen(note) && leanOf(note) === null),
   );
-  const spellings = worstNotes(stopped).map(({ spelling }) => spelling);
-  return [...new Set(spellings)].slice(0, DRILL_NOTES);
+  const areOpen = sour.length > 0 && isOpen(worstNotes(sour)[0]);
+  const spellings = worstNotes(
+    sour.filter((note) => isOpen(note) === areOpen),
+  ).map(({ spelling }) => spelling);
+  return { areOpen, spellings: [...new Set(spellings)].slice(0, DRILL_NOTES) };
 }

@@ -104,6 +104,14 @@ test('a note just outside the band does not read as on its edge', async () => {
   expect(await screen.findAllByText('E4 · Sharp, +12.1 cents')).toBeTruthy();
 });
 
+test('an open string that was furthest off is not left to the fingers', async () => {
+  await showLast([scale(0, leaning({ E4: 15, 'F#4': -15, A4: 24, D5: -14 }))]);
+  await screen.findByText(/Check the tuning of A4\.$/);
+  expect(await screen.findByText('On the beat')).toBeTruthy();
+  expect(screen.getByText('Open the Tuner')).toBeTruthy();
+  expect(screen.queryByText('Practise this')).toBeNull();
+});
+
 test('a drill in which nothing was heard blames no note', async () => {
   const player = { instrument: 'violin', level: 'advanced', defaultBpm: 60 };
   const drill = drillOn(['F#4'], player, 1);
@@ -148,7 +156,7 @@ test('a failed save is retried until it works', async () => {
   const { repository } = await show({ result });
   fakeDatabase.writeFailure = new Error('disk full');
   await tap('Try again');
-  await screen.findByText('Still not saved');
+  await screen.findByRole('alert', { name: 'Still not saved' });
 
   fakeDatabase.writeFailure = null;
   await tap('Try again');

@@ -3,6 +3,9 @@ import { spellInKey } from '../../../Model/Music/scales';
 import { isWrongNote, octavesOut } from '../../../Model/Scoring/verdict';
 import { placeName } from '../../../Translations/musicWords';
 
+/** A smaller onset error can be neither heard nor measured for sure. */
+const ON_THE_BEAT_MS = 20;
+
 /** Whole cents, unless rounding would bring a note that is out into the band. */
 function centsOf(cents, toleranceCents, t, format) {
   const size = Math.abs(cents);
@@ -47,6 +50,9 @@ function verdictOf(note, result, t, format) {
 function timingOf({ onsetErrorMs }, t, format) {
   if (onsetErrorMs === null) {
     return null;
+  }
+  if (Math.abs(onsetErrorMs) < ON_THE_BEAT_MS) {
+    return t('result.note.onTheBeat');
   }
   const ms = format.number(Math.abs(onsetErrorMs));
   return t(`session.verdict.${onsetErrorMs < 0 ? 'earlyBy' : 'lateBy'}`, {

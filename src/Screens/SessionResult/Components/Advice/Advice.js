@@ -5,7 +5,7 @@ import Button from '../../../../Components/Button';
 import { freshSeed } from '../../../../Model/Exercises/randomSetup';
 import { wasHeard } from '../../../../Model/Statistics/sessionRules';
 import { drillOn, remedyFor } from '../../../../Model/Statistics/suggestion';
-import { notesToDrill } from '../../../../Model/Statistics/worstNotes';
+import { notesToMend } from '../../../../Model/Statistics/worstNotes';
 import { useSettings } from '../../../../State/settings';
 import { describeFinding } from '../../../../Translations/describeFinding';
 import { useFormat } from '../../../../Translations/useFormat';
@@ -82,20 +82,24 @@ export default function Advice({ review, onPlay, onTune }) {
     );
   }
 
-  const focus = notesToDrill(notes);
-  const names = focus.map((spelling) => format.note(spelling)).join(', ');
+  const { areOpen, spellings } = notesToMend(notes);
+  const hasNotes = spellings.length > 0;
+  const names = spellings.map((spelling) => format.note(spelling)).join(', ');
+  const message = [
+    t('advice.none.message'),
+    hasNotes &&
+      t(areOpen ? 'advice.none.open' : 'advice.none.stopped', { notes: names }),
+  ];
   return (
     <AdviceCard
       icon="bulb-outline"
       title={t('advice.none.title')}
-      message={
-        focus.length > 0
-          ? t('advice.none.withNotes', { notes: names })
-          : t('advice.none.message')
-      }
+      message={message.filter(Boolean).join(' ')}
     >
-      {focus.length > 0 &&
-        practiseButton((seed) => drillOn(focus, settings, seed))}
+      {hasNotes &&
+        (areOpen
+          ? tunerButton
+          : practiseButton((seed) => drillOn(spellings, settings, seed)))}
     </AdviceCard>
   );
 }

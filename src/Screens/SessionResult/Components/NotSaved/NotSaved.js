@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import AdviceCard from '../../../../Components/AdviceCard';
 import Button from '../../../../Components/Button';
@@ -21,19 +20,18 @@ export default function NotSaved({ result, save }) {
     );
   }
   return (
-    <View role="alert">
-      <AdviceCard
-        icon="alert-circle"
-        color="off"
-        title={t(save.isError ? 'result.stillNotSaved' : 'result.notSaved')}
-        message={t('result.saveFailed')}
-      >
-        <Button
-          label={t('common.retry')}
-          busy={save.isPending}
-          onPress={() => save.mutate(result)}
-        />
-      </AdviceCard>
-    </View>
+    <AdviceCard
+      isAlert
+      icon="alert-circle"
+      color="off"
+      title={t(save.isError ? 'result.stillNotSaved' : 'result.notSaved')}
+      message={t('result.saveFailed')}
+    >
+      <Button
+        label={t('common.retry')}
+        busy={save.isPending}
+        onPress={() => save.mutate(result)}
+      />
+    </AdviceCard>
   );
 }
