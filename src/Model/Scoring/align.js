@@ -41,7 +41,7 @@ function gainOf(target, candidate, lagMs) {
   const isSure = wrong < 1 && candidate.doubt === 0;
   if (
     overlapMs < (isSure ? -MAX_MISS_MS : MIN_OVERLAP_MS) ||
-    errorMs > max(durationMs, MAX_LAG_MS)
+    errorMs > max(durationMs + max(0, lagMs), MAX_LAG_MS)
   ) {
     return 0;
   }
@@ -101,7 +101,8 @@ export function align(targets, candidates, lagMs, lagCost) {
       candidate.onsetMs < target.onsetMs + MAX_LAG_MS &&
       wrongness(target, candidate) < 1,
   );
-  if (usual.pairs[0] >= 0 || !behind) {
+  const chosen = candidates[usual.pairs[0]];
+  if (!behind || (chosen && wrongness(target, chosen) < 1)) {
     return usual;
   }
   const lagging = alignAt(targets, candidates, behind.onsetMs - target.onsetMs);

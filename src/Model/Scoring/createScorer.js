@@ -1,3 +1,4 @@
+import { foldCents } from '../Music/frequency.js';
 import { align, MAX_LAG_MS } from './align.js';
 import { candidatesOf, joinNote } from './candidates.js';
 import { createClickMask } from './createClickMask.js';
@@ -5,6 +6,7 @@ import { createListener } from './createListener.js';
 import { judge, missed } from './judge.js';
 import { sustainOf } from './sustain.js';
 import { targetsOf } from './targets.js';
+import { isWrongNote } from './verdict.js';
 
 // With a hop and a chunk on top, a verdict is final within 300 ms of the end.
 const LOOK_AHEAD_MS = 230;
@@ -15,8 +17,9 @@ const MEMORY_MS = 1500;
 // The player's lag follows the onset errors of the last few notes.
 const LAG_RATE = 0.3;
 const MAX_LEAD_MS = 100;
-// Before the first note is heard, any lag is as likely as another.
+// The lag is trusted from the first note heard until a run of wrong ones.
 const LAG_CHANGE_COST = 1.6;
+const WRONG_RUN = 2;
 
 /**
  * Scores a stream of 16-bit samples against written notes. Chunks of any size
@@ -42,6 +45,7 @@ export function createScorer(options) {
   // The first frame of the last tone that was given to a note.
   let usedFrame = -1;
   let lagMs = 0;
+  let wrongRun = WRONG_RUN;
 
   function nowMs() {
     return trace.timeOf(trace.count - 1) - originMs;
@@ -69,7 +73,7 @@ export function createScorer(options) {
     const target = targets[next++];
     const used = tones.filter(({ first }) => first <= usedFrame).length;
     const candidates = candidatesOf(trace, tones, used, target.durationMs);
-    const lagCost = usedFrame < 0 ? 0 : LAG_CHANGE_COST;
+    const lagCost = wrongRun < WRONG_RUN ? LAG_CHANGE_COST : 0;
     const alignment = align(ahead, candidates, lagMs, lagCost);
     const [chosen, ...later] = alignment.pairs;
     if (chosen < 0) {
@@ -80,6 +84,8 @@ export function createScorer(options) {
     const errorMs = Math.round(note.onsetMs - ahead[0].onsetMs) || 0;
     const usualMs = Math.max(-MAX_LEAD_MS, Math.min(MAX_LAG_MS, errorMs));
     lagMs = alignment.lagMs + LAG_RATE * (usualMs - alignment.lagMs);
+    const isWrong = isWrongNote(foldCents(note.cents - 100 * target.midi));
+    wrongRun = isWrong ? wrongRun + 1 : 0;
     usedFrame = note.first;
     const sustain = sustainOf(trace, note, candidates[following]?.onsetMs);
     return sustain ? judge(target, sustain, errorMs, options) : missed(target);
