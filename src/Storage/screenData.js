@@ -1,6 +1,8 @@
 import { drillOutcome } from '../Model/Statistics/drillOutcome.js';
 import { findingFor } from '../Model/Statistics/findingFor.js';
 import {
+  chartDays,
+  figuresOf,
   firstDayOf,
   PERIOD_DAYS,
   summarisePeriod,
@@ -47,20 +49,34 @@ export async function loadReview(repository, result) {
   };
 }
 
+async function loadPeriod(repository, filter, period, today) {
+  const days = chartDays(await repository.playedDays(filter), period, today);
+  return summarisePeriod(await repository.spanTotals(filter, days), days);
+}
+
+/** Null if there is no period before, or nothing was played in it. */
+async function loadPeriodBefore(repository, filter, period) {
+  const span = PERIOD_DAYS[period];
+  if (span === null) {
+    return null;
+  }
+  const totals = await repository.spanTotals(
+    { ...filter, fromDay: filter.fromDay - span },
+    { lastDay: filter.fromDay - 1, span },
+  );
+  return totals.length > 0 ? figuresOf(totals) : null;
+}
+
 /** What Progress shows above its list of sessions. */
 export async function loadProgress(repository, choice, today) {
   const { instrument, type, period } = choice;
-  const fromDay = firstDayOf(period, today);
-  const filter = { instrument, type, fromDay };
-  const withPeriodBefore = {
-    ...filter,
-    fromDay: fromDay === null ? null : fromDay - PERIOD_DAYS[period],
-  };
-  const [last, daysInARow, dayTotals, noteTotals, keyTotals] =
+  const filter = { instrument, type, fromDay: firstDayOf(period, today) };
+  const [summary, before, last, daysInARow, noteTotals, keyTotals] =
     await Promise.all([
+      loadPeriod(repository, filter, period, today),
+      loadPeriodBefore(repository, filter, period),
       repository.lastSession(instrument),
       repository.daysInARow(instrument, today),
-      repository.dayTotals(withPeriodBefore),
       repository.noteTotals(filter),
       repository.keyTotals(filter),
     ]);
@@ -69,7 +85,8 @@ export async function loadProgress(repository, choice, today) {
     today,
     hasSessions: last !== null,
     daysInARow,
-    ...summarisePeriod(dayTotals, period, today),
+    ...summary,
+    before,
     weakNotes: weakestNotes(noteTotals),
     weakKeys: weakest(keyTotals),
     tendencies: tendencyMap(noteTotals),

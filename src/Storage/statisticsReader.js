@@ -14,6 +14,15 @@ function ofCompleted(column) {
   return `CASE WHEN state = 'completed' THEN ${column} END`;
 }
 
+const DAY_SUMS = {
+  sessions: 'COUNT(*)',
+  seconds: 'SUM(duration_sec)',
+  accuracyCount: `COUNT(${ofCompleted('accuracy_pct')})`,
+  accuracySum: `TOTAL(${ofCompleted('accuracy_pct')})`,
+  centsCount: `COUNT(${ofCompleted('mean_abs_cents')})`,
+  centsSum: `TOTAL(${ofCompleted('mean_abs_cents')})`,
+};
+
 function toNoteTotal(row) {
   return {
     spelling: row.spelling,
@@ -57,21 +66,40 @@ export function statisticsReader(database) {
   }
 
   return {
-    /**
-     * A row for each day with practice, in order. Accuracy and cents are sums
-     * over the completed sessions, each with its count.
-     */
-    dayTotals(filter) {
+    /** The `first` and `last` day with practice; null if there is none. */
+    async playedDays(filter) {
       const [where, params] = matching(filter, [FINISHED]);
+      const end = (order) => `
+        SELECT day FROM session INDEXED BY session_by_day
+        WHERE ${where} ORDER BY day ${order} LIMIT 1`;
+      const [days] = await database.query(
+        `SELECT (${end('ASC')}) AS "first", (${end('DESC')}) AS "last"`,
+        [...params, ...params],
+      );
+      return days;
+    },
+
+    /**
+     * A row for each `span` days with practice, counted `back` from `lastDay`.
+     * Accuracy and cents are sums over the completed sessions, each with its
+     * count.
+     */
+    spanTotals(filter, { lastDay, span }) {
+      const [where, params] = matching(
+        filter,
+        [FINISHED],
+        [`day <= ${INTEGER}`, lastDay],
+      );
+      const sums = Object.entries(DAY_SUMS);
+      // By day first, which follows the index and leaves few rows to sort.
       return database.query(
-        `SELECT day, COUNT(*) AS sessions, SUM(duration_sec) AS seconds,
-           COUNT(${ofCompleted('accuracy_pct')}) AS accuracyCount,
-           TOTAL(${ofCompleted('accuracy_pct')}) AS accuracySum,
-           COUNT(${ofCompleted('mean_abs_cents')}) AS centsCount,
-           TOTAL(${ofCompleted('mean_abs_cents')}) AS centsSum
-         FROM session INDEXED BY session_by_day
-         WHERE ${where} GROUP BY day ORDER BY day`,
-        params,
+        `SELECT (${INTEGER} - day) / ${INTEGER} AS back,
+           ${sums.map(([name]) => `SUM(${name}) AS ${name}`).join(', ')}
+         FROM (
+           SELECT day, ${sums.map(([name, sql]) => `${sql} AS ${name}`).join(', ')}
+           FROM session INDEXED BY session_by_day WHERE ${where} GROUP BY day
+         ) GROUP BY back`,
+        [lastDay, span, ...params],
       );
     },
 

@@ -13,9 +13,10 @@ export function firstDayOf(period, today) {
   return length === null ? null : today - length + 1;
 }
 
-function figuresOf(dayTotals) {
+/** Sessions, minutes and means of some `spanTotals` together. */
+export function figuresOf(totals) {
   function total(field) {
-    return sumOf(dayTotals, (day) => day[field]);
+    return sumOf(totals, (row) => row[field]);
   }
   return {
     sessions: total('sessions'),
@@ -31,16 +32,34 @@ function figuresOf(dayTotals) {
   };
 }
 
-/** Points that end on `lastDay` and cover every day, practised or not. */
-function chartOf(dayTotals, firstDay, lastDay) {
+/**
+ * The days that a period's charts cover, and how many of them make a point.
+ *
+ * @param played the `first` and `last` day with practice; null if there is none
+ * @returns `{firstDay, lastDay, span}`
+ */
+export function chartDays(played, period, today) {
+  const firstDay =
+    firstDayOf(period, today) ??
+    Math.min(played.first ?? today, firstDayOf('week', today));
+  // After a flight west, or a clock set back, a session can lie in tomorrow.
+  const lastDay = Math.max(today, played.last ?? today);
   const days = lastDay - firstDay + 1;
   const span =
     POINT_SPANS.find((length) => days / length <= MAX_POINTS) ??
     Math.ceil(days / MAX_POINTS);
-  const count = Math.ceil(days / span);
-  const groups = groupsOf(dayTotals, ({ day }) =>
-    Math.floor((lastDay - day) / span),
-  );
+  return { firstDay, lastDay, span };
+}
+
+/**
+ * A period's figures, and points that cover its every day, practised or not.
+ *
+ * @param totals of the spans with practice, each so many spans `back`
+ * @param days from `chartDays`
+ */
+export function summarisePeriod(totals, { firstDay, lastDay, span }) {
+  const count = Math.ceil((lastDay - firstDay + 1) / span);
+  const groups = groupsOf(totals, ({ back }) => back);
   const points = Array.from({ length: count }, (_, index) => {
     const back = count - 1 - index;
     const to = lastDay - back * span;
@@ -49,26 +68,5 @@ function chartOf(dayTotals, firstDay, lastDay) {
     const minutesADay = figures.minutes / (to - from + 1);
     return { from, to, ...figures, minutesADay };
   });
-  return { span, points };
-}
-
-/**
- * A period's figures and chart, and the figures of the period before it
- * (null if there is none, or nothing was played in it).
- *
- * @param dayTotals in order, from the start of the period before
- */
-export function summarisePeriod(dayTotals, period, today) {
-  const firstDay =
-    firstDayOf(period, today) ??
-    Math.min(dayTotals[0]?.day ?? today, firstDayOf('week', today));
-  const inside = dayTotals.filter(({ day }) => day >= firstDay);
-  const before = dayTotals.filter(({ day }) => day < firstDay);
-  // After a flight west, or a clock set back, a session can lie in tomorrow.
-  const lastDay = Math.max(today, inside[inside.length - 1]?.day ?? today);
-  return {
-    figures: figuresOf(inside),
-    before: before.length > 0 ? figuresOf(before) : null,
-    ...chartOf(inside, firstDay, lastDay),
-  };
+  return { figures: figuresOf(totals), span, points };
 }

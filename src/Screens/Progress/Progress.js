@@ -40,7 +40,10 @@ const styles = StyleSheet.create({
 export default function Progress({ navigation }) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState(FIRST_FILTER);
-  const { statistics, sessions } = useProgress(filter, useIsFocused());
+  const { statistics, sessions } = useProgress(
+    useDeferredValue(filter),
+    useIsFocused(),
+  );
   const { data } = statistics;
 
   // What lies under the charts is drawn after them, without holding up a tap.

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { pick, renderScreen, tap, testRepository } from '../../../jest/render';
+import {
+  pick,
+  renderScreen,
+  settle,
+  tap,
+  testRepository,
+} from '../../../jest/render';
 import { fakeDatabase } from '../../Device/testing/fakeDevice';
 import { localDay, noonOf } from '../../Model/Statistics/days';
 import {
@@ -26,7 +32,11 @@ async function show(settings) {
       resultOf(SCALE, notes, startedAt, { durationSec: 60 }),
     );
   }
-  return renderScreen(Progress, { leadsTo, settings });
+  const shown = await renderScreen(Progress, { leadsTo, settings });
+  // The list lays itself out over a few frames.
+  await settle();
+  await settle();
+  return shown;
 }
 
 test('shows the week against the week before', async () => {
