@@ -48,7 +48,7 @@ function Line({ layout, tempos, size, label }) {
         horizontal
         accessible
         role="img"
-        aria-label={label}
+        accessibilityLabel={label}
         tabIndex={0}
         contentContainerStyle={[styles.line, { paddingLeft: opening * scale }]}
         data={bars}

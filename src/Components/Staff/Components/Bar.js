@@ -11,7 +11,8 @@ import Panel from './Panel';
 const MARK_SIZE = 17;
 const HIGHLIGHT = { reach: 12, padding: 3, radius: 6 };
 // Staff lines run this far into the next bar, or rounding would leave a seam.
-const OVERLAP = 1;
+// Phones cut an Svg down to whole points, and a unit can be less than one.
+const OVERLAP = 2;
 
 const Mark = memo(VerdictShape);
 
