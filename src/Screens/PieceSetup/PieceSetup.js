@@ -1,16 +1,16 @@
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Button from '../../Components/Button';
 import Notice from '../../Components/Notice';
 import Page from '../../Components/Page';
+import Spinner from '../../Components/Spinner';
 import { linesFor } from '../../Model/Pieces/lines';
 import { usePiece } from '../../State/Pieces/library';
 import { isLocked } from '../../State/Pieces/loadPiece';
 import { useIsPro } from '../../State/Pro';
 import { useSetting } from '../../State/settings';
-import { useTheme } from '../../Theme';
 import PieceForm from './Components/PieceForm';
 
 const styles = StyleSheet.create({ spinner: { flex: 1 } });
@@ -18,7 +18,6 @@ const styles = StyleSheet.create({ spinner: { flex: 1 } });
 /** Opens a piece and shows its form, or says why it can't be played. */
 export default function PieceSetup({ navigation, route }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { pieceId, orchestra } = route.params;
   const instrument = useSetting('instrument');
   const isPro = useIsPro();
@@ -50,12 +49,7 @@ export default function PieceSetup({ navigation, route }) {
   if (isPending) {
     return (
       <Page>
-        <ActivityIndicator
-          accessible
-          accessibilityLabel={t('pieces.opening')}
-          color={colors.accent}
-          style={styles.spinner}
-        />
+        <Spinner label={t('pieces.opening')} style={styles.spinner} />
       </Page>
     );
   }

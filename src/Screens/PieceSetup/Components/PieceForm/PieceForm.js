@@ -73,7 +73,7 @@ export default function PieceForm({ piece, type }) {
                 : t('pieces.tooLong', { minutes: MAX_MINUTES })}
             </Label>
           )}
-          <StartButton exercise={planned} plan={isPlayable ? plan : null} />
+          <StartButton exercise={exercise} plan={isPlayable ? plan : null} />
         </>
       }
     >
