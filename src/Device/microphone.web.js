@@ -4,31 +4,29 @@ import workletUrl from './Browser/captureWorklet.web.js?url&no-inline';
 import { closeStream, requestStream } from './Browser/requestStream.web';
 import { deviceError } from './deviceError';
 
-let hasWorklet = false;
+// A browser keeps a worklet's node for as long as its context, so one node
+// serves every opening.
+let capture = null;
 
-async function contextWithWorklet() {
+async function createCapture() {
   try {
     const context = audioContext();
-    if (!hasWorklet) {
-      await context.audioWorklet.addModule(workletUrl);
-      hasWorklet = true;
-    }
-    return context;
+    await context.audioWorklet.addModule(workletUrl);
+    return new AudioWorkletNode(context, 'capture', {
+      channelCount: 1,
+      channelCountMode: 'explicit',
+    });
   } catch (error) {
     throw deviceError('unavailable', error.message);
   }
 }
 
 async function openInput({ onChunk, onInterrupted }) {
-  await contextWithWorklet();
+  capture ??= await createCapture();
   const stream = await requestStream();
   // Asked for again: a page that is recording may start audio without a tap.
   const context = audioContext();
   const source = context.createMediaStreamSource(stream);
-  const capture = new AudioWorkletNode(context, 'capture', {
-    channelCount: 1,
-    channelCountMode: 'explicit',
-  });
   capture.port.onmessage = ({ data }) => onChunk(data);
   // The node writes no output, but some browsers run only what is connected.
   source.connect(capture).connect(context.destination);
@@ -43,9 +41,11 @@ async function openInput({ onChunk, onInterrupted }) {
   };
 
   function close() {
+    // The context holds on to the track, and would to all that these reach.
+    track.onended = null;
+    track.onmute = null;
     context.onstatechange = null;
     capture.port.onmessage = null;
-    capture.port.postMessage('close');
     source.disconnect();
     capture.disconnect();
     closeStream(stream);

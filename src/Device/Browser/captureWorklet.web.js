@@ -11,10 +11,6 @@ class Capture extends AudioWorkletProcessor {
     super();
     this.chunk = new Int16Array(CHUNK_SAMPLES);
     this.filled = 0;
-    this.isOpen = true;
-    this.port.onmessage = () => {
-      this.isOpen = false;
-    };
   }
 
   process([channels]) {
@@ -28,7 +24,7 @@ class Capture extends AudioWorkletProcessor {
         this.filled = 0;
       }
     }
-    return this.isOpen;
+    return true;
   }
 }
 
