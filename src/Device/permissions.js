@@ -15,16 +15,20 @@ const MICROPHONE =
     ? PERMISSIONS.IOS.MICROPHONE
     : PERMISSIONS.ANDROID.RECORD_AUDIO;
 
+// Android's check calls every refusal 'denied'. Only asking reveals one that is
+// for good, so that answer is kept until the player may have changed it.
+let isBlocked = false;
+
 function statusOf(result) {
   if (result === RESULTS.GRANTED) {
     return 'granted';
   }
-  return result === RESULTS.DENIED ? 'denied' : 'blocked';
+  return result === RESULTS.DENIED && !isBlocked ? 'denied' : 'blocked';
 }
 
 /**
  * 'denied' means that asking may still help, and 'blocked' that only the
- * system's settings can. Android reveals 'blocked' only when asked.
+ * system's settings can.
  *
  * @returns {Promise<'granted'|'denied'|'blocked'>}
  */
@@ -33,11 +37,14 @@ export function checkMicrophone() {
 }
 
 /** Shows the system's question if it may, and answers as `checkMicrophone`. */
-export function requestMicrophone() {
-  return request(MICROPHONE).then(statusOf, () => 'denied');
+export async function requestMicrophone() {
+  const result = await request(MICROPHONE).catch(() => RESULTS.DENIED);
+  isBlocked = result === RESULTS.BLOCKED;
+  return statusOf(result);
 }
 
 /** Opens the app's page in the system's settings. */
 export function openSettings() {
+  isBlocked = false;
   return openSystemSettings('application').catch(() => {});
 }

@@ -37,6 +37,17 @@ describe.each([
     expect(RNPermissions.request).toHaveBeenCalledWith(permission);
   });
 
+  test('a refusal for good is known until the settings are opened', async () => {
+    const { RNPermissions, checkMicrophone, requestMicrophone, openSettings } =
+      permissionsAnswering(async () => 'denied');
+    RNPermissions.request.mockResolvedValue('blocked');
+
+    await requestMicrophone();
+    expect(await checkMicrophone()).toBe('blocked');
+    await openSettings();
+    expect(await checkMicrophone()).toBe('denied');
+  });
+
   test('a native failure leaves the player free to try again', async () => {
     const { RNPermissions, requestMicrophone, openSettings } =
       permissionsAnswering(() => Promise.reject(new Error('No activity')));

@@ -5,6 +5,25 @@ import { metronomeWav } from '../../Model/Sound/metronomeWav';
 import { SETTLE_MS, startLoading } from './startLoading';
 import { useSoundFailure } from './useSoundFailure';
 
+const CHECK_EVERY_MS = 500;
+// One check may fall into the gap that Android leaves where it loops.
+const STILL_CHECKS_UNTIL_SILENCED = 2;
+
+/** On iOS a call stops a sound without a word. Returns the way to stop watching. */
+function onSilenced(sound, listener) {
+  let hasMoved = false;
+  let stillChecks = 0;
+  const timer = setInterval(async () => {
+    const isMoving = (await sound.positionMs()) !== null;
+    hasMoved ||= isMoving;
+    stillChecks = isMoving ? 0 : stillChecks + 1;
+    if (hasMoved && stillChecks === STILL_CHECKS_UNTIL_SILENCED) {
+      listener();
+    }
+  }, CHECK_EVERY_MS);
+  return () => clearInterval(timer);
+}
+
 /**
  * The metronome's sound. It is loaded ahead, so that `start` is heard at once,
  * and again whenever a value changes.
@@ -56,9 +75,13 @@ export function useMetronomePlayer({ bpm, beatsPerBar, accent, subdivision }) {
         return undefined;
       }
       sound.play({ loop: true });
-      return () => sound.stop();
+      const stopWatching = onSilenced(sound, stop);
+      return () => {
+        stopWatching();
+        sound.stop();
+      };
     },
-    [isPlaying, sound],
+    [isPlaying, sound, stop],
   );
 
   useEffect(

@@ -19,6 +19,7 @@ const playsOne = () =>
   waitFor(() => expect(fakeSpeaker.playing.length).toBe(1));
 
 beforeEach(() => renderScreen(Subject));
+afterEach(() => jest.useRealTimers());
 
 test('is ready before the tap, and loops one sound for an hour', async () => {
   await waitFor(() => expect(fakeSpeaker.loaded.length).toBe(1));
@@ -50,6 +51,21 @@ test('stops when the app is left', async () => {
   act(() => fakeSystem.toBackground());
   expect(metronome.isPlaying).toBe(false);
   expect(fakeSpeaker.playing.length).toBe(0);
+});
+
+test('stops when the system silences it, as for a call', async () => {
+  await waitFor(() => expect(fakeSpeaker.loaded.length).toBe(1));
+  jest.useFakeTimers();
+  const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+  await act(async () => metronome.start());
+  await wait(2000);
+  fakeSpeaker.advance(100);
+  await wait(2000);
+  expect(metronome.isPlaying).toBe(true);
+
+  fakeSpeaker.playing[0].playback = null;
+  await wait(1000);
+  expect(metronome.isPlaying).toBe(false);
 });
 
 test('a failure is shown, and Start tries again', async () => {
