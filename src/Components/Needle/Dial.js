@@ -4,11 +4,18 @@ import Svg, { Path } from 'react-native-svg';
 
 import { NEEDLE_RANGE_CENTS as RANGE } from '../../State/Microphone/useMeter';
 import { useTheme } from '../../Theme';
-import { BAND_RADIUS, HEIGHT, pointAt, WIDTH, ZONE_COLORS } from './face';
+import { useFormat } from '../../Translations/useFormat';
+import Label from '../Label';
+import { BAND_RADIUS, DIAL_HEIGHT, pointAt, WIDTH, ZONE_COLORS } from './face';
 
 const BAND_WIDTH = 14;
 const TICK_RADIUS = BAND_RADIUS + 12;
 const RESTING_OPACITY = 0.28;
+
+const styles = StyleSheet.create({
+  dial: { left: 0, position: 'absolute', top: 0 },
+  end: { bottom: 0, position: 'absolute' },
+});
 
 /** One path of ticks, evenly spread over the range. */
 function ticks(stepCents, length) {
@@ -40,12 +47,30 @@ function arc(from, to) {
   return `M${start.x} ${start.y}A${BAND_RADIUS} ${BAND_RADIUS} 0 0 1 ${end.x} ${end.y}`;
 }
 
+const Ends = memo(function EndLabels({ scale }) {
+  const format = useFormat();
+  return Object.entries({ left: -RANGE, right: RANGE }).map(([edge, cents]) => (
+    <Label
+      key={edge}
+      color="secondaryText"
+      allowFontScaling={false}
+      style={[styles.end, { [edge]: 10 * scale, fontSize: 14 * scale }]}
+    >
+      {format.signed(cents)}
+    </Label>
+  ));
+});
+
 /** The scale behind the needle. The band that the needle is in lights up. */
-function Dial({ toleranceCents, zone, side }) {
+function Dial({ toleranceCents, zone, side, scale }) {
   const { colors } = useTheme();
   return (
-    <View style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+    <View style={styles.dial}>
+      <Svg
+        width={WIDTH * scale}
+        height={DIAL_HEIGHT * scale}
+        viewBox={`0 0 ${WIDTH} ${DIAL_HEIGHT}`}
+      >
         {bandsFor(toleranceCents).map((band) => (
           <Path
             key={band.from}
@@ -61,6 +86,7 @@ function Dial({ toleranceCents, zone, side }) {
         <Path d={SHORT_TICKS} stroke={colors.muted} strokeWidth={1.25} />
         <Path d={LONG_TICKS} stroke={colors.secondaryText} strokeWidth={2.5} />
       </Svg>
+      <Ends scale={scale} />
     </View>
   );
 }

@@ -10,7 +10,10 @@ const LENGTH = 60;
 const THICKNESS = 12;
 const RIM = 2.5;
 
-const styles = StyleSheet.create({ pointer: { position: 'absolute' } });
+// Lets a browser turn the needle as a picture, as phones do anyway.
+const styles = StyleSheet.create({
+  pointer: { position: 'absolute', willChange: 'transform' },
+});
 
 /** The moving part. It follows the shared value `cents` with no render. */
 function Pointer({ cents, color, scale }) {

@@ -3,7 +3,10 @@ import { NEEDLE_RANGE_CENTS } from '../../State/Microphone/useMeter';
 // The needle is laid out at this size, in points, and scaled to its room. It
 // swings around a pivot far below, so that the read-out fits under the arc.
 export const WIDTH = 320;
-export const HEIGHT = 182;
+export const DIAL_HEIGHT = 126;
+// The read-out begins inside the dial.
+export const READOUT_TOP = 72;
+export const READOUT_HEIGHT = 112;
 export const PIVOT_Y = 236;
 export const BAND_RADIUS = 196;
 export const DEGREES_PER_CENT = 42 / NEEDLE_RANGE_CENTS;
@@ -19,3 +22,21 @@ export function pointAt(cents, radius) {
 
 /** The theme's colour for the marks of each of `needleZone`'s zones. */
 export const ZONE_COLORS = { inTune: 'inTune', near: 'nearMark', off: 'off' };
+
+const LARGEST_SCALE = 1.7;
+// Beyond this the longest note name would touch the ends of the dial.
+const LARGEST_TEXT_GROWTH = 1.3;
+
+/** Scales the face to its room. Spare height goes to the read-out. */
+export function fitFace({ width, height }) {
+  const scale = Math.min(
+    width / WIDTH,
+    height / (READOUT_TOP + READOUT_HEIGHT),
+    LARGEST_SCALE,
+  );
+  const textScale = Math.min(
+    (height - READOUT_TOP * scale) / READOUT_HEIGHT,
+    scale * LARGEST_TEXT_GROWTH,
+  );
+  return { scale, textScale };
+}

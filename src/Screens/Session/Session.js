@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Button from '../../Components/Button';
 import Notice from '../../Components/Notice';
+import Spinner from '../../Components/Spinner';
 import { useSessionPlan } from '../../State/Session/useSessionPlan';
 import Interlude from './Components/Interlude';
 import Stage from './Components/Stage';
@@ -36,11 +37,7 @@ export default function Session({ navigation, route }) {
           )}
         </Notice>
       ) : (
-        <ActivityIndicator
-          accessible
-          accessibilityLabel={t('session.preparing')}
-          style={styles.spinner}
-        />
+        <Spinner label={t('session.preparing')} style={styles.spinner} />
       )}
     </Interlude>
   );

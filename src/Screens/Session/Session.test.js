@@ -1,5 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   renderScreen,
@@ -17,12 +17,12 @@ import { planExercise } from '../../Model/Exercises/planExercise';
 import { createPacer } from '../../Model/MusicXml/createPacer';
 import { importedEntry } from '../../Model/Pieces/importedEntry';
 import { packPiece } from '../../Model/Pieces/packPiece';
-import { pieceExercise, planPiece } from '../../Model/Pieces/planPiece';
 import { readBundledPiece } from '../../Model/Pieces/readBundledPiece';
 import { playTone } from '../../Model/Pitch/testing/player';
 import {
   heldNote,
   scaleExercise,
+  shortOrchestra,
   takeOf,
 } from '../../State/Session/testing/takes';
 import { hear } from '../../State/Microphone/testing/hear';
@@ -110,7 +110,7 @@ test('readings render the read-out and nothing else', async () => {
     await hear(playTone(hz, 300));
   }
   expect(mockRendered).toContain('A4');
-  const READOUT = /^(A4|Listening…|Flat: go higher|[−+]50|.* cents|.* Hz)$/;
+  const READOUT = /^(A4|Listening…|Wrong note: play C4|.* cents|.* Hz)$/;
   expect(mockRendered.filter((text) => !READOUT.test(text))).toEqual([]);
 });
 
@@ -126,6 +126,35 @@ test('the Metronome button pauses, and the session is there afterwards', async (
   expect(await screen.findByText('You will be counted in at E4.')).toBeTruthy();
   await tap('Resume');
   expect(screen.getByText('Start on E4')).toBeTruthy();
+});
+
+test('a pause in the count-in starts again from the top, with its sound ready', async () => {
+  await open(timed.exercise);
+  await hear(takeOf(timed, { untilMs: -700 }));
+  await tap('Pause');
+  expect(screen.getByText('You will be counted in at C4.')).toBeTruthy();
+  await waitFor(() => expect(fakeSpeaker.loaded.length).toBe(1));
+  expect(fakeSpeaker.playing).toHaveLength(0);
+});
+
+test.each(['Pause', 'Back'])(
+  '%s after the last verdict opens the result',
+  async (name) => {
+    const { route, repository } = await open(timed.exercise);
+    await hear(takeOf(timed, { untilMs: timed.durationMs + 500 }));
+    await tap(name);
+    expect(await repository.getSession(route().params.sessionId)).toMatchObject(
+      {
+        state: 'completed',
+      },
+    );
+  },
+);
+
+test('a far wrong note is sent to the target, not to its nearest octave', async () => {
+  await open(waiting);
+  await hear(playTone(415.3, 300));
+  expect(screen.getByText('Wrong note: play C4')).toBeTruthy();
 });
 
 test('a call pauses, and says so', async () => {
@@ -219,15 +248,8 @@ test('while waiting, the target can be heard without being scored, or skipped', 
 });
 
 test('an orchestra plays on through silence, and every note is missed', async () => {
-  const piece = await readBundledPiece('ensemble-ode-to-joy');
-  const exercise = pieceExercise(
-    { ...piece, id: 'ensemble-ode-to-joy' },
-    'orchestra',
-    'violin',
-    { barFrom: 1, barTo: 2 },
-  );
-  const plan = planPiece(piece, exercise, 'beginner');
-  const { route, repository } = await open(exercise);
+  const plan = await shortOrchestra();
+  const { route, repository } = await open(plan.exercise);
   await screen.findByText('Count-in');
   await hear(takeOf({ ...plan, notes: [] }));
 

@@ -31,7 +31,7 @@ test('measures against the reference, which is saved', async () => {
   await enter('Reference A', '442');
   await hear(playTone(442, 800));
   expect(
-    screen.getByLabelText('Pitch needle, A 4, 0 cents, In tune'),
+    screen.getByLabelText('Pitch needle, A 4, 0 cents, In tune: stay there'),
   ).toBeTruthy();
   expect(screen.getByText('442.0 Hz')).toBeTruthy();
   expect(await repository.loadSettings()).toMatchObject({ referenceHz: 442 });

@@ -9,8 +9,9 @@ export const NOTHING_HEARD = { pitch: null, level: 'silent' };
 /**
  * Thins fifty readings a second down to what an eye can follow.
  * @param {(readout: {pitch: ?Object, level: string}) => void} onChange
- * @returns `show(reading, pitch)`, where pitch is `{hz, cents, spelling}` or
- *   null, and `clear()`, which must come before the stream's time restarts
+ * @returns `show(reading, pitch)`, where pitch is null or `{hz, cents,
+ *   spelling}`, with the `target`'s spelling in a session; and `clear()`, which
+ *   must come before the stream's time restarts
  */
 export function createReadout(onChange) {
   let shown = NOTHING_HEARD;

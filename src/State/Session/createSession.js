@@ -1,5 +1,4 @@
 import { DEFAULT_DELAY_MS } from '../../Device/speaker';
-import { prepareBacking } from '../Sound/backingCache';
 import { createAim } from './heardAgainst';
 import { startMsOf, startTimedLeg } from './startTimedLeg';
 import { startWaitingLeg } from './startWaitingLeg';
@@ -80,26 +79,22 @@ export function createSession({
   }
 
   function pause(trouble = null) {
-    if (leg) {
-      leaveLeg('pause');
-      const firstUnjudged = Math.min(
-        state.results.length,
-        plan.notes.length - 1,
-      );
-      const targetIndex = isWaiting ? state.targetIndex : firstUnjudged;
-      const resumeMs = startMsOf(plan, targetIndex);
-      prepareBacking(plan, referenceHz, resumeMs);
-      display.onHalt(resumeMs);
-      update({ phase: 'paused', trouble, targetIndex });
+    if (!leg) {
+      return;
     }
+    if (!isWaiting && isAllJudged()) {
+      end();
+      return;
+    }
+    leaveLeg('pause');
+    const targetIndex = isWaiting ? state.targetIndex : state.results.length;
+    display.onHalt(startMsOf(plan, targetIndex));
+    update({ phase: 'paused', trouble, targetIndex });
   }
 
   function end() {
     if (state.phase !== 'ended') {
       const ending = isAllJudged() ? 'completed' : 'aborted';
-      if (state.phase === 'paused') {
-        prepareBacking(null);
-      }
       leaveLeg('stop');
       display.onHalt();
       update({ phase: 'ended', trouble: null });
@@ -148,10 +143,6 @@ export function createSession({
     if (leg || state.phase === 'ended') {
       return;
     }
-    if (!isWaiting && isAllJudged()) {
-      end();
-      return;
-    }
     aim.moveTo(state.targetIndex);
     leg = (isWaiting ? startWaitingLeg : startTimedLeg)({
       plan,
@@ -167,6 +158,7 @@ export function createSession({
     controls: {
       /** Starts, or resumes at the first note that is still to be played. */
       play,
+      /** After the last verdict there is nothing to resume, so it ends. */
       pause: () => pause(),
       /** Ends the session and saves it. `outcome` follows when that is done. */
       stop: end,

@@ -15,7 +15,7 @@ function fifthsAt({ bars }, start) {
 /**
  * A frequency as the screen shows it: measured against a note of the plan, and
  * named as that note is, or else as the key would name it.
- * @returns {{hz: number, cents: number, spelling: string}}
+ * @returns {{hz: number, cents: number, spelling: string, target: string}}
  */
 export function heardAgainst(hz, note, plan, referenceHz) {
   const cents = foldCents(centsBetween(hz, midiToHz(note.midi, referenceHz)));
@@ -24,7 +24,7 @@ export function heardAgainst(hz, note, plan, referenceHz) {
     (midi - note.midi) % 12 === 0
       ? spellAs(pitchClassOf(note.spelling), midi)
       : spellMidi(midi, fifthsAt(plan.score, note.start));
-  return { hz, cents, spelling };
+  return { hz, cents, spelling, target: note.spelling };
 }
 
 /**

@@ -82,5 +82,8 @@ export function useSession(plan) {
 
   // The atom may still hold the session before this one.
   const state = stored?.plan === plan ? stored : session.firstState;
-  return { ...state, controls: session.controls, meter, position };
+  return useMemo(
+    () => ({ ...state, controls: session.controls, meter, position }),
+    [state, session, meter, position],
+  );
 }

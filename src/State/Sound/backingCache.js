@@ -1,9 +1,13 @@
 import { backingFor } from '../../Model/Sound/backingFor';
 import { SETTLE_MS, startLoading } from './startLoading';
 
+// A screen lets go of its backing just before the session takes it.
+export const KEEP_MS = 3000;
+
 /** The one backing that has been rendered ahead: `{key, backing, loading}`. */
 let slot = null;
 let timer = null;
+let latestRequest = null;
 
 // Setup and Session each build their own plan, so the two are matched by what
 // can be heard of them.
@@ -21,13 +25,18 @@ function keyOf(plan, options) {
   ]);
 }
 
+function emptySlot() {
+  slot?.loading.discard();
+  slot = null;
+}
+
 function fillSlot(plan, options) {
   clearTimeout(timer);
   const key = keyOf(plan, options);
   if (slot?.key === key) {
     return;
   }
-  slot?.loading.discard();
+  emptySlot();
   const backing = backingFor(plan, options);
   const filled = { key, backing, loading: startLoading(backing.wav) };
   slot = filled;
@@ -45,15 +54,23 @@ function fillSlot(plan, options) {
  *
  * @param {Plan | null} plan Null, or a plan that waits, releases what is held.
  * @param {number} [fromMs] Where a paused session will resume.
+ * @returns {() => void} Releases it soon, unless it is taken or asked for again.
  */
 export function prepareBacking(plan, referenceHz, fromMs = 0) {
+  const request = {};
+  latestRequest = request;
   clearTimeout(timer);
   if (plan?.pacing === 'timed') {
     timer = setTimeout(fillSlot, SETTLE_MS, plan, { fromMs, referenceHz });
   } else {
-    slot?.loading.discard();
-    slot = null;
+    emptySlot();
   }
+  return function letGo() {
+    if (latestRequest === request) {
+      clearTimeout(timer);
+      timer = slot && setTimeout(emptySlot, KEEP_MS);
+    }
+  };
 }
 
 /**

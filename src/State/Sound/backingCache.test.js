@@ -1,13 +1,14 @@
 import { fakeSpeaker } from '../../Device/testing/fakeDevice';
 import { quarterNotes } from '../../Model/Timing/testing/plans';
-import { prepareBacking, takeBacking } from './backingCache';
+import { KEEP_MS, prepareBacking, takeBacking } from './backingCache';
 import { SETTLE_MS } from './startLoading';
 
 const referenceHz = 440;
 
 async function prepare(...args) {
-  prepareBacking(...args);
+  const letGo = prepareBacking(...args);
   await jest.advanceTimersByTimeAsync(SETTLE_MS);
+  return letGo;
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -34,6 +35,18 @@ test('only the latest choice is kept', async () => {
   expect(fakeSpeaker.loaded[0].durationMs).toBeLessThan(5000);
 
   await prepare({ ...quarterNotes(), pacing: 'waiting' }, referenceHz);
+  expect(fakeSpeaker.loaded).toHaveLength(0);
+});
+
+test('is released soon after the last screen that wanted it lets go', async () => {
+  const letGoOfOld = await prepare(quarterNotes({ bpm: 60 }), referenceHz);
+  const letGo = await prepare(quarterNotes(), referenceHz);
+  letGoOfOld();
+  await jest.advanceTimersByTimeAsync(KEEP_MS);
+  letGo();
+  expect(fakeSpeaker.loaded).toHaveLength(1);
+
+  await jest.advanceTimersByTimeAsync(KEEP_MS);
   expect(fakeSpeaker.loaded).toHaveLength(0);
 });
 

@@ -11,15 +11,12 @@ export function useLeaveGuard(session) {
 
   usePreventRemove(hasNotes && !session.outcome, () => {
     session.controls.pause();
-    setIsAsking(session.phase !== 'ended');
+    setIsAsking(true);
   });
 
   return {
-    isAsking,
+    isAsking: isAsking && session.phase !== 'ended',
     stay: () => setIsAsking(false),
-    leave() {
-      setIsAsking(false);
-      session.controls.stop();
-    },
+    leave: session.controls.stop,
   };
 }

@@ -1,11 +1,15 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { startMsOf } from '../../../State/Session/startTimedLeg';
+import { prepareBacking } from '../../../State/Sound/backingCache';
+
 /** Starts, pauses and leaves a session as the screen around it changes. */
 export function useSessionFlow(session, { status, isMissing, recheck }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { controls, phase, trouble, outcome } = session;
+  const { plan, referenceHz, targetIndex } = session;
 
   useEffect(
     function startOnceAllowed() {
@@ -23,6 +27,15 @@ export function useSessionFlow(session, { status, isMissing, recheck }) {
       }
     },
     [controls, isFocused, isMissing],
+  );
+
+  useEffect(
+    function prepareToResume() {
+      return phase === 'paused' && isFocused
+        ? prepareBacking(plan, referenceHz, startMsOf(plan, targetIndex))
+        : undefined;
+    },
+    [phase, isFocused, plan, referenceHz, targetIndex],
   );
 
   useEffect(

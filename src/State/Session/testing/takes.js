@@ -1,4 +1,6 @@
 import { defaultExercise } from '../../../Model/Exercises/defaultExercise';
+import { pieceExercise, planPiece } from '../../../Model/Pieces/planPiece';
+import { readBundledPiece } from '../../../Model/Pieces/readBundledPiece';
 import { playNotes } from '../../../Model/Pitch/testing/player';
 import { firstSettings } from '../../../Model/Settings/settings';
 import { backingFor } from '../../../Model/Sound/backingFor';
@@ -13,6 +15,17 @@ export function scaleExercise(choices) {
     bpm: 120,
     ...choices,
   });
+}
+
+/** The plan of two bars of a violin part in Orchestra mode. */
+export async function shortOrchestra() {
+  const id = 'ensemble-ode-to-joy';
+  const piece = await readBundledPiece(id);
+  const exercise = pieceExercise({ ...piece, id }, 'orchestra', 'violin', {
+    barFrom: 1,
+    barTo: 2,
+  });
+  return planPiece(piece, exercise, 'beginner');
 }
 
 /**

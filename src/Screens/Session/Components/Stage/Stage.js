@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Dialog from '../../../../Components/Dialog';
@@ -18,6 +19,8 @@ export default function Stage({ plan }) {
   const isFocused = useIsFocused();
   const permission = useMicrophonePermission();
   const session = useSession(plan);
+  // Drawn in slices, so that a new note doesn't hold up a frame or a chunk.
+  const shown = useDeferredValue(session);
   const guard = useLeaveGuard(session);
   useSessionFlow(session, permission);
 
@@ -28,13 +31,12 @@ export default function Stage({ plan }) {
           <PermissionCard permission={permission} />
         </Interlude>
       ) : (
-        <Stand session={session} />
+        <Stand session={shown} />
       )}
       {isFocused && isRunning(session.phase) && <KeepAwake />}
       {guard.isAsking && (
         <Dialog
           title={t('session.leave.title')}
-
           actions={[{ label: t('session.leave.stop'), onPress: guard.leave }]}
           closeLabel={t('session.leave.stay')}
           onClose={guard.stay}

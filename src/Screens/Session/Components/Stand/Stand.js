@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import Card from '../../../../Components/Card';
@@ -28,7 +29,7 @@ const useStyles = themedStyles((colors) => ({
 }));
 
 /** What the player sees from the music stand, upright or sideways. */
-export default function Stand({ session }) {
+function Stand({ session }) {
   const styles = useStyles();
   const { isSideways } = useRoom();
   const { plan, phase, targetIndex } = session;
@@ -69,3 +70,5 @@ export default function Stand({ session }) {
     </Page>
   );
 }
+
+export default memo(Stand);

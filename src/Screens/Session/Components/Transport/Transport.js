@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
+import TapShield from '../../../../Components/TapShield';
 import { useRoom } from '../../utils/useRoom';
 
 const styles = StyleSheet.create({
@@ -35,6 +36,7 @@ function Transport({ phase, controls }) {
         style={styles.main}
         onPress={isPaused ? controls.play : controls.pause}
       />
+      <TapShield key={isPaused} />
     </View>
   );
 }

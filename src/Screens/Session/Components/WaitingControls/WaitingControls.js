@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
+import TapShield from '../../../../Components/TapShield';
 import { TONE_MS } from '../../../../Model/Sound/toneWav';
 import { useTonePlayer } from '../../../../State/Sound/useTonePlayer';
 import { useRoom } from '../../utils/useRoom';
@@ -56,6 +57,7 @@ export default function WaitingControls({ session }) {
         onPress={controls.skip}
         {...shared}
       />
+      <TapShield key={targetIndex} />
     </View>
   );
 }

@@ -1,0 +1,53 @@
+import { spokenNoteName } from '../../Translations/musicWords';
+
+// Further off than a slipped finger. Cents are counted from the target's nearest
+// octave, so from here "go lower" might lead away from the target.
+const OTHER_NOTE_CENTS = 150;
+
+/** What to do. A bad level comes first: it spoils the pitch. */
+function adviceFor({ pitch, level }, zone, t, format) {
+  if (level === 'quiet' || level === 'loud') {
+    return t(`tuner.level.${level}`);
+  }
+  if (!pitch) {
+    return null;
+  }
+  if (Math.abs(pitch.cents) > OTHER_NOTE_CENTS) {
+    return t('tuner.needle.wrongNote', { note: format.note(pitch.target) });
+  }
+  if (zone === 'inTune') {
+    return t('tuner.needle.inTune');
+  }
+  return t(pitch.cents > 0 ? 'tuner.needle.sharp' : 'tuner.needle.flat');
+}
+
+/**
+ * A read-out in words. `spoken` is all of it, for screen readers.
+ * @returns `{note, cents, hz, advice}` with a pitch, or else `listening` and
+ *   either `advice` or a `hint`
+ */
+export function describeReadout(readout, { zone, toleranceCents }, t, format) {
+  const { pitch } = readout;
+  const label = t('tuner.needle.label');
+  const advice = adviceFor(readout, zone, t, format);
+  if (!pitch) {
+    const listening = t('tuner.needle.listening');
+    return {
+      listening,
+      advice,
+      hint: advice
+        ? undefined
+        : t('tuner.needle.tolerance', { cents: toleranceCents }),
+      spoken: `${label}, ${advice ?? listening}`,
+    };
+  }
+  const cents = `${format.signed(pitch.cents)} ${t('common.units.cents')}`;
+  const name = spokenNoteName(pitch.spelling, t, format.language);
+  return {
+    note: format.note(pitch.spelling),
+    cents,
+    hz: `${format.number(pitch.hz, 1)} ${t('common.units.hz')}`,
+    advice,
+    spoken: [label, name, cents, advice].join(', '),
+  };
+}
