@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { StatusBar } from 'react-native';
 
+import TapShield from '../Components/TapShield';
 import AudioDelay from '../Screens/AudioDelay';
 import Metronome from '../Screens/Metronome';
 import Onboarding from '../Screens/Onboarding';
@@ -43,6 +44,16 @@ function navigationTheme({ dark, colors }) {
   };
 }
 
+/** Keeps a double tap from reaching the screen that its first tap opened. */
+function shielded({ state, children }) {
+  return (
+    <>
+      {children}
+      <TapShield key={state.routes[state.index].key} />
+    </>
+  );
+}
+
 /** Onboarding or the tabs, and the screens that cover the tab bar. */
 export default function RootStack() {
   const theme = useTheme();
@@ -51,7 +62,7 @@ export default function RootStack() {
   return (
     <NavigationContainer theme={useMemo(() => navigationTheme(theme), [theme])}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-      <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Navigator layout={shielded} screenOptions={screenOptions}>
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} options={NO_HEADER} />

@@ -1,10 +1,33 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
 
 import { DARK, LIGHT } from './themes';
 
+const listeners = new Set();
+let current = themeOf(Appearance.getColorScheme());
+
+function themeOf(colorScheme) {
+  return colorScheme === 'dark' ? DARK : LIGHT;
+}
+
+// One subscription for all components, so that they change in the same render.
+Appearance.addChangeListener(({ colorScheme }) => {
+  current = themeOf(colorScheme);
+  listeners.forEach((listener) => listener());
+});
+
+function subscribe(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+function currentTheme() {
+  return current;
+}
+
 /** The theme that the system asks for: `{ dark, colors }`. */
 export function useTheme() {
-  return useColorScheme() === 'dark' ? DARK : LIGHT;
+  return useSyncExternalStore(subscribe, currentTheme);
 }
 
 /**

@@ -7,6 +7,7 @@ import Label from '../../Components/Label';
 import Notice from '../../Components/Notice';
 import Page from '../../Components/Page';
 import PlayerRows from '../../Components/PlayerRows';
+import TapShield from '../../Components/TapShield';
 import { requestMicrophone } from '../../Device/permissions';
 import { useUpdateSettings } from '../../State/settings';
 
@@ -92,7 +93,10 @@ function MicrophoneStep({ onBack }) {
 export default function Onboarding() {
   const [hasChosen, setHasChosen] = useState(false);
   return hasChosen ? (
-    <MicrophoneStep onBack={() => setHasChosen(false)} />
+    <>
+      <MicrophoneStep onBack={() => setHasChosen(false)} />
+      <TapShield />
+    </>
   ) : (
     <PlayerStep onNext={() => setHasChosen(true)} />
   );
