@@ -13,7 +13,7 @@ const BANDS = {
   viola: { bandRate: 11025, highPassHz: 500 },
   cello: { bandRate: 7350, highPassHz: 200 },
   doubleBass: { bandRate: 4900, highPassHz: 100 },
-  guitar: { bandRate: 6300, highPassHz: 300 },
+  guitar: { bandRate: 6300, highPassHz: 400 },
 };
 // Semitones of room for a slack string or a wrong note, at any reference pitch.
 const BEYOND_RANGE = 4;

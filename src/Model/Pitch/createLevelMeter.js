@@ -6,7 +6,9 @@ const ROOM_RISE_DB = 0.02;
 const ABOVE_ROOM_DB = 5;
 // The first frames are low only because the window is still filling.
 const FILLING_MS = 80;
-// A sound that never stops is the room's only if it is softer than this.
+// A sound that never stops is the room's only if it is this unclear, or softer
+// than these.
+const MURKY = 0.9;
 const DRONE_DB = -52;
 const HUM_DB = -28;
 const MAINS_HZ = [50, 60, 100, 120, 150, 180];
@@ -49,7 +51,8 @@ export function createLevelMeter(highPassHz) {
   function isRoom(frame) {
     return (
       frame.db < roomDb + ABOVE_ROOM_DB &&
-      fullDb(frame) < (isMains(frame.hz) ? HUM_DB : DRONE_DB)
+      (frame.clarity < MURKY ||
+        fullDb(frame) < (isMains(frame.hz) ? HUM_DB : DRONE_DB))
     );
   }
 

@@ -81,7 +81,7 @@ function releaseOf(trace, { first, last }) {
 }
 
 function isStable(trace, { onsetMs, count }, endMs) {
-  const readMs = (count - 1) * trace.hopMs + trace.windowMs;
+  const readMs = count * trace.hopMs + max(0, trace.windowMs - trace.hopMs);
   return min(endMs - onsetMs, readMs) >= STABLE_MS;
 }
 

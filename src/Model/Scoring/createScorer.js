@@ -17,8 +17,9 @@ const MEMORY_MS = 1500;
 // The player's lag follows the onset errors of the last few notes.
 const LAG_RATE = 0.3;
 const MAX_LEAD_MS = 100;
-// The lag is trusted from the first note heard until a run of wrong ones.
+// The lag is trusted once a note is heard, and less after a run of wrong ones.
 const LAG_CHANGE_COST = 1.6;
+const DOUBTED_LAG_COST = 0.8;
 const WRONG_RUN = 2;
 
 /**
@@ -45,7 +46,7 @@ export function createScorer(options) {
   // The first frame of the last tone that was given to a note.
   let usedFrame = -1;
   let lagMs = 0;
-  let wrongRun = WRONG_RUN;
+  let wrongRun = 0;
 
   function nowMs() {
     return trace.timeOf(trace.count - 1) - originMs;
@@ -68,13 +69,19 @@ export function createScorer(options) {
     return ahead;
   }
 
+  function lagCost() {
+    if (usedFrame < 0) {
+      return 0;
+    }
+    return wrongRun < WRONG_RUN ? LAG_CHANGE_COST : DOUBTED_LAG_COST;
+  }
+
   function judgeNext() {
     const ahead = targetsAhead();
     const target = targets[next++];
     const used = tones.filter(({ first }) => first <= usedFrame).length;
     const candidates = candidatesOf(trace, tones, used, target.durationMs);
-    const lagCost = wrongRun < WRONG_RUN ? LAG_CHANGE_COST : 0;
-    const alignment = align(ahead, candidates, lagMs, lagCost);
+    const alignment = align(ahead, candidates, lagMs, lagCost());
     const [chosen, ...later] = alignment.pairs;
     if (chosen < 0) {
       return missed(target);

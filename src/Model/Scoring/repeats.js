@@ -20,8 +20,6 @@ const STEADY_FRAMES = 10;
 // Against: a level that swings before and after as well, and vibrato.
 const PER_LOG_SWING = 4.3;
 const MAX_SWING_DB = 15;
-// Under a click, the level is only an estimate.
-const CLICK_SWING_DB = 1;
 const PER_LOG_VIBRATO = 1.4;
 const LEAST_VIBRATO_CENTS = 5;
 const MAX_VIBRATO_CENTS = 60;
@@ -79,7 +77,6 @@ export function repeatOdds(trace, before, tone, noteMs) {
   const from = n - min(reach, SWING_BEFORE_FRAMES);
   const to = n + min(reach, SWING_AFTER_FRAMES);
   const swingDb =
-    (trace.clicked[slot(n)] ? CLICK_SWING_DB : 0) +
     swingOf(trace, from, n - ATTACK_FRAMES) +
     swingOf(trace, n + ATTACK_FRAMES, to);
   const vibratoCents = vibratoOf(trace, from, n - 3, tone);
