@@ -76,3 +76,25 @@ test('a change of instrument never shows the other one’s progress', async ({
   await app.tab('Practice');
   await expect(app.text(/^Begin with a scale/)).toBeVisible();
 });
+
+test('filters tapped in a hurry leave the right list', async ({
+  app,
+  page,
+}) => {
+  await installDatabase(page, await historyFile({ sessions: 40, days: 60 }));
+  await app.tab('Progress');
+  await expect(app.text('Days in a row')).toBeVisible();
+  await page
+    .getByRole('radio')
+    .filter({ visible: true })
+    .evaluateAll(async (periods) => {
+      for (let tap = 0; tap < 60; tap++) {
+        periods[tap % periods.length].click();
+        await new Promise((resolve) => setTimeout(resolve, tap));
+      }
+    });
+  await expect(app.text('Violin · 40 sessions')).toBeVisible();
+  await page.mouse.move(180, 300);
+  await page.mouse.wheel(0, 1800);
+  await expect(app.text(/^Yesterday, /).first()).toBeVisible();
+});

@@ -3,7 +3,7 @@ import { findingsOf, PLAYERS, shareOfRuns } from './testing/simulatedAdvice.js';
 import { D_MAJOR, simulatedPlayer } from './testing/simulatedPlayer.js';
 
 test.each(PLAYERS)('a player with $name', (player) => {
-  const share = shareOfRuns(player, player.targets ? 40 : 150);
+  const share = shareOfRuns(player, player.targets ? 40 : 600);
   expect(share).toBeGreaterThanOrEqual(player.within[0]);
   expect(share).toBeLessThanOrEqual(player.within[1]);
 });

@@ -5,6 +5,7 @@ import LoadingState from '../../Components/LoadingState';
 import Page from '../../Components/Page';
 import Rows from '../../Components/Rows';
 import { useHome } from '../../State/History/queries';
+import { usePreparedRepeat } from '../../State/Session/usePreparedRepeat';
 import LastSession from './Components/LastSession';
 import ModeCard from './Components/ModeCard';
 import Suggestion from './Components/Suggestion';
@@ -28,6 +29,7 @@ const styles = StyleSheet.create({
 export default function PracticeHome({ navigation }) {
   const { t } = useTranslation();
   const home = useHome();
+  usePreparedRepeat(home.data?.last?.exercise);
 
   function play(exercise) {
     navigation.navigate('Session', { exercise });

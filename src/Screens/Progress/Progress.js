@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -48,12 +48,20 @@ export default function Progress({ navigation }) {
 
   // What lies under the charts is drawn after them, without holding up a tap.
   const below = useDeferredValue(data, null);
-  const listed = useDeferredValue(sessions.data, null);
   const hasBelow =
     below?.instrument === data?.instrument &&
     below?.figures.sessions > 0 &&
     data.figures.sessions > 0;
-  const rows = (hasBelow && listed) || NO_ROWS;
+
+  // React may drop a deferred render halfway, and FlashList keeps what it saw
+  // in it. So the list gets its rows afterwards, in an ordinary update.
+  const [rows, setRows] = useState(NO_ROWS);
+  useEffect(
+    function showRows() {
+      setRows((hasBelow && sessions.data) || NO_ROWS);
+    },
+    [hasBelow, sessions.data],
+  );
 
   const play = useCallback(
     (exercise) => navigation.navigate('Session', { exercise }),

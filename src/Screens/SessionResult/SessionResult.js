@@ -7,6 +7,7 @@ import LoadingState from '../../Components/LoadingState';
 import Notice from '../../Components/Notice';
 import Page from '../../Components/Page';
 import { useReview, useSaveResult } from '../../State/History/queries';
+import { usePreparedRepeat } from '../../State/Session/usePreparedRepeat';
 import Advice from './Components/Advice';
 import DeleteSession from './Components/DeleteSession';
 import NoteByNote from './Components/NoteByNote';
@@ -26,6 +27,7 @@ const styles = StyleSheet.create({
 export default function SessionResult({ navigation, route }) {
   const { t } = useTranslation();
   const review = useReview(route.params);
+  usePreparedRepeat(review.data?.result.exercise);
   const save = useSaveResult();
   const isSaved = Boolean(route.params.sessionId) || save.isSuccess;
   // What lies below the first screenful is drawn after it.
