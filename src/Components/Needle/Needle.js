@@ -5,7 +5,7 @@ import { useRecoilValue } from 'recoil';
 
 import { needleZone } from '../../Model/Scoring/verdict';
 import { useFormat } from '../../Translations/useFormat';
-import { useSize } from '../Staff/utils/useSize';
+import { useSize } from '../useSize';
 import { describeReadout } from './describeReadout';
 import Dial from './Dial';
 import { fitFace, READOUT_TOP, WIDTH, ZONE_COLORS } from './face';
@@ -29,16 +29,17 @@ function Needle({ meter, toleranceCents }) {
   const { t } = useTranslation();
   const format = useFormat();
   const readout = useRecoilValue(meter.readoutState);
-  const [size, onLayout] = useSize();
+  const { size, ref, onLayout } = useSize();
   const { pitch } = readout;
   const zone = pitch && needleZone(pitch.cents, toleranceCents);
   const side = pitch && zone !== 'inTune' ? Math.sign(pitch.cents) : 0;
   const words = describeReadout(readout, { zone, toleranceCents }, t, format);
   const { scale, textScale } = size ? fitFace(size) : UNFITTED;
-  const face = { paddingTop: READOUT_TOP * scale, width: WIDTH * scale };
+  const face = { paddingTop: READOUT_TOP * textScale, width: WIDTH * scale };
 
   return (
     <View
+      ref={ref}
       accessible
       role="img"
       aria-label={words.spoken}

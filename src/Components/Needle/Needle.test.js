@@ -39,5 +39,5 @@ test('holds its read-out through a bow change, but not through a rest', async ()
   expect(screen.getByText('Flat: go higher')).toBeTruthy();
   show(400, null);
   expect(screen.getByText('Listening…')).toBeTruthy();
-  expect(screen.getByText('In tune within ±10 cents')).toBeTruthy();
+  expect(screen.getByText('Tolerance ±10 cents')).toBeTruthy();
 });

@@ -6,7 +6,7 @@ export const WIDTH = 320;
 export const DIAL_HEIGHT = 126;
 // The read-out begins inside the dial.
 export const READOUT_TOP = 72;
-export const READOUT_HEIGHT = 112;
+const READOUT_HEIGHT = 112;
 export const PIVOT_Y = 236;
 export const BAND_RADIUS = 196;
 export const DEGREES_PER_CENT = 42 / NEEDLE_RANGE_CENTS;
@@ -29,14 +29,7 @@ const LARGEST_TEXT_GROWTH = 1.3;
 
 /** Scales the face to its room. Spare height goes to the read-out. */
 export function fitFace({ width, height }) {
-  const scale = Math.min(
-    width / WIDTH,
-    height / (READOUT_TOP + READOUT_HEIGHT),
-    LARGEST_SCALE,
-  );
-  const textScale = Math.min(
-    (height - READOUT_TOP * scale) / READOUT_HEIGHT,
-    scale * LARGEST_TEXT_GROWTH,
-  );
-  return { scale, textScale };
+  const byHeight = height / (READOUT_TOP + READOUT_HEIGHT);
+  const scale = Math.min(width / WIDTH, byHeight, LARGEST_SCALE);
+  return { scale, textScale: Math.min(byHeight, scale * LARGEST_TEXT_GROWTH) };
 }

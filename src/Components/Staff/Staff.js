@@ -4,11 +4,11 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { layoutScore } from '../../Model/Notation/layoutScore';
 import { scrollTrack } from '../../Model/Notation/scrollTrack';
+import { useSize } from '../useSize';
 import Bar from './Components/Bar';
 import Opening from './Components/Opening';
 import { describeScore } from './utils/describeStaff';
 import { fitPreview } from './utils/fitStaff';
-import { useSize } from './utils/useSize';
 
 const styles = StyleSheet.create({
   line: { alignItems: 'center' },
@@ -86,7 +86,7 @@ function Line({ layout, tempos, size, label }) {
  */
 export default function Staff({ score, height = 140 }) {
   const { t, i18n } = useTranslation();
-  const [size, onLayout] = useSize();
+  const { size, onLayout } = useSize();
   const layout = useMemo(() => layoutScore(score), [score]);
   return (
     <View testID="staff" style={{ height }} onLayout={onLayout}>

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Dialog from '../../../../Components/Dialog';
@@ -10,6 +9,7 @@ import { isRunning } from '../../../../State/Session/createSession';
 import { useSession } from '../../../../State/Session/useSession';
 import { useLeaveGuard } from '../../utils/useLeaveGuard';
 import { useSessionFlow } from '../../utils/useSessionFlow';
+import { useSliced } from '../../utils/useSliced';
 import Interlude from '../Interlude';
 import Stand from '../Stand';
 
@@ -19,8 +19,7 @@ export default function Stage({ plan }) {
   const isFocused = useIsFocused();
   const permission = useMicrophonePermission();
   const session = useSession(plan);
-  // Drawn in slices, so that a new note doesn't hold up a frame or a chunk.
-  const shown = useDeferredValue(session);
+  const shown = useSliced(session);
   const guard = useLeaveGuard(session);
   useSessionFlow(session, permission);
 

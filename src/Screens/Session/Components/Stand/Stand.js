@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import Card from '../../../../Components/Card';
@@ -33,7 +33,10 @@ function Stand({ session }) {
   const styles = useStyles();
   const { isSideways } = useRoom();
   const { plan, phase, targetIndex } = session;
+  const isPaused = phase === 'paused';
   const isWaiting = plan.pacing === 'waiting';
+  // The music is drawn first, and the needle and buttons a moment after it.
+  const isRestShown = useDeferredValue(true, false);
   const below = isWaiting ? styles.belowWaiting : styles.below;
 
   return (
@@ -54,17 +57,18 @@ function Stand({ session }) {
         </Card>
         <View style={isSideways ? styles.beside : below}>
           <Card flush style={styles.meter}>
-            {phase === 'paused' ? (
-              <PausedNotice session={session} />
-            ) : (
+            {isPaused && <PausedNotice session={session} />}
+            {!isPaused && isRestShown && (
               <Needle
                 meter={session.meter}
                 toleranceCents={session.toleranceCents}
               />
             )}
           </Card>
-          {isWaiting && <WaitingControls session={session} />}
-          <Transport phase={phase} controls={session.controls} />
+          {isWaiting && isRestShown && <WaitingControls session={session} />}
+          {isRestShown && (
+            <Transport phase={phase} controls={session.controls} />
+          )}
         </View>
       </View>
     </Page>
