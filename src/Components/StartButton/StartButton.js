@@ -22,7 +22,7 @@ export default function StartButton({ exercise, plan }) {
     useCallback(
       function prepareSound() {
         hasStarted.current = false;
-        prepareBacking(plan, referenceHz);
+        return prepareBacking(plan, referenceHz);
       },
       [plan, referenceHz],
     ),
