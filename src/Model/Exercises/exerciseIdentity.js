@@ -11,6 +11,7 @@ function materialOf({ type, params }) {
       params.staff,
       params.barFrom,
       params.barTo,
+      ...(Number.isInteger(params.voice) ? [params.voice] : []),
     ];
   }
   if (params.focus) {

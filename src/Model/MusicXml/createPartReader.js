@@ -12,8 +12,12 @@ import { refusal } from './refusal.js';
 
 const AS_WRITTEN = { semitones: 0, fifths: 0 };
 const MAX_STAVES = 32;
+// Notation programs have four voices a staff. Any further ones share the last.
+const LAST_VOICE = 15;
 // Sixty-four whole notes; a longer one comes from a damaged number.
 const MAX_NOTE_QUARTERS = 256;
+// Fine enough to tell whether the notes of two voices begin together.
+const ONSETS_PER_QUARTER = 48;
 
 function staffNumber(text) {
   const number = Number(text || 1);
@@ -32,6 +36,8 @@ export function createPartReader(partId, name) {
   const part = { partId, name, staves: {}, bars: [], notes: [], tempos: [] };
   const staffTranspositions = new Map();
   const slurVoices = new Map();
+  const voiceNumbers = new Map();
+  const firstAtOnset = new Map();
   let transposition = AS_WRITTEN;
   let divisions = 1;
   let writtenKey = 0;
@@ -42,7 +48,32 @@ export function createPartReader(partId, name) {
   let isChordSlurred = false;
 
   function staffOf(number) {
-    return (part.staves[number] ??= { isTab: false, pitchCounts: {} });
+    return (part.staves[number] ??= {
+      isTab: false,
+      voices: {},
+      clashCount: 0,
+    });
+  }
+
+  function voiceNumber(text) {
+    if (!voiceNumbers.has(text)) {
+      voiceNumbers.set(text, Math.min(voiceNumbers.size, LAST_VOICE));
+    }
+    return voiceNumbers.get(text);
+  }
+
+  function count(staff, voice, midi) {
+    const facts = staffOf(staff);
+    const pitchCounts = (facts.voices[voice] ??= {});
+    pitchCounts[midi] = (pitchCounts[midi] ?? 0) + 1;
+    const onset =
+      Math.round(chordAt * ONSETS_PER_QUARTER) * (MAX_STAVES + 1) + staff;
+    const first = firstAtOnset.get(onset);
+    if (!first) {
+      firstAtOnset.set(onset, { voice, midi });
+    } else if (first.voice !== voice && first.midi !== midi) {
+      facts.clashCount += 1;
+    }
   }
 
   function soundingKey() {
@@ -95,7 +126,7 @@ export function createPartReader(partId, name) {
 
   function addNote(element, fields, duration) {
     const staff = staffNumber(textOf(fields.staff));
-    const voice = textOf(fields.voice) || '1';
+    const voice = voiceNumber(textOf(fields.voice) || '1');
     const { midi, fifths } = readPitch(
       fields.pitch,
       staffTranspositions.get(staff) ?? transposition,
@@ -107,8 +138,9 @@ export function createPartReader(partId, name) {
     marks.slurStops.forEach((number) => slurVoices.delete(number));
     marks.slurStarts.forEach((number) => slurVoices.set(number, voice));
 
-    const { pitchCounts } = staffOf(staff);
-    pitchCounts[midi] = (pitchCounts[midi] ?? 0) + 1;
+    if (duration > 0) {
+      count(staff, voice, midi);
+    }
     const modification = fields['time-modification'];
     part.notes.push({
       bar: part.bars.length - 1,
@@ -165,6 +197,7 @@ export function createPartReader(partId, name) {
     startBar(number) {
       bar = { number, length: 0, time, fifths: soundingKey() };
       part.bars.push(bar);
+      firstAtOnset.clear();
       position = 0;
       chordAt = 0;
     },

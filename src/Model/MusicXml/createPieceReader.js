@@ -31,9 +31,11 @@ function barNumber(measure, previous) {
 /**
  * Reads uncompressed MusicXML, partwise or timewise, from slices of bytes.
  * `push(bytes)` and `finish()` throw a refusal; `finish()` returns the piece,
- * {title, composer, parts}, as plain data. Each part has:
+ * {title, printedTitle, composer, parts}, as plain data. `printedTitle` is
+ * the heading of the first page. Each part has:
  * - `partId` and `name`;
- * - `staves`: {[number]: {isTab, pitchCounts: {[midi]: count}}};
+ * - `staves`: {[number]: {isTab, voices: {[voice]: {[midi]: count}},
+ *   clashCount}}, which counts notes that begin with another voice's;
  * - `bars`: [{number, length, time, fifths}];
  * - `notes`, in the file's order: [{bar (index), at, duration (0 for a grace
  *   note), midi, fifths, staff, voice, tie, tieStop, slurred, tuplet}];
@@ -42,11 +44,12 @@ function barNumber(measure, previous) {
  * they sound.
  */
 export function createPieceReader() {
-  const header = { work: '', movement: '', composer: '' };
+  const header = { work: '', movement: '', printed: '', composer: '' };
   const partNames = new Map();
   const readers = new Map();
   const timewiseNumbers = [];
   let isTimewise = false;
+  let isTitleCredit = false;
   let partsInMeasure = 0;
   let barCount = 0;
   let reader = null;
@@ -112,6 +115,13 @@ export function createPieceReader() {
         header.composer ||= lineOf(element);
       }
     },
+    credit: () => (isTitleCredit = false),
+    'credit-type': (element) => (isTitleCredit ||= textOf(element) === 'title'),
+    'credit-words'(element) {
+      if (isTitleCredit) {
+        header.printed ||= lineOf(element);
+      }
+    },
     'score-part': listPart,
     part: startPart,
     measure: startMeasure,
@@ -136,6 +146,7 @@ export function createPieceReader() {
       const titles = new Set([header.work, header.movement].filter(Boolean));
       return {
         title: [...titles].join(', '),
+        printedTitle: header.printed,
         composer: header.composer,
         parts: [...readers.values()].map(({ part }) => part),
       };

@@ -15,6 +15,7 @@ export const REFUSALS = {
   badValue: 'a pitch or a duration is not valid',
   tooComplex: 'the score is larger than any real piece',
   noParts: 'the score has no parts',
+  noNotes: 'the score has no pitched notes',
   badArchive: 'the archive is damaged or ends early',
   noScoreInArchive: 'the archive holds no score',
   unpacksTooLarge: 'the archive unpacks to more than 30 MB',

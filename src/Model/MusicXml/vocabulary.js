@@ -3,9 +3,9 @@ import { ROLE } from './createElementStream.js';
 const ROOTS = ['score-partwise', 'score-timewise'];
 
 const NAMES = {
-  container: `${ROOTS.join(' ')} work identification part-list part measure`,
+  container: `${ROOTS.join(' ')} work identification credit part-list part measure`,
   withAttributes: `creator score-part clef transpose sound tie tied slur`,
-  plain: `work-title movement-title part-name
+  plain: `work-title movement-title credit-type credit-words part-name
     attributes divisions key fifths time beats beat-type sign
     diatonic chromatic octave-change
     direction direction-type metronome beat-unit beat-unit-dot beat-unit-tied

@@ -1,11 +1,9 @@
 import { simplestFifths, spellAt } from '../MusicXml/lineOfFifths.js';
 import { LIMITS } from '../Settings/limits.js';
 import { barEvents } from './barEvents.js';
+import { isInLine } from './lines.js';
 import { linkTies } from './soundingNotes.js';
-import { barStarts, tempoChanges } from './timeline.js';
-
-// For a piece that names no tempo.
-const MODERATE_BPM = 80;
+import { barStarts, MODERATE_BPM, tempoChanges } from './timeline.js';
 
 const MOST_ACCIDENTALS = 7;
 
@@ -34,8 +32,7 @@ function isTiedTo(event, next, links) {
 }
 
 /**
- * The tempos of a range of bars, scaled. The written ones are first brought
- * within the app's limits.
+ * The tempos of a range of bars, scaled, then kept within the app's limits.
  * @param {object} range From `barRange`.
  * @returns {{at: number, bpm: number}[]} The first is at 0.
  */
@@ -45,26 +42,31 @@ export function scaledTempos(piece, { first, bars }, tempoPct) {
   const tempos = new Map([[0, changes[0]?.bpm ?? MODERATE_BPM]]);
   changes
     .filter(({ bar }) => bar < first + bars.length)
-    .forEach(({ bar, at, bpm }) =>
-      tempos.set(bar < first ? 0 : starts[bar - first] + at, bpm),
-    );
+    .forEach(({ bar, at, bpm }) => {
+      const index = bar - first;
+      // A resting part's pickup may be longer than the shared one.
+      const start =
+        index < 0 ? 0 : starts[index] + Math.min(at, bars[index].length);
+      tempos.set(start, bpm);
+    });
   const { min, max } = LIMITS.bpm;
   return [...tempos].map(([at, bpm]) => ({
     at,
-    bpm: (Math.min(max, Math.max(min, bpm)) * tempoPct) / 100,
+    bpm: Math.min(max, Math.max(min, (bpm * tempoPct) / 100)),
   }));
 }
 
 /**
  * The written bars of one line, as a score has them.
- * @param {{partId, staff, shift}} line From `linesFor`.
+ * @param {{partId, staff, voice, shift}} line From `linesFor`.
  * @param {object} range From `barRange`.
  */
-export function writtenBars(piece, { partId, staff, shift }, range) {
+export function writtenBars(piece, line, range) {
+  const { partId, shift } = line;
   const part = piece.parts.find((other) => other.partId === partId);
   const notesByBar = range.bars.map(() => []);
   part.notes.forEach((note) => {
-    if (note.staff === staff) {
+    if (isInLine(note, line)) {
       notesByBar[note.bar - range.first]?.push(note);
     }
   });

@@ -1,5 +1,11 @@
 import { planScore } from '../Exercises/planScore.js';
-import { likeliestLine, linesFor, linesOf } from './lines.js';
+import {
+  findLine,
+  isInLine,
+  likeliestLine,
+  linesFor,
+  linesOf,
+} from './lines.js';
 import { scaledTempos, writtenBars } from './pieceScore.js';
 import { soundingNotes } from './soundingNotes.js';
 import { barRange, barStarts, sharedBars } from './timeline.js';
@@ -16,13 +22,13 @@ const FIRST_BARS_OFFERED = 200;
 function accompanimentOf(piece, line, { first, bars }) {
   const starts = [...Array(first).fill(0), ...barStarts(bars)];
   return linesOf(piece)
-    .filter(
-      ({ part, staff }) => part.partId !== line.partId || staff !== line.staff,
-    )
     .flatMap(({ part, staff }) => {
       const notes = part.notes.filter(
         (note) =>
-          note.staff === staff && note.bar >= first && note.bar < starts.length,
+          note.staff === staff &&
+          note.bar >= first &&
+          note.bar < starts.length &&
+          !(part.partId === line.partId && isInLine(note, line)),
       );
       return soundingNotes({ notes, bars: part.bars }, starts);
     })
@@ -30,9 +36,9 @@ function accompanimentOf(piece, line, { first, bars }) {
 }
 
 /** The indexes of the bars with a line's first and last note. */
-function extentOf(piece, { partId, staff }) {
-  const { notes } = piece.parts.find((part) => part.partId === partId);
-  const own = notes.filter((note) => note.staff === staff);
+function extentOf(piece, line) {
+  const { notes } = piece.parts.find((part) => part.partId === line.partId);
+  const own = notes.filter((note) => isInLine(note, line));
   return { entry: own[0].bar, close: own[own.length - 1].bar };
 }
 
@@ -41,17 +47,13 @@ function extentOf(piece, { partId, staff }) {
  * unless `choices` say otherwise.
  * @param {object} piece A parsed piece with its `id` and `title`.
  * @param {'piece'|'orchestra'} type
- * @param {object} [choices] Any of `partId` with `staff`, `barFrom`, `barTo`,
- *   `tempoPct` and `metronome`.
+ * @param {object} [choices] Any of `partId` with `staff` and `voice`,
+ *   `barFrom`, `barTo`, `tempoPct` and `metronome`.
  * @returns {?object} Null if the instrument has no line in the piece.
  */
 export function pieceExercise(piece, type, instrument, choices = {}) {
   const lines = linesFor(piece, instrument);
-  const line =
-    lines.find(
-      ({ partId, staff }) =>
-        partId === choices.partId && staff === (choices.staff ?? staff),
-    ) ?? likeliestLine(lines, instrument);
+  const line = findLine(lines, choices) ?? likeliestLine(lines, instrument);
   if (!line) {
     return null;
   }
@@ -74,6 +76,7 @@ export function pieceExercise(piece, type, instrument, choices = {}) {
       title: piece.title,
       partId: line.partId,
       staff: line.staff,
+      voice: line.voice,
       barFrom,
       barTo,
       // Only the whole of a line can set the piece's best score.
@@ -100,9 +103,7 @@ export function pieceMinutes(piece, { barFrom, barTo, tempoPct }) {
 /** The plan of an exercise from `pieceExercise`. */
 export function planPiece(piece, exercise, level) {
   const { type, instrument, params } = exercise;
-  const line = linesFor(piece, instrument).find(
-    ({ partId, staff }) => partId === params.partId && staff === params.staff,
-  );
+  const line = findLine(linesFor(piece, instrument), params);
   const range = barRange(piece, params.barFrom, params.barTo);
   const score = {
     instrument,

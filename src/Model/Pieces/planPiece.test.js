@@ -1,3 +1,4 @@
+import { exerciseIdentity } from '../Exercises/exerciseIdentity.js';
 import { read } from '../MusicXml/testing/read.js';
 import {
   attributes,
@@ -14,6 +15,7 @@ import { packPiece, unpackPiece } from './packPiece.js';
 import { pieceExercise, pieceMinutes, planPiece } from './planPiece.js';
 
 const BAR = quarters('G4 A4 B4 C5');
+const VOICE_2 = '<voice>2</voice>';
 
 async function planOf(parts, choices, type = 'piece') {
   const piece = await read(score(parts));
@@ -53,14 +55,9 @@ test.each([
     'A4:0.333t A4:0.333t A4:0.333t',
   ],
   [
-    'two voices',
-    [
-      note('E5', 24) +
-        backup(24) +
-        note('G4', 12, '<voice>2</voice>') +
-        note('A4', 12, '<voice>2</voice>'),
-    ],
-    'G4+E5:1 A4:1',
+    'an arpeggio that shares its first note with the bass',
+    [quarters('G3 D4 G4') + backup(36) + note('G3', 36, VOICE_2)],
+    'G3:1 D4:1 G4:1',
   ],
   ['an empty bar', [note('G4'), '', note('A4')], 'G4:1 | r:4 | A4:1'],
   [
@@ -94,6 +91,58 @@ test('a range of bars takes the key, metre and tempo that hold there', async () 
   expect(
     pieceMinutes(await read(score({ Violin: bars })), choices),
   ).toBeCloseTo(3 / 60);
+});
+
+test.each([
+  [40, 50, 30],
+  [220, 120, 240],
+  [300, 50, 150],
+])('%i BPM at %i per cent is %i', async (tempo, tempoPct, bpm) => {
+  const bars = [`<sound tempo="${tempo}"/>${BAR}`];
+  const plan = await planOf({ Violin: bars }, { tempoPct });
+  expect([plan.bpm, plan.exercise.params.bpm]).toEqual([bpm, bpm]);
+});
+
+test("another part's whole rest doesn't stretch a pickup", async () => {
+  const parts = { Violin: [note('D5'), BAR], Viola: [note(null, 48), BAR] };
+  const piece = await read(score(parts, { firstBar: 0 }));
+  const plan = planPiece(
+    piece,
+    pieceExercise(piece, 'piece', 'violin'),
+    'beginner',
+  );
+  expect(written(plan)).toBe('D5:1 | G4:1 A4:1 B4:1 C5:1');
+});
+
+describe('a melody over a bass on one staff', () => {
+  const bar =
+    note('G3', 24, VOICE_2) + note('A3', 24, VOICE_2) + backup(48) + BAR;
+  const parts = { Violin: [bar] };
+
+  test('opens as the melody alone', async () => {
+    expect(written(await planOf(parts))).toBe('G4:1 A4:1 B4:1 C5:1');
+  });
+
+  test('also offers the bass, and both, as exercises of their own', async () => {
+    const lines = linesFor(await read(score(parts)), 'violin');
+    const plans = await Promise.all(lines.map((line) => planOf(parts, line)));
+    expect(plans.slice(1).map(written)).toEqual([
+      'G3:2 A3:2',
+      'G3+G4:1 A4:1 A3+B4:1 C5:1',
+    ]);
+    const identities = plans.map(({ exercise }) => exerciseIdentity(exercise));
+    expect(new Set(identities).size).toBe(3);
+  });
+
+  test('is accompanied by its bass in the orchestra', async () => {
+    const { accompaniment } = await planOf(parts, {}, 'orchestra');
+    expect(accompaniment.map(({ midi }) => midi)).toEqual([55, 57]);
+  });
+
+  test('stays one line if it is a single bar among many', async () => {
+    const piece = await read(score({ Violin: [bar, ...Array(8).fill(BAR)] }));
+    expect(linesFor(piece, 'violin')).toHaveLength(1);
+  });
 });
 
 test('alone, a player starts at their entry; in the orchestra, at bar 1', async () => {

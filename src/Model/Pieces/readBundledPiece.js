@@ -5,12 +5,13 @@ import { readMusicXml, sourceOf } from '../MusicXml/readMusicXml.js';
 import { BUNDLED_PIECES } from './catalogue.generated.js';
 import { DEFLATED_SOURCES } from './sources.generated.js';
 
-/** The parsed piece with an id from the catalogue, or null for any other. */
+export function isBundled(id) {
+  return BUNDLED_PIECES.some((piece) => piece.id === id);
+}
+
+/** The parsed piece with an id from the catalogue. */
 export async function readBundledPiece(id) {
   const entry = BUNDLED_PIECES.find((piece) => piece.id === id);
-  if (!entry) {
-    return null;
-  }
   const bytes = inflateSync(toByteArray(DEFLATED_SOURCES[id]));
   const piece = await readMusicXml(sourceOf(bytes));
   const parts = piece.parts.map((part, index) => ({

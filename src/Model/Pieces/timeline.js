@@ -1,6 +1,9 @@
 // Every usual subdivision of a quarter note is a whole number of these.
 const TICKS_PER_QUARTER = 2 ** 8 * 9 * 5 * 7;
 
+/** The tempo of a piece that names none. */
+export const MODERATE_BPM = 80;
+
 /** A time in quarter notes as a whole number, to compare without float error. */
 export function ticksOf(quarters) {
   return Math.round(quarters * TICKS_PER_QUARTER);
@@ -16,6 +19,12 @@ export function barStarts(bars) {
   });
 }
 
+// Some programs give a part that is silent in the pickup a whole bar's rest.
+function pickupLength(parts) {
+  const playing = parts.filter(({ notes }) => notes[0]?.bar === 0);
+  return Math.max(0, ...playing.map(({ bars }) => bars[0].length));
+}
+
 /**
  * The bars that all parts share. Each is as long as in the part where it is
  * longest; one that is empty in every part is a bar of rest.
@@ -29,6 +38,9 @@ export function sharedBars({ parts }) {
       bars[index].length = Math.max(bars[index].length, length);
     }),
   );
+  if (bars[0]?.number === 0) {
+    bars[0].length = pickupLength(parts) || bars[0].length;
+  }
   let previous = bars[0]?.number;
   return bars.map(({ number, length, time }) => {
     // Parts may disagree; whatever they say, no number is skipped.

@@ -25,9 +25,9 @@ export default function PieceSetup({ navigation, route }) {
 
   useLayoutEffect(
     function nameOrchestraMode() {
-      navigation.setOptions({
-        title: t(orchestra ? 'pieces.orchestra' : 'common.screens.PieceSetup'),
-      });
+      if (orchestra) {
+        navigation.setOptions({ title: t('pieces.orchestra') });
+      }
     },
     [navigation, orchestra, t],
   );

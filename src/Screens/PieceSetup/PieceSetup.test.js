@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { enter, pick, renderScreen, tap } from '../../../jest/render';
-import { DUO, note, score } from '../../Model/MusicXml/testing/writeMusicXml';
+import {
+  backup,
+  DUO,
+  note,
+  quarters,
+  score,
+} from '../../Model/MusicXml/testing/writeMusicXml';
 import { storeImport } from '../../State/Pieces/testing/storeImport';
 import PieceSetup from './PieceSetup';
 
@@ -31,6 +37,17 @@ test('says how many notes are not scored', async () => {
   await open({ pieceId: await storeImport(DUO) });
   await pick('Your part', 'Viola');
   expect(screen.getByText(/^1 note is grey/)).toBeOnTheScreen();
+});
+
+test('offers the voices of a staff singly and together', async () => {
+  const bar =
+    quarters('E4 G4') + backup(24) + note('C4', 24, '<voice>2</voice>');
+  await open({ pieceId: await storeImport(score({ Lute: [bar] })) });
+  expect(screen.queryByText(/grey/)).toBeNull();
+  await pick('Your part', 'Lute, all voices');
+  expect(screen.getByText(/^2 notes are grey/)).toBeOnTheScreen();
+  await pick('Your part', 'Lute, voice 2');
+  expect(screen.queryByText(/grey/)).toBeNull();
 });
 
 test.each([

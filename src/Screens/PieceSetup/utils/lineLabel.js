@@ -20,8 +20,15 @@ function partName(piece, { partId, name }, t) {
 /** What to call one of the `lines` on offer, so that no two are called alike. */
 export function lineLabel(piece, line, lines, t) {
   const part = partName(piece, line, t);
-  const staves = lines.filter(({ partId }) => partId === line.partId);
-  return staves.length > 1
-    ? t('pieces.staffOfPart', { part, staff: line.staff })
-    : part;
+  const ofPart = lines.filter(({ partId }) => partId === line.partId);
+  const ofStaff = ofPart.filter(({ staff }) => staff === line.staff);
+  const staff =
+    ofStaff.length < ofPart.length
+      ? t('pieces.staffOfPart', { part, staff: line.staff })
+      : part;
+  if (line.voice !== null) {
+    const voice = 1 + ofStaff.indexOf(line);
+    return t('pieces.voiceOfStaff', { staff, voice });
+  }
+  return ofStaff.length > 1 ? t('pieces.allVoicesOfStaff', { staff }) : staff;
 }

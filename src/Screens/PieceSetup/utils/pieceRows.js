@@ -1,3 +1,4 @@
+import { findLine } from '../../../Model/Pieces/lines';
 import { TEMPO_PCT } from '../../../Model/Pieces/planPiece';
 import { lineLabel } from './lineLabel';
 
@@ -15,11 +16,11 @@ function partRow({ piece, lines, params, choose, t }) {
     kind: 'picker',
     label,
     options,
-    value: lines.findIndex(
-      ({ partId, staff }) => partId === params.partId && staff === params.staff,
-    ),
-    onChange: (index) =>
-      choose({ partId: lines[index].partId, staff: lines[index].staff }),
+    value: lines.indexOf(findLine(lines, params)),
+    onChange: (index) => {
+      const { partId, staff, voice } = lines[index];
+      choose({ partId, staff, voice });
+    },
   };
 }
 
