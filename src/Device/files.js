@@ -1,4 +1,5 @@
 import {
+  CachesDirectoryPath,
   DocumentDirectoryPath,
   exists,
   mkdir,
@@ -22,6 +23,8 @@ import { deviceError } from './deviceError';
 
 // Only names are stored, because iOS moves the app's folder with each update.
 const IMPORTS = `${DocumentDirectoryPath}/imports`;
+// Holds the running import, or what is left of one that the app died in.
+const WORK = `${CachesDirectoryPath}/importing`;
 
 async function remove(path) {
   if (await exists(path)) {
@@ -42,8 +45,9 @@ async function sourceAt(path) {
   };
 }
 
-/** The picker makes a new folder for each copy, which also takes unpacking. */
-async function copyToCache(uri) {
+/** Copies a picked file to `picked` in a new folder, which it returns. */
+async function copyToCache(uri, temporary) {
+  await remove(WORK);
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'picked' }],
     destination: 'cachesDirectory',
@@ -51,16 +55,22 @@ async function copyToCache(uri) {
   if (copy.status !== 'success') {
     throw deviceError('cannotCopy', copy.copyError);
   }
-  return pathOf(copy.localUri);
+  // The picker's own folder has a random name, which no later run could find.
+  const pickerFolder = pathOf(copy.localUri).replace(/\/picked$/, '');
+  const folder = `${WORK}/${pickerFolder.split('/').pop()}`;
+  temporary.push(pickerFolder, folder);
+  await mkdir(folder);
+  await moveFile(`${pickerFolder}/picked`, `${folder}/picked`);
+  await remove(pickerFolder);
+  return folder;
 }
 
 async function openPicked({ uri, size }, temporary) {
   if (size > MAX_FILE_BYTES) {
     return { size };
   }
-  const path = await copyToCache(uri);
-  const folder = path.slice(0, path.lastIndexOf('/'));
-  temporary.push(folder);
+  const folder = await copyToCache(uri, temporary);
+  const path = `${folder}/picked`;
   let unpackCount = 0;
   return {
     ...(await sourceAt(path)),
@@ -111,7 +121,8 @@ export function deleteKeptFile(name) {
   return remove(`${IMPORTS}/${name}`);
 }
 
-/** Deletes every file stored by `keep`. */
-export function deleteKeptFiles() {
-  return remove(IMPORTS);
+/** Deletes every file stored by `keep`, and any leftover of an import. */
+export async function deleteKeptFiles() {
+  await remove(WORK);
+  await remove(IMPORTS);
 }

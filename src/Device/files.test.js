@@ -18,7 +18,7 @@ describe.each(PLATFORMS)('importing on %s', (platform) => {
     documents = createDocuments(platform);
     startPhone(platform, documents.modules);
     files = require('./files');
-    repository = { addPiece: jest.fn() };
+    repository = { addPiece: jest.fn(), deletePiece: jest.fn() };
   });
 
   async function importFile(content, choice, signal) {
@@ -92,6 +92,31 @@ describe.each(PLATFORMS)('importing on %s', (platform) => {
   test('nor does a failed save', async () => {
     repository.addPiece.mockRejectedValue(new Error('Disk full'));
     await expect(importFile(DUO)).rejects.toMatchObject({ isNotSaved: true });
+    expectNothingLeft();
+  });
+
+  test('nor does cancelling during the save', async () => {
+    const signal = { aborted: false };
+    repository.addPiece.mockImplementation(() => (signal.aborted = true));
+    await expect(importFile(DUO, {}, signal)).rejects.toMatchObject({
+      isCancelled: true,
+    });
+    expect(repository.deletePiece).toHaveBeenCalledTimes(1);
+    expectNothingLeft();
+  });
+
+  test.each([
+    ['the next import', () => importFile('').catch(() => {})],
+    ['deleting all data', () => files.deleteKeptFiles()],
+  ])('after the app died in a save, %s clears up', async (_, next) => {
+    await new Promise((resolve) => {
+      repository.addPiece.mockImplementation(
+        () => new Promise(() => resolve()),
+      );
+      importFile(mxl(DUO));
+    });
+    expect([...documents.files.keys()].join()).not.toContain('documents');
+    await next();
     expectNothingLeft();
   });
 

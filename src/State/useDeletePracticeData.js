@@ -9,8 +9,9 @@ export function useDeletePracticeData() {
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn() {
-      await repository.deletePracticeData();
+      // The files first, so that none outlives the row that lists it.
       await deleteImportedFiles();
+      await repository.deletePracticeData();
     },
     onSettled: () => queryClient.resetQueries(),
   });

@@ -11,7 +11,7 @@ export async function pickFile() {
   return {
     name: choice.name,
     open: async () => ({
-      ...fileInMemory(choice.bytes),
+      ...fileInMemory(await choice.bytes),
       keep: async (name) => kept.add(name),
     }),
     discard: async () => (fakeFiles.temporaryCount -= 1),

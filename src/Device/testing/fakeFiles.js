@@ -1,6 +1,6 @@
 /** The file picker and the app's own folder of imported files. */
 export const fakeFiles = {
-  /** What the next picker returns: {name, bytes}, or null to back out. */
+  /** What the next picker returns: {name, bytes or a promise of them}, or null. */
   choice: null,
   /** How often the picker has been shown. */
   pickCount: 0,

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useLayoutEffect, useMemo, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,6 +20,9 @@ import PieceRow from './Components/PieceRow';
 
 // A new import must come into view at the top, not push in above it.
 const FOLLOW_THE_TOP = { disabled: true };
+
+// About one row beyond the screen, in points. Each row costs time on opening.
+const DRAW_DISTANCE = 80;
 
 const styles = StyleSheet.create({
   list: {
@@ -59,9 +62,9 @@ export default function Pieces({ navigation, route }) {
 
   useLayoutEffect(
     function nameOrchestraMode() {
-      navigation.setOptions({
-        title: t(ensembleOnly ? 'pieces.orchestra' : 'common.screens.Pieces'),
-      });
+      if (ensembleOnly) {
+        navigation.setOptions({ title: t('pieces.orchestra') });
+      }
     },
     [ensembleOnly, navigation, t],
   );
@@ -74,13 +77,21 @@ export default function Pieces({ navigation, route }) {
     [ensembleOnly, instrument, library.data, search],
   );
 
-  function open(piece) {
-    if (isLocked(piece, isPro)) {
-      navigation.navigate('Paywall');
-    } else {
-      const params = { pieceId: piece.id, orchestra: ensembleOnly };
-      navigation.navigate('PieceSetup', params);
-    }
+  const open = useCallback(
+    (piece) => {
+      if (isLocked(piece, isPro)) {
+        navigation.navigate('Paywall');
+      } else {
+        const params = { pieceId: piece.id, orchestra: ensembleOnly };
+        navigation.navigate('PieceSetup', params);
+      }
+    },
+    [ensembleOnly, isPro, navigation],
+  );
+
+  // Drawing the list before both have come would draw it again for each.
+  if (library.isPending || bestScores.isPending) {
+    return <Page scrolls={false} />;
   }
 
   function renderItem({ item: { group, piece, isFirst, isLast } }) {
@@ -94,12 +105,12 @@ export default function Pieces({ navigation, route }) {
     ) : (
       <PieceRow
         piece={piece}
-        bestScore={bestScores?.[piece.id]}
+        bestScore={bestScores.data?.[piece.id]}
         isLocked={isLocked(piece, isPro)}
         isFirst={isFirst}
         isLast={isLast}
-        onOpen={() => open(piece)}
-        onEdit={piece.source === 'imported' ? () => setEdited(piece) : null}
+        onOpen={open}
+        onEdit={piece.source === 'imported' ? setEdited : null}
       />
     );
   }
@@ -123,13 +134,14 @@ export default function Pieces({ navigation, route }) {
         <FlashList
           data={items}
           contentContainerStyle={styles.content}
+          drawDistance={DRAW_DISTANCE}
           getItemType={({ group }) => (group ? 'group' : 'piece')}
           keyExtractor={({ id }) => id}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={FOLLOW_THE_TOP}
           renderItem={renderItem}
-          ListEmptyComponent={library.isPending ? null : empty}
+          ListEmptyComponent={empty}
           ListHeaderComponent={
             <View style={styles.header}>
               <LibraryFilter

@@ -112,6 +112,18 @@ test('a large import shows progress and can be cancelled', async () => {
   expect(screen.queryByText('This file could not be read')).toBeNull();
 });
 
+test('a cancelled download does not hold up the next import', async () => {
+  await open({ isPro: true });
+  fakeFiles.choice = { name: 'cloud.xml', bytes: new Promise(() => {}) };
+  await tap(IMPORT);
+  await tap('Cancel');
+  choose(DUO);
+  await tap(IMPORT);
+  expect(
+    await screen.findByRole('button', { name: DUO_ROW }),
+  ).toBeOnTheScreen();
+});
+
 test('a long press renames or deletes an import', async () => {
   const { repository } = await open({ isPro: true });
   choose(DUO);

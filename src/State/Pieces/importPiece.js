@@ -9,15 +9,32 @@ function newId() {
   return `import-${Date.now().toString(36)}-${random}`;
 }
 
-/** Keeps both the file and its row, or neither. */
-async function store(repository, file, entry, chunks) {
+/**
+ * Keeps both the row and its file, or neither. The row goes first: should the
+ * app die in between, the piece still opens, and no file lies unlisted.
+ */
+async function store(repository, file, entry, chunks, pace) {
+  let isListed = false;
   try {
-    await file.keep(entry.musicXml);
     await repository.addPiece(entry, chunks);
+    isListed = true;
+    await file.keep(entry.musicXml);
+    // The player may have cancelled during a long write.
+    await pace();
   } catch (error) {
-    await deleteKeptFile(entry.musicXml);
-    throw Object.assign(new Error(error.message), { isNotSaved: true });
+    if (isListed) {
+      await removePiece(repository, entry);
+    }
+    throw error.isCancelled
+      ? error
+      : Object.assign(new Error(error.message), { isNotSaved: true });
   }
+}
+
+/** Deletes an import, the file first, since a row without one still opens. */
+export async function removePiece(repository, { id, musicXml }) {
+  await deleteKeptFile(musicXml);
+  await repository.deletePiece(id);
 }
 
 /**
@@ -44,7 +61,7 @@ export async function importPiece(
       musicXml: id,
       createdAt: Date.now(),
     };
-    await store(repository, file, entry, await packPiece(piece, pace));
+    await store(repository, file, entry, await packPiece(piece, pace), pace);
     return entry;
   } finally {
     // The system empties its cache folder in time, should this fail.

@@ -1,9 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { deleteKeptFile } from '../../Device/files';
 import { BUNDLED_PIECES } from '../../Model/Pieces/catalogue.generated';
 import { HISTORY } from '../History/refreshHistory';
 import { useRepository } from '../repository';
+import { removePiece } from './importPiece';
 import { loadPiece } from './loadPiece';
 
 const PIECES = 'pieces';
@@ -25,13 +25,13 @@ export function useLibrary() {
   });
 }
 
-/** The best accuracy on an instrument in %, by piece id, once it is read. */
+/** A query for the best accuracy on an instrument in %, by piece id. */
 export function useBestScores(instrument) {
   const repository = useRepository();
   return useQuery({
     queryKey: [HISTORY, 'bestScores', instrument],
     queryFn: () => repository.bestScores(instrument),
-  }).data;
+  });
 }
 
 /** A query for what `loadPiece` gives. */
@@ -64,9 +64,5 @@ export function useRenamePiece() {
 /** A mutation that takes the entry of an import. Its sessions stay. */
 export function useDeletePiece() {
   const repository = useRepository();
-  return useLibraryChange(async ({ id, musicXml }) => {
-    // The file first: a row without one still opens, and can be deleted again.
-    await deleteKeptFile(musicXml);
-    await repository.deletePiece(id);
-  });
+  return useLibraryChange((entry) => removePiece(repository, entry));
 }

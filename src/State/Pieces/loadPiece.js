@@ -1,7 +1,10 @@
 import { createPacer } from '../../Model/MusicXml/createPacer';
 import { unpackPiece } from '../../Model/Pieces/packPiece';
 import { planPiece } from '../../Model/Pieces/planPiece';
-import { readBundledPiece } from '../../Model/Pieces/readBundledPiece';
+import {
+  isBundled,
+  readBundledPiece,
+} from '../../Model/Pieces/readBundledPiece';
 
 // Setup, Session and Repeat all ask for the same piece in turn.
 let lastLoaded = null;
@@ -11,20 +14,22 @@ let lastLoaded = null;
  * has been deleted. An import comes from its stored score, not from its XML.
  */
 export async function loadPiece(repository, id) {
+  if (isBundled(id)) {
+    if (lastLoaded?.id !== id) {
+      lastLoaded = { ...(await readBundledPiece(id)), source: 'bundled' };
+    }
+    return lastLoaded;
+  }
   const entry = await repository.getPiece(id);
-  if (!entry && lastLoaded?.source === 'imported') {
+  if (!entry) {
     lastLoaded = null;
+    return null;
   }
   if (lastLoaded?.id !== id) {
-    const piece = entry
-      ? await unpackPiece(await repository.getPieceScore(id), createPacer())
-      : await readBundledPiece(id);
-    if (!piece) {
-      return null;
-    }
-    lastLoaded = { ...piece, id, source: entry?.source ?? 'bundled' };
+    const chunks = await repository.getPieceScore(id);
+    lastLoaded = { ...(await unpackPiece(chunks, createPacer())), id };
   }
-  return { ...lastLoaded, title: entry?.title ?? lastLoaded.title };
+  return { ...lastLoaded, source: entry.source, title: entry.title };
 }
 
 /**

@@ -34,7 +34,8 @@ export function useImport() {
   }, []);
 
   async function start() {
-    if (running.current) {
+    // A cancelled import may still be waiting for a download.
+    if (running.current?.signal.aborted === false) {
       return null;
     }
     running.current = new AbortController();
@@ -58,11 +59,15 @@ export function useImport() {
       await refreshPieces(queryClient);
       return entry;
     } catch (error) {
-      setFailure(signal.aborted ? null : causeOf(error));
+      if (!signal.aborted) {
+        setFailure(causeOf(error));
+      }
       return null;
     } finally {
-      running.current = null;
-      setPercent(null);
+      if (running.current?.signal === signal) {
+        running.current = null;
+        setPercent(null);
+      }
     }
   }
 

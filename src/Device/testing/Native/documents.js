@@ -15,7 +15,9 @@ export function createDocuments(platform) {
   const files = new Map();
   const folders = new Map();
   const within = (path) =>
-    [...files.keys()].filter((file) => `${file}/`.startsWith(`${path}/`));
+    [...files.keys(), ...folders.keys()].filter((name) =>
+      `${name}/`.startsWith(`${path}/`),
+    );
   let copyCount = 0;
 
   function bytesAt(path) {
@@ -34,8 +36,11 @@ export function createDocuments(platform) {
   }
 
   const ReactNativeFs = {
-    getConstants: () => ({ DocumentDirectoryPath: '/documents' }),
-    exists: async (path) => folders.has(path) || within(path).length > 0,
+    getConstants: () => ({
+      CachesDirectoryPath: CACHES,
+      DocumentDirectoryPath: '/documents',
+    }),
+    exists: async (path) => within(path).length > 0,
     mkdir: async (path, options) => folders.set(path, options),
     stat: async (path) => ({ size: bytesAt(path).length }),
     async read(path, length, position) {
@@ -53,10 +58,12 @@ export function createDocuments(platform) {
       files.delete(from);
     },
     async unlink(path) {
-      if (!folders.delete(path) && within(path).length === 0) {
+      if (within(path).length === 0) {
         throw nativeError('ENOENT');
       }
-      within(path).forEach((file) => files.delete(file));
+      within(path).forEach(
+        (name) => files.delete(name) || folders.delete(name),
+      );
     },
   };
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,7 +19,7 @@ const useStyles = themedStyles((colors) => ({
  * One piece of the library, drawn as part of its group's card.
  * @param {?Function} props.onEdit For a long press; null on bundled pieces.
  */
-export default function PieceRow({
+function PieceRow({
   piece,
   bestScore,
   isLocked,
@@ -38,8 +39,8 @@ export default function PieceRow({
   const lines = [piece.composer, facts.filter(Boolean).join(' · ')];
   const editing = onEdit && {
     accessibilityActions: [{ name: 'longpress', label: t('pieces.edit') }],
-    onAccessibilityAction: onEdit,
-    onLongPress: onEdit,
+    onAccessibilityAction: () => onEdit(piece),
+    onLongPress: () => onEdit(piece),
   };
 
   return (
@@ -47,7 +48,7 @@ export default function PieceRow({
       {!isFirst && <Separator />}
       <Touchable
         accessibilityHint={t(isLocked ? 'pieces.proHint' : 'pieces.openHint')}
-        onPress={onOpen}
+        onPress={() => onOpen(piece)}
         {...editing}
       >
         <TextRow label={piece.title} detail={lines.filter(Boolean).join('\n')}>
@@ -61,3 +62,5 @@ export default function PieceRow({
     </View>
   );
 }
+
+export default memo(PieceRow);
