@@ -12,6 +12,7 @@ import Session from '../Screens/Session';
 import SessionResult from '../Screens/SessionResult';
 import { useSetting } from '../State/settings';
 import { useTheme } from '../Theme';
+import { afterTap } from './afterTap';
 import Tabs from './Tabs';
 import { useStackOptions } from './useStackOptions';
 
@@ -62,7 +63,11 @@ export default function RootStack() {
   return (
     <NavigationContainer theme={useMemo(() => navigationTheme(theme), [theme])}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-      <Stack.Navigator layout={shielded} screenOptions={screenOptions}>
+      <Stack.Navigator
+        layout={shielded}
+        screenLayout={afterTap}
+        screenOptions={screenOptions}
+      >
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} options={NO_HEADER} />

@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 
+import { afterTap } from './afterTap';
 import { useStackOptions } from './useStackOptions';
 
 /**
@@ -11,7 +12,10 @@ export function createTabStack(screens) {
   const Stack = createStackNavigator();
   return function TabStack() {
     return (
-      <Stack.Navigator screenOptions={useStackOptions()}>
+      <Stack.Navigator
+        screenLayout={afterTap}
+        screenOptions={useStackOptions()}
+      >
         {Object.entries(screens).map(([name, getComponent]) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
