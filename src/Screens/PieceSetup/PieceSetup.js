@@ -7,6 +7,7 @@ import Notice from '../../Components/Notice';
 import Page from '../../Components/Page';
 import Spinner from '../../Components/Spinner';
 import { linesFor } from '../../Model/Pieces/lines';
+import { isBundled } from '../../Model/Pieces/readBundledPiece';
 import { usePiece } from '../../State/Pieces/library';
 import { isLocked } from '../../State/Pieces/loadPiece';
 import { useIsPro } from '../../State/Pro';
@@ -47,7 +48,8 @@ export default function PieceSetup({ navigation, route }) {
   }
 
   if (isPending) {
-    return (
+    // A bundled piece is read before a spinner would have turned once.
+    return isBundled(pieceId) ? null : (
       <Page>
         <Spinner label={t('pieces.opening')} style={styles.spinner} />
       </Page>

@@ -91,7 +91,7 @@ export default function Pieces({ navigation, route }) {
 
   // Drawing the list before both have come would draw it again for each.
   if (library.isPending || bestScores.isPending) {
-    return <Page scrolls={false} />;
+    return null;
   }
 
   function renderItem({ item: { group, piece, isFirst, isLast } }) {
