@@ -124,7 +124,7 @@ test('a reload in mid-session keeps the notes so far', async ({
   await app.tab('Progress');
   await page.getByRole('button', { name: /^100% C major/ }).click();
   await expect(page.getByText('Stopped early').last()).toBeVisible();
-  expect(await chartedNotes(page).count()).toBeGreaterThanOrEqual(4);
+  await expect(chartedNotes(page).nth(3)).toBeVisible();
 });
 
 test('a beginner is waited for, note by note', async ({ app, page }) => {

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import Card from '../../../../Components/Card';
@@ -35,9 +35,13 @@ function Stand({ session }) {
   const { plan, phase, targetIndex } = session;
   const isPaused = phase === 'paused';
   const isWaiting = plan.pacing === 'waiting';
-  // The music is drawn first, and the needle and buttons a moment after it.
-  const isRestShown = useDeferredValue(true, false);
+  const [isRestShown, setIsRestShown] = useState(false);
   const below = isWaiting ? styles.belowWaiting : styles.below;
+
+  // Not `useDeferredValue`, which doesn't wait inside a deferred render.
+  useEffect(function drawRestAfterMusic() {
+    startTransition(() => setIsRestShown(true));
+  }, []);
 
   return (
     <Page scrolls={false}>
