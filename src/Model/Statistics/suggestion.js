@@ -56,7 +56,11 @@ export function suggestionFor({ last, finding, weakKeys, today }, settings) {
   }
   const seed = last.startedAt % 10000;
   if (finding && isWorthActingOn(finding, last, today)) {
-    const exercise = remedyFor(finding, last.exercise, settings, seed);
+    // A piece may have been deleted or locked since, and a scale never is.
+    const source = last.exercise.params.pieceId
+      ? defaultExercise('scale', settings, { pacing: 'timed' })
+      : last.exercise;
+    const exercise = remedyFor(finding, source, settings, seed);
     return { reason: 'finding', finding, exercise };
   }
   const justPlayed = last.day === today ? keyOf(last.exercise) : null;

@@ -32,6 +32,13 @@ test.each([
     { finding: { kind: 'timing' } },
     { params: { key: 'D', metronome: true } },
   ],
+  [
+    'finding',
+    { type: 'piece', params: { pieceId: 'gone' } },
+    0,
+    { finding: { kind: 'timing' } },
+    { type: 'scale', params: { pacing: 'timed', metronome: true } },
+  ],
   ['weakKey', scale, 1, { weakKeys }, { params: { key: 'D' } }],
   ['weakKey', scale, 0, { weakKeys }, { params: { key: 'Bb' } }],
   ['afterScale', scale, 1, { finding: tuning }, { type: 'random' }],
