@@ -32,8 +32,11 @@ export async function installPlayer({ settings, isPro = false } = {}) {
 }
 
 /** Lets the queries and saves that are under way finish. */
-export function settle() {
-  return act(() => new Promise((resolve) => setTimeout(resolve, 40)));
+export async function settle() {
+  // What the first wait renders starts timers and queries of its own.
+  for (const ms of [10, 40]) {
+    await act(() => new Promise((resolve) => setTimeout(resolve, ms)));
+  }
 }
 
 function Elsewhere() {

@@ -23,12 +23,12 @@ const PIECE = {
 
 async function readHistory(repository) {
   const home = await loadHome(repository, 'violin', TODAY);
-  const allScales = { ...FILTER, type: 'scale', period: 'all' };
+  const everyScale = { ...FILTER, type: 'scale', period: 'all' };
   return [
     home,
     await loadReview(repository, home.last),
     await loadProgress(repository, { ...FILTER, period: 'week' }, TODAY),
-    await loadProgress(repository, allScales, TODAY),
+    await loadProgress(repository, everyScale, TODAY),
     await repository.listSessions(FILTER, home.last),
   ];
 }

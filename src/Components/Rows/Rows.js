@@ -7,15 +7,15 @@ import LinkRow from './LinkRow';
 import NumberRow from './NumberRow';
 import PickerRow from './PickerRow';
 import Separator from './Separator';
-import SwitchRow from './SwitchRow';
 import TextRow from './TextRow';
+import ToggleRow from './ToggleRow';
 
 const ROW_KINDS = {
   choice: ChoiceRow,
   link: LinkRow,
   number: NumberRow,
   picker: PickerRow,
-  switch: SwitchRow,
+  switch: ToggleRow,
   text: TextRow,
 };
 

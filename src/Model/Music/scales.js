@@ -3,7 +3,7 @@ import { fifthsOf } from './keys.js';
 import { midiOf, pitchClassOf, spellAs, spellMidi } from './spelling.js';
 
 // tonal's name for each mode on the way up, and on the way down.
-const SCALE_TYPES = {
+const TONAL_NAMES = {
   major: ['major', 'major'],
   naturalMinor: ['minor', 'minor'],
   harmonicMinor: ['harmonic minor', 'harmonic minor'],
@@ -25,7 +25,7 @@ export function notesOfKey({ key, mode, low, high }, isRising = true) {
   const pitchClasses =
     mode === 'chromatic'
       ? [key]
-      : Scale.get([key, SCALE_TYPES[mode][isRising ? 0 : 1]]).notes;
+      : Scale.get([key, TONAL_NAMES[mode][isRising ? 0 : 1]]).notes;
   const byChroma = new Map(pitchClasses.map((pc) => [Note.chroma(pc), pc]));
 
   const notes = [];

@@ -5,7 +5,7 @@ import { LIGHT } from '../../../Theme/themes';
 import TextRow from '../TextRow';
 
 /** A setting that is on or off. */
-export default function SwitchRow({
+export default function ToggleRow({
   label,
   detail,
   value,
