@@ -1,17 +1,12 @@
 import i18next from 'i18next';
-import { readFileSync, readdirSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 function translatorFor(language) {
-  const folder = new URL(
-    `../../src/Translations/${language}/`,
+  const file = new URL(
+    `../../src/Translations/${language}.json`,
     import.meta.url,
   );
-  const translation = Object.fromEntries(
-    readdirSync(folder).map((f) => [
-      f.slice(0, -5),
-      JSON.parse(readFileSync(new URL(f, folder))),
-    ]),
-  );
+  const translation = JSON.parse(readFileSync(file, 'utf8'));
   const instance = i18next.createInstance();
   instance.init({ lng: language, resources: { [language]: { translation } } });
   return instance.t;

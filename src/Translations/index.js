@@ -4,7 +4,11 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import texts from './texts';
+import de from './de.json';
+import en from './en.json';
+import es from './es.json';
+import fr from './fr.json';
+import it from './it.json';
 
 /** Each language under its own name. */
 export const LANGUAGES = {
@@ -20,7 +24,7 @@ i18next.use(initReactI18next).init({
   fallbackLng: 'en',
   initAsync: false,
   resources: Object.fromEntries(
-    Object.entries(texts).map(([language, translation]) => [
+    Object.entries({ de, en, es, fr, it }).map(([language, translation]) => [
       language,
       { translation },
     ]),
