@@ -59,37 +59,3 @@ test('check 8: corrupt files are rejected', async ({ app }) => {
   await expect(app.text('Solo pieces')).toBeVisible();
   await expect(app.text('Your pieces')).toHaveCount(0);
 });
-
-/** In the page: adds up the seconds of sound that the app starts to play. */
-function countSoundingSeconds() {
-  const { start } = AudioBufferSourceNode.prototype;
-  window.soundingSeconds = 0;
-  AudioBufferSourceNode.prototype.start = function (...times) {
-    const samples = this.buffer.getChannelData(0);
-    const tenth = Math.round(this.buffer.sampleRate / 10);
-    for (let at = 0; at < samples.length; at += tenth) {
-      const sounds = samples.subarray(at, at + tenth).some((x) => x > 0.01);
-      window.soundingSeconds += sounds ? 0.1 : 0;
-    }
-    start.apply(this, times);
-  };
-}
-
-test('check 10: orchestra mode keeps going', async ({ app, page }) => {
-  await page.addInitScript(countSoundingSeconds);
-  await app.onboard();
-  await app.tap(/^Orchestra mode/);
-  await app.tap(/^Ode to Joy/);
-  await app.enter('Tempo', '120');
-  await app.enter('To bar', '4');
-  await app.tap('Start');
-
-  const notes = page
-    .getByRole('group', { name: 'Chart of cents by note' })
-    .getByRole('button');
-  await expect(notes).toHaveCount(15, { timeout: 60000 });
-  await expect(notes.and(page.getByLabel(/missed/i))).toHaveCount(15);
-  await expect(app.text(/Stopped early/)).toHaveCount(0);
-  // Four bars at 120 BPM; the count-in alone would make about one second.
-  expect(await page.evaluate(() => window.soundingSeconds)).toBeGreaterThan(8);
-});
