@@ -96,8 +96,8 @@ export function createSessionRecorder({
   }
 
   return {
+    /** Starts the clock, at first and after each pause. */
     start: run,
-    resume: run,
 
     pause() {
       playedMs = elapsedMs();
