@@ -32,6 +32,8 @@ const SMOOTHING_MARGIN = 8;
 const SHARE_TO_STAY = 0.55;
 const SHARE_TO_CHANGE = 0.22;
 const OCTAVE_FACTOR = 0.7;
+// Three periods of a harmonic against two: neither contains the other.
+const SHARE_OF_RIVAL = 0.7;
 // What noise and sampling take from a height is not the period's fault.
 const NOISE = 0.01;
 const SLACK_WEIGHT = 0.5;
@@ -67,6 +69,10 @@ export function createPeriodFinder({ shortest, longest }) {
   function isBetter(long, short, lastPeriod) {
     if (short.height < MIN_CLARITY) {
       return long.height > short.height + RESCUE_GAIN;
+    }
+    const times = long.lag / short.lag;
+    if (!isSamePeriod(times, round(times))) {
+      return 1 - long.height < SHARE_OF_RIVAL * (1 - short.height);
     }
     const stays = isSamePeriod(long.lag, lastPeriod);
     const share =

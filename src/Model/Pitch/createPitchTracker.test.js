@@ -100,6 +100,21 @@ test.each([40, 45, 52, 59, 64])(
   },
 );
 
+test.each([69, 71])(
+  'does not read guitar note %i a fifth high under a loud third harmonic',
+  (midi) => {
+    const note = {
+      midi,
+      harmonics: [0.2, 0.1, 1],
+      onsetMs: 100,
+      durationMs: 400,
+    };
+    const samples = playNotes([note], { noiseDb: -28 });
+    const readings = between(track(samples, 'guitar'), 200, 450);
+    expect(worstError(readings, midiToHz(midi, 440))).toBeLessThan(10);
+  },
+);
+
 test('follows a guitar that is plucked again an octave higher', () => {
   const pluck = { durationMs: 500, decayMs: 600, attackMs: 2, releaseMs: 2 };
   const samples = playNotes([
