@@ -12,6 +12,9 @@ const LATER_SHARE = 0.85;
 // A pitch goes from right to wrong between these offsets, at a cost of 1.
 const RIGHT_CENTS = 40;
 const WRONG_CENTS = 70;
+// The pitch of the note before, if that was not heard, is likely that note come
+// late. Taking it for a wrong note would pass the mistake down the line.
+const OWED_COST = 3;
 // The cost of being out by a note's length, or on short notes by this much.
 const TIMING_COST = 1.6;
 const TIMING_SCALE_MS = 200;
@@ -32,7 +35,7 @@ function wrongness(target, { cents }) {
 }
 
 function gainOf(target, candidate, lagMs) {
-  const { onsetMs, durationMs } = target;
+  const { onsetMs, durationMs, owed } = target;
   const errorMs = candidate.onsetMs - onsetMs;
   const wrong = wrongness(target, candidate);
   const overlapMs =
@@ -45,11 +48,12 @@ function gainOf(target, candidate, lagMs) {
   ) {
     return 0;
   }
+  const isOwed = owed && wrongness(owed, candidate) < 1;
   const outMs = min(abs(errorMs - lagMs), abs(errorMs) + CATCH_UP * abs(lagMs));
   return (
     PAIR_GAIN +
     COVER_GAIN * min(1, max(0, overlapMs) / durationMs) -
-    wrong -
+    wrong * (isOwed ? OWED_COST : 1) -
     TIMING_COST * min(MAX_TIMING, outMs / max(durationMs, TIMING_SCALE_MS)) -
     doubtAs(target, candidate) * (1 + WRONG_DOUBT * wrong)
   );
@@ -85,7 +89,8 @@ function alignAt(targets, candidates, lagMs) {
 }
 
 /**
- * @param {object[]} targets The next written notes, in stream time.
+ * @param {object[]} targets The next written notes, in stream time. The first
+ *   may have `owed`: the note before it, if that has not been heard.
  * @param {number} lagMs How far behind the player has been.
  * @param {number} lagCost What it costs to assume another lag. On short notes,
  *   falling behind would otherwise read as a run of wrong notes.

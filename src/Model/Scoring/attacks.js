@@ -16,16 +16,22 @@ const FALL_WEIGHT = 0.3;
 // Tracing back ends this far below the note, and follows only real steps down.
 const FOOT_DB = 15;
 const STEP_DB = 1.4;
-const TRACE_FRAMES = 8;
 const SPLIT_TRACE_FRAMES = 3;
+// A low string can scratch for 300 ms before it speaks.
+const SCRATCH_FRAMES = 15;
+// A bow that only brushes the string, this far below its first half second, has
+// not begun the note.
+const BRUSH_DB = 20;
+const SWELL_FRAMES = 25;
 // A smaller rise is a slur, whose start only the change of pitch tells.
 const DETACHED_DB = 5.5;
 // After a longer gap, the last tone's end says nothing about this one's start.
 const SLUR_FRAMES = 10;
 // Players aim at the click, so a start that it hides lies early in that time.
 const HIDDEN_SHARE = 0.4;
-// An attack's strength counts at least this many frames before the pitch.
+// An attack's strength counts between these many frames before the pitch.
 const BRIDGE_FRAMES = 3;
+const ATTACK_FRAMES = 8;
 
 function roughnessDb(trace, n) {
   const at = slot(n);
@@ -99,8 +105,8 @@ export function traceOnset(trace, tone, lastHeard) {
   ) {
     from -= 1;
   }
-  const earliest = max(min(from, first - TRACE_FRAMES), before, -1);
-  const foot = footOf(trace, first, earliest, topDb);
+  const backTo = (frames) => max(min(from, first - frames), before, -1);
+  const foot = footOf(trace, first, backTo(SCRATCH_FRAMES), topDb);
   if (topDb - trace.dipDb[slot(foot)] >= DETACHED_DB) {
     tone.onsetMs = timeOfFoot(trace, foot);
   } else {
@@ -110,8 +116,20 @@ export function traceOnset(trace, tone, lastHeard) {
       trace.centreOf(isSlur ? before : from - 1) + HIDDEN_SHARE * hiddenMs;
   }
   tone.attack = 0;
-  for (let n = min(earliest, first - BRIDGE_FRAMES); n <= first; n++) {
+  const earliest = min(backTo(ATTACK_FRAMES), first - BRIDGE_FRAMES);
+  for (let n = earliest; n <= first; n++) {
     const dip = trace.dipDb[slot(n)] - roughnessDb(trace, n);
     tone.attack = max(tone.attack, topDb - dip);
   }
+}
+
+/** A whole note's onset, moved past a start that is too faint to count. */
+export function audibleOnset(trace, { first, last, onsetMs }) {
+  const start = trace.frameAt(onsetMs);
+  const topDb = trace.loudest(first, min(last, start + SWELL_FRAMES));
+  let n = start;
+  while (n < last && trace.loudest(n + 1, n + 1) < topDb - BRUSH_DB) {
+    n += 1;
+  }
+  return n > start + 1 ? trace.centreOf(n) : onsetMs;
 }

@@ -1,5 +1,6 @@
 import { foldCents } from '../Music/frequency.js';
 import { align, MAX_LAG_MS } from './align.js';
+import { audibleOnset } from './attacks.js';
 import { candidatesOf, joinNote } from './candidates.js';
 import { createClickMask } from './createClickMask.js';
 import { createListener } from './createListener.js';
@@ -47,6 +48,8 @@ export function createScorer(options) {
   let usedFrame = -1;
   let lagMs = 0;
   let wrongRun = 0;
+  // The last note, unless its pitch was heard.
+  let owed = null;
 
   function nowMs() {
     return trace.timeOf(trace.count - 1) - originMs;
@@ -79,6 +82,8 @@ export function createScorer(options) {
   function judgeNext() {
     const ahead = targetsAhead();
     const target = targets[next++];
+    ahead[0].owed = owed;
+    owed = target;
     const used = tones.filter(({ first }) => first <= usedFrame).length;
     const candidates = candidatesOf(trace, tones, used, target.durationMs);
     const alignment = align(ahead, candidates, lagMs, lagCost());
@@ -88,11 +93,13 @@ export function createScorer(options) {
     }
     const following = later.find((position) => position >= 0);
     const note = joinNote(candidates.slice(chosen, following));
+    note.onsetMs = audibleOnset(trace, note);
     const errorMs = Math.round(note.onsetMs - ahead[0].onsetMs) || 0;
     const usualMs = Math.max(-MAX_LEAD_MS, Math.min(MAX_LAG_MS, errorMs));
     lagMs = alignment.lagMs + LAG_RATE * (usualMs - alignment.lagMs);
     const isWrong = isWrongNote(foldCents(note.cents - 100 * target.midi));
     wrongRun = isWrong ? wrongRun + 1 : 0;
+    owed = isWrong ? target : null;
     usedFrame = note.first;
     const sustain = sustainOf(trace, note, candidates[following]?.onsetMs);
     return sustain ? judge(target, sustain, errorMs, options) : missed(target);

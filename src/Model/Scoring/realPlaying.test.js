@@ -147,6 +147,31 @@ describe.each(Object.values(INSTRUMENTS))('$kind', ({ kind, low }) => {
     }
   });
 
+  test('a note that scratches before it speaks is not late', () => {
+    const [note] = lineOf(midis, 750);
+    const scratch = playNotes([], { noiseDb: -15, lengthMs: 1240 });
+    const spoken = playNotes([{ ...note, onsetMs: 1230, durationMs: 500 }]);
+    const samples = mix(scratch.fill(0, 0, 44100), spoken);
+    const [{ onsetErrorMs }] = score(samples, [note]);
+    expect(Math.abs(onsetErrorMs)).toBeLessThan(40);
+  });
+
+  test('a bow that brushes the string has not begun the note', () => {
+    const [note] = scale;
+    const brush = { ...note, onsetMs: 780, durationMs: 240, levelDb: -48 };
+    const samples = playNotes([brush, note], { noiseDb: -80 });
+    const [{ onsetErrorMs }] = score(samples, [note]);
+    expect(Math.abs(onsetErrorMs)).toBeLessThan(40);
+  });
+
+  test('a note too late to count is not the next one, played wrong', () => {
+    const straggler = { ...scale[1], onsetMs: 2060, durationMs: 250 };
+    const samples = playNotes([scale[0], straggler, scale[3]]);
+    expect(namesOf(score(samples, scale)).join(' ')).toBe(
+      'inTune missed missed inTune',
+    );
+  });
+
   test('a slurred trill and slurred octaves are separate notes', () => {
     for (const steps of [
       [12, 13, 12, 13, 12],
