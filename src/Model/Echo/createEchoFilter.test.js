@@ -55,6 +55,27 @@ test('a player 10 dB above the loudspeaker gets at most 5 % wrong verdicts', () 
   ).toBeGreaterThanOrEqual(0.95);
 });
 
+test('a loudspeaker is noticed without its count-in', () => {
+  const plan = planOf('ensemble-ode-to-joy P4 doubleBass');
+  const run = simulateOrchestra(plan, {
+    isCountInMuted: true,
+    delayMs: 120,
+    storedDelayMs: 120,
+  });
+  expect(run.measuredMs).toBeNull();
+  expect(scored(run).filter(({ index }) => index > 0)).toEqual([]);
+});
+
+test('a plucked note is heard as it fades under the accompaniment', () => {
+  const plan = planOf('ensemble-ode-to-joy P1 guitar');
+  const { verdicts } = simulateOrchestra(plan, {
+    speakerDb: -20,
+    played: plan.notes.map((note) => ({ ...note, attackMs: 2, decayMs: 300 })),
+    playerAboveDb: 0,
+  });
+  expect(scored({ verdicts })).toHaveLength(plan.notes.length);
+});
+
 describe('with one other voice', () => {
   const plan = quarterNotes({ bpm: 120 });
   const shifted = (semitones) =>

@@ -13,9 +13,7 @@ const LOWEST_MIDI = 48;
 const HIGHEST_MIDI = 107;
 
 // The player's strongest harmonics are kept free, in semitones above the note.
-const KEPT_FREE = [0, 12];
-const KEPT_FREE_BELOW_C4 = [0, 12, 19];
-const C4 = 60;
+const KEPT_FREE = [0, 12, 19];
 
 // From early enough for a room to die away, until a player who lags is done.
 export const FREE_BEFORE_MS = 200;
@@ -36,7 +34,7 @@ function drawbarsOf({ midi }) {
 function claimsOf(notes) {
   const claims = new Map();
   for (const note of notes) {
-    for (const interval of note.midi < C4 ? KEPT_FREE_BELOW_C4 : KEPT_FREE) {
+    for (const interval of KEPT_FREE) {
       const midi = note.midi + interval;
       if (!claims.has(midi)) {
         claims.set(midi, []);

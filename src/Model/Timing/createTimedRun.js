@@ -45,8 +45,16 @@ export function createTimedRun({
   // Kept from when the count-in is found until the delay is final.
   let heardStartMs = null;
   let originMs = null;
-  // Only needed once the loudspeaker is known to be in use.
-  let echo = null;
+  const echo =
+    partials.length > 0
+      ? createEchoFilter({
+          partials,
+          sampleRate,
+          notes: plan.notes,
+          referenceHz,
+          longestChunk: LONGEST_CHUNK,
+        })
+      : null;
 
   const scorer = createScorer({
     ...scoring,
@@ -54,7 +62,7 @@ export function createTimedRun({
     notes: plan.notes.filter(isAhead),
     unscored: plan.unscored.filter(isAhead),
     clicksMs: backing.clicksMs,
-    isOwnSound: (reading) => echo !== null && echo.isOwnSound(reading),
+    isOwnSound: echo?.isOwnSound,
   });
   scorer.setOrigin(Infinity);
 
@@ -64,15 +72,7 @@ export function createTimedRun({
     anchor,
     onFound(startMs) {
       heardStartMs = startMs;
-      if (partials.length > 0) {
-        echo = createEchoFilter({
-          partials,
-          sampleRate,
-          notes: plan.notes,
-          referenceHz,
-          longestChunk: LONGEST_CHUNK,
-        });
-      }
+      echo?.engage();
       placeOrigin();
     },
   });
@@ -104,7 +104,10 @@ export function createTimedRun({
     for (let at = 0; at < chunk.length; at += LONGEST_CHUNK) {
       const piece = chunk.subarray(at, at + LONGEST_CHUNK);
       finder.push(piece);
-      const heard = echo?.clean(piece, streamMs() - originMs) ?? piece;
+      const heard =
+        echo && originMs !== null
+          ? echo.clean(piece, streamMs() - originMs)
+          : piece;
       samples += piece.length;
       scorer.push(heard);
     }

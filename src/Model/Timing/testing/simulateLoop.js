@@ -27,6 +27,8 @@ const DEFAULTS = {
   // The level of the file's full scale at the microphone; null is headphones.
   speakerDb: -12,
   clipAt: 1,
+  // The volume is raised only after the count-in.
+  isCountInMuted: false,
   room: null,
   // Notes as `playNotes` takes them, in plan time as the player hears it.
   played: [],
@@ -55,13 +57,15 @@ export function loopFor(plan, options) {
 /** What reaches the microphone from the speaker. */
 export function speakerSound(loop) {
   const { backing, lengthMs, sampleRate, speakerDb, room, seed } = loop;
-  return loudspeaker(backing.wav, {
+  const sound = loudspeaker(backing.wav, {
     ...loop,
     length: Math.round((lengthMs * sampleRate) / 1000),
     atMs: heardAtMs(loop, backing.startMs),
     gain: amplitudeOf(speakerDb),
     room: room && { ...room, seed },
   });
+  const mutedMs = loop.isCountInMuted ? heardAtMs(loop, backing.fromMs) : 0;
+  return sound.fill(0, 0, Math.round((mutedMs * sampleRate) / 1000));
 }
 
 /** What reaches the microphone from the player, with the room's noise. */
