@@ -41,3 +41,10 @@ test('holds its read-out through a bow change, but not through a rest', async ()
   expect(screen.getByText('Listening…')).toBeTruthy();
   expect(screen.getByText('Tolerance ±10 cents')).toBeTruthy();
 });
+
+test('asks for the awaited note, not to stay on the one that is done', async () => {
+  await renderScreen(Meter);
+  const pitch = { hz: 440, cents: 0, spelling: 'A4', awaited: 'B4' };
+  act(() => meter.show({ atMs: 0, level: 'ok' }, pitch));
+  expect(screen.getByText('Play B4')).toBeTruthy();
+});

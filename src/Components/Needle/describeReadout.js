@@ -12,6 +12,9 @@ function adviceFor({ pitch, level }, zone, t, format) {
   if (!pitch) {
     return null;
   }
+  if (pitch.awaited) {
+    return t('session.play', { note: format.note(pitch.awaited) });
+  }
   if (Math.abs(pitch.cents) > OTHER_NOTE_CENTS) {
     return t('tuner.needle.wrongNote', { note: format.note(pitch.target) });
   }

@@ -117,6 +117,7 @@ export function createSession({
       aim.moveTo(targetIndex, handoverMs);
       update({ targetIndex });
     },
+    onNearlyDue: aim.expect,
     onReading(reading) {
       if (leg) {
         display.onReading(reading, aim.measure(reading));

@@ -100,6 +100,17 @@ describe('a timed session', () => {
     expect(off.length).toBeLessThan(timed.notes.length);
   });
 
+  test('never shows a note that is early but in time as a wrong one', async () => {
+    const session = await start(timed);
+    const changes = timed.notes.map(({ onsetMs }) => ({
+      onsetMs: onsetMs - 130,
+    }));
+    await hear(takeOf(timed, { changes }));
+    const off = session.pitches.filter(({ cents }) => Math.abs(cents) > 50);
+    expect(session.pitches.length).toBeGreaterThan(150);
+    expect(off.length).toBeLessThan(timed.notes.length);
+  });
+
   test('resumes with a count-in at the first unjudged note', async () => {
     const session = await start(timed);
     await hear(takeOf(timed, { untilMs: 1900, changes: { 3: { cents: 40 } } }));
@@ -249,6 +260,8 @@ describe('a waiting session', () => {
     expect(session.pitches.every(({ cents }) => Math.abs(cents) < 20)).toBe(
       true,
     );
+    expect(session.pitches[0].awaited).toBeUndefined();
+    expect(session.pitches.at(-1).awaited).toBe('D4');
     session.stop();
   });
 });

@@ -30,12 +30,14 @@ export function heardAgainst(hz, note, plan, referenceHz) {
 /**
  * Measures readings against the current target. When the target moves on, the
  * note before it is usually still sounding; it keeps the needle until the
- * player leaves it, or else each change of note would flash red.
+ * player leaves it, or else each change of note would flash red. For the same
+ * reason the next note takes the needle if it comes a little early.
  */
 export function createAim(plan, referenceHz) {
   let target = null;
   let previous = null;
   let previousUntilMs = 0;
+  let coming = null;
   let nowMs = 0;
 
   return {
@@ -44,9 +46,18 @@ export function createAim(plan, referenceHz) {
       previous = handoverMs > 0 ? target : null;
       previousUntilMs = nowMs + handoverMs;
       target = plan.notes[index];
+      coming = null;
     },
 
-    /** @returns `heardAgainst`'s answer, or null if there is no pitch */
+    /** Says that a note is so nearly due that it would be in time. */
+    expect(index) {
+      coming = plan.notes[index];
+    },
+
+    /**
+     * @returns `heardAgainst`'s answer, or null if there is no pitch. While the
+     *   music waits and the old note is still held, `awaited` spells the target.
+     */
     measure({ atMs, hz }) {
       nowMs = atMs;
       if (hz === null) {
@@ -55,11 +66,18 @@ export function createAim(plan, referenceHz) {
       if (previous && atMs < previousUntilMs) {
         const lingering = heardAgainst(hz, previous, plan, referenceHz);
         if (!isWrongNote(lingering.cents)) {
-          return lingering;
+          return previousUntilMs === Infinity
+            ? { ...lingering, awaited: target.spelling }
+            : lingering;
         }
       }
       previous = null;
-      return heardAgainst(hz, target, plan, referenceHz);
+      const heard = heardAgainst(hz, target, plan, referenceHz);
+      if (coming && isWrongNote(heard.cents)) {
+        const early = heardAgainst(hz, coming, plan, referenceHz);
+        return isWrongNote(early.cents) ? heard : early;
+      }
+      return heard;
     },
   };
 }

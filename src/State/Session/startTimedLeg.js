@@ -1,3 +1,4 @@
+import { IN_TIME_MS } from '../../Model/Scoring/verdict';
 import { createTimedRun } from '../../Model/Timing/createTimedRun';
 import { followBacking } from './followBacking';
 
@@ -20,13 +21,20 @@ export function startTimedLeg({ plan, fromIndex, settings, events }) {
   const fromMs = startMsOf(plan, fromIndex);
   let targetIndex = fromIndex;
 
+  function nextOnsetMs() {
+    return notes[targetIndex + 1]?.onsetMs ?? Infinity;
+  }
+
   function followTime(nowMs) {
     const before = targetIndex;
-    while (nowMs >= (notes[targetIndex + 1]?.onsetMs ?? Infinity)) {
+    while (nowMs >= nextOnsetMs()) {
       targetIndex += 1;
     }
     if (targetIndex !== before) {
       events.onTarget(targetIndex, HANDOVER_MS);
+    }
+    if (nowMs >= nextOnsetMs() - IN_TIME_MS) {
+      events.onNearlyDue(targetIndex + 1);
     }
     events.onTime(nowMs, fromMs);
   }
