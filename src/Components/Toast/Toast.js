@@ -11,6 +11,8 @@ import Card from '../Card';
 import Label from '../Label';
 
 const SHOWN_MS = 6000;
+// Below the tallest header, whose Back button must stay in reach.
+const TOP = 60;
 
 const useStyles = themedStyles((colors) => ({
   frame: {
@@ -35,7 +37,7 @@ const useStyles = themedStyles((colors) => ({
   action: { marginBottom: 8, marginRight: 12 },
 }));
 
-/** Draws the message of `useToast` at the top, clear of the main action. */
+/** Draws the message of `useToast` under the header, clear of the main action. */
 export default function Toast() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -62,7 +64,7 @@ export default function Toast() {
   }
 
   return (
-    <View style={[styles.frame, { top: insets.top + 8 }]}>
+    <View style={[styles.frame, { top: insets.top + TOP }]}>
       <Card style={styles.card}>
         <View style={styles.line}>
           <Label role="alert" style={styles.message}>

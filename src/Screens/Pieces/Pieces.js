@@ -48,11 +48,9 @@ function itemsOf(groups) {
   ]);
 }
 
-/** The library. With the `ensemble` param it is Orchestra mode's. */
-export default function Pieces({ navigation, route }) {
+function Library({ navigation, route, ownInstrument }) {
   const { t } = useTranslation();
   const ensembleOnly = Boolean(route.params?.ensemble);
-  const ownInstrument = useSetting('instrument');
   const isPro = useIsPro();
   const library = useLibrary();
   const bestScores = useBestScores(ownInstrument);
@@ -157,4 +155,11 @@ export default function Pieces({ navigation, route }) {
       {edited && <EditDialog piece={edited} onClose={() => setEdited(null)} />}
     </Page>
   );
+}
+
+/** The library. With the `ensemble` param it is Orchestra mode's. */
+export default function Pieces(props) {
+  const instrument = useSetting('instrument');
+  // One pupil's search and filter would hide the next one's pieces.
+  return <Library key={instrument} ownInstrument={instrument} {...props} />;
 }

@@ -6,7 +6,8 @@ import PlayerRows from '../../Components/PlayerRows';
 import Rows from '../../Components/Rows';
 import TuningRows from '../../Components/TuningRows';
 import { LIMITS } from '../../Model/Settings/limits';
-import { useSettings, useUpdateSettings } from '../../State/settings';
+import { useSettings } from '../../State/settings';
+import { useSetDefaultTempo } from '../../State/Setup/useChoices';
 import { useFormat } from '../../Translations/useFormat';
 import DataRows from './Components/DataRows';
 import SubscriptionRows from './Components/SubscriptionRows';
@@ -16,7 +17,7 @@ export default function Settings({ navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { defaultBpm, audioDelayMs } = useSettings();
-  const update = useUpdateSettings();
+  const setDefaultTempo = useSetDefaultTempo();
 
   return (
     <Page>
@@ -31,7 +32,7 @@ export default function Settings({ navigation }) {
             unit: t('common.units.bpm'),
             limit: LIMITS.bpm,
             value: defaultBpm,
-            onChange: (bpm) => update({ defaultBpm: bpm }),
+            onChange: setDefaultTempo,
           },
           {
             kind: 'link',

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { enter, pick, renderScreen, tap } from '../../../jest/render';
 import { fakeDatabase } from '../../Device/testing/fakeDevice';
@@ -47,6 +47,36 @@ test('the buttons step a number, and stop at its limit', async () => {
     screen.getByRole('button', { name: 'Increase: Tolerance' }),
   ).toBeDisabled();
 });
+
+test("a new default tempo replaces this player's chosen tempos", async () => {
+  const choices = {
+    metronome: { bpm: 100, accent: false },
+    'scale.violin.beginner': { bpm: 100, key: 'G' },
+    'random.violin.beginner': { bpm: 100 },
+    'scale.cello.beginner': { bpm: 100 },
+  };
+  const { repository } = await renderScreen(Settings, {
+    settings: { choices },
+  });
+  await enter('Default tempo', '80');
+  expect((await repository.loadSettings()).choices).toEqual({
+    metronome: { accent: false },
+    'scale.violin.beginner': { key: 'G' },
+    'random.violin.beginner': {},
+    'scale.cello.beginner': { bpm: 100 },
+  });
+});
+
+test.each(['5', '25'])(
+  'a level replaces a tolerance of %s whose field is still open',
+  async (text) => {
+    await renderScreen(Settings);
+    fireEvent.changeText(screen.getByLabelText('Tolerance'), text);
+    await pick('Level', 'Advanced');
+    expect(screen.getByLabelText('Tolerance')).toHaveDisplayValue('8');
+    expect(screen.queryByRole('alert')).toBeNull();
+  },
+);
 
 test('a failed save says so, and the retry saves it', async () => {
   const { repository } = await renderScreen(Settings);

@@ -8,6 +8,14 @@ function withoutNulls(values) {
   );
 }
 
+function setupForm(type, { instrument, level }) {
+  return `${type}.${instrument}.${level}`;
+}
+
+function withChange(choices, form, change) {
+  return { ...choices, [form]: withoutNulls({ ...choices[form], ...change }) };
+}
+
 /**
  * What has been chosen on a form. A field that was never touched goes on
  * following the settings.
@@ -22,10 +30,7 @@ export function useChoices(form) {
 
   function choose(change) {
     updateSettings((settings) => ({
-      choices: {
-        ...settings.choices,
-        [form]: withoutNulls({ ...settings.choices[form], ...change }),
-      },
+      choices: withChange(settings.choices, form, change),
     }));
   }
 
@@ -41,5 +46,27 @@ export function useChoices(form) {
 export function useSetupChoices(type) {
   const instrument = useSetting('instrument');
   const level = useSetting('level');
-  return useChoices(`${type}.${instrument}.${level}`);
+  return useChoices(setupForm(type, { instrument, level }));
+}
+
+/**
+ * @returns {(bpm: number) => void} Sets the default tempo, and has this
+ *   player's forms follow it again, also those where a tempo was chosen.
+ */
+export function useSetDefaultTempo() {
+  const updateSettings = useUpdateSettings();
+  return (defaultBpm) =>
+    updateSettings((settings) => ({
+      defaultBpm,
+      choices: [
+        'metronome',
+        setupForm('scale', settings),
+        setupForm('random', settings),
+      ]
+        .filter((form) => settings.choices[form])
+        .reduce(
+          (choices, form) => withChange(choices, form, { bpm: null }),
+          settings.choices,
+        ),
+    }));
 }

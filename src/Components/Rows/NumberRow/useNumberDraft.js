@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { isAllowed, parseNumber } from '../../../Model/Settings/limits';
 
-const IDLE = { text: null, before: null, isRefused: false };
+const IDLE = { text: null, before: null, given: null, isRefused: false };
 
 /**
  * Holds the text of a number field while it is typed. An allowed number takes
@@ -11,6 +11,15 @@ const IDLE = { text: null, before: null, isRefused: false };
  */
 export function useNumberDraft(value, limit, onChange) {
   const [draft, setDraft] = useState(IDLE);
+  const [lastValue, setLastValue] = useState(value);
+
+  // On a phone a field stays open while other controls change its value.
+  if (value !== lastValue) {
+    setLastValue(value);
+    if (value !== draft.given) {
+      setDraft(IDLE);
+    }
+  }
 
   function type(text) {
     const before = draft.before ?? value;
@@ -18,7 +27,8 @@ export function useNumberDraft(value, limit, onChange) {
     const next = isAllowed(number, limit) ? number : before;
     // An empty field or too small a number may only be unfinished.
     const mayGrow = text.trim() === '' || number < limit.min;
-    setDraft({ text, before, isRefused: !mayGrow && next !== number });
+    const isRefused = !mayGrow && next !== number;
+    setDraft({ text, before, given: next, isRefused });
     if (next !== value) {
       onChange(next);
     }
@@ -27,7 +37,7 @@ export function useNumberDraft(value, limit, onChange) {
   function finish() {
     if (draft.text !== null) {
       const isRefused = !isAllowed(parseNumber(draft.text), limit);
-      setDraft({ ...IDLE, isRefused });
+      setDraft({ ...IDLE, given: draft.given, isRefused });
     }
   }
 
