@@ -36,8 +36,8 @@ function filesOf(objects, phase) {
 }
 
 function appLanguages() {
-  return readdirSync(inProject('src/Translations')).filter((name) =>
-    /^[a-z]{2}$/.test(name),
+  return readdirSync(inProject('src/Translations')).flatMap(
+    (name) => name.match(/^[a-z]{2}(?=\.json$)/) ?? [],
   );
 }
 
