@@ -6,8 +6,8 @@ import PlayerRows from '../../Components/PlayerRows';
 import Rows from '../../Components/Rows';
 import TuningRows from '../../Components/TuningRows';
 import { LIMITS } from '../../Model/Settings/limits';
-import { useSettings } from '../../State/settings';
-import { useSetDefaultTempo } from '../../State/Setup/useChoices';
+import { useSetting, useUpdateSettings } from '../../State/settings';
+import { useFollowDefaultTempo } from '../../State/Setup/useChoices';
 import { useFormat } from '../../Translations/useFormat';
 import DataRows from './Components/DataRows';
 import SubscriptionRows from './Components/SubscriptionRows';
@@ -16,8 +16,10 @@ import SubscriptionRows from './Components/SubscriptionRows';
 export default function Settings({ navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { defaultBpm, audioDelayMs } = useSettings();
-  const setDefaultTempo = useSetDefaultTempo();
+  const defaultBpm = useSetting('defaultBpm');
+  const audioDelayMs = useSetting('audioDelayMs');
+  const update = useUpdateSettings();
+  const followDefaultTempo = useFollowDefaultTempo();
 
   return (
     <Page>
@@ -32,7 +34,8 @@ export default function Settings({ navigation }) {
             unit: t('common.units.bpm'),
             limit: LIMITS.bpm,
             value: defaultBpm,
-            onChange: setDefaultTempo,
+            onChange: (bpm) => update({ defaultBpm: bpm }),
+            onSettle: followDefaultTempo,
           },
           {
             kind: 'link',

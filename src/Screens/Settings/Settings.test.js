@@ -32,7 +32,8 @@ test.each([
   ['Tolerance', '5x', /from 1 to 20/],
   ['Default tempo', '300', /from 30 to 240/],
 ])('%s refuses %s with the allowed range', async (label, text, message) => {
-  const { repository } = await renderScreen(Settings);
+  const settings = { choices: { metronome: { bpm: 100 } } };
+  const { repository } = await renderScreen(Settings, { settings });
   const before = await repository.loadSettings();
   await enter(label, text);
   expect(screen.getByRole('alert')).toHaveTextContent(message);

@@ -50,14 +50,13 @@ export function useSetupChoices(type) {
 }
 
 /**
- * @returns {(bpm: number) => void} Sets the default tempo, and has this
- *   player's forms follow it again, also those where a tempo was chosen.
+ * @returns {() => void} Has this player's forms follow the default tempo again,
+ *   also those where a tempo was chosen.
  */
-export function useSetDefaultTempo() {
+export function useFollowDefaultTempo() {
   const updateSettings = useUpdateSettings();
-  return (defaultBpm) =>
+  return () =>
     updateSettings((settings) => ({
-      defaultBpm,
       choices: [
         'metronome',
         setupForm('scale', settings),

@@ -26,6 +26,8 @@ const styles = StyleSheet.create({
  * @param {{min, max, step}} props.limit
  * @param {string} [props.unit]
  * @param {object} [props.action] Props of an icon button that replaces − and +.
+ * @param {() => void} [props.onSettle] Follows a change that is final, which one
+ *   made while typing is not.
  */
 export default function NumberRow({
   label,
@@ -35,11 +37,12 @@ export default function NumberRow({
   limit,
   action,
   onChange,
+  onSettle,
 }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { fontScale } = useWindowDimensions();
-  const draft = useNumberDraft(value, limit, onChange);
+  const draft = useNumberDraft({ value, limit, onChange, onSettle });
   const { min, max, step } = limit;
   const isWhole = Number.isInteger(step);
   const digits = Math.max(MIN_DIGITS, String(max).length);
@@ -50,6 +53,7 @@ export default function NumberRow({
     function press() {
       draft.discard();
       onPress();
+      onSettle?.();
     }
     return (
       <Button

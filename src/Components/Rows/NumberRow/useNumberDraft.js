@@ -9,7 +9,7 @@ const IDLE = { text: null, before: null, given: null, isRefused: false };
  * effect at once, as a phone's keypad may have no Done key. Any other text
  * puts back the value from before the typing, so that 300 doesn't leave 30.
  */
-export function useNumberDraft(value, limit, onChange) {
+export function useNumberDraft({ value, limit, onChange, onSettle }) {
   const [draft, setDraft] = useState(IDLE);
   const [lastValue, setLastValue] = useState(value);
 
@@ -38,6 +38,9 @@ export function useNumberDraft(value, limit, onChange) {
     if (draft.text !== null) {
       const isRefused = !isAllowed(parseNumber(draft.text), limit);
       setDraft({ ...IDLE, given: draft.given, isRefused });
+      if (value !== draft.before) {
+        onSettle?.();
+      }
     }
   }
 
