@@ -34,13 +34,14 @@ function findCutOff(scales) {
 
   // A browser has no font scale, so this does what a phone's setting does.
   const enlarged = [...new Set(texts.map((text) => text.parentElement))]
+    // The bars' titles ignore that setting, as do words fitted to the dial.
     .filter((element) => !element.closest('h1, [role=tab]'))
+    .filter(({ style }) => !style.fontSize)
     .map((element) => [
       element,
-      element.style.fontSize,
       parseFloat(getComputedStyle(element).fontSize),
     ]);
-  enlarged.forEach(([element, , size]) => {
+  enlarged.forEach(([element, size]) => {
     element.style.fontSize = `${size * (scales[size] ?? 1)}px`;
   });
 
@@ -71,8 +72,8 @@ function findCutOff(scales) {
   }
 
   const cutOff = texts.filter(isClipped).map((text) => text.data);
-  enlarged.forEach(([element, before]) => {
-    element.style.fontSize = before;
+  enlarged.forEach(([element]) => {
+    element.style.fontSize = '';
   });
   return cutOff;
 }

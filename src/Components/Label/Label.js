@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, Text } from 'react-native';
 
-import { TYPE, useTheme } from '../../Theme';
+import { TYPE, themedStyles } from '../../Theme';
 
 const styles = StyleSheet.create({
   ...Object.fromEntries(
@@ -13,6 +13,12 @@ const styles = StyleSheet.create({
   bold: { fontWeight: '600' },
   centered: { textAlign: 'center' },
 });
+
+const useInks = themedStyles((colors) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);
 
 /** A browser reads an alert out by itself. A phone must be told to. */
 function AlertText(props) {
@@ -39,7 +45,7 @@ export default function Label({
   style,
   ...rest
 }) {
-  const { colors } = useTheme();
+  const inks = useInks();
   const Words = rest.role === 'alert' ? AlertText : Text;
   return (
     <Words
@@ -48,7 +54,7 @@ export default function Label({
         styles[variant],
         bold && styles.bold,
         centered && styles.centered,
-        { color: colors[color] },
+        inks[color],
         style,
       ]}
       {...rest}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { INSTRUMENTS } from '../../Model/Instruments/instruments';
 import { LEVELS } from '../../Model/Instruments/levels';
 import { settingsForLevel } from '../../Model/Settings/settings';
-import { useSettings, useUpdateSettings } from '../../State/settings';
+import { useSetting, useUpdateSettings } from '../../State/settings';
 import { LANGUAGES } from '../../Translations';
 import Rows from '../Rows';
 
@@ -13,7 +13,11 @@ import Rows from '../Rows';
  */
 export default function PlayerRows({ title, kind }) {
   const { t } = useTranslation();
-  const settings = useSettings();
+  const settings = {
+    instrument: useSetting('instrument'),
+    level: useSetting('level'),
+    language: useSetting('language'),
+  };
   const update = useUpdateSettings();
 
   function optionsOf(table, area) {

@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../Theme';
 import ChartText, { CHART_TEXT_HEIGHT } from '../ChartText';
+import { useSize } from '../useSize';
 import { barsPath, dotsPath, linePaths } from './chartPaths';
 
 const AXIS_WIDTH = 40;
@@ -40,7 +40,8 @@ export default function SeriesChart({
   height = 110,
 }) {
   const { colors } = useTheme();
-  const [width, setWidth] = useState(0);
+  const { size, ref, onLayout } = useSize();
+  const width = size?.width ?? 0;
   const bottom = TOP + height;
   const labelY = bottom + UNDER_PLOT + CHART_TEXT_HEIGHT / 2;
   const lines = points.some(({ note }) => note) ? 2 : 1;
@@ -83,11 +84,12 @@ export default function SeriesChart({
 
   return (
     <View
+      ref={ref}
       accessible
       role="img"
       aria-label={description}
       style={{ height: fullHeight }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={onLayout}
     >
       {width > AXIS_WIDTH && (
         <>

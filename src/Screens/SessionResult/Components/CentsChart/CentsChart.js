@@ -5,6 +5,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 
 import ChartText from '../../../../Components/ChartText';
 import Label from '../../../../Components/Label';
+import { useSize } from '../../../../Components/useSize';
 import { GUTTER, useTheme } from '../../../../Theme';
 import { useFormat } from '../../../../Translations/useFormat';
 import { RANGE_CENTS, yOfCents } from '../../utils/centsScale';
@@ -38,7 +39,8 @@ export default function CentsChart({ result, chosen, onChoose }) {
   const format = useFormat();
   const { notes, toleranceCents } = result;
   const list = useRef(null);
-  const [width, setWidth] = useState(0);
+  const { size, ref, onLayout } = useSize();
+  const width = size?.width ?? 0;
   const [first, setFirst] = useState(0);
   const columnWidth = Math.max(MIN_COLUMN_WIDTH, width / notes.length);
   const inView = width / columnWidth;
@@ -79,10 +81,11 @@ export default function CentsChart({ result, chosen, onChoose }) {
         {t('result.chart.axis', { cents: toleranceCents })}
       </Label>
       <View
+        ref={ref}
         role="group"
         aria-label={t('result.chart.spoken')}
         style={styles.plot}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onLayout={onLayout}
       >
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Svg width={width} height={COLUMN_HEIGHT}>
