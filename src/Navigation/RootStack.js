@@ -12,7 +12,7 @@ import Session from '../Screens/Session';
 import SessionResult from '../Screens/SessionResult';
 import { useSetting } from '../State/settings';
 import { useTheme } from '../Theme';
-import { afterTap } from './afterTap';
+import { afterTap, atOnce } from './afterTap';
 import Tabs from './Tabs';
 import { useStackOptions } from './useStackOptions';
 
@@ -74,6 +74,7 @@ export default function RootStack() {
             <Stack.Screen
               name="Session"
               getComponent={() => Session}
+              layout={atOnce}
               options={FULL_SCREEN}
             />
             <Stack.Screen

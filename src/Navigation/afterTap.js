@@ -11,3 +11,8 @@ function AfterTap({ children }) {
 export function afterTap({ children }) {
   return <AfterTap>{children}</AfterTap>;
 }
+
+/** The layout of a screen with no header, which would answer with a blank. */
+export function atOnce({ children }) {
+  return children;
+}

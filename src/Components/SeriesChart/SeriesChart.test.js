@@ -18,7 +18,7 @@ test('labels both axes, and each value where there is room', () => {
     />,
   );
   fireEvent(screen.getByRole('img', { name: 'Minutes' }), 'layout', {
-    nativeEvent: { layout: { width: 300 } },
+    nativeEvent: { layout: { width: 300, height: 160 } },
   });
   for (const text of ['0', '10', '7', 'Mon', 'Tue']) {
     expect(screen.getByText(text)).toBeTruthy();
