@@ -19,7 +19,7 @@ export async function accessibilityFaults(page) {
 }
 
 /** Runs in the page. */
-function findCutOff(scales) {
+async function findCutOff(scales) {
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   const texts = [];
   while (walker.nextNode()) {
@@ -44,6 +44,11 @@ function findCutOff(scales) {
   enlarged.forEach(([element, size]) => {
     element.style.fontSize = `${size * (scales[size] ?? 1)}px`;
   });
+
+  // What is fitted to its room learns of the new size a few frames later.
+  for (let frame = 0; frame < 6; frame++) {
+    await new Promise(requestAnimationFrame);
+  }
 
   function isClipped(text) {
     const range = document.createRange();
@@ -71,7 +76,9 @@ function findCutOff(scales) {
     return false;
   }
 
-  const cutOff = texts.filter(isClipped).map((text) => text.data);
+  const cutOff = texts
+    .filter((text) => text.isConnected && isClipped(text))
+    .map((text) => text.data);
   enlarged.forEach(([element]) => {
     element.style.fontSize = '';
   });
