@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import DeleteDialog from '../../../../Components/DeleteDialog';
 import Dialog from '../../../../Components/Dialog';
 import Label from '../../../../Components/Label';
 import TextField from '../../../../Components/TextField';
@@ -33,24 +34,18 @@ export default function EditDialog({ piece, onClose }) {
       {t(problem)}
     </Label>
   );
-  const deletion = { kind: 'destructive', label: t('common.delete') };
 
   if (isAsking) {
     return (
-      <Dialog
+      <DeleteDialog
         title={t('pieces.deleteQuestion', { title: piece.title })}
         message={t('pieces.deleteNote')}
-        actions={[
-          {
-            ...deletion,
-            busy: deleting.isPending,
-            onPress: () => deleting.mutate(piece, { onSuccess: onClose }),
-          },
-        ]}
+        busy={deleting.isPending}
+        onDelete={() => deleting.mutate(piece, { onSuccess: onClose })}
         onClose={() => setIsAsking(false)}
       >
         {alert}
-      </Dialog>
+      </DeleteDialog>
     );
   }
   return (
@@ -63,7 +58,11 @@ export default function EditDialog({ piece, onClose }) {
           disabled: !title,
           onPress: rename,
         },
-        { ...deletion, onPress: () => setIsAsking(true) },
+        {
+          kind: 'destructive',
+          label: t('common.delete'),
+          onPress: () => setIsAsking(true),
+        },
       ]}
       onClose={onClose}
     >

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../../Components/Button';
-import Dialog from '../../../../Components/Dialog';
+import DeleteDialog from '../../../../Components/DeleteDialog';
 import { useDeleteSession } from '../../../../State/History/queries';
 import { useToast } from '../../../../State/toast';
 
@@ -31,16 +31,10 @@ export default function DeleteSession({ id, onDeleted }) {
         onPress={() => setIsAsking(true)}
       />
       {isAsking && (
-        <Dialog
+        <DeleteDialog
           title={t('result.deleteTitle')}
           message={t('result.deleteMessage')}
-          actions={[
-            {
-              kind: 'destructive',
-              label: t('common.delete'),
-              onPress: confirm,
-            },
-          ]}
+          onDelete={confirm}
           onClose={() => setIsAsking(false)}
         />
       )}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Dialog from '../../../../Components/Dialog';
+import DeleteDialog from '../../../../Components/DeleteDialog';
 import Rows from '../../../../Components/Rows';
 import { useToast } from '../../../../State/toast';
 import { useDeletePracticeData } from '../../../../State/useDeletePracticeData';
@@ -38,16 +38,10 @@ export default function DataRows() {
         ]}
       />
       {isAsking && (
-        <Dialog
+        <DeleteDialog
           title={t('settings.deleteQuestion')}
           message={t('settings.deleteWarning')}
-          actions={[
-            {
-              kind: 'destructive',
-              label: t('common.delete'),
-              onPress: confirm,
-            },
-          ]}
+          onDelete={confirm}
           onClose={() => setIsAsking(false)}
         />
       )}
