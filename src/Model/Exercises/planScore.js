@@ -124,6 +124,7 @@ function notesOf(strokes, msAt) {
       notes.push({
         index,
         midi: midis[0],
+        targetCents: 100 * midis[0],
         spelling: pitches[0],
         string,
         finger,
