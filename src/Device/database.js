@@ -2,7 +2,7 @@ import SQLite from 'react-native-sqlite-storage';
 
 import { deviceError } from './deviceError';
 
-// iOS keeps the default location out of backups.
+// On iOS, the library's default folder is left out of iCloud backups.
 const FILE = { name: 'practice.db', location: 'default' };
 
 // The library's own promises resolve even when opening fails, and it reports
@@ -16,8 +16,7 @@ function settled(call, code = 'sqlFailed') {
 }
 
 /**
- * Opens the app's SQLite database, with foreign keys enforced. Rejects with
- * the code 'cannotOpen'.
+ * Opens the app's SQLite database. Rejects with the code 'cannotOpen'.
  *
  * `query(sql, params)` resolves to the rows as objects, and
  * `batch([[sql, params]])` applies all its statements or none. Android may
@@ -59,6 +58,5 @@ export async function openDatabase() {
     await settled((resolve, reject) => connection.close(resolve, reject));
   }
 
-  await query('PRAGMA foreign_keys = ON');
   return { query, batch, close };
 }

@@ -1,8 +1,5 @@
 import initSqlJs from 'sql.js';
 
-// Off by default in SQLite, and reset whenever sql.js exports a database.
-const ENFORCE_FOREIGN_KEYS = 'PRAGMA foreign_keys = ON';
-
 /**
  * Opens an in-memory SQLite database, for tests and scripts.
  *
@@ -13,7 +10,6 @@ const ENFORCE_FOREIGN_KEYS = 'PRAGMA foreign_keys = ON';
 export async function openDatabase(bytes, engine) {
   const { Database } = engine ?? (await initSqlJs());
   const database = new Database(bytes);
-  database.run(ENFORCE_FOREIGN_KEYS);
 
   function run(sql, params = []) {
     const statement = database.prepare(sql);
@@ -46,10 +42,6 @@ export async function openDatabase(bytes, engine) {
     async close() {
       database.close();
     },
-    toBytes() {
-      const file = database.export();
-      database.run(ENFORCE_FOREIGN_KEYS);
-      return file;
-    },
+    toBytes: () => database.export(),
   };
 }

@@ -41,7 +41,7 @@ async function openInput({ onChunk, onInterrupted }) {
   };
 
   function close() {
-    // The context holds on to the track, and would to all that these reach.
+    // The context keeps the track, so its handlers would never be collected.
     track.onended = null;
     track.onmute = null;
     context.onstatechange = null;

@@ -81,7 +81,7 @@ describe('an open repository', () => {
     repository = await openRepository(database);
   });
 
-  test('keeps the settings, and marks their profile as active', async () => {
+  test('keeps every setting, and marks their profile as active', async () => {
     const settings = {
       ...firstSettings('de'),
       instrument: 'cello',

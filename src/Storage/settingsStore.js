@@ -1,6 +1,15 @@
 import { INSTRUMENTS } from '../Model/Instruments/instruments.js';
 import { putRows } from './sql.js';
 
+const snakeCase = (name) => name.replace(/[A-Z]/g, '_$&').toLowerCase();
+const camelCase = (name) => name.replace(/_(.)/g, (_, c) => c.toUpperCase());
+
+function renamed(record, rename) {
+  return Object.fromEntries(
+    Object.entries(record).map(([name, value]) => [rename(name), value]),
+  );
+}
+
 function profileRows(activeKind) {
   return Object.values(INSTRUMENTS).map((instrument) => ({
     id: instrument.kind,
@@ -17,40 +26,33 @@ export function settingsStore(database) {
   return {
     /** Null on first launch. */
     async loadSettings() {
-      const [row] = await database.query(
-        `SELECT onboarded, active_profile_id AS instrument, level, language,
-           reference_hz AS referenceHz, tolerance_cents AS toleranceCents,
-           default_bpm AS defaultBpm, audio_delay_ms AS audioDelayMs, choices
-         FROM settings`,
-        [],
-      );
+      const [row] = await database.query('SELECT * FROM settings', []);
       if (!row) {
         return null;
       }
+      const all = renamed(row, camelCase);
+      const { activeProfileId: instrument, ...settings } = all;
+      delete settings.id;
       return {
-        ...row,
+        ...settings,
+        instrument,
         onboarded: Boolean(row.onboarded),
         choices: JSON.parse(row.choices),
       };
     },
 
-    saveSettings(settings) {
+    /** Rejects a setting that has no column. */
+    saveSettings({ instrument, ...settings }) {
+      const row = {
+        ...renamed(settings, snakeCase),
+        id: 1,
+        active_profile_id: instrument,
+        onboarded: Number(settings.onboarded),
+        choices: JSON.stringify(settings.choices),
+      };
       return database.batch([
-        ...putRows('instrument_profile', profileRows(settings.instrument)),
-        ...putRows('settings', [
-          {
-            id: 1,
-            onboarded: settings.onboarded ? 1 : 0,
-            active_profile_id: settings.instrument,
-            level: settings.level,
-            language: settings.language,
-            reference_hz: settings.referenceHz,
-            tolerance_cents: settings.toleranceCents,
-            default_bpm: settings.defaultBpm,
-            audio_delay_ms: settings.audioDelayMs,
-            choices: JSON.stringify(settings.choices ?? {}),
-          },
-        ]),
+        ...putRows('instrument_profile', profileRows(instrument)),
+        ...putRows('settings', [row]),
       ]);
     },
 

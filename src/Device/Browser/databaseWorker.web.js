@@ -67,7 +67,6 @@ const COMMANDS = {
     ]);
     const pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL });
     database = new pool.OpfsSAHPoolDb(FILE);
-    query('PRAGMA foreign_keys = ON');
   },
   query,
   batch(statements) {

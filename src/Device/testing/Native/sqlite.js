@@ -44,12 +44,7 @@ export function createSqlite(platform) {
 
     /** The database itself. */
     open() {
-      opening ??= openDatabase(undefined, engineOf(platform)).then(
-        async (database) => {
-          await database.query('PRAGMA foreign_keys = OFF');
-          return database;
-        },
-      );
+      opening ??= openDatabase(undefined, engineOf(platform));
       return opening;
     },
 
