@@ -1,6 +1,6 @@
 // Scores recordings with the app's own streaming scorer: see docs/scoring.md.
 import { readFileSync } from 'node:fs';
-import { basename } from 'node:path';
+import { basename, resolve } from 'node:path';
 import wavefile from 'wavefile';
 import { INSTRUMENTS } from '../src/Model/Instruments/instruments.js';
 import { createScorer } from '../src/Model/Scoring/createScorer.js';
@@ -23,7 +23,8 @@ function insist(condition, message) {
 /** Runs `parse` on a file's bytes, naming the file in any failure. */
 function read(path, parse) {
   try {
-    return parse(readFileSync(path));
+    // npm runs scripts from the project's root, not from where it was called.
+    return parse(readFileSync(resolve(process.env.INIT_CWD ?? '', path)));
   } catch (error) {
     const reason = error.code === 'ENOENT' ? 'no such file' : error.message;
     throw new Error(`${path}: ${reason}`);

@@ -1,9 +1,9 @@
 const FULL_SCALE = 32768;
 // The low-pass filter is this many output samples long, which push unrolls.
 const FILTER_SPAN = 4;
-// Of the output rate. Aliased partials keep their period, so a soft edge does.
+// As a share of the output rate. Aliasing keeps a period, so it may be gentle.
 const CUTOFF = 0.31;
-// Three gentle poles here leave little of a click, which lies above 1.7 kHz.
+// A low-pass at this frequency removes the click, which lies above 1.7 kHz.
 const MUFFLE_HZ = 600;
 const CAPACITY = 16384;
 const KEPT = 1024;

@@ -14,7 +14,7 @@ const HELD_CLARITY = 0.9;
 const RINGING_READINGS = 8;
 // Less clear than this, a reading may be two notes at once.
 const MIXED_CLARITY = 0.92;
-// With less energy left, what lies under the old note is only the room.
+// If cancelling the old note leaves less of the energy, there is no new one.
 const MIN_RESIDUE = 0.2;
 // How far the search for a peak may reach beyond the window.
 const MARGIN = 16;

@@ -11,7 +11,7 @@ export const MIN_CLARITY = 0.8;
 
 // pitchy takes the first peak that reaches this share of the highest.
 const PEAK_SHARE = 0.85;
-// Below this, no octave of a peak reaches MIN_CLARITY either.
+// A peak this low is given up: no multiple of it will reach MIN_CLARITY.
 const HOPELESS = 0.6;
 // Above this, no longer period can be much clearer.
 const BEYOND_DOUBT = 0.985;
@@ -21,20 +21,20 @@ const SHORTEST_HARMONIC = 2.5;
 // pitchy compares peaks at whole samples, so it can pass over short periods.
 const SHORT_PERIOD = 30;
 const MOST_PERIODS = 7;
-// A period this short gets a second look, on a smoothed sound, and some trust.
+// A period of so few samples is measured again on a smoothed copy of the sound.
 const TINY_PERIOD = 6;
 const HIDDEN_HEIGHT = 0.2;
 const TINY_SLACK = 0.1;
 const SMOOTHING_MARGIN = 8;
-// A longer period always fits a little better. It is believed only if it leaves
-// this share of what the shorter leaves unexplained; more readily if it is the
-// one just heard, and less if it is merely the octave.
+// A multiple of the period always fits a little better, so it wins only if its
+// error (1 - height) is under this share of the shorter period's. The share is
+// larger for the period just heard, and smaller for a mere octave.
 const SHARE_TO_STAY = 0.55;
 const SHARE_TO_CHANGE = 0.22;
 const OCTAVE_FACTOR = 0.7;
-// Three periods of a harmonic against two: neither contains the other.
+// The share when neither period is a multiple of the other, such as 3 to 2.
 const SHARE_OF_RIVAL = 0.7;
-// What noise and sampling take from a height is not the period's fault.
+// This much of a period's error is put down to noise and to sampling.
 const NOISE = 0.01;
 const SLACK_WEIGHT = 0.5;
 // Against a shorter period that is unclear anyway, this gain is enough.

@@ -12,8 +12,8 @@ const LATER_SHARE = 0.85;
 // A pitch goes from right to wrong between these offsets, at a cost of 1.
 const RIGHT_CENTS = 40;
 const WRONG_CENTS = 70;
-// The pitch of the note before, if that was not heard, is likely that note come
-// late. Taking it for a wrong note would pass the mistake down the line.
+// If the note before was not heard, a sound at its pitch is probably that note,
+// played late. Giving it to this note would make every later note wrong too.
 const OWED_COST = 3;
 // The cost of being out by a note's length, or on short notes by this much.
 const TIMING_COST = 1.6;
@@ -30,7 +30,7 @@ const MAX_MISS_MS = 60;
 export const MAX_LAG_MS = 260;
 
 function wrongness(target, { cents }) {
-  const offset = abs(foldCents(cents - 100 * target.midi));
+  const offset = abs(foldCents(cents - target.targetCents));
   return min(1, max(0, (offset - RIGHT_CENTS) / (WRONG_CENTS - RIGHT_CENTS)));
 }
 

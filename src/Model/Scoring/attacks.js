@@ -11,9 +11,9 @@ const MIN_ATTACK_DB = 2.5;
 // A fresh bow or pluck is noisy, which counts like a dip of up to 6 dB.
 const MAX_ROUGHNESS = 0.24;
 const ROUGHNESS_DB = 25;
-// The rise after a dip says more than the fall into it, which any ending has.
+// The fall into a dip weighs less than the rise: every note ends in a fall.
 const FALL_WEIGHT = 0.3;
-// Tracing back ends this far below the note, and follows only real steps down.
+// The search for a note's start goes back to this far below it, by clear steps.
 const FOOT_DB = 15;
 const STEP_DB = 1.4;
 const SPLIT_TRACE_FRAMES = 3;
@@ -29,7 +29,7 @@ const DETACHED_DB = 5.5;
 const SLUR_FRAMES = 10;
 // Players aim at the click, so a start that it hides lies early in that time.
 const HIDDEN_SHARE = 0.4;
-// An attack's strength counts between these many frames before the pitch.
+// The dip before a tone is looked for at least, and at most, this far back.
 const BRIDGE_FRAMES = 3;
 const ATTACK_FRAMES = 8;
 

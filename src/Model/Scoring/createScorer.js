@@ -97,7 +97,7 @@ export function createScorer(options) {
     const errorMs = Math.round(note.onsetMs - ahead[0].onsetMs) || 0;
     const usualMs = Math.max(-MAX_LEAD_MS, Math.min(MAX_LAG_MS, errorMs));
     lagMs = alignment.lagMs + LAG_RATE * (usualMs - alignment.lagMs);
-    const isWrong = isWrongNote(foldCents(note.cents - 100 * target.midi));
+    const isWrong = isWrongNote(foldCents(note.cents - target.targetCents));
     wrongRun = isWrong ? wrongRun + 1 : 0;
     owed = isWrong ? target : null;
     usedFrame = note.first;

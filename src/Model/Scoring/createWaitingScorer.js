@@ -25,7 +25,7 @@ const MAX_DOUBT = 2;
 const KEPT_TONES = 16;
 
 function centsOff(cents, target) {
-  return foldCents(cents - 100 * target.midi);
+  return foldCents(cents - target.targetCents);
 }
 
 /**

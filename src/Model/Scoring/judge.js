@@ -19,7 +19,7 @@ export function missed({ index }) {
  * @param {?number} onsetErrorMs Null when the music waits for the player.
  */
 export function judge(target, sustain, onsetErrorMs, options) {
-  const centsOffset = foldCents(sustain.cents - 100 * target.midi);
+  const centsOffset = foldCents(sustain.cents - target.targetCents);
   const isLate = onsetErrorMs > lateAfterMs(target.durationMs);
   return {
     index: target.index,
