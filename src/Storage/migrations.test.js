@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { exerciseIdentity } from '../Model/Exercises/exerciseIdentity.js';
 import { unpackPiece } from '../Model/Pieces/packPiece.js';
 import { openRepository } from './openRepository.js';
 import { loadProgress } from './screenData.js';
@@ -41,6 +42,14 @@ test('a database of release 1.0.0 opens whole', async () => {
     const result = await repository.getSession(id);
     expect(result).toMatchObject(naiveSession(result));
   }
+
+  const scale = await repository.getSession('violin-myh896o0');
+  expect(await repository.trendBefore(scale)).toMatchObject([
+    { id: 'violin-myfstc00' },
+  ]);
+  const { exercise: drill } = await repository.getSession('myk366ao');
+  expect(drill.type).toBe('drill');
+  expect(exerciseIdentity(drill)).toBe('violin|random|waiting|drill|66');
 
   const everything = { instrument: 'violin', type: null, period: 'all' };
   const { tendencies } = await loadProgress(

@@ -1,4 +1,5 @@
 import { exerciseIdentity } from '../Model/Exercises/exerciseIdentity.js';
+import { filedExercise } from '../Model/Exercises/kinds.js';
 import { DAY_MS } from '../Model/Statistics/days.js';
 import { unpackDigest } from './digestText.js';
 import { allOf, FINISHED, HEARD, INTEGER } from './sql.js';
@@ -29,7 +30,7 @@ const NEWEST_FIRST = 'ORDER BY started_at DESC, id DESC';
 function toSession({ type, instrument, params, ...session }) {
   return {
     ...session,
-    exercise: { type, instrument, params: JSON.parse(params) },
+    exercise: filedExercise(type, instrument, JSON.parse(params)),
   };
 }
 

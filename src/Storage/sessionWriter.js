@@ -1,4 +1,5 @@
 import { exerciseIdentity } from '../Model/Exercises/exerciseIdentity.js';
+import { kindOf } from '../Model/Exercises/kinds.js';
 import { summarise } from '../Model/Scoring/summarise.js';
 import { digestOf } from '../Model/Statistics/digestOf.js';
 import {
@@ -42,15 +43,16 @@ function putSession(session, notes) {
   const { pieceId, isWhole = true } = exercise.params;
   const figures = notes && summarise(notes);
   const exerciseId = exerciseIdentity(exercise);
+  const type = kindOf(exercise).filedUnder;
   const params = JSON.stringify(exercise.params);
   return [
-    ...putRows('exercise', [{ id: exerciseId, type: exercise.type, params }]),
+    ...putRows('exercise', [{ id: exerciseId, type, params }]),
     ...putRows('session', [
       {
         id: session.id,
         exercise_id: exerciseId,
         profile_id: exercise.instrument,
-        type: exercise.type,
+        type,
         params,
         music_key: keyOf(exercise),
         whole_piece_id: isWhole ? pieceId : null,

@@ -43,30 +43,23 @@ function describeDrill({ notes, focus }, t, language) {
   };
 }
 
-function describePiece({ type, params }, t) {
-  const { title, barFrom: from, barTo: to } = params;
-  return {
-    title,
-    facts: [
-      type === 'orchestra' && t('music.exercise.orchestra'),
-      t(from === to ? 'music.exercise.bar' : 'music.exercise.bars', {
-        from,
-        to,
-      }),
-    ],
-  };
+function describePiece({ title, barFrom: from, barTo: to }, t) {
+  const bars = from === to ? 'music.exercise.bar' : 'music.exercise.bars';
+  return { title, facts: [t(bars, { from, to })] };
 }
 
-function describeMaterial(exercise, t, language) {
-  const { type, params } = exercise;
-  if (type === 'scale') {
-    return describeScale(params, t, language);
-  }
-  if (type === 'random') {
-    return (params.focus ? describeDrill : describeRandom)(params, t, language);
-  }
-  return describePiece(exercise, t);
+function describeOrchestra(params, t) {
+  const { title, facts } = describePiece(params, t);
+  return { title, facts: [t('music.exercise.orchestra'), ...facts] };
 }
+
+const DESCRIBE = {
+  scale: describeScale,
+  random: describeRandom,
+  drill: describeDrill,
+  piece: describePiece,
+  orchestra: describeOrchestra,
+};
 
 /**
  * Names an exercise for a heading or a row of a list.
@@ -74,9 +67,9 @@ function describeMaterial(exercise, t, language) {
  * @returns {{title: string, detail: string}} Such as "D major" and
  *   "2 octaves from D4 · 72 BPM".
  */
-export function describeExercise(exercise, t, language) {
-  const { title, facts } = describeMaterial(exercise, t, language);
-  const { pacing, bpm } = exercise.params;
+export function describeExercise({ type, params }, t, language) {
+  const { title, facts } = DESCRIBE[type](params, t, language);
+  const { pacing, bpm } = params;
   const pace =
     pacing === 'waiting'
       ? t('music.exercise.waiting')

@@ -1,5 +1,4 @@
-import { randomSetup } from './randomSetup.js';
-import { scaleSetup } from './scaleSetup.js';
+import { kindOf } from './kinds.js';
 
 /**
  * The exercise that a setup screen first offers to a player.
@@ -9,6 +8,5 @@ import { scaleSetup } from './scaleSetup.js';
  * @param {object} [choices] Parameters to have instead, as far as possible.
  */
 export function defaultExercise(type, settings, choices) {
-  const setup = type === 'scale' ? scaleSetup : randomSetup;
-  return setup(settings, choices).exercise;
+  return kindOf({ type }).setup(settings, choices).exercise;
 }

@@ -55,7 +55,7 @@ function approach(note, neighbours, tries, previous, random) {
 }
 
 /**
- * A short random-note exercise on weak notes. Each comes at least four times,
+ * A short exercise on weak notes. Each comes at least four times,
  * as it was spelled, and is approached from its neighbours above and below in
  * the simplest key that has it.
  *
@@ -84,7 +84,7 @@ export function drillFor({ instrument, level, focus, bpm, pacing, seed }) {
   }
 
   return {
-    type: 'random',
+    type: 'drill',
     instrument,
     params: {
       notes,

@@ -22,6 +22,26 @@ import { tempoMap } from './tempoMap.js';
  * @property {boolean} [slurred] Under one slur with the previous event.
  * @property {boolean} [grace]
  * @property {{actual: number, normal: number}} [tuplet]
+ *
+ * @typedef {object} Plan Everything that a session needs.
+ * @property {import('./kinds.js').Exercise} exercise
+ * @property {Score} score Its events have their fingering and, if scored, their
+ *   `noteIndex` in `notes`.
+ * @property {PlannedNote[]} notes The scored ones.
+ * @property {Sound[]} unscored
+ * @property {Sound[]} accompaniment
+ * @property {object[]} beats See beatsOf.
+ * @property {'timed'|'waiting'} pacing
+ * @property {boolean} metronome
+ * @property {number} bpm At the start.
+ * @property {number} durationMs
+ * @property {number} countInBars
+ * @property {?number} sightBars How many bars ahead may be seen.
+ *
+ * @typedef {{midi: number, targetCents: number, onsetMs: number,
+ *   durationMs: number}} Sound `targetCents` is its pitch: 6900 is the reference A.
+ * @typedef {Sound & {index: number, spelling: string, start: number,
+ *   string: number, finger: number, shifted: boolean}} PlannedNote
  */
 
 /**
@@ -81,10 +101,7 @@ function strokesOf(bars) {
 }
 
 /** Writes a string and finger on each single note in the instrument's range. */
-function addFingering(strokes, { instrument, level }, { type, params }) {
-  // A beginner knows one position, but a scale may teach its usual shifts.
-  const avoidShifts = level === 'beginner' && type !== 'scale';
-  const options = { position: params.position, avoidShifts };
+function addFingering(strokes, instrument, options) {
   const singles = strokes.filter(({ midis }) => midis.length === 1);
   const spellings = singles.map(({ events }) => events[0].pitches[0]);
   fingerLine(instrument, spellings, options).forEach((place, index) => {
@@ -134,7 +151,9 @@ function notesOf(strokes, msAt) {
         durationMs,
       });
     } else {
-      midis.forEach((midi) => unscored.push({ midi, onsetMs, durationMs }));
+      midis.forEach((midi) =>
+        unscored.push({ midi, targetCents: 100 * midi, onsetMs, durationMs }),
+      );
     }
   }
   return { notes, unscored };
@@ -148,36 +167,38 @@ function endOf(sounds) {
 }
 
 /**
- * Works out everything that a session needs from one line of written music:
- * when each note and beat falls, how it is fingered, and which notes are
+ * Works out when each note and beat falls, how it is fingered, and which are
  * scored. Chords, grace notes, repeats under a slur, and notes that are out of
  * range or too short to hear are listed under `unscored`. The plan ends with
  * its last sound, so closing rests keep nobody waiting.
  *
- * @param {Score} written Left as it is; `plan.score` is a copy whose events
- *   have `string`, `finger` and, if scored, their `noteIndex` in `plan.notes`.
+ * @param {Score} written Left as it is.
  * @param {object} options
- * @param {object} options.exercise
+ * @param {import('./kinds.js').Exercise} options.exercise
+ * @param {boolean} [options.isRun] See the table of kinds.
  * @param {number} [options.countInBars] By default one, or none when waiting.
- * @param {number|null} [options.sightBars] How many bars ahead may be seen.
+ * @param {number|null} [options.sightBars]
  * @param {{midi: number, start: number, duration: number}[]}
  *   [options.accompaniment] In quarters.
+ * @returns {Plan}
  */
 export function planScore(
   written,
-  { exercise, countInBars = 1, sightBars = null, accompaniment = [] },
+  { exercise, isRun, countInBars = 1, sightBars = null, accompaniment = [] },
 ) {
-  const { pacing = 'timed', metronome } = exercise.params;
+  const { pacing = 'timed', metronome, position } = exercise.params;
   const isTimed = pacing === 'timed';
   const lead = offBeatStart(written.bars[0]);
   const score = copyWithLead(written, lead);
   const msAt = tempoMap(score.tempos);
 
   const strokes = strokesOf(score.bars);
-  addFingering(strokes, score, exercise);
+  const avoidShifts = score.level === 'beginner' && !isRun;
+  addFingering(strokes, score.instrument, { position, avoidShifts });
   const { notes, unscored } = notesOf(strokes, msAt);
   const backing = accompaniment.map(({ midi, start, duration }) => ({
     midi,
+    targetCents: 100 * midi,
     ...timed(msAt, start + lead, start + lead + duration),
   }));
 

@@ -177,8 +177,8 @@ test('the orchestra plays the other parts, lined up bar by bar', async () => {
   );
   expect(plan).toMatchObject({ countInBars: 2, sightBars: 2 });
   expect(plan.accompaniment).toEqual([
-    { midi: 48, onsetMs: 0, durationMs: 2000 },
-    { midi: 50, onsetMs: 4000, durationMs: 4000 },
+    { midi: 48, targetCents: 4800, onsetMs: 0, durationMs: 2000 },
+    { midi: 50, targetCents: 5000, onsetMs: 4000, durationMs: 4000 },
   ]);
 });
 

@@ -41,10 +41,10 @@ function changeBetween(before, now) {
  *   centsBefore, centsNow}`, or null if the session was not a drill
  */
 export function drillOutcome(result, earlier) {
-  const { focus, notes: spellings } = result.exercise.params;
-  if (!focus) {
+  if (result.exercise.type !== 'drill') {
     return null;
   }
+  const { focus, notes: spellings } = result.exercise.params;
   const before = distancesOf(earlier, focus);
   const now = distancesOf([digestOf(result.notes)], focus);
   return {

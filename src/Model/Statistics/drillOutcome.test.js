@@ -2,7 +2,10 @@ import { digestOf } from './digestOf.js';
 import { drillOutcome } from './drillOutcome.js';
 import { simulatedPlayer, targetsOf } from './testing/simulatedPlayer.js';
 
-const exercise = { params: { notes: ['E4', 'F#4'], focus: [66] } };
+const exercise = {
+  type: 'drill',
+  params: { notes: ['E4', 'F#4'], focus: [66] },
+};
 
 function tries(count, cents, seed) {
   const targets = Array(count).fill(targetsOf('F#4/1/2')[0]);

@@ -1,3 +1,4 @@
+import { kindOf } from '../Exercises/kinds.js';
 import { isWrongNote } from '../Scoring/verdict.js';
 
 export const MIN_ABORTED_NOTES = 4;
@@ -21,6 +22,8 @@ export function leanOf({ centsOffset }) {
 }
 
 /** 'F# harmonicMinor', or null for an exercise that is in no key, or a drill. */
-export function keyOf({ params: { key, mode, focus } }) {
-  return key && mode !== 'chromatic' && !focus ? `${key} ${mode}` : null;
+export function keyOf(exercise) {
+  const { key, mode } = exercise.params;
+  const hasKey = kindOf(exercise).isInKey && mode !== 'chromatic';
+  return hasKey ? `${key} ${mode}` : null;
 }

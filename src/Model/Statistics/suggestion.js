@@ -1,5 +1,6 @@
 import { defaultExercise } from '../Exercises/defaultExercise.js';
 import { drillFor } from '../Exercises/drillFor.js';
+import { kindOf } from '../Exercises/kinds.js';
 import { LEVELS } from '../Instruments/levels.js';
 import { keyOf } from './sessionRules.js';
 
@@ -39,7 +40,7 @@ function isWorthActingOn(finding, last, today) {
   if (finding.kind === 'tuning') {
     return wasToday;
   }
-  return !(wasToday && last.exercise.params.focus);
+  return !(wasToday && last.exercise.type === 'drill');
 }
 
 /**
@@ -57,7 +58,7 @@ export function suggestionFor({ last, finding, weakKeys, today }, settings) {
   const seed = last.startedAt % 10000;
   if (finding && isWorthActingOn(finding, last, today)) {
     // A piece may have been deleted or locked since, and a scale never is.
-    const source = last.exercise.params.pieceId
+    const source = kindOf(last.exercise).isPiece
       ? defaultExercise('scale', settings, { pacing: 'timed' })
       : last.exercise;
     const exercise = remedyFor(finding, source, settings, seed);

@@ -79,7 +79,7 @@ test('a finding leads to a drill on its note', async () => {
   await tap('Practise this');
   expect(route()).toMatchObject({
     name: 'Session',
-    params: { exercise: { type: 'random', params: { focus: [66] } } },
+    params: { exercise: { type: 'drill', params: { focus: [66] } } },
   });
 });
 

@@ -9,7 +9,7 @@ export function quarterNotes({ count = 8, bpm = 100, metronome = true } = {}) {
     (_, i) => SCALE[i % SCALE.length],
   );
   return planExercise({
-    type: 'random',
+    type: 'drill',
     instrument: 'violin',
     params: {
       notes,

@@ -6,6 +6,7 @@ import Card from '../../../../Components/Card';
 import Figure from '../../../../Components/Figure';
 import Label from '../../../../Components/Label';
 import VerdictMark from '../../../../Components/VerdictMark';
+import { kindOf } from '../../../../Model/Exercises/kinds';
 import { summarise } from '../../../../Model/Scoring/summarise';
 import { themedStyles } from '../../../../Theme';
 import { describeExercise } from '../../../../Translations/describeExercise';
@@ -47,7 +48,7 @@ export default function Summary({ result }) {
   const facts = [
     format.dateTime(result.startedAt),
     // The detail of random notes has their number already.
-    (isStopped || result.exercise.type !== 'random') &&
+    (isStopped || kindOf(result.exercise).filedUnder !== 'random') &&
       t(isStopped ? 'result.stopped' : 'result.played', { count: noteCount }),
   ];
   const verdicts = Object.entries(counts).filter(
