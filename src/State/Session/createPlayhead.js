@@ -5,13 +5,13 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 
-// The sample clock moves in uneven steps. So a few times a second the playhead
-// sets off for where the clock will be, which smooths the steps and the drift.
+// The sample clock moves in uneven steps. To smooth them, the playhead is
+// animated toward the clock's future value, and re-aimed a few times a second.
 const AIM_EVERY_MS = 200;
 const GLIDE = {
   duration: 600,
   easing: Easing.linear,
-  // The movement is the music's time, not decoration.
+  // The staff must scroll even with Reduce Motion on.
   reduceMotion: ReduceMotion.Never,
 };
 

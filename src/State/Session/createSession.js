@@ -1,26 +1,12 @@
 import { DEFAULT_DELAY_MS } from '../../Device/speaker';
-import { createAim } from './heardAgainst';
+import { createNeedleAim } from '../../Model/Scoring/createNeedleAim';
+import { noteResultOf } from '../../Model/Scoring/noteResultOf';
 import { startMsOf, startTimedLeg } from './startTimedLeg';
 import { startWaitingLeg } from './startWaitingLeg';
 
 /** Whether a session in this phase holds the microphone. */
 export function isRunning(phase) {
   return phase === 'starting' || phase === 'countIn' || phase === 'playing';
-}
-
-function noteResultOf(verdict, note) {
-  return {
-    index: note.index,
-    verdict: verdict.verdict,
-    detectedHz: verdict.detectedHz,
-    centsOffset: verdict.centsOffset,
-    onsetErrorMs: verdict.onsetErrorMs,
-    targetMidi: note.midi,
-    targetOnsetMs: Math.round(note.onsetMs),
-    spelling: note.spelling,
-    string: note.string,
-    finger: note.finger,
-  };
 }
 
 /**
@@ -32,9 +18,9 @@ function noteResultOf(verdict, note) {
  *                ↑__________ paused ←__|
  *
  * @param {Object} options.recorder From `createSessionRecorder`.
- * @param {Object} options.display Where it shows itself: `onState(state)`,
+ * @param {Object} options.display The screen's callbacks: `onState(state)`,
  *   `onBeat(beat)`, `onTime(nowMs, fromMs)`, `onReading(reading, pitch)` and
- *   `onHalt(resumeMs)`, which has no time at the end.
+ *   `onHalt(resumeMs)`, which gets no time when the session ends.
  * @param {(delayMs: number) => void} options.onDelayMeasured
  */
 export function createSession({
@@ -45,7 +31,7 @@ export function createSession({
   onDelayMeasured,
 }) {
   const isWaiting = plan.pacing === 'waiting';
-  const aim = createAim(plan, referenceHz);
+  const aim = createNeedleAim(plan, referenceHz);
   let storedDelayMs = audioDelayMs ?? DEFAULT_DELAY_MS;
   let leg = null;
   let isClosed = false;
@@ -71,11 +57,12 @@ export function createSession({
     return state.results.length === plan.notes.length;
   }
 
-  function leaveLeg(how) {
-    const left = leg;
+  /** Gives up the running leg, for the caller to pause or stop. */
+  function takeLeg() {
+    const taken = leg;
     leg = null;
-    left?.[how]();
     recorder.pause();
+    return taken;
   }
 
   function pause(trouble = null) {
@@ -86,7 +73,7 @@ export function createSession({
       end();
       return;
     }
-    leaveLeg('pause');
+    takeLeg().pause();
     const targetIndex = isWaiting ? state.targetIndex : state.results.length;
     display.onHalt(startMsOf(plan, targetIndex));
     update({ phase: 'paused', trouble, targetIndex });
@@ -95,7 +82,7 @@ export function createSession({
   function end() {
     if (state.phase !== 'ended') {
       const ending = isAllJudged() ? 'completed' : 'aborted';
-      leaveLeg('stop');
+      takeLeg()?.stop();
       display.onHalt();
       update({ phase: 'ended', trouble: null });
       recorder.finish(ending).then((outcome) => update({ outcome }));
@@ -124,7 +111,7 @@ export function createSession({
       }
     },
     onVerdict(verdict) {
-      // A waiting note that was paused after its first landing lands again.
+      // A note resumed in Wait for me is judged twice; the first one counts.
       if (verdict.index === state.results.length) {
         const result = noteResultOf(verdict, plan.notes[verdict.index]);
         recorder.addNote(result);
@@ -167,7 +154,7 @@ export function createSession({
       /** Ignores the next `ms` of sound, while the app plays the target. */
       deafen: (ms) => leg?.deafen?.(ms),
     },
-    /** Stops and saves, with no more word to a display that has gone. */
+    /** Stops and saves, without calling the display, which has unmounted. */
     close() {
       isClosed = true;
       end();

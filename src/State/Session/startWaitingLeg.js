@@ -1,7 +1,7 @@
 import { createWaitingScorer } from '../../Model/Scoring/createWaitingScorer';
 import { listen } from '../Microphone/listen';
 
-// Left alone, it would wait for ever and count it all as practice.
+// Pauses after this much silence, which would otherwise count as practice.
 const IDLE_MS = 120000;
 
 /**
@@ -59,7 +59,7 @@ export function startWaitingLeg({ plan, fromIndex, settings, events }) {
     onTrouble: events.onTrouble,
   });
 
-  // The first landing counts, so a pause keeps it as a stop does.
+  // `finish` reports the current note's landing, so that a pause keeps it.
   function leave() {
     closeMicrophone();
     scorer?.finish();

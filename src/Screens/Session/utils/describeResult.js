@@ -1,16 +1,16 @@
+import { describeHeard } from '../../../Model/Scoring/describeHeard';
 import {
   IN_TIME_MS,
   isWrongNote,
   octavesOut,
 } from '../../../Model/Scoring/verdict';
-import { heardAgainst } from '../../../State/Session/heardAgainst';
 
 function describePitch(result, { plan, referenceHz }, t, format) {
   const { detectedHz, centsOffset, spelling, targetMidi } = result;
   const octaves = octavesOut(detectedHz, targetMidi, referenceHz);
   if (isWrongNote(centsOffset)) {
     const note = plan.notes[result.index];
-    const heard = heardAgainst(detectedHz, note, plan, referenceHz);
+    const heard = describeHeard(detectedHz, note, plan, referenceHz);
     const options = { octave: octaves !== 0 };
     return [
       t('session.verdict.wrongNote', {
@@ -48,7 +48,7 @@ export function describeResult(result, session, t, format) {
     ...describePitch(result, session, t, format),
     describeTiming(result, t, format),
   ];
-  // When the music waits, such a note has been put right since.
+  // Wait for me judges the first landing, which the player then corrected.
   const wasCorrected =
     session.plan.pacing === 'waiting' &&
     ['sharp', 'flat'].includes(result.verdict);

@@ -1,12 +1,13 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 
 import { startMsOf } from '../../../State/Session/startTimedLeg';
 import { prepareBacking } from '../../../State/Sound/backingCache';
 
-/** Starts, pauses and leaves a session as the screen around it changes. */
-export function useSessionFlow(session, { status, isMissing, recheck }) {
-  const navigation = useNavigation();
+/** Starts and pauses a session with its screen, and reports its outcome. */
+export function useSessionFlow(session, permission, onFinish) {
+  const { status, isMissing, recheck } = permission;
+  const isReported = useRef(false);
   const isFocused = useIsFocused();
   const { controls, phase, trouble, outcome } = session;
   const { plan, referenceHz, targetIndex } = session;
@@ -39,7 +40,7 @@ export function useSessionFlow(session, { status, isMissing, recheck }) {
   );
 
   useEffect(
-    function suspectPermission() {
+    function recheckPermission() {
       if (trouble) {
         recheck();
       }
@@ -48,15 +49,12 @@ export function useSessionFlow(session, { status, isMissing, recheck }) {
   );
 
   useEffect(
-    function showResult() {
-      if (outcome && isFocused) {
-        const { sessionId, result } = outcome;
-        navigation.replace(
-          'SessionResult',
-          sessionId ? { sessionId } : { result },
-        );
+    function reportOutcome() {
+      if (outcome && isFocused && !isReported.current) {
+        isReported.current = true;
+        onFinish(outcome);
       }
     },
-    [outcome, isFocused, navigation],
+    [outcome, isFocused, onFinish],
   );
 }

@@ -24,7 +24,7 @@ const useStyles = themedStyles((colors) => ({
   lit: { backgroundColor: colors.accent, height: 22 },
 }));
 
-/** One light for each beat of the bar, large enough for the corner of an eye. */
+/** One light for each beat of the bar, large enough to see while reading. */
 function Beats({ restingCount }) {
   const { t } = useTranslation();
   const styles = useStyles();

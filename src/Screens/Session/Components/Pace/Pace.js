@@ -22,7 +22,7 @@ const useStyles = themedStyles((colors) => ({
   },
 }));
 
-/** How far the session has come, and the beat or else the note it waits for. */
+/** The progress bar, and the beat or, in Wait for me, the note to play. */
 export default function Pace({ session: { plan, targetIndex, results } }) {
   const { t } = useTranslation();
   const format = useFormat();

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../../../Components/Button';
 import Label from '../../../../Components/Label';
 import { describeExercise } from '../../../../Translations/describeExercise';
-import { useRoom } from '../../utils/useRoom';
+import { useScreenShape } from '../../utils/useScreenShape';
 
 // The music needs the room more than its title does.
 const COMPACT = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
@@ -16,11 +16,11 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
 });
 
-/** Back, what is being played, and the metronome, which pauses by covering it. */
+/** Back, the exercise's title, and Metronome, which pauses the session. */
 function TitleBar({ exercise }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const { isSideways, hasLargeText } = useRoom();
+  const { isSideways, hasLargeText } = useScreenShape();
   const { title, detail } = describeExercise(exercise, t, i18n.language);
   return (
     <View style={styles.bar}>

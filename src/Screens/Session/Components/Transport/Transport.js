@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
 import TapShield from '../../../../Components/TapShield';
-import { useRoom } from '../../utils/useRoom';
+import { useScreenShape } from '../../utils/useScreenShape';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
 /** Stop, and Pause or Resume. */
 function Transport({ phase, controls }) {
   const { t } = useTranslation();
-  const { isSideways, hasLargeText } = useRoom();
+  const { isSideways, hasLargeText } = useScreenShape();
   const isPaused = phase === 'paused';
   return (
     <View style={styles.row}>

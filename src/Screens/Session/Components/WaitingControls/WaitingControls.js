@@ -6,7 +6,7 @@ import Button from '../../../../Components/Button';
 import TapShield from '../../../../Components/TapShield';
 import { TONE_MS } from '../../../../Model/Sound/toneWav';
 import { useTonePlayer } from '../../../../State/Sound/useTonePlayer';
-import { useRoom } from '../../utils/useRoom';
+import { useScreenShape } from '../../utils/useScreenShape';
 
 // Covers a late start of playback, and the way from speaker to microphone.
 const TONE_MARGIN_MS = 700;
@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
 /** Lets a player who is stuck hear the target, or move on without it. */
 export default function WaitingControls({ session }) {
   const { t } = useTranslation();
-  const { isSideways, hasLargeText } = useRoom();
+  const { isSideways, hasLargeText } = useScreenShape();
   const { playMidi, stop } = useTonePlayer();
   const { plan, phase, targetIndex, controls } = session;
 

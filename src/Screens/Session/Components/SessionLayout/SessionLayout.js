@@ -1,4 +1,4 @@
-import { memo, startTransition, useEffect, useState } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import Card from '../../../../Components/Card';
@@ -6,7 +6,7 @@ import Needle from '../../../../Components/Needle';
 import Page from '../../../../Components/Page';
 import { ScrollingStaff } from '../../../../Components/Staff';
 import { themedStyles } from '../../../../Theme';
-import { useRoom } from '../../utils/useRoom';
+import { useScreenShape } from '../../utils/useScreenShape';
 import Pace from '../Pace';
 import PausedNotice from '../PausedNotice';
 import Status from '../Status';
@@ -29,19 +29,13 @@ const useStyles = themedStyles((colors) => ({
 }));
 
 /** What the player sees from the music stand, upright or sideways. */
-function Stand({ session }) {
+function SessionLayout({ session }) {
   const styles = useStyles();
-  const { isSideways } = useRoom();
+  const { isSideways } = useScreenShape();
   const { plan, phase, targetIndex } = session;
   const isPaused = phase === 'paused';
   const isWaiting = plan.pacing === 'waiting';
-  const [isRestShown, setIsRestShown] = useState(false);
   const below = isWaiting ? styles.belowWaiting : styles.below;
-
-  // Not `useDeferredValue`, which doesn't wait inside a deferred render.
-  useEffect(function drawRestAfterMusic() {
-    startTransition(() => setIsRestShown(true));
-  }, []);
 
   return (
     <Page scrolls={false}>
@@ -61,22 +55,21 @@ function Stand({ session }) {
         </Card>
         <View style={isSideways ? styles.beside : below}>
           <Card flush style={styles.meter}>
-            {isPaused && <PausedNotice session={session} />}
-            {!isPaused && isRestShown && (
+            {isPaused ? (
+              <PausedNotice session={session} />
+            ) : (
               <Needle
                 meter={session.meter}
                 toleranceCents={session.toleranceCents}
               />
             )}
           </Card>
-          {isWaiting && isRestShown && <WaitingControls session={session} />}
-          {isRestShown && (
-            <Transport phase={phase} controls={session.controls} />
-          )}
+          {isWaiting && <WaitingControls session={session} />}
+          <Transport phase={phase} controls={session.controls} />
         </View>
       </View>
     </Page>
   );
 }
 
-export default memo(Stand);
+export default memo(SessionLayout);

@@ -9,8 +9,8 @@ const styles = StyleSheet.create({
   middle: { flexGrow: 1, justifyContent: 'center' },
 });
 
-/** Whatever stands between the player and the music, with a way back. */
-export default function Interlude({ children }) {
+/** A centred notice or spinner, shown instead of the music, over Back. */
+export default function PageWithBack({ children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (

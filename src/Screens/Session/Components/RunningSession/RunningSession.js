@@ -9,28 +9,26 @@ import { isRunning } from '../../../../State/Session/createSession';
 import { useSession } from '../../../../State/Session/useSession';
 import { useLeaveGuard } from '../../utils/useLeaveGuard';
 import { useSessionFlow } from '../../utils/useSessionFlow';
-import { useSliced } from '../../utils/useSliced';
-import Interlude from '../Interlude';
-import Stand from '../Stand';
+import PageWithBack from '../PageWithBack';
+import SessionLayout from '../SessionLayout';
 
-/** A planned session, from the first count-in until its result opens. */
-export default function Stage({ plan }) {
+/** A planned session, from the first count-in until it has been saved. */
+export default function RunningSession({ plan, onFinish }) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const permission = useMicrophonePermission();
   const session = useSession(plan);
-  const shown = useSliced(session);
   const guard = useLeaveGuard(session);
-  useSessionFlow(session, permission);
+  useSessionFlow(session, permission, onFinish);
 
   return (
     <>
       {permission.isMissing ? (
-        <Interlude>
+        <PageWithBack>
           <PermissionCard permission={permission} />
-        </Interlude>
+        </PageWithBack>
       ) : (
-        <Stand session={shown} />
+        <SessionLayout session={session} />
       )}
       {isFocused && isRunning(session.phase) && <KeepAwake />}
       {guard.isAsking && (

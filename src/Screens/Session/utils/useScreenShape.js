@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 const LARGE_TEXT_SCALE = 1.3;
 
 /** What decides the screen's layout, and which buttons lose their words. */
-export function useRoom() {
+export function useScreenShape() {
   const { width, height, fontScale } = useWindowDimensions();
   return {
     isSideways: width > height,

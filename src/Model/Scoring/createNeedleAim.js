@@ -1,0 +1,57 @@
+import { describeHeard } from './describeHeard.js';
+import { isWrongNote } from './verdict.js';
+
+/**
+ * Measures readings against the current target. When the target moves on, the
+ * note before it is usually still sounding; it keeps the needle until the
+ * player leaves it, or else each change of note would flash red. For the same
+ * reason the next note takes the needle if it comes a little early.
+ */
+export function createNeedleAim(plan, referenceHz) {
+  let target = null;
+  let previous = null;
+  let previousUntilMs = 0;
+  let coming = null;
+  let nowMs = 0;
+
+  return {
+    /** @param {number} handoverMs How long the old target may linger. */
+    moveTo(index, handoverMs = 0) {
+      previous = handoverMs > 0 ? target : null;
+      previousUntilMs = nowMs + handoverMs;
+      target = plan.notes[index];
+      coming = null;
+    },
+
+    /** Lets the next note take the needle, since it would now be in time. */
+    expect(index) {
+      coming = plan.notes[index];
+    },
+
+    /**
+     * @returns `describeHeard`'s answer, or null if there is no pitch. While the
+     *   music waits and the old note is still held, `awaited` spells the target.
+     */
+    measure({ atMs, hz }) {
+      nowMs = atMs;
+      if (hz === null) {
+        return null;
+      }
+      if (previous && atMs < previousUntilMs) {
+        const lingering = describeHeard(hz, previous, plan, referenceHz);
+        if (!isWrongNote(lingering.cents)) {
+          return previousUntilMs === Infinity
+            ? { ...lingering, awaited: target.spelling }
+            : lingering;
+        }
+      }
+      previous = null;
+      const heard = describeHeard(hz, target, plan, referenceHz);
+      if (coming && isWrongNote(heard.cents)) {
+        const early = describeHeard(hz, coming, plan, referenceHz);
+        return isWrongNote(early.cents) ? heard : early;
+      }
+      return heard;
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import Button from '../../../../Components/Button';
+import Notice from '../../../../Components/Notice';
+import Spinner from '../../../../Components/Spinner';
+import { useSessionPlan } from '../../../../State/Session/useSessionPlan';
+import PageWithBack from '../PageWithBack';
+import RunningSession from '../RunningSession';
+
+const styles = StyleSheet.create({ spinner: { flex: 1 } });
+
+/**
+ * Plans an exercise and plays it.
+ * @param {Function} props.onFinish Gets `{sessionId, result}`, once.
+ */
+export default function ExerciseSession({ exercise, onFinish }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const { plan, problem } = useSessionPlan(exercise);
+  const isLocked = problem === 'pieceLocked';
+  const area = problem === 'unplayable' ? 'session' : 'pieces';
+
+  if (plan) {
+    return <RunningSession plan={plan} onFinish={onFinish} />;
+  }
+  return (
+    <PageWithBack>
+      {problem ? (
+        <Notice
+          icon={isLocked ? 'lock-closed-outline' : 'alert-circle-outline'}
+          title={t(`${area}.${problem}.title`)}
+          message={t(`${area}.${problem}.message`)}
+        >
+          {isLocked && (
+            <Button
+              kind="main"
+              label={t('session.seePro')}
+              onPress={() => navigation.replace('Paywall')}
+            />
+          )}
+        </Notice>
+      ) : (
+        <Spinner label={t('session.preparing')} style={styles.spinner} />
+      )}
+    </PageWithBack>
+  );
+}
