@@ -13,7 +13,7 @@ function expectDevices({ page }, devices) {
 
 /** Taps a button, and then the same spot, whatever has come to lie there. */
 async function doubleTap(app, name) {
-  await app.button(name).hover();
+  await app.button(name).last().hover();
   await app.page.evaluate(async (betweenMs) => {
     const button = [...document.querySelectorAll('button:hover')].at(-1);
     const { x, y, width, height } = button.getBoundingClientRect();
@@ -68,6 +68,21 @@ test('a double tap skips one note, and plays one tone', async ({ app }) => {
   await doubleTap(app, 'Hear note');
   await expectDevices(app, PLAYING);
   await expect(app.text('Note 2 of 8')).toBeVisible();
+});
+
+test('a double tap answers no question, but steps twice', async ({ app }) => {
+  await setUpScale(app);
+  await doubleTap(app, /^Increase: Tempo/);
+  await expect(app.field('Tempo')).toHaveValue('62');
+
+  await app.tab('Settings');
+  await doubleTap(app, /^Delete all/);
+  await doubleTap(app, 'Cancel');
+  await expect(app.button('Cancel')).toBeHidden();
+
+  await doubleTap(app, /^Audio delay/);
+  await doubleTap(app, 'Start');
+  await expectDevices(app, PLAYING);
 });
 
 test('Back in mid-session pauses and asks', async ({ app }) => {

@@ -3,7 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { StatusBar } from 'react-native';
 
-import TapShield from '../Components/TapShield';
+import TapShield, { shieldTaps } from '../Components/TapShield';
 import AudioDelay from '../Screens/AudioDelay';
 import Metronome from '../Screens/Metronome';
 import Onboarding from '../Screens/Onboarding';
@@ -45,29 +45,18 @@ function navigationTheme({ dark, colors }) {
   };
 }
 
-/** Keeps a double tap from reaching the screen that its first tap opened. */
-function shielded({ state, children }) {
-  return (
-    <>
-      {children}
-      <TapShield key={state.routes[state.index].key} />
-    </>
-  );
-}
-
 /** Onboarding or the tabs, and the screens that cover the tab bar. */
 export default function RootStack() {
   const theme = useTheme();
   const isOnboarded = useSetting('onboarded');
   const screenOptions = useStackOptions();
   return (
-    <NavigationContainer theme={useMemo(() => navigationTheme(theme), [theme])}>
+    <NavigationContainer
+      theme={useMemo(() => navigationTheme(theme), [theme])}
+      onStateChange={shieldTaps}
+    >
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-      <Stack.Navigator
-        layout={shielded}
-        screenLayout={afterTap}
-        screenOptions={screenOptions}
-      >
+      <Stack.Navigator screenLayout={afterTap} screenOptions={screenOptions}>
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} options={NO_HEADER} />
@@ -93,6 +82,7 @@ export default function RootStack() {
           />
         )}
       </Stack.Navigator>
+      <TapShield />
     </NavigationContainer>
   );
 }

@@ -2,6 +2,7 @@ import { RADIUS, themedStyles } from '../../Theme';
 import Icon from '../Icon';
 import Label from '../Label';
 import Spinner from '../Spinner';
+import { shieldTaps } from '../TapShield';
 import Touchable from '../Touchable';
 
 const useStyles = themedStyles((colors) => ({
@@ -29,6 +30,7 @@ const useStyles = themedStyles((colors) => ({
  * @param {string} [props.hint] What a tap does, for screen readers.
  * @param {boolean} [props.iconOnly] Keeps the label for screen readers alone.
  * @param {boolean} [props.busy] Shows a spinner and ignores taps.
+ * @param {boolean} [props.repeats] Counts quick taps, as a stepper must.
  */
 export default function Button({
   label,
@@ -38,11 +40,19 @@ export default function Button({
   kind,
   busy,
   disabled,
+  repeats,
   style,
+  onPress,
   ...rest
 }) {
   const styles = useStyles();
   const color = kind === 'destructive' ? 'off' : 'accent';
+
+  function pressOnce(event) {
+    shieldTaps();
+    onPress(event);
+  }
+
   return (
     <Touchable
       aria-label={label}
@@ -50,6 +60,7 @@ export default function Button({
       accessibilityHint={hint}
       disabled={disabled || busy}
       style={[styles.button, styles[kind], style]}
+      onPress={repeats ? onPress : pressOnce}
       {...rest}
     >
       {busy && <Spinner />}

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +7,7 @@ import { GUTTER, themedStyles } from '../../Theme';
 import Button from '../Button';
 import Card from '../Card';
 import Label from '../Label';
+import TapShield, { shieldTaps } from '../TapShield';
 
 const useStyles = themedStyles((colors) => ({
   scrim: { backgroundColor: colors.scrim, flex: 1 },
@@ -40,6 +42,11 @@ export default function Dialog({
     paddingLeft: GUTTER + insets.left,
     paddingRight: GUTTER + insets.right,
   };
+
+  useEffect(function shieldOnClosing() {
+    return shieldTaps;
+  }, []);
+
   return (
     <Modal
       transparent
@@ -69,6 +76,7 @@ export default function Dialog({
           </Card>
         </ScrollView>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -4,19 +4,43 @@ import { StyleSheet, View } from 'react-native';
 // The taps of a double tap are up to this far apart, as on Android.
 const DOUBLE_TAP_MS = 300;
 
+const shields = new Set();
+
+/** Call it when something new may have come to lie under the finger. */
+export function shieldTaps() {
+  shields.forEach((raise) => raise());
+}
+
 /**
- * Covers its parent for a moment, so that the second tap of a double tap can't
- * press whatever the first one brought under the finger. It must be the last
- * child. A new `key` raises it again.
+ * Covers its parent for a moment, at first and after `shieldTaps`, so that the
+ * second tap of a double tap presses nothing. The app has one as its last
+ * child, and so has a dialog, which is a window of its own.
  */
 export default function TapShield() {
-  const [isUp, setIsUp] = useState(true);
+  const [timesRaised, setTimesRaised] = useState(1);
 
-  useEffect(function lowerSoon() {
-    const timer = setTimeout(setIsUp, DOUBLE_TAP_MS, false);
-    return () => clearTimeout(timer);
+  useEffect(function listen() {
+    const raise = () => setTimesRaised((times) => times + 1);
+    shields.add(raise);
+    return () => shields.delete(raise);
   }, []);
 
+  useEffect(
+    function lowerSoon() {
+      const timer = timesRaised && setTimeout(setTimesRaised, DOUBLE_TAP_MS, 0);
+      return () => clearTimeout(timer);
+    },
+    [timesRaised],
+  );
+
   // Android would flatten a view that draws nothing, and let the tap through.
-  return isUp && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  return (
+    timesRaised > 0 && (
+      <View
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+        testID="tapShield"
+      />
+    )
+  );
 }

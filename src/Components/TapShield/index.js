@@ -1,1 +1,1 @@
-export { default } from './TapShield';
+export { default, shieldTaps } from './TapShield';

@@ -7,7 +7,6 @@ import Label from '../../Components/Label';
 import Notice from '../../Components/Notice';
 import Page from '../../Components/Page';
 import PlayerRows from '../../Components/PlayerRows';
-import TapShield from '../../Components/TapShield';
 import { requestMicrophone } from '../../Device/permissions';
 import { useUpdateSettings } from '../../State/settings';
 
@@ -93,10 +92,7 @@ function MicrophoneStep({ onBack }) {
 export default function Onboarding() {
   const [hasChosen, setHasChosen] = useState(false);
   return hasChosen ? (
-    <>
-      <MicrophoneStep onBack={() => setHasChosen(false)} />
-      <TapShield />
-    </>
+    <MicrophoneStep onBack={() => setHasChosen(false)} />
   ) : (
     <PlayerStep onNext={() => setHasChosen(true)} />
   );

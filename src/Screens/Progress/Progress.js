@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import BelowFold from '../../Components/BelowFold';
 import Button from '../../Components/Button';
 import LoadingState from '../../Components/LoadingState';
 import Notice from '../../Components/Notice';
@@ -40,28 +41,9 @@ const styles = StyleSheet.create({
 export default function Progress({ navigation }) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState(FIRST_FILTER);
-  const { statistics, sessions } = useProgress(
-    useDeferredValue(filter),
-    useIsFocused(),
-  );
+  const { statistics, sessions } = useProgress(filter, useIsFocused());
   const { data } = statistics;
-
-  // What lies under the charts is drawn after them, without holding up a tap.
-  const below = useDeferredValue(data, null);
-  const hasBelow =
-    below?.instrument === data?.instrument &&
-    below?.figures.sessions > 0 &&
-    data.figures.sessions > 0;
-
-  // React may drop a deferred render halfway, and FlashList keeps what it saw
-  // in it. So the list gets its rows afterwards, in an ordinary update.
-  const [rows, setRows] = useState(NO_ROWS);
-  useEffect(
-    function showRows() {
-      setRows((hasBelow && sessions.data) || NO_ROWS);
-    },
-    [hasBelow, sessions.data],
-  );
+  const rows = (data?.figures.sessions > 0 && sessions.data) || NO_ROWS;
 
   const play = useCallback(
     (exercise) => navigation.navigate('Session', { exercise }),
@@ -74,12 +56,7 @@ export default function Progress({ navigation }) {
   );
 
   function loadMore() {
-    if (
-      rows === sessions.data &&
-      sessions.hasNextPage &&
-      !sessions.isFetching &&
-      !sessions.isError
-    ) {
+    if (sessions.hasNextPage && !sessions.isFetching && !sessions.isError) {
       sessions.fetchNextPage();
     }
   }
@@ -145,12 +122,10 @@ export default function Progress({ navigation }) {
         <>
           <PeriodFigures statistics={data} />
           <Charts statistics={data} />
-        </>
-      )}
-      {hasBelow && (
-        <>
-          <WeakSpots statistics={below} onPlay={play} onTune={tune} />
-          <TendencyMap statistics={below} onPlay={play} onTune={tune} />
+          <BelowFold>
+            <WeakSpots statistics={data} onPlay={play} onTune={tune} />
+            <TendencyMap statistics={data} onPlay={play} onTune={tune} />
+          </BelowFold>
           <Section title={t('progress.history')} />
         </>
       )}

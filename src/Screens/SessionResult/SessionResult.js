@@ -1,7 +1,7 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import BelowFold from '../../Components/BelowFold';
 import Button from '../../Components/Button';
 import LoadingState from '../../Components/LoadingState';
 import Notice from '../../Components/Notice';
@@ -30,8 +30,6 @@ export default function SessionResult({ navigation, route }) {
   usePreparedRepeat(review.data?.result.exercise);
   const save = useSaveResult();
   const isSaved = Boolean(route.params.sessionId) || save.isSuccess;
-  // What lies below the first screenful is drawn after it.
-  const isRestShown = useDeferredValue(Boolean(review.data));
 
   function play(exercise) {
     navigation.replace('Session', { exercise });
@@ -88,15 +86,17 @@ export default function SessionResult({ navigation, route }) {
           onTune={() => navigation.popTo('Tabs', { screen: 'TunerTab' })}
         />
       )}
-      {hasNotes && isRestShown && (
-        <>
-          <NoteByNote result={result} />
-          <Trend result={result} earlier={trend} />
-        </>
-      )}
-      {isSaved && isRestShown && (
-        <DeleteSession id={result.id} onDeleted={() => navigation.goBack()} />
-      )}
+      <BelowFold>
+        {hasNotes && (
+          <>
+            <NoteByNote result={result} />
+            <Trend result={result} earlier={trend} />
+          </>
+        )}
+        {isSaved && (
+          <DeleteSession id={result.id} onDeleted={() => navigation.goBack()} />
+        )}
+      </BelowFold>
     </Page>
   );
 }

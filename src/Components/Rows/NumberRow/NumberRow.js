@@ -58,6 +58,7 @@ export default function NumberRow({
     return (
       <Button
         iconOnly
+        repeats
         kind="plain"
         style={styles.step}
         onPress={press}
