@@ -4,7 +4,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 
 import Toast from '../src/Components/Toast';
-import { fakeDatabase, fakeStore } from '../src/Device/testing/fakeDevice';
+import { fakeDatabase, fakeBilling } from '../src/Device/testing/fakeDevice';
 import { firstSettings } from '../src/Model/Settings/settings';
 import { launch } from '../src/State/launch';
 import StateProvider from '../src/State/StateProvider';
@@ -26,7 +26,7 @@ export async function installPlayer({ settings, isPro = false } = {}) {
     ...settings,
   });
   if (isPro) {
-    fakeStore.set({ isPro });
+    fakeBilling.set({ isPro });
   }
   return repository;
 }

@@ -11,7 +11,7 @@ function captured(text, pattern) {
 
 // An old-style module has no spec, so a misspelt name shows only at run time.
 function checkNames() {
-  const script = readText('src/Device/Store/createNativeStore.js');
+  const script = readText('src/Device/InAppBilling/createNativeBilling.js');
   const swift = readText(IOS, 'StoreBilling.swift');
   const kotlin = readText(ANDROID, 'StoreBillingModule.kt');
 

@@ -10,8 +10,8 @@ const HERMESC = {
   win32: 'win64-bin/hermesc.exe',
 }[process.platform];
 
-const STAND_IN = 'src/Device/Store/createStandIn.js';
-const NATIVE_STORE = 'src/Device/Store/createNativeStore.js';
+const STAND_IN = 'src/Device/InAppBilling/createStandIn.js';
+const NATIVE_BILLING = 'src/Device/InAppBilling/createNativeBilling.js';
 const NOT_FOR_PHONES =
   /\/src\/.*(\/testing\/|__mocks__|\.(web|node|test)\.js$)/;
 
@@ -23,7 +23,7 @@ function checkBundle(platform) {
   // Were the stand-in renamed, its absence would prove nothing.
   statSync(inProject(STAND_IN));
   assert.ok(!has(STAND_IN), 'The billing stand-in is in the bundle');
-  assert.ok(has(NATIVE_STORE), 'The native store is not in the bundle');
+  assert.ok(has(NATIVE_BILLING), 'The native store is not in the bundle');
   assert.deepEqual(
     sources.filter((path) =>
       NOT_FOR_PHONES.test(path.split('node_modules')[0]),

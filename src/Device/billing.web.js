@@ -1,5 +1,5 @@
-import { createBilling } from './Store/createBilling';
-import { createStandIn } from './Store/createStandIn';
+import { createBilling } from './InAppBilling/createBilling';
+import { createStandIn } from './InAppBilling/createStandIn';
 
 /** See billing.js. A browser has no store. */
 export const isStandIn = true;

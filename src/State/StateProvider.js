@@ -4,7 +4,7 @@ import { RecoilRoot } from 'recoil';
 
 import i18next from '../Translations';
 import { entitlementState } from './Pro/entitlement';
-import { useFollowStore } from './Pro/useFollowStore';
+import { useFollowBilling } from './Pro/useFollowBilling';
 import { RepositoryContext } from './repository';
 import { settingsState, useSetting } from './settings';
 
@@ -17,7 +17,7 @@ const LOCAL_DATA = {
 
 /** Renders nothing, so that what it follows doesn't render the app again. */
 function Followers() {
-  useFollowStore();
+  useFollowBilling();
   const language = useSetting('language');
   useEffect(
     function followLanguage() {

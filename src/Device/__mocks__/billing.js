@@ -1,5 +1,5 @@
-import { createBilling } from '../Store/createBilling';
-import { fakeStore } from '../testing/fakeDevice';
+import { createBilling } from '../InAppBilling/createBilling';
+import { fakeBilling } from '../testing/fakeDevice';
 
 export const isStandIn = true;
 
@@ -9,4 +9,4 @@ export const {
   restore,
   getEntitlement,
   onEntitlementChange,
-} = createBilling(fakeStore);
+} = createBilling(fakeBilling);

@@ -1,5 +1,5 @@
 // The controls of the fakes that src/Device/__mocks__ puts in the app's hands.
-import { createStandIn } from '../Store/createStandIn';
+import { createStandIn } from '../InAppBilling/createStandIn';
 import { fakeDatabase } from './fakeDatabase';
 import { fakeFiles } from './fakeFiles';
 import { fakeMicrophone } from './fakeMicrophone';
@@ -7,7 +7,7 @@ import { fakePermissions } from './fakePermissions';
 import { fakeSpeaker } from './fakeSpeaker';
 import { fakeSystem } from './fakeSystem';
 
-export const fakeStore = createStandIn();
+export const fakeBilling = createStandIn();
 
 export {
   fakeDatabase,
@@ -26,7 +26,7 @@ export function resetDevice() {
     fakeMicrophone,
     fakePermissions,
     fakeSpeaker,
-    fakeStore,
+    fakeBilling,
     fakeSystem,
   ].forEach((fake) => fake.reset());
 }

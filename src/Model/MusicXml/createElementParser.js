@@ -10,7 +10,7 @@ const OPTIONS = {
   parseTagValue: false,
   // Also turns on numeric references such as &#233;.
   htmlEntities: true,
-  // For each slice, so that entities can't even double a file.
+  // The limit is per 4 KB slice, so entities add at most half to a file.
   processEntities: { maxExpandedLength: 2048 },
   // Spares the parser a path string for every tag.
   jPath: false,

@@ -7,7 +7,7 @@ import { refusal } from './refusal.js';
 
 // MusicXML itself nests about ten deep.
 const MAX_DEPTH = 64;
-// These two bound what one call of the parser is given.
+// These limit the length of the XML that one call of the parser gets.
 const MAX_TEXT_CHARS = 1024;
 const MAX_ELEMENT_CHARS = 16 * 1024;
 

@@ -3,7 +3,7 @@ const WORK_MS = 12;
 
 /**
  * Keeps long work from blocking the screen. Await the returned function
- * between short steps: it gives way to the event loop when a turn is used up,
+ * between short steps: it yields to the event loop after WORK_MS of work,
  * and throws an error with `isCancelled` once the signal is aborted.
  * @param {{aborted: boolean}} [signal]
  */

@@ -42,7 +42,7 @@ function isTempo(bpm) {
 /**
  * The tempo that a <direction> or a <sound> sets, in quarter notes a minute.
  * @returns {{bpm: number, isMark: boolean} | null} `isMark` says that it comes
- *   from a printed metronome mark, which gives way to a <sound>.
+ *   from a printed metronome mark, which a <sound> overrides.
  */
 export function readTempo(element) {
   const sound = 'sound' in element ? element : fieldsOf(element).sound;

@@ -30,7 +30,7 @@ function isPlain(quarters) {
   return ticksOf(quarters) % ticksOf(1 / 32) === 0;
 }
 
-/** A silence. Where it borders on a tuplet, its share of that is cut off. */
+/** The rests of a silence. Any part inside a tuplet is a rest of its own. */
 function restsBetween(from, to, before, after) {
   if (to - from < ROUNDING) {
     return [];

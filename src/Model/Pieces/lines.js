@@ -73,7 +73,7 @@ function repeatsNotation(line, index, all) {
   );
 }
 
-/** The staves that have notes, each music once: {part, staff, pitchCounts}. */
+/** The staves with notes, less repeated tablature: {part, staff, pitchCounts}. */
 export function linesOf(piece) {
   return piece.parts
     .flatMap(stavesOf)

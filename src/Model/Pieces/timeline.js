@@ -52,7 +52,7 @@ export function sharedBars({ parts }) {
   });
 }
 
-/** The tempo changes of all parts in order, one at any point: {bar, at, bpm}. */
+/** The tempo changes of all parts in order, no two at once: {bar, at, bpm}. */
 export function tempoChanges({ parts }) {
   const apart = (a, b) => a.bar - b.bar || ticksOf(a.at) - ticksOf(b.at);
   return parts

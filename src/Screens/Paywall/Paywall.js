@@ -8,7 +8,7 @@ import Page from '../../Components/Page';
 import Rows from '../../Components/Rows';
 import Spinner from '../../Components/Spinner';
 import { isStandIn } from '../../Device/billing';
-import { useIsPro, useProducts, useStore } from '../../State/Pro';
+import { useIsPro, useProducts, useBilling } from '../../State/Pro';
 
 const BENEFITS = [
   { name: 'import', icon: 'document-attach-outline' },
@@ -20,7 +20,7 @@ const BENEFITS = [
 export default function Paywall({ navigation }) {
   const { t } = useTranslation();
   const products = useProducts();
-  const { waitingFor, buy, restore } = useStore();
+  const { waitingFor, buy, restore } = useBilling();
   const isPro = useIsPro();
   const isFocused = useIsFocused();
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { installPlayer, tap } from '../../../jest/render';
 import { launchApp, restartApp } from '../../../jest/renderApp';
-import { fakeStore, fakeSystem } from '../../Device/testing/fakeDevice';
+import { fakeBilling, fakeSystem } from '../../Device/testing/fakeDevice';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const NOW = Date.UTC(2027, 0, 6);
@@ -45,7 +45,7 @@ test('buying returns to where the player came from, with PRO kept', async () => 
   expect(screen.queryByText('Practise your own music')).toBeNull();
   expect(screen.getByText('PRO is active')).toBeOnTheScreen();
 
-  fakeStore.set({ isDown: true });
+  fakeBilling.set({ isDown: true });
   await restartApp();
   await tap('Settings');
   expect(screen.getByText('PRO is active')).toBeOnTheScreen();
@@ -53,7 +53,7 @@ test('buying returns to where the player came from, with PRO kept', async () => 
 
 test('a slow store shows a spinner, then a toast after 15 s', async () => {
   await openPaywall();
-  fakeStore.set({ delayMs: 60000 });
+  fakeBilling.set({ delayMs: 60000 });
   fireEvent.press(await screen.findByRole('button', { name: MONTHLY }));
   await pass(12000);
   expect(screen.getByRole('button', { name: MONTHLY })).toBeBusy();
@@ -64,7 +64,7 @@ test('a slow store shows a spinner, then a toast after 15 s', async () => {
 
 test('a minute on the payment sheet is no timeout', async () => {
   await openPaywall();
-  fakeStore.set({ sheetMs: 60000 });
+  fakeBilling.set({ sheetMs: 60000 });
   await tap(MONTHLY);
   await pass(60000);
   expect(screen.getByRole('alert')).toHaveTextContent(/Thank you/);
@@ -72,7 +72,7 @@ test('a minute on the payment sheet is no timeout', async () => {
 
 test('cancelling is no error', async () => {
   await openPaywall();
-  fakeStore.set({ outcome: 'cancelled' });
+  fakeBilling.set({ outcome: 'cancelled' });
   await tap(MONTHLY);
   expect(screen.queryByRole('alert')).toBeNull();
   expect(screen.getByRole('button', { name: MONTHLY })).toBeEnabled();
@@ -80,21 +80,21 @@ test('cancelling is no error', async () => {
 
 test('a pending purchase counts when it is approved', async () => {
   await openPaywall();
-  fakeStore.set({ outcome: 'pending' });
+  fakeBilling.set({ outcome: 'pending' });
   await tap(MONTHLY);
   expect(screen.getByRole('alert')).toHaveTextContent(/waiting for approval/);
 
-  act(() => fakeStore.announce({ isPro: true }));
+  act(() => fakeBilling.announce({ isPro: true }));
   await pass(1000);
   expect((await repository.loadEntitlement()).isPro).toBe(true);
   expect(screen.getByText('PRO is active')).toBeOnTheScreen();
 });
 
 test('products that fail to load can be loaded again', async () => {
-  fakeStore.set({ isDown: true });
+  fakeBilling.set({ isDown: true });
   await openPaywall();
   expect(await screen.findByRole('alert')).toHaveTextContent(/not be reached/);
-  fakeStore.set({ isDown: false });
+  fakeBilling.set({ isDown: false });
   await tap('Load the subscriptions again');
   expect(await screen.findByRole('button', { name: MONTHLY })).toBeEnabled();
 });
@@ -103,17 +103,17 @@ test('restoring finds a purchase, or says that there is none', async () => {
   await openSettings();
   await tap('Restore purchases');
   expect(screen.getByRole('alert')).toHaveTextContent(/no subscription/);
-  fakeStore.set({ isPro: true });
+  fakeBilling.set({ isPro: true });
   await tap('Restore purchases');
   expect(screen.getByText('PRO is active')).toBeOnTheScreen();
 });
 
 test('without the store, PRO lasts until 7 days past its expiry', async () => {
   const expiresAt = NOW + DAY_MS;
-  fakeStore.set({ isPro: true, expiresAt });
+  fakeBilling.set({ isPro: true, expiresAt });
   await openSettings();
   const { lastCheckedAt } = await repository.loadEntitlement();
-  fakeStore.set({ isDown: true });
+  fakeBilling.set({ isDown: true });
 
   await comeBackAt(expiresAt + 7 * DAY_MS - 60000);
   await tap('Restore purchases');
@@ -128,7 +128,7 @@ test('without the store, PRO lasts until 7 days past its expiry', async () => {
 });
 
 test('a store that answers ends an expired PRO at once', async () => {
-  fakeStore.set({ isPro: true, expiresAt: NOW + DAY_MS });
+  fakeBilling.set({ isPro: true, expiresAt: NOW + DAY_MS });
   await openSettings();
   await comeBackAt(NOW + 2 * DAY_MS);
   expect(screen.getByText('Free')).toBeOnTheScreen();

@@ -19,7 +19,7 @@ export function useAcceptAnswer() {
     function acceptAnswer(answer) {
       const entitlement = entitlementFrom(answer, Date.now());
       setEntitlement(entitlement);
-      // The store keeps the original, and every launch asks it again.
+      // A failed save does no harm: every launch asks the store again.
       repository.saveEntitlement(entitlement).catch(() => {});
     },
     [repository, setEntitlement],

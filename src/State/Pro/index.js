@@ -1,2 +1,2 @@
 export { useIsPro } from './entitlement';
-export { useProducts, useStore } from './useStore';
+export { useProducts, useBilling } from './useBilling';

@@ -13,7 +13,7 @@ export default function Neck({ view, rows, melody }) {
   const { instrument, position } = view;
   const { current } = melody;
 
-  // One handler for good, so that a tap redraws two spots and not sixty.
+  // A handler that never changes, so that a tap redraws two spots, not sixty.
   const tap = useRef(melody.tap);
   const onTap = useCallback((spot) => tap.current(spot), []);
 

@@ -10,7 +10,7 @@ import {
   spellInKey,
 } from '../../../Model/Music/scales';
 
-// A bassist's hand spans three semitones; the rows around it give it a place.
+// A bassist's hand spans only three rows, too few to see where on the neck it is.
 const MIN_ROWS = 7;
 
 /**
@@ -40,7 +40,7 @@ export function describeSpot(spot, { instrument, position, scale }) {
   const places = spellings
     .flatMap((spelling) => placesInPosition(instrument, spelling, position))
     .filter((each) => each.string === string);
-  // A violinist's finger goes by the letter, so take the easier name's.
+  // G♯ and A♭ take different fingers on a violin: prefer the one without a stretch.
   const place =
     places.find(({ stretch, respelled }) => !stretch && !respelled) ??
     places[0];

@@ -30,7 +30,7 @@ export function useKeepInView(target) {
     }
   }
 
-  // Also after a tap that leaves the highlight where it is, out of sight.
+  // On every render, since the player may have scrolled the row out of view.
   useEffect(function followTarget() {
     reveal();
   });

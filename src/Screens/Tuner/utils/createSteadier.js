@@ -3,8 +3,8 @@ import { spellMidi } from '../../../Model/Music/spelling';
 
 // Long enough to average a bow's wobble, short enough to follow a turning peg.
 const WINDOW_MS = 400;
-// In semitones. A reading this far from the average is another note, or a slip
-// of the detector; it is believed if the next ones are as far.
+// In semitones. A reading this far from the average is ignored as a detector
+// error, unless several in a row are: then it is a new note.
 const JUMP = 0.6;
 const JUMPS_TO_BELIEVE = 3;
 

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Rows from '../../../../Components/Rows';
-import { useIsPro, useStore } from '../../../../State/Pro';
+import { useIsPro, useBilling } from '../../../../State/Pro';
 
 /** Whether the player has PRO, and the ways to get it. */
 export default function SubscriptionRows() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isPro = useIsPro();
-  const { waitingFor, restore } = useStore();
+  const { waitingFor, restore } = useBilling();
   return (
     <Rows
       title={t('pro.subscription')}

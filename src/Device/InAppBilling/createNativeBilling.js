@@ -1,7 +1,7 @@
 import { NativeEventEmitter, NativeModules } from 'react-native';
 
 /** The app's own StoreBilling module: StoreKit 2, or Google Play Billing. */
-export function createNativeStore() {
+export function createNativeBilling() {
   const { StoreBilling } = NativeModules;
   const events = new NativeEventEmitter(StoreBilling);
   return {

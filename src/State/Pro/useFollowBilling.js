@@ -10,12 +10,12 @@ import { entitlementState, useAcceptAnswer } from './entitlement';
  * the app, and when a purchase completes late. Nobody asked for these checks
  * and the app is often offline, so their failures show nothing.
  */
-export function useFollowStore() {
+export function useFollowBilling() {
   const acceptAnswer = useAcceptAnswer();
   const setEntitlement = useSetRecoilState(entitlementState);
 
   useEffect(
-    function followStore() {
+    function followBilling() {
       // A copy makes mounted screens see that the days of grace have run out.
       function reconsider() {
         setEntitlement((kept) => kept && { ...kept });

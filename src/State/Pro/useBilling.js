@@ -19,7 +19,7 @@ export function useProducts() {
   const products = useQuery({
     queryKey: ['products'],
     queryFn: getProducts,
-    // Prices are the store's to change.
+    // Not cached, since the store may change its prices.
     gcTime: 0,
   });
   const { error } = products;
@@ -38,7 +38,7 @@ export function useProducts() {
  * Buying and restoring, one at a time, each ending in a toast.
  * `waitingFor` is the product id or 'restore' while the store works.
  */
-export function useStore() {
+export function useBilling() {
   const { t } = useTranslation();
   const toast = useToast();
   const acceptAnswer = useAcceptAnswer();

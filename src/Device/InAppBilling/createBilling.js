@@ -15,7 +15,7 @@ function expiryOf({ productId, expiresAt }) {
   // Google Play says that a subscription is paid up, but not until when. It
   // cannot run for more than one period from now without renewing.
   const latest = expiresAt ?? Date.now() + findProduct(productId).longestMs;
-  // The App Store lists one past its date while it retries the payment.
+  // The App Store still lists an expired one while it retries the payment.
   return Math.max(latest, Date.now());
 }
 
@@ -56,8 +56,8 @@ export function createBilling(store) {
     return products;
   }
 
-  // A closing payment sheet brings the app to the front, which starts a check
-  // of its own. If that answers last, it must not take PRO away again.
+  // Checks can overlap, as the app also checks when a payment sheet closes.
+  // The one asked last counts, so that a slow, older answer can't remove PRO.
   async function getEntitlement() {
     const turn = ++askedCount;
     const purchases = await inTime(store.getPurchases());
@@ -68,7 +68,7 @@ export function createBilling(store) {
   }
 
   async function purchase(productId) {
-    // A slow store times out here, before there is a sheet to pay on.
+    // Finds out that the store is slow before its payment sheet opens.
     await getProducts();
     await store.purchase(productId);
     const entitlement = await getEntitlement();
