@@ -1,7 +1,7 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { planExercise } from '../../Model/Exercises/planExercise';
+import { usePlan } from '../../State/Session/usePlan';
 import Page from '../Page';
 import Rows from '../Rows';
 import StartButton from '../StartButton';
@@ -22,8 +22,7 @@ export default function ExerciseSetup({ exercise, options, choose, groupsOf }) {
   const { t, i18n } = useTranslation();
 
   // The form answers a tap first; planning and engraving follow.
-  const previewed = useDeferredValue(exercise);
-  const plan = useMemo(() => planExercise(previewed), [previewed]);
+  const { plan } = usePlan(useDeferredValue(exercise));
 
   const groupCount = useGroupCount();
 

@@ -2,8 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSetting } from '../../State/settings';
-import { prepareBacking } from '../../State/Sound/backingCache';
+import { usePreparedBacking } from '../../State/Sound/usePreparedBacking';
 import Button from '../Button';
 
 /**
@@ -15,17 +14,13 @@ import Button from '../Button';
 export default function StartButton({ exercise, plan }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const referenceHz = useSetting('referenceHz');
   const hasStarted = useRef(false);
 
+  usePreparedBacking(plan);
   useFocusEffect(
-    useCallback(
-      function prepareSound() {
-        hasStarted.current = false;
-        return prepareBacking(plan, referenceHz);
-      },
-      [plan, referenceHz],
-    ),
+    useCallback(() => {
+      hasStarted.current = false;
+    }, []),
   );
 
   function start() {

@@ -1,21 +1,20 @@
 import { hzToMidi } from '../Music/frequency.js';
 
-// What is left of the accompaniment has less than this share of the power
-// that was taken out. On the player's own note, which it avoids, it has less.
+// A reading needs this share of the power that the notches removed. The
+// accompaniment avoids the note that is due, so a reading of it needs less.
 const LEFT_OVER = 0.7;
 const LEFT_OVER_ON_TARGET = 0.3;
 const ON_TARGET_SEMITONES = 0.55;
 const TARGET_LINGERS_MS = 80;
 
-// A clipping speaker can make the player's note out of two others, but hardly
-// this clearly. Such a reading may be far softer, as may one that carries on
-// the last: a plucked note fades while the accompaniment does not.
+// A reading of the due note needs still less if it is clearer than a speaker's
+// distortion can be, or continues the last reading, as a fading pluck does.
 const LEFT_OVER_WHEN_SURE = 0.05;
 const SURE_CLARITY = 0.988;
 const CARRIES_ON_MS = 70;
 const CARRIES_ON_SEMITONES = 0.35;
 
-// The power taken out is held as a room would hold it, with an RT60 of 0.75 s.
+// The removed power decays no faster than a room with an RT60 of 0.75 s.
 const FALL_DB_PER_MS = 0.08;
 const SMOOTHING_MS = 20;
 

@@ -2,11 +2,12 @@ import { hzToMidi } from '../Music/frequency.js';
 
 // The accompaniment alone leaves less than this share of its power behind.
 const MOST_KEPT = 0.25;
-// A player who strays into it has nearly all their power in one note name.
+// More than this in one pitch class is one note, which could be the player's.
 const MOST_IN_ONE_NAME = 0.8;
 const NAMES = 12;
-// Longer than one note rings under the next. Evidence fades at this rate.
+// Longer than a played note rings on under the next.
 const NEEDED_MS = 400;
+// Evidence is lost at this share of the rate at which it is gained.
 const FORGETTING = 0.1;
 
 /**

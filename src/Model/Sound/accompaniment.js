@@ -15,7 +15,7 @@ const HIGHEST_MIDI = 107;
 // The player's strongest harmonics are kept free, in semitones above the note.
 const KEPT_FREE = [0, 12, 19];
 
-// From early enough for a room to die away, until a player who lags is done.
+// Free from early enough for the room's echo to fade, until a late player ends.
 export const FREE_BEFORE_MS = 200;
 const FREE_AFTER_MS = 60;
 const SHORTEST_MS = 80;

@@ -65,7 +65,7 @@ export function clickWav({ sampleRate, startMs = 0, durationMs, listClicks }) {
         }
         add(encoded.get(click));
         if (isNew) {
-          // Rendering is the slow step, so no part does it twice.
+          // Rendering a click is slow, so each part holds at most one new click.
           yield takePart();
         }
       }

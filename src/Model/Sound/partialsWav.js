@@ -7,7 +7,7 @@ import { encodeSamples, samplesIn, wavOf } from './wav.js';
  * @typedef {{hz, gain, onsetMs, durationMs, phase?}} Partial
  */
 
-/** Carries the click's band and every note; each doubling doubles the wait. */
+/** Just enough for the click's band and every note, and so quick to render. */
 export const SAMPLE_RATE = 12000;
 
 const BLOCK_MS = 400;

@@ -5,7 +5,7 @@ export const CENTRE_HZ = (SESSION_BAND.lowHz + SESSION_BAND.highHz) / 2;
 // A little over the band's width, in complex samples a second.
 const WANTED_RATE = 3150;
 
-// Five seconds, for a match that has to wait for the first position.
+// Five seconds of samples: the search can't begin before the first positions.
 const KEPT = 16384;
 
 /**

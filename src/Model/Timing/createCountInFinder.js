@@ -4,7 +4,7 @@ import { matchClick, WINDOW } from './matchClick.js';
 // The search runs from this long before the polled start, which can be late.
 const EARLIEST_MS = 90;
 
-// One step of the matching is done for each this much sound.
+// The search advances by one step for every 20 ms of sound.
 const STEP_MS = 20;
 
 // The evidence of several clicks must add up at one lag. One click's share is

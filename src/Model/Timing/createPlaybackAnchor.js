@@ -4,14 +4,14 @@ const POLLS_KEPT = 50;
 // The first few polls can be far out, while chunks are still arriving unevenly.
 const POLLS_TO_TRUST = 5;
 
-// A position is always a little old when it arrives, so the smallest offsets
-// are the true ones. The very smallest may be a player's glitch.
+// Each poll gives an estimate of the start, which is too late by the poll's age.
+// So an early estimate is taken, but not the earliest, which may be a glitch.
 const QUANTILE = 0.2;
 
-// The promptest chunk is looked for among those of the last second or two.
+// The chunk that arrived soonest is looked for in the last one or two of these.
 const PROMPTEST_OF_MS = 1000;
 
-// A microphone that is further behind than this has stopped.
+// The most that the wall clock may add; beyond it the microphone has stalled.
 const MOST_BEHIND_MS = 400;
 
 /**
@@ -19,8 +19,8 @@ const MOST_BEHIND_MS = 400;
  * the player's position, and follows it as the two clocks drift apart.
  *
  * Chunks arrive late and in bursts, so the count of samples received lags the
- * microphone. The wall clock bridges that: the promptest recent chunk says how
- * far the microphone has really got.
+ * microphone. The wall clock bridges that: the recent chunk that arrived soonest
+ * says how far the microphone has really got.
  *
  * @param {() => number} clock Wall time in ms.
  */

@@ -8,7 +8,7 @@ import { createPlaybackAnchor } from './createPlaybackAnchor.js';
 /** How often the player's position should be reported. */
 export const POLL_MS = 100;
 
-// Longer chunks are cut up, so that what is learnt applies from where it is.
+// Longer chunks are split, so that the origin and the notches update promptly.
 const LONGEST_CHUNK = 1024;
 
 /** The nearest delay that Settings can hold. */
@@ -42,7 +42,7 @@ export function createTimedRun({
   const anchor = createPlaybackAnchor(clock);
   let samples = 0;
   let delayMs = storedDelayMs;
-  // Kept from when the count-in is found until the delay is final.
+  // Where in the stream the backing was heard to begin, until the delay is final.
   let heardStartMs = null;
   let originMs = null;
   const echo =
@@ -86,8 +86,9 @@ export function createTimedRun({
     }
   }
 
-  // While the anchor is still getting more exact, the heard start holds and
-  // the delay gives way. After that the delay holds, and the anchor drifts.
+  // The origin is the anchor plus the delay. Early polls still correct the
+  // anchor, so the delay is recomputed to keep the origin where the count-in
+  // was heard. Later the delay is fixed, and the anchor follows clock drift.
   function placeOrigin() {
     if (heardStartMs !== null) {
       delayMs = heardStartMs - anchor.startMs();

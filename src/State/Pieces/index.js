@@ -1,2 +1,1 @@
 export { deleteKeptFiles as deleteImportedFiles } from '../../Device/files';
-export { loadPiecePlan } from './loadPiece';

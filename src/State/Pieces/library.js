@@ -34,12 +34,13 @@ export function useBestScores(instrument) {
   });
 }
 
-/** A query for what `loadPiece` gives. */
+/** A query for what `loadPiece` gives. It is idle without an id. */
 export function usePiece(id) {
   const repository = useRepository();
   return useQuery({
     queryKey: [PIECES, 'piece', id],
     queryFn: () => loadPiece(repository, id),
+    enabled: Boolean(id),
     // A score is too large to compare or to keep around.
     structuralSharing: false,
     gcTime: 0,

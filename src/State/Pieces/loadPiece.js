@@ -1,6 +1,5 @@
 import { createPacer } from '../../Model/MusicXml/createPacer';
 import { unpackPiece } from '../../Model/Pieces/packPiece';
-import { planPiece } from '../../Model/Pieces/planPiece';
 import {
   isBundled,
   readBundledPiece,
@@ -30,24 +29,6 @@ export async function loadPiece(repository, id) {
     lastLoaded = { ...(await unpackPiece(chunks, createPacer())), id };
   }
   return { ...lastLoaded, source: entry.source, title: entry.title };
-}
-
-/**
- * The plan of a piece or orchestra exercise. Rejects with the `code`
- * 'pieceDeleted' or, for an import without PRO, 'pieceLocked'.
- */
-export async function loadPiecePlan(
-  repository,
-  exercise,
-  level,
-  { isPro = true } = {},
-) {
-  const piece = await loadPiece(repository, exercise.params.pieceId);
-  if (!piece || isLocked(piece, isPro)) {
-    const code = piece ? 'pieceLocked' : 'pieceDeleted';
-    throw Object.assign(new Error(code), { code });
-  }
-  return planPiece(piece, exercise, level);
 }
 
 /** Imports stay listed when PRO ends, but can't be opened. */

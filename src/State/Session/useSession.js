@@ -39,7 +39,7 @@ export function useSession(plan) {
   const session = useMemo(() => {
     const playhead = createPlayhead(position);
     const { exercise } = plan;
-    return createSession({
+    const created = createSession({
       plan,
       settings,
       recorder: createSessionRecorder({
@@ -49,7 +49,7 @@ export function useSession(plan) {
         settings,
       }),
       display: {
-        onState: setStored,
+        onState: (state) => setStored({ controls: created.controls, state }),
         onBeat: setBeat,
         onTime: playhead.follow,
         onReading: meter.show,
@@ -61,6 +61,7 @@ export function useSession(plan) {
       },
       onDelayMeasured: (audioDelayMs) => updateSettings({ audioDelayMs }),
     });
+    return created;
   }, [
     plan,
     settings,
@@ -81,7 +82,8 @@ export function useSession(plan) {
   );
 
   // The atom may still hold the session before this one.
-  const state = stored?.plan === plan ? stored : session.firstState;
+  const state =
+    stored?.controls === session.controls ? stored.state : session.firstState;
   return useMemo(
     () => ({ ...state, controls: session.controls, meter, position }),
     [state, session, meter, position],

@@ -1,48 +1,35 @@
 import { backingFor } from '../../Model/Sound/backingFor';
 import { SETTLE_MS, startLoading } from './startLoading';
 
-// A screen lets go of its backing just before the session takes it.
+// How long a backing outlives its screen, so that the session can take it.
 export const KEEP_MS = 3000;
 
-/** The one backing that has been rendered ahead: `{key, backing, loading}`. */
+/** The one backing that has been rendered ahead, with its plan. */
 let slot = null;
 let timer = null;
 let latestRequest = null;
-
-// Setup and Session each build their own plan, so the two are matched by what
-// can be heard of them.
-function keyOf(plan, options) {
-  const { beats, countInBars, durationMs, metronome, accompaniment } = plan;
-  const doubled = accompaniment.length > 0 ? plan.notes : [];
-  return JSON.stringify([
-    [options.fromMs, options.referenceHz, countInBars, durationMs, metronome],
-    beats,
-    [...accompaniment, ...doubled].map((n) => [
-      n.midi,
-      n.onsetMs,
-      n.durationMs,
-    ]),
-  ]);
-}
 
 function emptySlot() {
   slot?.loading.discard();
   slot = null;
 }
 
-function fillSlot(plan, options) {
+function fillSlot(plan, { fromMs, referenceHz }) {
   clearTimeout(timer);
-  const key = keyOf(plan, options);
-  if (slot?.key === key) {
+  if (
+    slot?.plan === plan &&
+    slot.backing.fromMs === fromMs &&
+    slot.referenceHz === referenceHz
+  ) {
     return;
   }
   emptySlot();
-  const backing = backingFor(plan, options);
-  const filled = { key, backing, loading: startLoading(backing.wav) };
-  slot = filled;
+  const backing = backingFor(plan, { fromMs, referenceHz });
+  const loading = startLoading(backing.wav);
+  slot = { plan, referenceHz, backing, loading };
   // A failure is only reported when the sound is taken, after a fresh try.
-  filled.loading.loaded.catch(() => {
-    if (slot === filled) {
+  loading.loaded.catch(() => {
+    if (slot?.loading === loading) {
       slot = null;
     }
   });
@@ -52,7 +39,8 @@ function fillSlot(plan, options) {
  * Renders a plan's backing ahead, in place of any other, so that its session
  * starts at once. It may be called on every change of a form.
  *
- * @param {Plan | null} plan Null, or a plan that waits, releases what is held.
+ * @param {?Plan} plan From `usePlan`. With none, or one that has no backing, the
+ *   held backing is released.
  * @param {number} [fromMs] Where a paused session will resume.
  * @returns {() => void} Releases it soon, unless it is taken or asked for again.
  */

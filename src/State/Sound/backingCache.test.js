@@ -4,6 +4,7 @@ import { KEEP_MS, prepareBacking, takeBacking } from './backingCache';
 import { SETTLE_MS } from './startLoading';
 
 const referenceHz = 440;
+const plan = quarterNotes();
 
 async function prepare(...args) {
   const letGo = prepareBacking(...args);
@@ -15,10 +16,10 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('a session takes the sound that its setup prepared, once', async () => {
-  await prepare(quarterNotes(), referenceHz);
+  await prepare(plan, referenceHz);
   const [prepared] = fakeSpeaker.loaded;
 
-  const { sound } = await takeBacking(quarterNotes(), { referenceHz });
+  const { sound } = await takeBacking(plan, { referenceHz });
   expect(fakeSpeaker.loaded).toHaveLength(1);
   expect(fakeSpeaker.loaded[0]).toBe(prepared);
 
@@ -34,13 +35,13 @@ test('only the latest choice is kept', async () => {
   expect(fakeSpeaker.loaded).toHaveLength(1);
   expect(fakeSpeaker.loaded[0].durationMs).toBeLessThan(5000);
 
-  await prepare({ ...quarterNotes(), pacing: 'waiting' }, referenceHz);
+  await prepare({ ...plan, pacing: 'waiting' }, referenceHz);
   expect(fakeSpeaker.loaded).toHaveLength(0);
 });
 
 test('is released soon after the last screen that wanted it lets go', async () => {
   const letGoOfOld = await prepare(quarterNotes({ bpm: 60 }), referenceHz);
-  const letGo = await prepare(quarterNotes(), referenceHz);
+  const letGo = await prepare(plan, referenceHz);
   letGoOfOld();
   await jest.advanceTimersByTimeAsync(KEEP_MS);
   letGo();
@@ -51,8 +52,8 @@ test('is released soon after the last screen that wanted it lets go', async () =
 });
 
 test('a backing for another start is rendered anew', async () => {
-  await prepare(quarterNotes(), referenceHz);
-  const { backing } = await takeBacking(quarterNotes(), {
+  await prepare(plan, referenceHz);
+  const { backing } = await takeBacking(plan, {
     fromMs: 1200,
     referenceHz,
   });
@@ -62,13 +63,11 @@ test('a backing for another start is rendered anew', async () => {
 
 test('a failure in setup is tried again, and one at the start is reported', async () => {
   fakeSpeaker.failure = new Error('disk full');
-  await prepare(quarterNotes(), referenceHz);
-  await expect(takeBacking(quarterNotes(), { referenceHz })).rejects.toThrow(
-    'disk full',
-  );
+  await prepare(plan, referenceHz);
+  await expect(takeBacking(plan, { referenceHz })).rejects.toThrow('disk full');
 
-  await prepare(quarterNotes(), referenceHz);
+  await prepare(plan, referenceHz);
   fakeSpeaker.failure = null;
-  await takeBacking(quarterNotes(), { referenceHz });
+  await takeBacking(plan, { referenceHz });
   expect(fakeSpeaker.loaded).toHaveLength(1);
 });

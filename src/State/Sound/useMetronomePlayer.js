@@ -9,7 +9,7 @@ const CHECK_EVERY_MS = 500;
 // One check may fall into the gap that Android leaves where it loops.
 const STILL_CHECKS_UNTIL_SILENCED = 2;
 
-/** On iOS a call stops a sound without a word. Returns the way to stop watching. */
+/** On iOS a call stops a sound with no event, so this polls. Returns `stop`. */
 function onSilenced(sound, listener) {
   let hasMoved = false;
   let stillChecks = 0;

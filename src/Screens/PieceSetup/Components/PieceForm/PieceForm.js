@@ -14,10 +14,10 @@ import { linesFor } from '../../../../Model/Pieces/lines';
 import {
   pieceExercise,
   pieceMinutes,
-  planPiece,
 } from '../../../../Model/Pieces/planPiece';
 import { sharedBars } from '../../../../Model/Pieces/timeline';
-import { useSettings } from '../../../../State/settings';
+import { usePlan } from '../../../../State/Session/usePlan';
+import { useSetting } from '../../../../State/settings';
 import { GUTTER } from '../../../../Theme';
 import { pieceRows } from '../../utils/pieceRows';
 
@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
 /** Chooses the part, bars and tempo of a piece, and starts it. */
 export default function PieceForm({ piece, type }) {
   const { t } = useTranslation();
-  const { instrument, level } = useSettings();
+  const instrument = useSetting('instrument');
   const [choices, setChoices] = useState({});
   const lines = useMemo(() => linesFor(piece, instrument), [piece, instrument]);
   const bars = useMemo(() => sharedBars(piece), [piece]);
@@ -42,15 +42,10 @@ export default function PieceForm({ piece, type }) {
 
   // The form answers a tap first; planning and engraving follow.
   const planned = useDeferredValue(exercise);
-  const plan = useMemo(
-    () =>
-      pieceMinutes(piece, planned.params) > MAX_MINUTES
-        ? null
-        : planPiece(piece, planned, level),
-    [piece, planned, level],
-  );
+  const isTooLong = pieceMinutes(piece, planned.params) > MAX_MINUTES;
+  const { plan, problem } = usePlan(isTooLong ? null : planned);
 
-  const isPlayable = plan?.notes.length > 0;
+  const isPlayable = !isTooLong && !problem;
   const unscored = plan?.unscored.length ?? 0;
   const isOrchestra = type === 'orchestra';
   const rows = pieceRows({
@@ -68,9 +63,9 @@ export default function PieceForm({ piece, type }) {
         <>
           {!isPlayable && (
             <Label role="alert" variant="caption" color="off">
-              {plan
-                ? t('pieces.nothingToScore')
-                : t('pieces.tooLong', { minutes: MAX_MINUTES })}
+              {isTooLong
+                ? t('pieces.tooLong', { minutes: MAX_MINUTES })
+                : t('pieces.nothingToScore')}
             </Label>
           )}
           <StartButton exercise={exercise} plan={isPlayable ? plan : null} />
