@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
-import TapShield from '../../../../Components/TapShield';
 import { useScreenShape } from '../../utils/useScreenShape';
 
 const styles = StyleSheet.create({
@@ -36,7 +35,6 @@ function Transport({ phase, controls }) {
         style={styles.main}
         onPress={isPaused ? controls.play : controls.pause}
       />
-      <TapShield key={isPaused} />
     </View>
   );
 }

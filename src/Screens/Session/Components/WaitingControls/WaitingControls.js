@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
-import TapShield from '../../../../Components/TapShield';
 import { TONE_MS } from '../../../../Model/Sound/toneWav';
 import { useTonePlayer } from '../../../../State/Sound/useTonePlayer';
 import { useScreenShape } from '../../utils/useScreenShape';
@@ -32,7 +31,7 @@ export default function WaitingControls({ session }) {
 
   async function hearTarget() {
     controls.deafen(TONE_MS + TONE_MARGIN_MS);
-    const lengthMs = await playMidi(plan.notes[targetIndex].midi);
+    const lengthMs = await playMidi(plan.notes[targetIndex].targetCents / 100);
     if (lengthMs !== null) {
       controls.deafen(lengthMs + TONE_MARGIN_MS);
     }
@@ -57,7 +56,6 @@ export default function WaitingControls({ session }) {
         onPress={controls.skip}
         {...shared}
       />
-      <TapShield key={targetIndex} />
     </View>
   );
 }
