@@ -12,6 +12,9 @@ function adviceFor({ pitch, level }, zone, t, format) {
   if (!pitch) {
     return null;
   }
+  if (pitch.advice) {
+    return pitch.advice;
+  }
   if (pitch.awaited) {
     return t('session.play', { note: format.note(pitch.awaited) });
   }
