@@ -33,12 +33,13 @@ const WRONG_RUN = 2;
  * @param {object[]} [options.unscored] Notes that are played but not judged.
  * @param {number[]} [options.clicksMs] In order, with those of the count-in.
  * @param {function(object)} options.onVerdict Called once a note, in order.
+ * @param {function} [options.onDone] Called once the last verdict is final.
  * @param {function(object): boolean} [options.isOwnSound] Asked about each
  *   Frame that has a pitch; true takes the pitch away.
  */
 export function createScorer(options) {
   const { notes, unscored = [], clicksMs = [] } = options;
-  const { onVerdict, isOwnSound } = options;
+  const { onVerdict, onDone, isOwnSound } = options;
   const targets = targetsOf(notes, unscored);
   const { push, trace, tones } = createListener(options, screen, onHeard);
   const mask = createClickMask(trace, clicksMs, targets[0]?.onsetMs);
@@ -123,6 +124,9 @@ export function createScorer(options) {
       const verdict = judgeNext();
       if (isScored) {
         onVerdict(verdict);
+      }
+      if (next === targets.length) {
+        onDone?.();
       }
     }
     forgetOldTones();

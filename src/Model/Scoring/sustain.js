@@ -13,6 +13,7 @@ const FEWEST_FRAMES = 3;
 // A frame of clarity 0.8 weighs half as much as a perfect one.
 const UNCLARITY = 0.2;
 const NEEDLE_CENTS = 50;
+const CONTOUR_POINTS = 16;
 
 function withoutRelease(trace, frames, untilMs) {
   let heldDb = -Infinity;
@@ -27,14 +28,29 @@ function withoutRelease(trace, frames, untilMs) {
   return frames.slice(0, max(count, FEWEST_FRAMES));
 }
 
+/** The mean offsets from `cents` over equal shares of these frames. */
+function contourOf(trace, frames, cents) {
+  const length = min(CONTOUR_POINTS, frames.length);
+  const edge = (point) => round((point * frames.length) / length);
+  return Array.from({ length }, (_, point) => {
+    const share = frames.slice(edge(point), edge(point + 1));
+    const sum = share.reduce(
+      (total, n) => total + foldCents(trace.cents[slot(n)] - cents),
+      0,
+    );
+    return sum / share.length;
+  });
+}
+
 /**
  * A note's sustained centre: its mean pitch without attack and release, in the
  * octave that was heard the most.
  *
  * @param {object} note A tone, or several joined.
  * @param {number} [untilMs] Where the next note begins.
- * @returns {?{cents: number, firstPitchAtMs: number}} With the time at which
- *   the needle first showed it. Null if the trace no longer holds the note.
+ * @returns {?{cents: number, firstPitchAtMs: number, contour: number[]}} With
+ *   the time at which the needle first showed it, and how the pitch moved
+ *   around `cents`. Null if the trace no longer holds the note.
  */
 export function sustainOf(trace, note, untilMs = Infinity) {
   const frames = framesOf(trace, note);
@@ -62,5 +78,9 @@ export function sustainOf(trace, note, untilMs = Infinity) {
   const shown = frames.find(
     (n) => abs(trace.cents[slot(n)] - cents) <= NEEDLE_CENTS,
   );
-  return { cents, firstPitchAtMs: trace.timeOf(shown ?? note.last) };
+  return {
+    cents,
+    firstPitchAtMs: trace.timeOf(shown ?? note.last),
+    contour: contourOf(trace, held, cents),
+  };
 }
