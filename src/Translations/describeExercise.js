@@ -1,14 +1,28 @@
 import { FIRST_POSITION } from '../Model/Instruments/positions';
+import { isMinor } from '../Model/Music/keys';
 import { noteName } from '../Model/Music/noteNames';
+import { firstNoteOf } from '../Model/Music/patterns';
 import { spellInKey } from '../Model/Music/scales';
 import { midiOf } from '../Model/Music/spelling';
 import { keyName, positionName } from './musicWords';
 
+function scaleTitle({ key, mode, pattern = 'scale' }, t, language) {
+  if (pattern === 'scale') {
+    return keyName(key, mode, t, language);
+  }
+  // A chord is the same in every form of minor.
+  const isAnyMinor = pattern !== 'thirds' && isMinor(mode);
+  return t(`music.exercise.${pattern}`, {
+    key: keyName(key, isAnyMinor ? 'minor' : mode, t, language),
+    note: noteName(key, language),
+  });
+}
+
 function describeScale(params, t, language) {
-  const { key, mode, octaves, startOctave, direction, position } = params;
-  const note = noteName(key + startOctave, language);
+  const { octaves, direction, position } = params;
+  const note = noteName(firstNoteOf(params), language);
   return {
-    title: keyName(key, mode, t, language),
+    title: scaleTitle(params, t, language),
     facts: [
       t('music.exercise.octaves', { count: octaves, note }),
       direction === 'upDown' && t('music.exercise.upDown'),
@@ -69,10 +83,18 @@ const DESCRIBE = {
  */
 export function describeExercise({ type, params }, t, language) {
   const { title, facts } = DESCRIBE[type](params, t, language);
-  const { pacing, bpm } = params;
+  const { pacing, bpm, rhythm = 'even', tuning = 'equal' } = params;
   const pace =
     pacing === 'waiting'
       ? t('music.exercise.waiting')
       : `${Math.round(bpm)}\u00a0${t('common.units.bpm')}`;
-  return { title, detail: [...facts, pace].filter(Boolean).join(' · ') };
+  const detail = [
+    ...facts,
+    rhythm !== 'even' && t(`music.exercise.rhythms.${rhythm}`),
+    pace,
+    params.drone && t('music.exercise.drone'),
+    params.byEar && t('music.exercise.byEar'),
+    tuning !== 'equal' && t(`music.exercise.tunings.${tuning}`),
+  ];
+  return { title, detail: detail.filter(Boolean).join(' · ') };
 }

@@ -1,6 +1,7 @@
-import { scaleFrom } from '../Music/scales.js';
+import { mixedRhythm } from './mixedRhythm.js';
 import { randomMelody } from './randomMelody.js';
 import { randomSetup } from './randomSetup.js';
+import { scaleLine } from './scaleLine.js';
 import { scaleSetup } from './scaleSetup.js';
 
 /**
@@ -10,8 +11,37 @@ import { scaleSetup } from './scaleSetup.js';
  * @property {'scale'|'random'|'drill'|'piece'|'orchestra'} type
  * @property {string} instrument
  * @property {object} params Every kind has `pacing` ('timed' or 'waiting'),
- *   `bpm` and `metronome`. The rest are listed where the kind is made.
+ *   `bpm` and `metronome`, and may have `tuning`, `drone` and `byEar`. The rest
+ *   are listed where the kind is made.
  */
+
+/** The choices that came after 1.0, where they differ from what it played. */
+function variantOf({ pattern = 'scale', rhythm = 'even' }) {
+  return [pattern, rhythm].filter((name) => !['scale', 'even'].includes(name));
+}
+
+function scaleMaterial(params) {
+  const { key, startOctave, mode, octaves, direction, position } = params;
+  const shape = [key + startOctave, mode, octaves, direction, position];
+  return [...shape, ...variantOf(params)];
+}
+
+function randomMaterial(params) {
+  const { key, mode, low, high, count, level } = params;
+  const tonic = mode === 'chromatic' ? '' : key;
+  return [tonic, mode, low, high, count, level, ...variantOf(params)];
+}
+
+function randomLine(params) {
+  const melody = randomMelody(params);
+  return params.rhythm === 'mixed' ? mixedRhythm(melody, params) : melody;
+}
+
+function drillLine({ notes, places = [] }) {
+  return notes.map((note, index) =>
+    places[index] ? { spelling: note, place: places[index] } : note,
+  );
+}
 
 const PIECE = {
   isPiece: true,
@@ -22,7 +52,7 @@ const PIECE = {
 /**
  * - `filedUnder`: its type in the database and in Progress's filter.
  * - `setup`: settles a player's choices, and has the defaults.
- * - `line`: its notes, for barsOf. A piece's come from its file instead.
+ * - `line(params, instrument)`: its notes, for barsOf. A piece's come from its file instead.
  * - `material`: what, of its params, makes it another exercise.
  * - `isInKey`: its results count for the statistics of its key.
  * - `isRun`: fingered as scale books do, with their shifts even for a beginner.
@@ -31,27 +61,21 @@ const KINDS = {
   scale: {
     filedUnder: 'scale',
     setup: scaleSetup,
-    line: (params) =>
-      scaleFrom(params.key + params.startOctave, params).map((spelling) => ({
-        spelling,
-        duration: params.noteValue,
-      })),
-    material: ({ key, startOctave, mode, octaves, direction, position }) =>
-      [key + startOctave, mode].concat(octaves, direction, position),
+    line: scaleLine,
+    material: scaleMaterial,
     isInKey: true,
     isRun: true,
   },
   random: {
     filedUnder: 'random',
     setup: randomSetup,
-    line: randomMelody,
-    material: ({ key, mode, low, high, count, level }) =>
-      [mode === 'chromatic' ? '' : key, mode].concat(low, high, count, level),
+    line: randomLine,
+    material: randomMaterial,
     isInKey: true,
   },
   drill: {
     filedUnder: 'random',
-    line: ({ notes }) => notes,
+    line: drillLine,
     material: ({ focus }) => ['drill', ...[...focus].sort((a, b) => a - b)],
   },
   piece: { ...PIECE, filedUnder: 'piece' },

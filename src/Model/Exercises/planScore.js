@@ -1,5 +1,6 @@
 import { fingerLine } from '../Instruments/fingerLine.js';
-import { midiOf } from '../Music/spelling.js';
+import { targetPitches, tuningInEffect } from '../Instruments/targetPitch.js';
+import { midiOf, spellAs } from '../Music/spelling.js';
 import { isLongEnough } from './audibility.js';
 import { beatsOf, offBeatStart } from './beats.js';
 import { tempoMap } from './tempoMap.js';
@@ -22,6 +23,7 @@ import { tempoMap } from './tempoMap.js';
  * @property {boolean} [slurred] Under one slur with the previous event.
  * @property {boolean} [grace]
  * @property {{actual: number, normal: number}} [tuplet]
+ * @property {object} [place] A fingering that is fixed; see fingerLine.
  *
  * @typedef {object} Plan Everything that a session needs.
  * @property {import('./kinds.js').Exercise} exercise
@@ -30,6 +32,9 @@ import { tempoMap } from './tempoMap.js';
  * @property {PlannedNote[]} notes The scored ones.
  * @property {Sound[]} unscored
  * @property {Sound[]} accompaniment
+ * @property {?{midi: number, targetCents: number}} drone The tonic, at or
+ *   under the first note.
+ * @property {string} tuning The one in effect.
  * @property {object[]} beats See beatsOf.
  * @property {'timed'|'waiting'} pacing
  * @property {boolean} metronome
@@ -41,7 +46,8 @@ import { tempoMap } from './tempoMap.js';
  * @typedef {{midi: number, targetCents: number, onsetMs: number,
  *   durationMs: number}} Sound `targetCents` is its pitch: 6900 is the reference A.
  * @typedef {Sound & {index: number, spelling: string, start: number,
- *   string: number, finger: number, shifted: boolean}} PlannedNote
+ *   string: number, finger: number, position: number, shifted: boolean}}
+ *   PlannedNote On an open string, `position` is where the hand waits.
  */
 
 /**
@@ -104,10 +110,13 @@ function strokesOf(bars) {
 function addFingering(strokes, instrument, options) {
   const singles = strokes.filter(({ midis }) => midis.length === 1);
   const spellings = singles.map(({ events }) => events[0].pitches[0]);
-  fingerLine(instrument, spellings, options).forEach((place, index) => {
+  const places = singles.map(({ events }) => events[0].place);
+  const fingering = fingerLine(instrument, spellings, { ...options, places });
+  fingering.forEach((place, index) => {
     const event = singles[index].events[0];
     event.string = place?.string;
     event.finger = place?.finger;
+    event.position = place?.position;
     event.shifted = place?.shifted;
   });
 }
@@ -128,7 +137,7 @@ function timed(msAt, start, end) {
 }
 
 /** Sorts strokes into scored and unscored, and numbers the scored events. */
-function notesOf(strokes, msAt) {
+function notesOf(strokes, msAt, pitchOf) {
   const notes = [];
   const unscored = [];
   for (const stroke of strokes) {
@@ -136,27 +145,37 @@ function notesOf(strokes, msAt) {
     const { onsetMs, durationMs } = timed(msAt, start, end);
     if (canBeJudged(stroke, durationMs)) {
       const index = notes.length;
-      const { pitches, string, finger, shifted } = events[0];
+      const { pitches, string, finger, position, shifted } = events[0];
       events.forEach((event) => (event.noteIndex = index));
       notes.push({
         index,
         midi: midis[0],
-        targetCents: 100 * midis[0],
+        targetCents: pitchOf({ spelling: pitches[0], string, finger }),
         spelling: pitches[0],
         string,
         finger,
+        position,
         shifted,
         start,
         onsetMs,
         durationMs,
       });
     } else {
-      midis.forEach((midi) =>
-        unscored.push({ midi, targetCents: 100 * midi, onsetMs, durationMs }),
-      );
+      events[0].pitches.forEach((spelling, voice) => {
+        const targetCents = pitchOf({ ...events[0], spelling });
+        unscored.push({ midi: midis[voice], targetCents, onsetMs, durationMs });
+      });
     }
   }
   return { notes, unscored };
+}
+
+function droneFor({ drone, key }, [first], pitchOf) {
+  if (!drone || !key || !first) {
+    return null;
+  }
+  const midi = first.midi - ((first.midi - midiOf(`${key}0`)) % 12);
+  return { midi, targetCents: pitchOf({ spelling: spellAs(key, midi) }) };
 }
 
 function endOf(sounds) {
@@ -178,8 +197,8 @@ function endOf(sounds) {
  * @param {boolean} [options.isRun] See the table of kinds.
  * @param {number} [options.countInBars] By default one, or none when waiting.
  * @param {number|null} [options.sightBars]
- * @param {{midi: number, start: number, duration: number}[]}
- *   [options.accompaniment] In quarters.
+ * @param {{midi: number, spelling: string, start: number,
+ *   duration: number}[]} [options.accompaniment] In quarters.
  * @returns {Plan}
  */
 export function planScore(
@@ -195,10 +214,11 @@ export function planScore(
   const strokes = strokesOf(score.bars);
   const avoidShifts = score.level === 'beginner' && !isRun;
   addFingering(strokes, score.instrument, { position, avoidShifts });
-  const { notes, unscored } = notesOf(strokes, msAt);
-  const backing = accompaniment.map(({ midi, start, duration }) => ({
+  const pitchOf = targetPitches(score.instrument, exercise.params);
+  const { notes, unscored } = notesOf(strokes, msAt, pitchOf);
+  const backing = accompaniment.map(({ midi, spelling, start, duration }) => ({
     midi,
-    targetCents: 100 * midi,
+    targetCents: pitchOf({ spelling }),
     ...timed(msAt, start + lead, start + lead + duration),
   }));
 
@@ -220,5 +240,7 @@ export function planScore(
     unscored,
     beats: beatsOf(score.bars, msAt).filter(({ ms }) => ms < durationMs - 1),
     accompaniment: backing,
+    drone: droneFor(exercise.params, notes, pitchOf),
+    tuning: tuningInEffect(score.instrument, exercise.params),
   };
 }

@@ -3,11 +3,13 @@ import { LEVELS } from '../Instruments/levels.js';
 import { keyInMode, MODES } from '../Music/keys.js';
 import { notesOfKey } from '../Music/scales.js';
 import { midiOf } from '../Music/spelling.js';
+import { earChoices } from './earChoices.js';
 import { optionsWhere } from './options.js';
 import { usualRange } from './usualRange.js';
 
 /** Melodic minor is left out, as it only exists as a run up or down. */
 export const RANDOM_MODES = MODES.filter((mode) => mode !== 'melodicMinor');
+export const RANDOM_RHYTHMS = ['even', 'mixed'];
 export const NOTE_COUNT = { min: 8, max: 64, step: 1 };
 export const SEED = { min: 0, max: 999999, step: 1 };
 
@@ -25,6 +27,7 @@ function defaultChoices({ level, defaultBpm }) {
     key: 'C',
     mode: 'major',
     count: 16,
+    rhythm: 'even',
     seed: freshSeed(),
     bpm: defaultBpm,
     metronome: true,
@@ -37,7 +40,8 @@ function defaultChoices({ level, defaultBpm }) {
  * draws in to the nearest notes of the key, and widens if it holds fewer than
  * three of them.
  *
- * @param {{instrument: string, level: string, defaultBpm: number}} settings
+ * @param {{instrument: string, level: string, defaultBpm: number,
+ *   tuning?: string}} settings
  * @param {object} [choices] Any of a random-note exercise's parameters.
  * @returns {{exercise: object, options: object}} `options` has the notes on
  *   offer as `low` and `high`, each with its `spelling`.
@@ -71,8 +75,12 @@ export function randomSetup(settings, choices = {}) {
     low: notesWhere((midi) => midi <= midis[highIndex - gap]),
     high: notesWhere((midi) => midi >= midis[lowIndex + gap]),
   };
+  // Chromatic notes have no tonic to hold.
+  const drone = mode === 'chromatic' ? false : wanted.drone;
   const params = {
     ...wanted,
+    ...earChoices(settings, { ...wanted, key, drone }),
+    rhythm: wanted.pacing === 'waiting' ? 'even' : wanted.rhythm,
     key,
     level,
     low: midis[lowIndex],

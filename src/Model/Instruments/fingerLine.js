@@ -38,17 +38,35 @@ function withinOne(positions, anywhere) {
     .find((within) => within.every(({ length }) => length > 0));
 }
 
-function notesBySpelling(instrument, spellings, home, avoidShifts) {
+/** A note's placements, kept to a fixed place if it can be played there. */
+function placementsAt(instrument, spelling, place) {
+  const all = placementsOf(instrument, spelling);
+  const isAt = ({ string, finger, hand }) =>
+    string === (place.string ?? string) &&
+    finger === (place.finger ?? finger) &&
+    (finger === 0 || hand.position === (place.position ?? hand.position));
+  return place && all.some(isAt) ? all.filter(isAt) : all;
+}
+
+/** The search's note for each of a line's. Notes that are alike share one. */
+function notesOf(instrument, spellings, { places, home, avoidShifts }) {
   const effortOf = noteEffort(instrument, home);
-  const distinct = [...new Set(spellings)];
-  const anywhere = distinct.map((note) => placementsOf(instrument, note));
+  const idOf = new Map();
+  const anywhere = [];
+  const ids = spellings.map((spelling, index) => {
+    const place = places[index];
+    const name = place ? spelling + JSON.stringify(place) : spelling;
+    if (!idOf.has(name)) {
+      idOf.set(name, anywhere.length);
+      anywhere.push(placementsAt(instrument, spelling, place));
+    }
+    return idOf.get(name);
+  });
   const stayIn = avoidShifts ? [home, HALF_POSITION] : [];
-  return new Map(
-    (withinOne(stayIn, anywhere) ?? anywhere).map((placements, id) => [
-      distinct[id],
-      noteOf(id, placements, { instrument, effortOf }),
-    ]),
+  const notes = (withinOne(stayIn, anywhere) ?? anywhere).map(
+    (placements, id) => noteOf(id, placements, { instrument, effortOf }),
   );
+  return ids.map((id) => notes[id]);
 }
 
 function firstWays({ options }, index, position, { margin }) {
@@ -75,6 +93,8 @@ function firstWays({ options }, index, position, { margin }) {
  *   comfortable.
  * @param {boolean} [options.avoidShifts] If the position, or else half
  *   position, reaches every note, never leaves it, even for an easier shift.
+ * @param {?{string?: number, finger?: number, position?: number}[]}
+ *   [options.places] What is fixed for each note, if anything.
  * @returns {({string: number, finger: number, position: number,
  *   shifted: boolean}|null)[]} One entry a note; null for a note outside the
  *   instrument's range. `shifted` says that the hand moved to reach it.
@@ -82,10 +102,10 @@ function firstWays({ options }, index, position, { margin }) {
 export function fingerLine(
   instrument,
   spellings,
-  { position, avoidShifts } = {},
+  { position, avoidShifts, places = [] } = {},
 ) {
   const home = position ?? FIRST_POSITION;
-  const notes = notesBySpelling(instrument, spellings, home, avoidShifts);
+  const notes = notesOf(instrument, spellings, { places, home, avoidShifts });
   const search = {
     instrument,
     ...SEARCHES.find(({ upToNotes }) => spellings.length <= upToNotes),
@@ -93,7 +113,7 @@ export function fingerLine(
 
   let ways = null;
   for (let index = 0; index < spellings.length; index++) {
-    const note = notes.get(spellings[index]);
+    const note = notes[index];
     if (note.options.length > 0) {
       ways = ways
         ? extendWays(ways, note, index, search)

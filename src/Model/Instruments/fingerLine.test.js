@@ -68,3 +68,12 @@ test.each([
     repeats * (shiftsIn(scale) + 1),
   );
 });
+
+test('keeps to fixed places, unless a note cannot be played there', () => {
+  const line = ['A4', 'B4', 'C#5', 'B4'];
+  const inThird = { string: 1, finger: 3, position: 3 };
+  const places = [{ finger: 0 }, inThird, null, { string: 3 }];
+  expect(
+    fingerLine('violin', line, { places, avoidShifts: true }),
+  ).toMatchObject([{ string: 2, finger: 0 }, inThird, { finger: 4 }, inThird]);
+});

@@ -1,3 +1,4 @@
+import { spellAt } from '../MusicXml/lineOfFifths.js';
 import { barStarts, ticksOf } from './timeline.js';
 
 function takesTime(note) {
@@ -46,8 +47,8 @@ export function linkTies(notes, bars) {
  * What a part sounds like: grace notes left out and ties joined.
  * @param {{notes: object[], bars: object[]}} part
  * @param {number[]} [starts] Bar starts, if not the part's own.
- * @returns {{midi: number, start: number, duration: number}[]} In order of
- *   start, then pitch; in quarter notes.
+ * @returns {{midi: number, spelling: string, start: number,
+ *   duration: number}[]} In order of start, then pitch; in quarter notes.
  */
 export function soundingNotes({ notes, bars }, starts = barStarts(bars)) {
   const links = linkTies(notes, bars);
@@ -61,7 +62,8 @@ export function soundingNotes({ notes, bars }, starts = barStarts(bars)) {
       }
       const start = starts[note.bar] + note.at;
       const end = starts[last.bar] + last.at + last.duration;
-      return { midi: note.midi, start, duration: end - start };
+      const spelling = spellAt(note.midi, note.fifths);
+      return { midi: note.midi, spelling, start, duration: end - start };
     })
     .sort((a, b) => ticksOf(a.start) - ticksOf(b.start) || a.midi - b.midi);
 }

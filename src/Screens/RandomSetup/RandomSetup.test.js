@@ -35,6 +35,10 @@ test('every field reaches the exercise', async () => {
       bpm: 50,
       metronome: true,
       pacing: 'timed',
+      rhythm: 'even',
+      drone: false,
+      byEar: false,
+      tuning: 'equal',
     },
   });
 });

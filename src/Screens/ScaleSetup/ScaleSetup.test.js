@@ -57,6 +57,11 @@ test('every field reaches the exercise', async () => {
     noteValue: 0.5,
     metronome: false,
     level: 'beginner',
+    pattern: 'scale',
+    rhythm: 'even',
+    drone: false,
+    byEar: false,
+    tuning: 'equal',
   });
 });
 
