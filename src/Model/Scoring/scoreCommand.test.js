@@ -48,6 +48,20 @@ test('prints a line for each take, with every note, in any WAV format', () => {
   }
 });
 
+test('waits for each note, and presses Skip where it is told to', () => {
+  const waiting = JSON.stringify({
+    ...SETTINGS,
+    pacing: 'waiting',
+    notes: [{ midi: 60 }, { midi: 62, skipAtMs: 2200 }, { midi: 64 }],
+  });
+  const { stdout } = score(take('waiting', wavOf(), waiting));
+  expect(JSON.parse(stdout).notes).toMatchObject([
+    { verdict: 'inTune', skipped: false, onsetErrorMs: null },
+    { skipped: true },
+    { verdict: 'missed', skipped: false },
+  ]);
+});
+
 test('names each bad file and its fault, and still scores the others', () => {
   const wav = wavOf();
   const { status, stdout, stderr } = score(
@@ -56,6 +70,7 @@ test('names each bad file and its fault, and still scores the others', () => {
     take('cut', wav, '{"notes":'),
     take('harp', wav, exercise.replace('violin', 'harp')),
     take('empty', wav, JSON.stringify({ ...SETTINGS, notes: [{}] })),
+    take('slow', wav, JSON.stringify({ ...SETTINGS, notes, pacing: 'slow' })),
     take('good', wav, exercise),
   );
   expect(status).toBe(1);
@@ -67,6 +82,7 @@ test('names each bad file and its fault, and still scores the others', () => {
       /cut.json: .*JSON/,
       /harp.json: "instrument" must be one of/,
       /empty.json: note 0 needs/,
+      /slow.json: "pacing" must be one of timed, waiting/,
     ].map((pattern) => expect.stringMatching(pattern)),
   );
 });
