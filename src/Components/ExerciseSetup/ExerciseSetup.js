@@ -1,12 +1,11 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlan } from '../../State/Session/usePlan';
+import BelowFold from '../BelowFold';
 import Page from '../Page';
 import Rows from '../Rows';
 import StartButton from '../StartButton';
 import Preview from './Components/Preview';
-import { useGroupCount } from './utils/useGroupCount';
 
 /**
  * The frame of the scale and random-note setup screens: the exercise in
@@ -20,25 +19,19 @@ import { useGroupCount } from './utils/useGroupCount';
  */
 export default function ExerciseSetup({ exercise, options, choose, groupsOf }) {
   const { t, i18n } = useTranslation();
-
-  // The form answers a tap first; planning and engraving follow.
-  const { plan } = usePlan(useDeferredValue(exercise));
-
-  const groupCount = useGroupCount();
-
+  const { plan } = usePlan(exercise);
   const { instrument, params } = exercise;
   const { language } = i18n;
-  const groups =
-    groupCount > 0
-      ? groupsOf({ instrument, params, options, choose, t, language })
-      : [];
+  const form = { instrument, params, options, choose, t, language };
+  const [first, ...rest] = groupsOf(form).map((group) => (
+    <Rows key={group.title} {...group} />
+  ));
 
   return (
     <Page footer={<StartButton exercise={exercise} plan={plan} />}>
       <Preview plan={plan} />
-      {groups.slice(0, groupCount).map((group) => (
-        <Rows key={group.title} {...group} />
-      ))}
+      {first}
+      <BelowFold>{rest}</BelowFold>
     </Page>
   );
 }

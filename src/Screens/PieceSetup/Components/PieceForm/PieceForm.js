@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -40,10 +40,8 @@ export default function PieceForm({ piece, type }) {
     [piece, type, instrument, choices],
   );
 
-  // The form answers a tap first; planning and engraving follow.
-  const planned = useDeferredValue(exercise);
-  const isTooLong = pieceMinutes(piece, planned.params) > MAX_MINUTES;
-  const { plan, problem } = usePlan(isTooLong ? null : planned);
+  const isTooLong = pieceMinutes(piece, exercise.params) > MAX_MINUTES;
+  const { plan, problem } = usePlan(isTooLong ? null : exercise);
 
   const isPlayable = !isTooLong && !problem;
   const unscored = plan?.unscored.length ?? 0;
