@@ -11,7 +11,10 @@ const TRANSFORMED = [
   'standard-navigation',
 ];
 
+const STRICT_CONSOLE = '<rootDir>/jest/strictConsole.js';
+
 const common = {
+  setupFilesAfterEnv: [STRICT_CONSOLE],
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED.join('|')})/)`],
 };
 
@@ -36,7 +39,7 @@ module.exports = {
       ...reactNative,
       displayName: 'app',
       resolver: 'react-native-reanimated/jest/resolver',
-      setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
+      setupFilesAfterEnv: [STRICT_CONSOLE, '<rootDir>/jest/setup.js'],
       testMatch: [
         '<rootDir>/App.test.js',
         '<rootDir>/src/!(Model|Storage|Device)/**/*.test.js',

@@ -21,7 +21,7 @@ export async function testRepository() {
 export async function installPlayer({ settings, isPro = false } = {}) {
   const repository = await testRepository();
   await repository.saveSettings({
-    ...firstSettings('en'),
+    ...firstSettings('en', settings?.instrument),
     onboarded: true,
     ...settings,
   });
@@ -35,7 +35,7 @@ export async function installPlayer({ settings, isPro = false } = {}) {
 export async function settle() {
   // What the first wait renders starts timers and queries of its own.
   for (const ms of [10, 40]) {
-    await act(() => new Promise((resolve) => setTimeout(resolve, ms)));
+    await act(() => jest.advanceTimersByTimeAsync(ms));
   }
 }
 

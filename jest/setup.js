@@ -1,7 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { timeoutManager } from '@tanstack/react-query';
-
 import { resetDevice } from '../src/Device/testing/fakeDevice';
 import { prepareBacking } from '../src/State/Sound/backingCache';
 import '../src/Translations';
@@ -28,13 +26,7 @@ require('@shopify/flash-list/jestSetup');
 
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 20000 });
 
-// A query is dropped minutes after its last use, which Jest must not wait for.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, ms) => setTimeout(callback, ms).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, ms) => setInterval(callback, ms),
-  clearInterval: (timer) => clearInterval(timer),
-});
-
+// No test sleeps: `settle` and the library's `find` queries move the clock.
+beforeEach(() => jest.useFakeTimers());
 beforeEach(resetDevice);
 afterEach(() => prepareBacking(null));

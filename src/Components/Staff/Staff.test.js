@@ -37,9 +37,6 @@ function mountedBars() {
     .map(({ props }) => Number(props.testID.slice(4)));
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('Staff', () => {
   test('reads out its notes', async () => {
     render(<Staff score={planOf(1).score} />);

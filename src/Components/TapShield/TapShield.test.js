@@ -19,11 +19,9 @@ function Subject({ isAsking }) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   render(<Subject />);
   wait(300);
 });
-afterEach(() => jest.useRealTimers());
 
 test('a button covers the screen for a moment, and a stepper does not', () => {
   fireEvent.press(screen.getByText('More'));

@@ -104,6 +104,9 @@ test('a failed save is shown', async () => {
 test('a large import shows progress and can be cancelled', async () => {
   const { repository } = await open({ isPro: true });
   choose(longScore(MAX_FILE_BYTES));
+  // Reading takes time, which the test's clock would not show.
+  let now = Date.now();
+  jest.spyOn(Date, 'now').mockImplementation(() => (now += 5));
   fireEvent.press(screen.getByRole('button', { name: IMPORT }));
   await screen.findByRole('progressbar');
   fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));

@@ -12,9 +12,6 @@ async function prepare(...args) {
   return letGo;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('a session takes the sound that its setup prepared, once', async () => {
   await prepare(plan, referenceHz);
   const [prepared] = fakeSpeaker.loaded;
