@@ -4,6 +4,7 @@ import { billingChecks } from './phones/billingChecks.mjs';
 import { bundleChecks } from './phones/bundleChecks.mjs';
 import { iosChecks } from './phones/iosChecks.mjs';
 import { libraryChecks } from './phones/libraryChecks.mjs';
+import { listingChecks } from './phones/listingChecks.mjs';
 import { runChecks } from './phones/project.mjs';
 
 await runChecks({
@@ -11,5 +12,6 @@ await runChecks({
   ...iosChecks,
   ...androidChecks,
   ...billingChecks,
+  ...listingChecks,
   ...bundleChecks,
 });
