@@ -8,7 +8,7 @@ import { startPhone } from './testing/Native/startPhone';
 
 const NOW = Date.UTC(2027, 0, 6, 12);
 const TODAY = localDay(NOW);
-const FILTER = { instrument: 'violin', type: null, fromDay: TODAY - 7 };
+const FILTER = { profileId: 'violin', type: null, fromDay: TODAY - 7 };
 const PIECE = {
   id: '17',
   title: 'Air',
@@ -62,7 +62,12 @@ async function keepSettings(repository) {
   await repository.saveSettings(firstSettings('en'));
   await repository.saveEntitlement({ isPro: true, expiresAt: NOW });
   await repository.deletePracticeData();
-  return [await repository.loadSettings(), await repository.loadEntitlement()];
+  return [
+    await repository.listProfiles(),
+    await repository.playedProfiles(),
+    await repository.loadSettings(),
+    await repository.loadEntitlement(),
+  ];
 }
 
 // Newer releases of SQLite add fractions more exactly.

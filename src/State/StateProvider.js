@@ -5,6 +5,7 @@ import { RecoilRoot } from 'recoil';
 import i18next from '../Translations';
 import { entitlementState } from './Pro/entitlement';
 import { useFollowBilling } from './Pro/useFollowBilling';
+import { otherProfilesState } from './profiles';
 import { RepositoryContext } from './repository';
 import { settingsState, useSetting } from './settings';
 
@@ -34,6 +35,7 @@ function Followers() {
 export default function StateProvider({
   repository,
   settings,
+  otherProfiles,
   entitlement,
   children,
 }) {
@@ -43,6 +45,7 @@ export default function StateProvider({
 
   function initializeState({ set }) {
     set(settingsState, settings);
+    set(otherProfilesState, otherProfiles);
     set(entitlementState, entitlement);
   }
 

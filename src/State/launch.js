@@ -8,13 +8,15 @@ async function readStored(database, language) {
   const repository = await openRepository(database);
   // A full disk must not lock the player out. The next launch tries again.
   await repository.recoverSessions().catch(() => {});
-  const [settings, entitlement] = await Promise.all([
+  const [settings, profiles, entitlement] = await Promise.all([
     repository.loadSettings(),
+    repository.listProfiles(),
     repository.loadEntitlement(),
   ]);
   return {
     repository,
     settings: settings ?? firstSettings(language),
+    otherProfiles: profiles.slice(0, -1),
     entitlement,
   };
 }

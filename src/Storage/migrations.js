@@ -114,4 +114,29 @@ export const MIGRATIONS = [
       PRIMARY KEY (profile_id, type, spelling, string)
     ) WITHOUT ROWID`,
   ],
+  [
+    "ALTER TABLE instrument_profile ADD COLUMN name TEXT NOT NULL DEFAULT ''",
+    `CREATE TABLE setting (
+      owner TEXT NOT NULL,
+      name TEXT NOT NULL,
+      value TEXT NOT NULL,
+      PRIMARY KEY (owner, name)
+    )`,
+    `INSERT INTO setting
+      SELECT 'device', 'onboarded',
+        CASE WHEN onboarded THEN 'true' ELSE 'false' END FROM settings
+      UNION ALL SELECT 'device', 'language', '"' || language || '"' FROM settings
+      UNION ALL SELECT 'device', 'audioDelayMs', IFNULL(audio_delay_ms, 'null')
+        FROM settings`,
+    `INSERT INTO setting
+      SELECT profile.id, shared.name, shared.value
+      FROM instrument_profile profile, (
+        SELECT 'level' AS name, '"' || level || '"' AS value FROM settings
+        UNION ALL SELECT 'referenceHz', reference_hz FROM settings
+        UNION ALL SELECT 'toleranceCents', tolerance_cents FROM settings
+        UNION ALL SELECT 'defaultBpm', default_bpm FROM settings
+        UNION ALL SELECT 'choices', choices FROM settings
+      ) shared`,
+    'DROP TABLE settings',
+  ],
 ];

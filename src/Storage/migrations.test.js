@@ -36,7 +36,7 @@ test('a database of release 1.0.0 opens whole', async () => {
     noteCount: 5,
   });
 
-  const sessions = await repository.listSessions({ instrument: 'violin' });
+  const sessions = await repository.listSessions({ profileId: 'violin' });
   expect(sessions).toHaveLength(10);
   for (const { id } of sessions) {
     const result = await repository.getSession(id);
@@ -51,7 +51,7 @@ test('a database of release 1.0.0 opens whole', async () => {
   expect(drill.type).toBe('drill');
   expect(exerciseIdentity(drill)).toBe('violin|random|waiting|drill|66');
 
-  const everything = { instrument: 'violin', type: null, period: 'all' };
+  const everything = { profileId: 'violin', type: null, period: 'all' };
   const { tendencies } = await loadProgress(
     repository,
     everything,

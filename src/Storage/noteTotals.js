@@ -13,7 +13,7 @@ export const NOTE_SUMS = `
 
 const COUNTERS = ['tries', 'in_tune', 'lean_count', 'lean_sum', 'lean_squares'];
 
-function shiftTotals(sessionId, operator) {
+function shiftTotals([which, params], operator) {
   const shifted = COUNTERS.map(
     (counter) => `IFNULL(total.${counter}, 0) ${operator} part.${counter}`,
   );
@@ -25,22 +25,27 @@ function shiftTotals(sessionId, operator) {
      FROM (
        SELECT s.profile_id AS profile_id, s.type AS type, ${NOTE_SUMS}
        FROM session s JOIN note_result n ON n.session_id = s.id
-       WHERE s.id = ? AND ${HEARD}
-       GROUP BY n.spelling, n.string
+       WHERE ${which} AND ${HEARD}
+       GROUP BY s.profile_id, s.type, n.spelling, n.string
      ) part
      LEFT JOIN note_total total
        ON total.profile_id = part.profile_id AND total.type = part.type
        AND total.spelling = part.spelling AND total.string = part.string`,
-    [sessionId],
+    params,
   ];
 }
 
 /** Adds a stored session's notes to the all-time totals, if any was heard. */
 export function addToTotals(sessionId) {
-  return shiftTotals(sessionId, '+');
+  return shiftTotals(['s.id = ?', [sessionId]], '+');
+}
+
+/** The same for all the sessions `s` that meet a condition. */
+export function addAllToTotals(condition, params) {
+  return shiftTotals([condition, params], '+');
 }
 
 /** Undoes addToTotals. The sums are whole numbers, so nothing drifts. */
 export function takeFromTotals(sessionId) {
-  return shiftTotals(sessionId, '-');
+  return shiftTotals(['s.id = ?', [sessionId]], '-');
 }

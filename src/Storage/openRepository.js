@@ -1,8 +1,9 @@
+import { entitlementStore } from './entitlementStore.js';
 import { MIGRATIONS } from './migrations.js';
 import { pieceStore } from './pieceStore.js';
+import { profileStore } from './profileStore.js';
 import { sessionReader } from './sessionReader.js';
 import { sessionWriter } from './sessionWriter.js';
-import { settingsStore } from './settingsStore.js';
 import { statisticsReader } from './statisticsReader.js';
 
 const PRACTICE_TABLES = [
@@ -61,7 +62,8 @@ export async function openRepository(database) {
     throw openingError('newerVersion');
   }
   return {
-    ...settingsStore(database),
+    ...profileStore(database),
+    ...entitlementStore(database),
     ...pieceStore(database),
     ...sessionWriter(database),
     ...sessionReader(database),

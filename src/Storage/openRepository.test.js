@@ -83,8 +83,7 @@ describe('an open repository', () => {
 
   test('keeps every setting, and marks their profile as active', async () => {
     const settings = {
-      ...firstSettings('de'),
-      instrument: 'cello',
+      ...firstSettings('de', 'cello'),
       referenceHz: 442.5,
       choices: { scale: { key: 'Bb' } },
     };

@@ -89,13 +89,13 @@ export function pieceStore(database) {
     },
 
     /** Best accuracy in % of the completed runs of a whole part, by piece id. */
-    async bestScores(instrument) {
+    async bestScores(profileId) {
       const rows = await database.query(
         `SELECT whole_piece_id AS id, MAX(accuracy_pct) AS best FROM session
          WHERE state = 'completed' AND profile_id = ?
            AND whole_piece_id IS NOT NULL
          GROUP BY whole_piece_id`,
-        [instrument],
+        [profileId],
       );
       return Object.fromEntries(rows.map(({ id, best }) => [id, best]));
     },

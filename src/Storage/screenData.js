@@ -1,9 +1,11 @@
+import { instrumentOf } from '../Model/Settings/profiles.js';
 import { drillOutcome } from '../Model/Statistics/drillOutcome.js';
 import { findingFor } from '../Model/Statistics/findingFor.js';
 import {
   chartDays,
+  daysOf,
   figuresOf,
-  firstDayOf,
+  latestDay,
   PERIOD_DAYS,
   summarisePeriod,
 } from '../Model/Statistics/periods.js';
@@ -16,10 +18,10 @@ import {
 // All that each screen reads, in one place for the app and the benchmark.
 
 /** What Practice home needs; `last` is null before the first session. */
-export async function loadHome(repository, instrument, today) {
+export async function loadHome(repository, profileId, today) {
   const [newest, keyTotals] = await Promise.all([
-    repository.lastSession(instrument),
-    repository.keyTotals({ instrument, fromDay: firstDayOf('month', today) }),
+    repository.lastSession(profileId, latestDay(today)),
+    repository.keyTotals({ profileId, ...daysOf('month', today) }),
   ]);
   const [last, earlier] = newest
     ? await Promise.all([
@@ -69,19 +71,20 @@ async function loadPeriodBefore(repository, filter, period) {
 
 /** What Progress shows above its list of sessions. */
 export async function loadProgress(repository, choice, today) {
-  const { instrument, type, period } = choice;
-  const filter = { instrument, type, fromDay: firstDayOf(period, today) };
+  const { profileId, type, period } = choice;
+  const filter = { profileId, type, ...daysOf(period, today) };
   const [summary, before, last, daysInARow, noteTotals, keyTotals] =
     await Promise.all([
       loadPeriod(repository, filter, period, today),
       loadPeriodBefore(repository, filter, period),
-      repository.lastSession(instrument),
-      repository.daysInARow(instrument, today),
+      repository.lastSession(profileId),
+      repository.daysInARow(profileId, today),
       repository.noteTotals(filter),
       repository.keyTotals(filter),
     ]);
   return {
     ...choice,
+    instrument: instrumentOf(profileId),
     today,
     hasSessions: last !== null,
     daysInARow,

@@ -1,8 +1,9 @@
 import { exerciseIdentity } from '../Model/Exercises/exerciseIdentity.js';
 import { filedExercise } from '../Model/Exercises/kinds.js';
+import { instrumentOf } from '../Model/Settings/profiles.js';
 import { DAY_MS } from '../Model/Statistics/days.js';
 import { unpackDigest } from './digestText.js';
-import { allOf, FINISHED, HEARD, INTEGER } from './sql.js';
+import { allOf, FINISHED, HEARD, INTEGER, ofProfile } from './sql.js';
 
 export const PAGE_SIZE = 30;
 const TREND_LENGTH = 5;
@@ -11,7 +12,7 @@ const TREND_LENGTH = 5;
 const RECENT = { sessions: 20, days: 30 };
 
 const SELECT_SESSION = `
-  SELECT id, type, profile_id AS instrument, params, level,
+  SELECT id, type, profile_id AS profileId, params, level,
     reference_hz AS referenceHz, tolerance_cents AS toleranceCents,
     started_at AS startedAt, day, duration_sec AS durationSec, state,
     note_count AS noteCount, accuracy_pct AS accuracyPct,
@@ -27,7 +28,8 @@ const NOTE_COLUMNS = `
 
 const NEWEST_FIRST = 'ORDER BY started_at DESC, id DESC';
 
-function toSession({ type, instrument, params, ...session }) {
+function toSession({ type, params, ...session }) {
+  const instrument = instrumentOf(session.profileId);
   return {
     ...session,
     exercise: filedExercise(type, instrument, JSON.parse(params)),
@@ -44,7 +46,7 @@ function earlierThan(session) {
   ];
 }
 
-/** Conditions for sessions from a local day on; the first lets the index stop early. */
+/** Sessions from a local day on. The bound on time only shortens the search. */
 function since(day) {
   if (day === null || day === undefined) {
     return [];
@@ -86,24 +88,26 @@ export function sessionReader(database) {
     /**
      * A page of finished sessions, newest first.
      *
-     * @param filter `{instrument, type, fromDay}`; null means any
+     * @param filter `{profileId, type, fromDay, toDay}`; null means any
      * @param [after] the last session of the page before
      */
-    listSessions({ instrument, type, fromDay }, after) {
+    listSessions({ profileId, type, fromDay, toDay }, after) {
       return newest(PAGE_SIZE, 'session_by_time', [
-        ['profile_id = ?', instrument],
+        ofProfile(profileId),
         ['type = ?', type],
         [FINISHED],
         earlierThan(after),
         ...since(fromDay),
+        [`day <= ${INTEGER}`, toDay],
       ]);
     },
 
-    /** The instrument's newest finished session, or null. */
-    async lastSession(instrument) {
+    /** The newest finished session up to a day, if one is given; or null. */
+    async lastSession(profileId, toDay) {
       const [session] = await newest(1, 'session_by_time', [
-        ['profile_id = ?', instrument],
+        ofProfile(profileId),
         [FINISHED],
+        [`day <= ${INTEGER}`, toDay],
       ]);
       return session ?? null;
     },
@@ -112,6 +116,7 @@ export function sessionReader(database) {
     async trendBefore(session) {
       const sessions = await newest(TREND_LENGTH, 'session_by_exercise', [
         ['exercise_id = ?', exerciseIdentity(session.exercise)],
+        ofProfile(session.profileId),
         ["state = 'completed'"],
         earlierThan(session),
       ]);
@@ -119,12 +124,12 @@ export function sessionReader(database) {
     },
 
     /**
-     * The digests of the sessions played on the instrument shortly before one,
+     * The digests of the sessions of its profile shortly before one,
      * oldest first, each with its `day`.
      */
     async digestsBefore(session) {
       const [where, params] = allOf([
-        ['profile_id = ?', session.exercise.instrument],
+        ofProfile(session.profileId),
         [HEARD],
         earlierThan(session),
         ...since(session.day - RECENT.days),

@@ -41,7 +41,7 @@ test('pages hold each session once, also when they began together', async () => 
   for (let index = 0; index < count; index++) {
     await store(Math.floor(index / 7), { id: `s${100 + index}` });
   }
-  const filter = { instrument: 'violin' };
+  const filter = { profileId: 'violin' };
   const first = await repository.listSessions(filter);
   const second = await repository.listSessions(filter, first.at(-1));
   const third = await repository.listSessions(filter, second.at(-1));
@@ -94,7 +94,7 @@ test('advice reads the last 20 sessions of 30 days, oldest first', async () => {
 test('a session in which nothing was heard makes no note or key weak', async () => {
   const { day } = await store(0, { notes: play(D_MAJOR, { slips: 1 }) });
   for (const fromDay of [null, day]) {
-    const filter = { instrument: 'violin', fromDay };
+    const filter = { profileId: 'violin', fromDay };
     expect(await repository.noteTotals(filter)).toEqual([]);
     expect(await repository.keyTotals(filter)).toEqual([]);
     expect(await repository.listSessions(filter)).toHaveLength(1);

@@ -51,7 +51,7 @@ function putSession(session, notes) {
       {
         id: session.id,
         exercise_id: exerciseId,
-        profile_id: exercise.instrument,
+        profile_id: session.profileId,
         type,
         params,
         music_key: keyOf(exercise),
@@ -92,7 +92,7 @@ function removeSession(id) {
 /**
  * Writes of sessions. Each is one atomic batch, and safe to repeat.
  *
- * A session is `{id, exercise, level, referenceHz, toleranceCents, startedAt,
+ * A session is `{id, profileId, exercise, level, referenceHz, toleranceCents, startedAt,
  * day, durationSec, state}`; a result is a session with its `notes`.
  */
 export function sessionWriter(database) {

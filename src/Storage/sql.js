@@ -10,6 +10,14 @@ export const FINISHED = "state IN ('completed', 'aborted')";
 /** Holds for the finished sessions in which some note was heard. */
 export const HEARD = 'mean_abs_cents IS NOT NULL';
 
+/** The condition for a profile's rows, which `allOf` must never leave out. */
+export function ofProfile(profileId) {
+  if (!profileId) {
+    throw new Error('A read of the history needs a profileId');
+  }
+  return ['profile_id = ?', profileId];
+}
+
 /**
  * Statements that write rows, replacing those with the same key.
  *

@@ -1,11 +1,12 @@
 import { NO_STRING, NOTE_SUMS } from './noteTotals.js';
-import { allOf, FINISHED, HEARD, INTEGER } from './sql.js';
+import { allOf, FINISHED, HEARD, INTEGER, ofProfile } from './sql.js';
 
-function matching({ instrument, type, fromDay }, ...more) {
+function matching({ profileId, type, fromDay, toDay }, ...more) {
   return allOf([
-    ['profile_id = ?', instrument],
+    ofProfile(profileId),
     ['type = ?', type],
     [`day >= ${INTEGER}`, fromDay],
+    [`day <= ${INTEGER}`, toDay],
     ...more,
   ]);
 }
@@ -39,7 +40,7 @@ function toNoteTotal(row) {
 }
 
 /**
- * Sums over many sessions. A filter is `{instrument, type, fromDay}`, where
+ * Sums over many sessions. A filter is `{profileId, type, fromDay, toDay}`, where
  * a null type or day means any.
  */
 export function statisticsReader(database) {
@@ -127,7 +128,7 @@ export function statisticsReader(database) {
     },
 
     /** Days in a row with practice, ending today or yesterday. */
-    async daysInARow(instrument, today) {
+    async daysInARow(profileId, today) {
       const practised = `
         SELECT day FROM session INDEXED BY session_by_day
         WHERE profile_id = ? AND ${FINISHED}`;
@@ -140,7 +141,7 @@ export function statisticsReader(database) {
            WHERE EXISTS (${practised} AND day = on_day - 1)
          )
          SELECT COUNT(on_day) AS days FROM run`,
-        [instrument, today - 1, today, instrument],
+        [profileId, today - 1, today, profileId],
       );
       return days;
     },

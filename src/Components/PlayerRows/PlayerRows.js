@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { INSTRUMENTS } from '../../Model/Instruments/instruments';
 import { LEVELS } from '../../Model/Instruments/levels';
 import { settingsForLevel } from '../../Model/Settings/settings';
+import { useChangeInstrument } from '../../State/profiles';
 import { useSetting, useUpdateSettings } from '../../State/settings';
 import { LANGUAGES } from '../../Translations';
 import Rows from '../Rows';
@@ -19,12 +20,23 @@ export default function PlayerRows({ title, kind }) {
     language: useSetting('language'),
   };
   const update = useUpdateSettings();
+  const changeInstrument = useChangeInstrument();
+  const isOnboarded = useSetting('onboarded');
 
   function optionsOf(table, area) {
     return Object.keys(table).map((value) => ({
       value,
       label: t(`common.${area}.${value}`),
     }));
+  }
+
+  function chooseInstrument(instrument) {
+    if (isOnboarded) {
+      changeInstrument(instrument);
+    } else {
+      // A newcomer is still deciding, and the level chosen so far stays.
+      update({ profileId: instrument, instrument });
+    }
   }
 
   function chooseLevel(level) {
@@ -45,7 +57,7 @@ export default function PlayerRows({ title, kind }) {
           label: t('settings.instrument'),
           options: optionsOf(INSTRUMENTS, 'instruments'),
           value: settings.instrument,
-          onChange: (instrument) => update({ instrument }),
+          onChange: chooseInstrument,
         },
         {
           kind,

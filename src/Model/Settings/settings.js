@@ -6,15 +6,23 @@ export function settingsForLevel(level) {
   return { level, toleranceCents, defaultBpm: bpm };
 }
 
+/** The settings that all players share, as they start. */
+export function firstDevice(language) {
+  return { onboarded: false, language, audioDelayMs: null };
+}
+
+/** The settings that each profile has for itself, as they start. */
+export function firstProfile() {
+  return { ...settingsForLevel('beginner'), referenceHz: 440, choices: {} };
+}
+
 /** The settings of a player who has chosen nothing yet. */
-export function firstSettings(language) {
+export function firstSettings(language, instrument = 'violin') {
   return {
-    onboarded: false,
-    instrument: 'violin',
-    ...settingsForLevel('beginner'),
-    language,
-    referenceHz: 440,
-    audioDelayMs: null,
-    choices: {},
+    ...firstDevice(language),
+    profileId: instrument,
+    name: '',
+    instrument,
+    ...firstProfile(),
   };
 }

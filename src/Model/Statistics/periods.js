@@ -13,6 +13,20 @@ export function firstDayOf(period, today) {
   return length === null ? null : today - length + 1;
 }
 
+/**
+ * The last day whose sessions count as recent. After a flight west a session
+ * can lie in tomorrow; one dated later still was made under a wrong clock.
+ */
+export function latestDay(today) {
+  return today + 1;
+}
+
+/** A period as `{fromDay, toDay}`. All time has neither. */
+export function daysOf(period, today) {
+  const fromDay = firstDayOf(period, today);
+  return { fromDay, toDay: fromDay === null ? null : latestDay(today) };
+}
+
 /** Sessions, minutes and means of some `spanTotals` together. */
 export function figuresOf(totals) {
   function total(field) {
@@ -42,7 +56,6 @@ export function chartDays(played, period, today) {
   const firstDay =
     firstDayOf(period, today) ??
     Math.min(played.first ?? today, firstDayOf('week', today));
-  // After a flight west, or a clock set back, a session can lie in tomorrow.
   const lastDay = Math.max(today, played.last ?? today);
   const days = lastDay - firstDay + 1;
   const span =

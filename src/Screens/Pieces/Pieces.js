@@ -53,7 +53,7 @@ function Library({ navigation, route, ownInstrument }) {
   const ensembleOnly = Boolean(route.params?.ensemble);
   const isPro = useIsPro();
   const library = useLibrary();
-  const bestScores = useBestScores(ownInstrument);
+  const bestScores = useBestScores();
   const [filter, setFilter] = useState({});
   const [edited, setEdited] = useState(null);
   const { search = '', instrument = ownInstrument } = filter;

@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
   footer: { paddingBottom: GUTTER },
 });
 
-/** The statistics of the current instrument, above its sessions. */
+/** The statistics of the active profile, above its sessions. */
 export default function Progress({ navigation }) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState(FIRST_FILTER);

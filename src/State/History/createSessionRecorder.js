@@ -10,14 +10,14 @@ function newId(timeMs) {
  * Stores one session while it is played. Writes go one at a time in the
  * background; what a failed write held goes with the next one.
  *
- * @param options.settings level, referenceHz and toleranceCents are kept
+ * @param options.settings profileId, level, referenceHz and toleranceCents are kept
  * @param [options.now] the clock, in ms since 1970
  */
 export function createSessionRecorder({
   repository,
   queryClient,
   exercise,
-  settings: { level, referenceHz, toleranceCents },
+  settings: { profileId, level, referenceHz, toleranceCents },
   now = Date.now,
 }) {
   const notes = new Map();
@@ -38,6 +38,7 @@ export function createSessionRecorder({
   function snapshot(state) {
     return {
       id,
+      profileId,
       exercise,
       level,
       referenceHz,

@@ -15,9 +15,14 @@ import {
 import { createSessionRecorder } from './createSessionRecorder';
 
 const exercise = exerciseOf('scale', 'violin', { key: 'D' });
-const settings = { level: 'beginner', referenceHz: 442, toleranceCents: 12 };
+const settings = {
+  profileId: 'violin',
+  level: 'beginner',
+  referenceHz: 442,
+  toleranceCents: 12,
+};
 const NOTES = simulatedPlayer(3, { slips: 0.1 })(D_MAJOR);
-const EVERYTHING = { instrument: 'violin' };
+const EVERYTHING = { profileId: 'violin' };
 
 let clock;
 beforeEach(() => {

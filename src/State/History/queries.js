@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { firstDayOf } from '../../Model/Statistics/periods';
+import { daysOf } from '../../Model/Statistics/periods';
 import { loadHome, loadProgress, loadReview } from '../../Storage/screenData';
 import { PAGE_SIZE } from '../../Storage/sessionReader';
 import { useRepository } from '../repository';
@@ -17,11 +17,11 @@ import { useToday } from './useToday';
 /** The query behind Practice home. */
 export function useHome() {
   const repository = useRepository();
-  const instrument = useSetting('instrument');
+  const profileId = useSetting('profileId');
   const today = useToday();
   return useQuery({
-    queryKey: [HISTORY, 'home', instrument, today],
-    queryFn: () => loadHome(repository, instrument, today),
+    queryKey: [HISTORY, 'home', profileId, today],
+    queryFn: () => loadHome(repository, profileId, today),
   });
 }
 
@@ -33,22 +33,22 @@ export function useHome() {
  */
 export function useProgress({ period, type }, isShown) {
   const repository = useRepository();
-  const instrument = useSetting('instrument');
+  const profileId = useSetting('profileId');
   const today = useToday();
-  const choice = { instrument, period, type };
-  const filter = { instrument, type, fromDay: firstDayOf(period, today) };
+  const choice = { profileId, period, type };
+  const filter = { profileId, type, ...daysOf(period, today) };
 
-  // Another instrument's figures may be another pupil's, so they never stay.
-  const keepForInstrument = useCallback(
+  // Another profile's figures never stay.
+  const keepForProfile = useCallback(
     (data, query) =>
-      query?.queryKey[2].instrument === instrument ? data : undefined,
-    [instrument],
+      query?.queryKey[2].profileId === profileId ? data : undefined,
+    [profileId],
   );
 
   const statistics = useQuery({
     queryKey: [HISTORY, 'progress', choice, today],
     queryFn: () => loadProgress(repository, choice, today),
-    placeholderData: keepForInstrument,
+    placeholderData: keepForProfile,
     enabled: isShown,
   });
   const sessions = useInfiniteQuery({
@@ -57,7 +57,7 @@ export function useProgress({ period, type }, isShown) {
     initialPageParam: null,
     getNextPageParam: (page) => page[PAGE_SIZE - 1],
     select: flatten,
-    placeholderData: keepForInstrument,
+    placeholderData: keepForProfile,
     enabled: isShown,
   });
   return { statistics, sessions };

@@ -3,6 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { BUNDLED_PIECES } from '../../Model/Pieces/catalogue.generated';
 import { HISTORY } from '../History/refreshHistory';
 import { useRepository } from '../repository';
+import { useSetting } from '../settings';
 import { removePiece } from './importPiece';
 import { loadPiece } from './loadPiece';
 
@@ -25,12 +26,13 @@ export function useLibrary() {
   });
 }
 
-/** A query for the best accuracy on an instrument in %, by piece id. */
-export function useBestScores(instrument) {
+/** A query for the best accuracy of the active profile in %, by piece id. */
+export function useBestScores() {
+  const profileId = useSetting('profileId');
   const repository = useRepository();
   return useQuery({
-    queryKey: [HISTORY, 'bestScores', instrument],
-    queryFn: () => repository.bestScores(instrument),
+    queryKey: [HISTORY, 'bestScores', profileId],
+    queryFn: () => repository.bestScores(profileId),
   });
 }
 

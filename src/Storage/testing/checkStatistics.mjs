@@ -134,8 +134,8 @@ function checkSpots(shown, all) {
 }
 
 async function checkProgress(repository, kept, choice, today) {
-  const { instrument, type, period } = choice;
-  const played = kept.filter((r) => r.exercise.instrument === instrument);
+  const { profileId, type, period } = choice;
+  const played = kept.filter((r) => r.profileId === profileId);
   const ofType = played.filter((r) => !type || r.exercise.type === type);
   const from = today - DAYS[period] + 1;
   const inside = between(ofType, from, today);
@@ -162,7 +162,7 @@ async function checkProgress(repository, kept, choice, today) {
   checkSpots(shown, inside);
 
   const fromDay = period === 'all' ? null : from;
-  const listed = await repository.listSessions({ instrument, type, fromDay });
+  const listed = await repository.listSessions({ profileId, type, fromDay });
   const newestFirst = [...inside]
     .reverse()
     .sort((a, b) => b.startedAt - a.startedAt);
@@ -181,10 +181,10 @@ async function agreesWithNaive(date, planned) {
     naive: naiveDay(result.startedAt),
   }));
   const today = localDay(new Date(...date, 23, 59).getTime());
-  for (const instrument of INSTRUMENTS) {
+  for (const profileId of INSTRUMENTS) {
     for (const type of [null, 'scale', 'piece']) {
       for (const period of Object.keys(DAYS)) {
-        const choice = { instrument, type, period };
+        const choice = { profileId, type, period };
         await checkProgress(repository, kept, choice, today);
       }
     }

@@ -14,6 +14,7 @@ const STOPPED_SHARE = 0.05;
 export function resultOf(exercise, notes, startedAt, more) {
   return {
     id: startedAt.toString(36),
+    profileId: exercise.instrument,
     exercise,
     level: LEVEL,
     referenceHz: 440,
@@ -55,6 +56,7 @@ export function* practiceHistory({
   sessions,
   days,
   instrument = 'violin',
+  profileId = instrument,
   seed = 1,
   now = Date.now(),
 }) {
@@ -79,7 +81,8 @@ export function* practiceHistory({
       spreadMs: 75,
     });
     yield resultOf(exercise, notes, startedAt, {
-      id: `${instrument}-${startedAt.toString(36)}`,
+      id: `${profileId}-${startedAt.toString(36)}`,
+      profileId,
       state: isStopped ? 'aborted' : 'completed',
     });
   }

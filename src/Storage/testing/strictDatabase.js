@@ -5,7 +5,8 @@ const TOO_NEW =
   /\bON CONFLICT\b|\bOVER\b|\bRETURNING\b|\bFILTER\b|\bjson_\w+\(|\bIIF\(|\bNULLS (FIRST|LAST)\b|\b(TRUE|FALSE)\b|\bSTRICT\b|\bRENAME COLUMN\b|\bDROP COLUMN\b/i;
 
 function check(sql, params) {
-  if (TOO_NEW.test(sql) || params.length > MAX_PARAMETERS) {
+  const withoutTexts = sql.replace(/'[^']*'/g, '');
+  if (TOO_NEW.test(withoutTexts) || params.length > MAX_PARAMETERS) {
     throw new Error(`Not for SQLite 3.9: ${sql}`);
   }
   if (sql.split('?').length - 1 !== params.length) {

@@ -1,0 +1,108 @@
+import { INSTRUMENTS } from '../Model/Instruments/instruments.js';
+import { instrumentOf, profileOf } from '../Model/Settings/profiles.js';
+import { firstDevice, firstProfile } from '../Model/Settings/settings.js';
+import { putRows } from './sql.js';
+
+/** The owner of the settings that no profile owns. */
+export const DEVICE = 'device';
+
+function putSettings(owner, values) {
+  return putRows(
+    'setting',
+    Object.entries(values).map(([name, value]) => ({
+      owner,
+      name,
+      value: JSON.stringify(value ?? null),
+    })),
+  );
+}
+
+/** Statements that write a profile, which then counts as the last used. */
+export function putProfile({ profileId, name, instrument, ...settings }) {
+  if (instrumentOf(profileId) !== instrument) {
+    throw new Error(`The profile ${profileId} is not for the ${instrument}`);
+  }
+  const { strings, positions, fretted } = INSTRUMENTS[instrument];
+  return [
+    ...putRows('instrument_profile', [
+      {
+        id: profileId,
+        name,
+        kind: instrument,
+        strings: JSON.stringify(strings),
+        positions,
+        fretted: Number(fretted),
+        is_active: 0,
+      },
+    ]),
+    ...putSettings(profileId, settings),
+  ];
+}
+
+export function activate(profileId) {
+  return ['UPDATE instrument_profile SET is_active = (id = ?)', [profileId]];
+}
+
+/** Profiles, their settings and those of the device. */
+export function profileStore(database) {
+  async function settingsOf(owner) {
+    const rows = await database.query(
+      'SELECT name, value FROM setting WHERE owner = ?',
+      [owner],
+    );
+    return Object.fromEntries(
+      rows.map(({ name, value }) => [name, JSON.parse(value)]),
+    );
+  }
+
+  /** In the order of use, the active one last. */
+  async function listProfiles() {
+    const profiles = await database.query(
+      `SELECT id AS profileId, name, kind AS instrument
+       FROM instrument_profile ORDER BY is_active, rowid`,
+      [],
+    );
+    return Promise.all(
+      profiles.map(async (profile) => ({
+        ...firstProfile(),
+        ...(await settingsOf(profile.profileId)),
+        ...profile,
+      })),
+    );
+  }
+
+  return {
+    listProfiles,
+
+    /** Those of the device and the active profile; null on first launch. */
+    async loadSettings() {
+      const active = (await listProfiles()).pop();
+      return active
+        ? { ...firstDevice('en'), ...(await settingsOf(DEVICE)), ...active }
+        : null;
+    },
+
+    /** Makes their profile the active one. What is not its is the device's. */
+    async saveSettings(settings) {
+      const profile = profileOf(settings);
+      const shared = Object.entries(settings).filter(
+        ([name]) => !(name in profile),
+      );
+      await database.batch([
+        ...putProfile(profile),
+        activate(profile.profileId),
+        ...putSettings(DEVICE, Object.fromEntries(shared)),
+      ]);
+    },
+
+    /** The ids of the profiles that have sessions. */
+    async playedProfiles() {
+      const rows = await database.query(
+        `SELECT id FROM instrument_profile profile WHERE EXISTS
+           (SELECT 1 FROM session WHERE profile_id = profile.id)`,
+        [],
+      );
+      return rows.map(({ id }) => id);
+    },
+  };
+}
