@@ -13,7 +13,12 @@ export function firstDevice(language) {
 
 /** The settings that each profile has for itself, as they start. */
 export function firstProfile() {
-  return { ...settingsForLevel('beginner'), referenceHz: 440, choices: {} };
+  return {
+    ...settingsForLevel('beginner'),
+    referenceHz: 440,
+    tuning: 'equal',
+    choices: {},
+  };
 }
 
 /** The settings of a player who has chosen nothing yet. */
