@@ -17,6 +17,8 @@ jest.mock('../src/Device/speaker');
 // The stack navigator touches a deprecated API, which would warn in every file.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
 
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./StrictModal'));
+
 // Views that need a native screen to measure, as their libraries supply them.
 jest.mock(
   'react-native-safe-area-context',

@@ -20,15 +20,20 @@ const useStyles = themedStyles((colors) => ({
 }));
 
 /**
- * A question over the screen, shown for as long as it is rendered.
+ * A question over the screen, shown for as long as it is rendered. Where one
+ * follows another, change the props of one Dialog: iOS can't present a modal
+ * while it is dismissing the last.
  * @param {object[]} [props.actions] Props of the buttons above Cancel.
+ * @param {Function} [props.onDelete] Adds a Delete button, which may be `busy`.
  * @param {string} [props.closeLabel] Replaces "Cancel".
  */
 export default function Dialog({
   title,
   message,
   actions = [],
+  busy,
   closeLabel,
+  onDelete,
   onClose,
   children,
 }) {
@@ -68,6 +73,14 @@ export default function Dialog({
             {actions.map((action) => (
               <Button key={action.label} {...action} />
             ))}
+            {onDelete && (
+              <Button
+                kind="destructive"
+                label={t('common.delete')}
+                busy={busy}
+                onPress={onDelete}
+              />
+            )}
             <Button
               kind="plain"
               label={closeLabel ?? t('common.cancel')}

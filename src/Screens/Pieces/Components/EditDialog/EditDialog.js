@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import DeleteDialog from '../../../../Components/DeleteDialog';
 import Dialog from '../../../../Components/Dialog';
 import Label from '../../../../Components/Label';
 import TextField from '../../../../Components/TextField';
@@ -37,7 +36,7 @@ export default function EditDialog({ piece, onClose }) {
 
   if (isAsking) {
     return (
-      <DeleteDialog
+      <Dialog
         title={t('pieces.deleteQuestion', { title: piece.title })}
         message={t('pieces.deleteNote')}
         busy={deleting.isPending}
@@ -45,7 +44,7 @@ export default function EditDialog({ piece, onClose }) {
         onClose={() => setIsAsking(false)}
       >
         {alert}
-      </DeleteDialog>
+      </Dialog>
     );
   }
   return (

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../../Components/Button';
-import DeleteDialog from '../../../../Components/DeleteDialog';
+import Dialog from '../../../../Components/Dialog';
 import { useDeleteSession } from '../../../../State/History/queries';
 import { useToast } from '../../../../State/toast';
 
@@ -31,7 +31,7 @@ export default function DeleteSession({ id, onDeleted }) {
         onPress={() => setIsAsking(true)}
       />
       {isAsking && (
-        <DeleteDialog
+        <Dialog
           title={t('result.deleteTitle')}
           message={t('result.deleteMessage')}
           onDelete={confirm}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import DeleteDialog from '../../../../Components/DeleteDialog';
+import Dialog from '../../../../Components/Dialog';
 import Rows from '../../../../Components/Rows';
 import { useToast } from '../../../../State/toast';
 import { useDeletePracticeData } from '../../../../State/useDeletePracticeData';
@@ -38,7 +38,7 @@ export default function DataRows() {
         ]}
       />
       {isAsking && (
-        <DeleteDialog
+        <Dialog
           title={t('settings.deleteQuestion')}
           message={t('settings.deleteWarning')}
           onDelete={confirm}
