@@ -20,6 +20,7 @@ test('check 2: reference and tolerance are saved', async ({ app, page }) => {
   await app.enter('Tolerance', '5');
   await app.enter('Reference A', '442');
   await expect(needle).toHaveAccessibleName(/A 4, (0|[+−][12]) cents, In tune/);
+  await expect(app.button('A4, in tune')).toBeVisible();
   await expect(app.text('442.0 Hz')).toBeVisible();
 
   // Progress is read after what is being written, so the settings are saved.

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { enter, renderScreen, settle, tap } from '../../../jest/render';
 import {
@@ -7,7 +7,8 @@ import {
   fakeSpeaker,
   fakeSystem,
 } from '../../Device/testing/fakeDevice';
-import { playTone } from '../../Model/Pitch/testing/player';
+import { mix, playTone } from '../../Model/Pitch/testing/player';
+import { todaysTuning } from '../../Model/Tuner/todaysTuning';
 import { hear } from '../../State/Microphone/testing/hear';
 import { LIGHT } from '../../Theme/themes';
 import Tuner from './Tuner';
@@ -29,13 +30,59 @@ test('measures against the reference, which is saved', async () => {
   expect(screen.getByText('+8 cents')).toBeTruthy();
 
   await enter('Reference A', '442');
-  await hear(playTone(442, 800));
+  await hear(playTone(442, 1200));
   expect(
     screen.getByLabelText('Pitch needle, A 4, 0 cents, In tune: stay there'),
   ).toBeTruthy();
   expect(screen.getByText('442.0 Hz')).toBeTruthy();
   expect(await repository.loadSettings()).toMatchObject({ referenceHz: 442 });
   expect(fakeMicrophone.startCount).toBe(1);
+});
+
+const aString = (cents, ms) => playTone(440 * 2 ** (cents / 1200), ms);
+
+test.each([
+  [-100, 'G♯4', 'A string: too low', 'Tighten it slowly'],
+  [-18, 'A4', 'A string: too low', 'Tighten it slowly'],
+  [2, 'A4', 'A string: in tune', 'In tune: stay there'],
+  [110, 'B♭4', 'A string: far too high', 'Stop! Loosen it, or it may snap'],
+])('guides an A string %d cents off', async (cents, ...words) => {
+  const { repository } = await open();
+  await hear(aString(cents, 1200));
+  words.forEach((each) => expect(screen.getAllByText(each)[0]).toBeVisible());
+  const isInTune = cents === 2;
+  expect(screen.queryByLabelText('A4, in tune') !== null).toBe(isInTune);
+  const today = todaysTuning(await repository.loadSettings(), Date.now());
+  expect(today[2]?.cents).toBe(Math.abs(cents) < 50 ? cents : undefined);
+});
+
+test('the open strings follow the player’s tuning', async () => {
+  await open({ instrument: 'cello', tuning: 'pythagorean' });
+  await hear(playTone(65.41, 1200));
+  expect(screen.getByText('C string: too high')).toBeTruthy();
+  await hear(playTone(220 / 1.5 ** 3, 1500));
+  expect(screen.getByText('C string: in tune')).toBeTruthy();
+});
+
+test('a switch gives the chromatic tuner', async () => {
+  await open();
+  fireEvent(screen.getByLabelText('Chromatic tuner'), 'valueChange', true);
+  await settle();
+  await hear(aString(-100, 800));
+  expect(screen.getByLabelText(/G sharp 4, 0 cents, In tune/)).toBeTruthy();
+  expect(screen.queryByText(/A string/)).toBeNull();
+});
+
+test('measures the tapped string, and never its own tone or echo', async () => {
+  await open();
+  await tap('A4');
+  await hear(mix(aString(0, 2000), aString(-35, 2000)));
+  expect(screen.getByText('A string: listen first')).toBeTruthy();
+  await hear(aString(0, 1600));
+  expect(screen.getByText('A string: play it')).toBeTruthy();
+  expect(screen.queryByLabelText('A4, in tune')).toBeNull();
+  await hear(aString(-450, 1000));
+  expect(screen.getByText('A string: too low')).toBeTruthy();
 });
 
 test.each([
@@ -67,10 +114,12 @@ test('lets go of the microphone and the tone while it is out of view', async () 
   const { navigation } = await open({ instrument: 'cello' });
   await tap('C2');
   expect(fakeSpeaker.playing).toHaveLength(1);
+  expect(fakeSystem.keepAwakeCount).toBe(1);
 
   await after(() => navigation.navigate('Elsewhere'));
   expect(fakeMicrophone.isOpen).toBe(false);
   expect(fakeSpeaker.loaded).toHaveLength(0);
+  expect(fakeSystem.keepAwakeCount).toBe(0);
   await after(() => navigation.goBack());
   expect(fakeMicrophone.isOpen).toBe(true);
 

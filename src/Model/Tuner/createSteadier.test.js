@@ -1,5 +1,5 @@
-import { midiToHz } from '../../../Model/Music/frequency';
-import { createSteadier } from './createSteadier';
+import { midiToHz } from '../Music/frequency.js';
+import { createSteadier } from './createSteadier.js';
 
 function steadied(midis) {
   const steady = createSteadier(440);

@@ -1,5 +1,5 @@
-import { hzToMidi, midiToHz } from '../../../Model/Music/frequency';
-import { spellMidi } from '../../../Model/Music/spelling';
+import { hzToMidi, midiToHz } from '../Music/frequency.js';
+import { spellMidi } from '../Music/spelling.js';
 
 // Long enough to average a bow's wobble, short enough to follow a turning peg.
 const WINDOW_MS = 400;

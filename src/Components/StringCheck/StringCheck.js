@@ -1,0 +1,108 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import KeepAwake from '../../Device/KeepAwake';
+import { useMicrophonePermission } from '../../State/Microphone/useMicrophonePermission';
+import { useSetting } from '../../State/settings';
+import { useTuner } from '../../State/Tuner/useTuner';
+import { GUTTER } from '../../Theme';
+import { stringName } from '../../Translations/musicWords';
+import Button from '../Button';
+import Card from '../Card';
+import Needle from '../Needle';
+import Notice from '../Notice';
+import PermissionCard from '../PermissionCard';
+import Guidance from './Components/Guidance';
+import OpenStrings from './Components/OpenStrings';
+
+// Time to see the last tick.
+const DONE_AFTER_MS = 1000;
+
+const styles = StyleSheet.create({
+  upright: { flexGrow: 1, gap: GUTTER },
+  sideways: { flexDirection: 'row', flexGrow: 1, gap: GUTTER },
+  column: { gap: GUTTER },
+  half: { flex: 1 },
+  main: { flexGrow: 1 },
+  meter: { flexGrow: 1, minHeight: 220, padding: 4 },
+});
+
+/**
+ * Checks the open strings hands-free: the needle, and a tick for each string
+ * that is held in tune. It fills a `Page`.
+ * @param {() => void} [props.onDone] Called soon after the last tick.
+ * @param {boolean} [props.isChromatic] Measures against the nearest note, and
+ *   ticks nothing.
+ * @param {React.ReactNode} [props.children] Goes under the strings.
+ */
+export default function StringCheck({ isChromatic, onDone, children }) {
+  const { t, i18n } = useTranslation();
+  const instrument = useSetting('instrument');
+  const toleranceCents = useSetting('toleranceCents');
+  const permission = useMicrophonePermission();
+  const { width, height } = useWindowDimensions();
+  const isSideways = width > height;
+
+  function adviceFor({ state, soundsLike }) {
+    if (soundsLike !== null) {
+      const string = stringName(instrument, soundsLike, t, i18n.language);
+      return t('tuner.action.otherString', { string });
+    }
+    return state === 'inTune' ? null : t(`tuner.action.${state}`);
+  }
+
+  const tuner = useTuner({ permission, isChromatic, adviceFor });
+  const { trouble, isDone } = tuner;
+
+  const finish = useEffectEvent(() => onDone?.());
+  useEffect(
+    function reportDone() {
+      if (!isDone) {
+        return undefined;
+      }
+      const timer = setTimeout(() => finish(), DONE_AFTER_MS);
+      return () => clearTimeout(timer);
+    },
+    [isDone],
+  );
+
+  const meter = trouble ? (
+    <Notice
+      title={t('tuner.notListening')}
+      message={t(`session.trouble.${trouble}`)}
+    >
+      <Button label={t('common.retry')} onPress={tuner.retry} />
+    </Notice>
+  ) : (
+    <>
+      {!isChromatic && <Guidance tuner={tuner} instrument={instrument} />}
+      <Needle meter={tuner.meter} toleranceCents={toleranceCents} />
+    </>
+  );
+
+  return (
+    <View style={isSideways ? styles.sideways : styles.upright}>
+      <View style={isSideways ? styles.half : styles.main}>
+        {permission.isMissing ? (
+          <PermissionCard permission={permission} />
+        ) : (
+          <Card flush style={styles.meter}>
+            {meter}
+          </Card>
+        )}
+      </View>
+      <View style={[styles.column, isSideways && styles.half]}>
+        <OpenStrings
+          instrument={instrument}
+          ticks={tuner.ticks}
+          chosen={isChromatic ? null : tuner.chosen}
+          note={!isChromatic && t('tuner.tapAnother')}
+          onPick={tuner.pickString}
+        />
+        {children}
+      </View>
+      {tuner.isListening && <KeepAwake />}
+    </View>
+  );
+}
