@@ -3,6 +3,11 @@ import { readFileSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
 import wavefile from 'wavefile';
 import { INSTRUMENTS } from '../../src/Model/Instruments/instruments.js';
+import { targetPitches } from '../../src/Model/Instruments/targetPitch.js';
+import { keysOf, MODES } from '../../src/Model/Music/keys.js';
+import { spellInKey } from '../../src/Model/Music/scales.js';
+import { midiOf, spellMidi } from '../../src/Model/Music/spelling.js';
+import { TUNINGS } from '../../src/Model/Music/tunings.js';
 
 const MIN_SAMPLE_RATE = 16000;
 const PACINGS = ['timed', 'waiting'];
@@ -73,6 +78,31 @@ function parseNote({ midi, onsetMs, durationMs, skipAtMs }, index, pacing) {
   return { midi, onsetMs, durationMs };
 }
 
+/** Gives a note of the exercise its pitch in the exercise's tuning. */
+function tunerOf({ instrument, tuning = 'equal', key, mode = 'major' }) {
+  insistOneOf('tuning', tuning, TUNINGS);
+  if (tuning === 'equal') {
+    return ({ midi }) => 100 * midi;
+  }
+  insistOneOf('mode', mode, MODES);
+  if (key !== undefined) {
+    insistOneOf('key', key, keysOf(mode));
+  }
+  const pitchOf = targetPitches(instrument, { tuning, key, mode });
+  return ({ midi, spelling, finger }, index) => {
+    insist(Number.isInteger(midi), `"midi" of note ${index} must be whole`);
+    const name =
+      spelling ?? (key ? spellInKey(midi, key, mode) : spellMidi(midi));
+    insist(
+      typeof name === 'string' && midiOf(name) === midi,
+      `"spelling" of note ${index} must name its "midi", as "F#4" does 66`,
+    );
+    const string = INSTRUMENTS[instrument].strings.indexOf(midi);
+    insist(finger !== 0 || string >= 0, `note ${index} is no open string`);
+    return pitchOf({ spelling: name, string, finger });
+  };
+}
+
 function parseExercise(bytes) {
   const exercise = JSON.parse(bytes.toString()) ?? {};
   const { instrument, referenceHz, toleranceCents } = exercise;
@@ -89,13 +119,17 @@ function parseExercise(bytes) {
     Array.isArray(clicksMs) && clicksMs.every(Number.isFinite),
     '"clicksMs" must be a list of numbers',
   );
+  const pitchOf = tunerOf(exercise);
   return {
     instrument,
     referenceHz,
     toleranceCents,
     clicksMs: clicksMs.toSorted((a, b) => a - b),
     pacing,
-    notes: notes.map((note, index) => parseNote(note ?? {}, index, pacing)),
+    notes: notes.map((note, index) => ({
+      ...parseNote(note ?? {}, index, pacing),
+      targetCents: pitchOf(note, index),
+    })),
   };
 }
 

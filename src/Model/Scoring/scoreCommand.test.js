@@ -62,6 +62,24 @@ test('waits for each note, and presses Skip where it is told to', () => {
   ]);
 });
 
+test('scores in a tuning, by key, spelling and open string', () => {
+  const inCMajor = { ...SETTINGS, tuning: 'just', key: 'C' };
+  const offsetsIn = (json, first, second) => {
+    const line = [
+      { ...notes[0], ...first },
+      { ...notes[1], ...second },
+    ];
+    const text = JSON.stringify({ ...json, notes: line });
+    const { stdout } = score(take('tuned', wavOf(), text));
+    return JSON.parse(stdout).notes.map((note) => Math.round(note.centsOffset));
+  };
+  expect(offsetsIn(inCMajor)).toEqual([6, 32]);
+  expect(offsetsIn({ ...inCMajor, key: 'Bb' })).toEqual([6, 53]);
+  expect(
+    offsetsIn({ ...inCMajor, key: 'Bb' }, { spelling: 'B#3' }, { finger: 0 }),
+  ).toEqual([-18, 32]);
+});
+
 test('names each bad file and its fault, and still scores the others', () => {
   const wav = wavOf();
   const { status, stdout, stderr } = score(
@@ -71,6 +89,7 @@ test('names each bad file and its fault, and still scores the others', () => {
     take('harp', wav, exercise.replace('violin', 'harp')),
     take('empty', wav, JSON.stringify({ ...SETTINGS, notes: [{}] })),
     take('slow', wav, JSON.stringify({ ...SETTINGS, notes, pacing: 'slow' })),
+    take('mean', wav, JSON.stringify({ ...SETTINGS, notes, tuning: 'mean' })),
     take('good', wav, exercise),
   );
   expect(status).toBe(1);
@@ -83,6 +102,7 @@ test('names each bad file and its fault, and still scores the others', () => {
       /harp.json: "instrument" must be one of/,
       /empty.json: note 0 needs/,
       /slow.json: "pacing" must be one of timed, waiting/,
+      /mean.json: "tuning" must be one of equal, pythagorean, just/,
     ].map((pattern) => expect.stringMatching(pattern)),
   );
 });

@@ -24,7 +24,7 @@ export default function Settings({ navigation }) {
   return (
     <Page>
       <PlayerRows kind="picker" title={t('settings.player')} />
-      <TuningRows title={t('settings.tuning')} />
+      <TuningRows offersTunings title={t('settings.pitch')} />
       <Rows
         title={t('settings.timing')}
         rows={[

@@ -40,6 +40,19 @@ test.each([
   expect(await repository.loadSettings()).toEqual(before);
 });
 
+test('a tuning is saved and explained', async () => {
+  const { repository } = await renderScreen(Settings);
+  await pick('Tuning', 'Pythagorean');
+  expect((await repository.loadSettings()).tuning).toBe('pythagorean');
+  expect(screen.getByText(/^Pythagorean tuning has pure/)).toBeOnTheScreen();
+});
+
+test('a guitar has no choice of tuning, and is told why', async () => {
+  await renderScreen(Settings, { settings: { instrument: 'guitar' } });
+  expect(screen.queryByLabelText('Tuning')).toBeNull();
+  expect(screen.getByText(/^Frets set a guitar/)).toBeOnTheScreen();
+});
+
 test('the buttons step a number, and stop at its limit', async () => {
   const { repository } = await renderScreen(Settings);
   await tap('Increase: Reference A');
