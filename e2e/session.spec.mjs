@@ -33,6 +33,7 @@ async function setUpSlowScale(app, key) {
   await openScales(app);
   await app.pick('Key', key);
   await app.enter('Tempo', '60');
+  await app.tap('More choices');
   await app.pick('Note value', 'Half notes');
 }
 

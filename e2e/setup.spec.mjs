@@ -37,13 +37,14 @@ test('each instrument keeps its last scale over a restart', async ({ app }) => {
   await app.onboard();
   await open(app, 'Scales');
   await app.pick('Key', 'A');
+  await app.tap('More choices');
   await app.tap('A 4', 'radio');
   await expect(app.text('Start: open A string. No shifts.')).toBeVisible();
 
   await app.tab('Settings');
   await app.pick('Instrument', 'Cello');
   await app.tab('Practice');
-  await expect(app.text('Start: open C string. No shifts.')).toBeVisible();
+  await expect(app.text('Start: open D string. No shifts.')).toBeVisible();
 
   await app.tab('Settings');
   await app.pick('Instrument', 'Violin');

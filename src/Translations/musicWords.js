@@ -21,11 +21,6 @@ const IRREGULAR_POSITIONS = {
   3: 'third',
 };
 
-/** "Harmonic minor" */
-export function modeName(mode, t) {
-  return t(`music.modes.${mode}`);
-}
-
 /** "D major", "h-Moll harmonisch". The mode 'minor' names no form of minor. */
 export function keyName(key, mode, t, language) {
   const tonic = noteName(key, language);

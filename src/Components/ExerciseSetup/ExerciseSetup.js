@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePlan } from '../../State/Session/usePlan';
+import { useChoices } from '../../State/Setup/useChoices';
 import BelowFold from '../BelowFold';
 import Page from '../Page';
 import Rows from '../Rows';
@@ -9,13 +10,14 @@ import Preview from './Components/Preview';
 
 /**
  * The frame of the scale and random-note setup screens: the exercise in
- * notation, the form under it, and Start pinned at the bottom.
+ * notation, the form under it, and Start pinned at the bottom. What a beginner
+ * doesn't need is folded away, and stays open once a player has opened it.
  *
  * @param {object} props.exercise The same object until a choice changes.
  * @param {object} props.options What each limited field offers.
  * @param {(change: object) => void} props.choose
- * @param {(form: object) => object[]} props.groupsOf Describes the form's
- *   groups of rows; see utils/sharedRows.js.
+ * @param {(form: object) => {shown: object[], folded: object[]}} props.groupsOf
+ *   Describes the form's groups of rows; see utils/sharedRows.js.
  */
 export default function ExerciseSetup({ exercise, options, choose, groupsOf }) {
   const { t, i18n } = useTranslation();
@@ -23,8 +25,19 @@ export default function ExerciseSetup({ exercise, options, choose, groupsOf }) {
   const { instrument, params } = exercise;
   const { language } = i18n;
   const form = { instrument, params, options, choose, t, language };
-  const [first, ...rest] = groupsOf(form).map((group) => (
-    <Rows key={group.title} {...group} />
+  const { shown, folded } = groupsOf(form);
+  const [{ isOpen = false }, setFold] = useChoices('setupFold');
+  const fold = {
+    kind: 'link',
+    label: t('setup.more'),
+    color: 'accent',
+    isExpanded: isOpen,
+    trailingIcon: isOpen ? 'chevron-up' : 'chevron-down',
+    onPress: () => setFold({ isOpen: !isOpen }),
+  };
+  const groups = [...shown, { rows: [fold] }, ...(isOpen ? folded : [])];
+  const [first, ...rest] = groups.map((group, index) => (
+    <Rows key={index} {...group} />
   ));
 
   return (

@@ -76,10 +76,10 @@ export function randomSetup(settings, choices = {}) {
     high: notesWhere((midi) => midi >= midis[lowIndex + gap]),
   };
   // Chromatic notes have no tonic to hold.
-  const drone = mode === 'chromatic' ? false : wanted.drone;
+  const noDrone = mode === 'chromatic' && { drone: false, tuning: null };
   const params = {
     ...wanted,
-    ...earChoices(settings, { ...wanted, key, drone }),
+    ...earChoices(settings, { ...wanted, key, ...noDrone }),
     rhythm: wanted.pacing === 'waiting' ? 'even' : wanted.rhythm,
     key,
     level,

@@ -18,15 +18,30 @@ import { SCALE_RHYTHMS } from './scaleRhythms.js';
 const OCTAVE_COUNTS = [1, 2, 3];
 const OCTAVE_NUMBERS = [1, 2, 3, 4, 5, 6];
 
-function defaultChoices({ level, defaultBpm }) {
+// The scale that each instrument's players learn first.
+const FIRST_SCALE = {
+  violin: { key: 'D', startOctave: 4 },
+  viola: { key: 'D', startOctave: 4 },
+  cello: { key: 'D', startOctave: 3 },
+  doubleBass: { key: 'G', startOctave: 1 },
+  guitar: { key: 'C', startOctave: 3 },
+};
+
+function defaultChoices({ instrument, level, defaultBpm }, choices) {
+  const { key, startOctave } = FIRST_SCALE[instrument];
+  const isFirstScale =
+    !choices.key &&
+    !(choices.octaves > 1) &&
+    choices.pattern !== 'dominantSeventh';
   return {
-    key: 'C',
+    key,
     mode: 'major',
     pattern: 'scale',
     rhythm: 'even',
     octaves: 1,
     position: null, // first, or half where that reaches a lower tonic
-    startOctave: null, // the lowest that the position reaches
+    // Null for the lowest that the position reaches.
+    startOctave: isFirstScale ? startOctave : null,
     direction: 'up',
     noteValue: null, // the rhythm's usual one
     bpm: defaultBpm,
@@ -94,7 +109,7 @@ function noteValuesOf(instrument, params) {
  */
 export function scaleSetup(settings, choices = {}) {
   const { instrument, level } = settings;
-  const wanted = { ...defaultChoices(settings), ...choices };
+  const wanted = { ...defaultChoices(settings, choices), ...choices };
   const { pattern } = wanted;
   const mode = modeInPattern(wanted.mode, pattern);
   const key = keyInMode(wanted.key, mode);

@@ -141,15 +141,16 @@ test('any choices settle into a scale whose every note is scored', () => {
 });
 
 test.each([
-  ['violin', 'C4'],
-  ['viola', 'C3'],
-  ['cello', 'C2'],
-  ['doubleBass', 'C2'],
+  ['violin', 'D4'],
+  ['viola', 'D4'],
+  ['cello', 'D3'],
+  ['doubleBass', 'G1'],
   ['guitar', 'C3'],
 ])('the first %s scale is 8 notes up from %s', (instrument, tonic) => {
   const { notes } = planExercise(setup(instrument).exercise);
   expect(notes).toHaveLength(8);
   expect(notes[0].spelling).toBe(tonic);
+  expect(notes.some(({ shifted }) => shifted)).toBe(false);
 });
 
 test('a bassist’s F major starts in half position unless told otherwise', () => {

@@ -11,12 +11,12 @@ import { randomGroups } from './utils/randomGroups';
  * be homework; otherwise each visit draws new notes.
  */
 export default function RandomSetup() {
-  const { instrument, level, defaultBpm } = useSettings();
+  const settings = useSettings();
   const [choices, choose] = useSetupChoices('random');
   const [seed, setSeed] = useState(freshSeed);
   const setup = useMemo(
-    () => randomSetup({ instrument, level, defaultBpm }, { seed, ...choices }),
-    [instrument, level, defaultBpm, seed, choices],
+    () => randomSetup(settings, { seed, ...choices }),
+    [settings, seed, choices],
   );
 
   function drawSeed() {

@@ -15,6 +15,8 @@ async function open(settings) {
 test('every field reaches the exercise', async () => {
   const { route } = await open({ instrument: 'cello', level: 'intermediate' });
   await pick('Key', 'F');
+  await tap('More choices');
+  await pick('Rhythm', 'Mixed, with rests');
   await pick('Lowest note', 'F2');
   await pick('Highest note', 'B♭3');
   await enter('Number of notes', '24');
@@ -35,7 +37,7 @@ test('every field reaches the exercise', async () => {
       bpm: 50,
       metronome: true,
       pacing: 'timed',
-      rhythm: 'even',
+      rhythm: 'mixed',
       drone: false,
       byEar: false,
       tuning: 'equal',

@@ -8,11 +8,11 @@ import { scaleGroups } from './utils/scaleGroups';
 
 /** Chooses a scale and starts it. */
 export default function ScaleSetup() {
-  const { instrument, level, defaultBpm } = useSettings();
+  const settings = useSettings();
   const [choices, choose] = useSetupChoices('scale');
   const setup = useMemo(
-    () => scaleSetup({ instrument, level, defaultBpm }, choices),
-    [instrument, level, defaultBpm, choices],
+    () => scaleSetup(settings, choices),
+    [settings, choices],
   );
 
   return <ExerciseSetup {...setup} choose={choose} groupsOf={scaleGroups} />;

@@ -1,7 +1,8 @@
+import { INSTRUMENTS } from '../../../Model/Instruments/instruments';
 import { keysOf } from '../../../Model/Music/keys';
 import { noteName } from '../../../Model/Music/noteNames';
+import { TUNINGS } from '../../../Model/Music/tunings';
 import { LIMITS } from '../../../Model/Settings/limits';
-import { modeName } from '../../../Translations/musicWords';
 
 /**
  * What the rows of a setup screen are described from.
@@ -63,22 +64,20 @@ export function keyRow(form) {
   };
 }
 
-export function modeRow(form, modes) {
+/** A picker for the parameter `name`, whose values are keys under `texts`. */
+export function pickerRow(form, name, values, texts) {
   return {
     kind: 'picker',
-    ...field(form, 'mode'),
-    options: modes.map((mode) => ({
-      value: mode,
-      label: modeName(mode, form.t),
+    ...field(form, name),
+    options: values.map((value) => ({
+      value,
+      label: form.t(`${texts}.${value}`),
     })),
   };
 }
 
-/**
- * The group that chooses between waiting and keeping time.
- * @param {{rows: object[], note: string}} [timed] More that matters at a tempo.
- */
-export function paceGroup(form, timed = { rows: [] }) {
+/** The group that chooses between waiting and keeping time. */
+export function paceGroup(form) {
   const { params, choose, t } = form;
   const isWaiting = params.pacing === 'waiting';
   const waiting = {
@@ -95,21 +94,68 @@ export function paceGroup(form, timed = { rows: [] }) {
     unit,
     limit: LIMITS.bpm,
   };
+  return {
+    title: t('setup.pace'),
+    note: isWaiting && t('setup.waitingNote'),
+    rows: [
+      waiting,
+      isWaiting ? disabledRow(tempo, `${params.bpm} ${unit}`) : tempo,
+    ],
+  };
+}
+
+/** What only matters at a tempo: some pickers, and the metronome. */
+export function timingGroup(form, pickers, note) {
+  const { params, t } = form;
+  const title = t('settings.timing');
   const metronome = {
     kind: 'switch',
     ...field(form, 'metronome'),
     detail: params.metronome ? undefined : t('setup.countInOnly'),
   };
-  const rows = isWaiting
-    ? [
-        disabledRow(metronome, t('setup.off')),
-        disabledRow(tempo, `${params.bpm} ${unit}`),
-        ...timed.rows.map((row) => disabledRow(row, chosenLabel(row))),
-      ]
-    : [metronome, tempo, ...timed.rows];
+  if (params.pacing !== 'waiting') {
+    return { title, note, rows: [...pickers, metronome] };
+  }
   return {
-    title: t('setup.pace'),
-    note: isWaiting ? t('setup.waitingNote') : timed.note,
-    rows: [waiting, ...rows],
+    title,
+    note: t('setup.timedOnly'),
+    rows: [
+      ...pickers.map((row) => disabledRow(row, chosenLabel(row))),
+      disabledRow(metronome, t('setup.off')),
+    ],
+  };
+}
+
+/**
+ * The drone, the tuning that goes with it, and playing by ear.
+ * @param {string} [whyNoDrone]
+ */
+export function earGroup(form, whyNoDrone) {
+  const { instrument, params, choose, t } = form;
+  const hasKey = params.mode !== 'chromatic';
+  const drone = {
+    kind: 'switch',
+    ...field(form, 'drone'),
+    detail: t('setup.droneDetail'),
+    onChange: (isOn) => choose({ drone: isOn, tuning: null }),
+  };
+  const tunings = TUNINGS.filter((tuning) => hasKey || tuning !== 'just');
+  const tuning = {
+    ...pickerRow(form, 'tuning', tunings, 'settings.tunings'),
+    label: t('settings.tuning'),
+  };
+  const hasTuning = params.drone && !INSTRUMENTS[instrument].fretted;
+  return {
+    title: t('setup.ear'),
+    note: hasTuning && hasKey && t('setup.justProposed'),
+    rows: [
+      {
+        kind: 'switch',
+        ...field(form, 'byEar'),
+        detail: t('setup.byEarDetail'),
+      },
+      whyNoDrone ? disabledRow(drone, t('setup.off'), whyNoDrone) : drone,
+      hasTuning && tuning,
+    ],
   };
 }

@@ -7,12 +7,14 @@ import TextRow from '../TextRow';
 /**
  * A row that leads somewhere or does something. Other props go to `TextRow`.
  * @param {?string} [props.trailingIcon] Null for an action that stays here.
+ * @param {boolean} [props.isExpanded] For a row that unfolds others.
  */
 export default function LinkRow({
   hint,
   badge,
   trailingIcon = 'chevron-forward',
   busy,
+  isExpanded,
   disabled,
   onPress,
   onLongPress,
@@ -22,6 +24,7 @@ export default function LinkRow({
     <Touchable
       accessibilityHint={hint}
       aria-busy={busy}
+      aria-expanded={isExpanded}
       disabled={disabled || busy}
       onPress={onPress}
       onLongPress={onLongPress}

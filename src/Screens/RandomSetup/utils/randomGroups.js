@@ -1,14 +1,17 @@
 import {
   disabledRow,
+  earGroup,
   field,
   keyRow,
   labelled,
-  modeRow,
   paceGroup,
+  pickerRow,
+  timingGroup,
 } from '../../../Components/ExerciseSetup/utils/sharedRows';
 import {
   NOTE_COUNT,
   RANDOM_MODES,
+  RANDOM_RHYTHMS,
   SEED,
 } from '../../../Model/Exercises/randomSetup';
 import { noteName } from '../../../Model/Music/noteNames';
@@ -37,23 +40,21 @@ function rangeRow(form, end) {
 /** The groups of rows of Random notes setup, each as the props of `Rows`. */
 export function randomGroups(form, drawSeed) {
   const { params, t } = form;
-  return [
-    {
-      title: t('setup.notes'),
-      rows: [
-        seedRow(form, drawSeed),
-        params.mode === 'chromatic'
-          ? disabledRow(keyRow(form), undefined, t('setup.reasons.noKey'))
-          : keyRow(form),
-        modeRow(form, RANDOM_MODES),
-        { kind: 'number', ...field(form, 'count'), limit: NOTE_COUNT },
-      ],
-    },
-    {
-      title: t('setup.range'),
-      note: `${t('setup.reasons.tooNarrow')} ${t(`setup.leaps.${params.level}`)}`,
-      rows: [rangeRow(form, 'low'), rangeRow(form, 'high')],
-    },
-    paceGroup(form),
+  const noKey = params.mode === 'chromatic' && t('setup.reasons.noKey');
+  const notes = [
+    seedRow(form, drawSeed),
+    noKey ? disabledRow(keyRow(form), undefined, noKey) : keyRow(form),
+    pickerRow(form, 'mode', RANDOM_MODES, 'music.modes'),
+    { kind: 'number', ...field(form, 'count'), limit: NOTE_COUNT },
   ];
+  const rhythm = pickerRow(form, 'rhythm', RANDOM_RHYTHMS, 'setup.rhythms');
+  const range = {
+    title: t('setup.range'),
+    note: `${t('setup.reasons.tooNarrow')} ${t(`setup.leaps.${params.level}`)}`,
+    rows: [rangeRow(form, 'low'), rangeRow(form, 'high')],
+  };
+  return {
+    shown: [{ title: t('setup.notes'), rows: notes }, paceGroup(form)],
+    folded: [range, timingGroup(form, [rhythm]), earGroup(form, noKey)],
+  };
 }

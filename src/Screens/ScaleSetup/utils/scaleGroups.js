@@ -1,15 +1,17 @@
 import {
+  earGroup,
   field,
   keyRow,
   labelled,
-  modeRow,
   paceGroup,
+  pickerRow,
+  timingGroup,
 } from '../../../Components/ExerciseSetup/utils/sharedRows';
-import { fastestBpm } from '../../../Model/Exercises/audibility';
+import { SCALE_RHYTHMS } from '../../../Model/Exercises/scaleRhythms';
 import { INSTRUMENTS } from '../../../Model/Instruments/instruments';
-import { MODES } from '../../../Model/Music/keys';
 import { noteName } from '../../../Model/Music/noteNames';
-import { midiOf, spellMidi } from '../../../Model/Music/spelling';
+import { firstNoteOf, PATTERNS } from '../../../Model/Music/patterns';
+import { spellMidi } from '../../../Model/Music/spelling';
 import { positionName, spokenNoteName } from '../../../Translations/musicWords';
 
 const DIRECTIONS = ['up', 'upDown'];
@@ -23,6 +25,31 @@ const NOTE_VALUE_NAMES = {
 
 function ruledOut(options) {
   return options.filter(({ reason }) => reason).map(({ value }) => value);
+}
+
+/** A row whose change starts again from the lowest note in the position. */
+function restarting(row, { choose }) {
+  return {
+    ...row,
+    onChange: (value) => choose({ [row.id]: value, startOctave: null }),
+  };
+}
+
+/** No row where a pattern has one mode, and plain "Minor" where it has one. */
+function modeRow(form) {
+  const { modes } = PATTERNS[form.params.pattern];
+  const row = pickerRow(form, 'mode', modes, 'music.modes');
+  if (modes.length === 2) {
+    row.options[1].label = form.t('music.modes.minor');
+  }
+  return modes.length > 1 && row;
+}
+
+function rhythmRow(form) {
+  return {
+    ...pickerRow(form, 'rhythm', Object.keys(SCALE_RHYTHMS), 'setup.rhythms'),
+    onChange: (rhythm) => form.choose({ rhythm, noteValue: null }),
+  };
 }
 
 function octavesRow(form) {
@@ -49,18 +76,18 @@ function directionRow(form) {
 }
 
 function positionRow(form) {
-  const { options, choose, t } = form;
+  const { options, t } = form;
   return {
     kind: 'picker',
     ...field(form, 'position'),
     options: labelled(options.position, ({ value }) => positionName(value, t)),
-    onChange: (position) => choose({ position, startOctave: null }),
   };
 }
 
 function startOctaveRow(form) {
   const { params, options, t, language } = form;
-  const nameOf = (octave) => noteName(params.key + octave, language);
+  const noteIn = (startOctave) => firstNoteOf({ ...params, startOctave });
+  const nameOf = (octave) => noteName(noteIn(octave), language);
   const notes = ruledOut(options.startOctave).map(nameOf).join(', ');
   return {
     kind: 'choice',
@@ -68,7 +95,7 @@ function startOctaveRow(form) {
     options: labelled(options.startOctave, ({ value }) => nameOf(value)).map(
       (option) => ({
         ...option,
-        spoken: spokenNoteName(params.key + option.value, t, language),
+        spoken: spokenNoteName(noteIn(option.value), t, language),
       }),
     ),
     detail: notes && t('setup.reasons.outsidePosition', { notes }),
@@ -89,20 +116,17 @@ function noteValueRow(form) {
   };
 }
 
-function whyNotShorter({ params, options, t }) {
-  const tonic = midiOf(params.key + params.startOctave);
-  return ruledOut(options.noteValue)
-    .map((value) =>
-      t('setup.reasons.tooShort', {
-        value: noteValueName(value, t),
-        bpm: fastestBpm(tonic, value),
-      }),
+function whyNotShorter({ options, t }) {
+  return options.noteValue
+    .filter(({ reason }) => reason)
+    .map(({ value, fastestBpm: bpm }) =>
+      t('setup.reasons.tooShort', { value: noteValueName(value, t), bpm }),
     )
     .join(' ');
 }
 
 function whyNotEveryPosition({ params, options, t, language }) {
-  const note = noteName(params.key, language);
+  const note = noteName(firstNoteOf(params), language, { octave: false });
   return (
     ruledOut(options.position).length > 0 &&
     t('setup.reasons.noTonicInPosition', { note })
@@ -111,22 +135,26 @@ function whyNotEveryPosition({ params, options, t, language }) {
 
 /** The groups of rows of Scale setup, each as the props of `Rows`. */
 export function scaleGroups(form) {
-  const { choose, t } = form;
-  const key = {
-    ...keyRow(form),
-    // A new key starts again from the lowest tonic in the position.
-    onChange: (value) => choose({ key: value, startOctave: null }),
-  };
-  return [
-    {
-      title: t('setup.notes'),
-      rows: [key, modeRow(form, MODES), octavesRow(form), directionRow(form)],
-    },
-    {
-      title: t('setup.hand'),
-      note: whyNotEveryPosition(form),
-      rows: [positionRow(form), startOctaveRow(form)],
-    },
-    paceGroup(form, { rows: [noteValueRow(form)], note: whyNotShorter(form) }),
+  const patterns = Object.keys(PATTERNS);
+  const notes = [
+    restarting(keyRow(form), form),
+    modeRow(form),
+    pickerRow(form, 'pattern', patterns, 'setup.patterns'),
+    octavesRow(form),
+    directionRow(form),
   ];
+  const hand = {
+    title: form.t('setup.hand'),
+    note: whyNotEveryPosition(form),
+    rows: [restarting(positionRow(form), form), startOctaveRow(form)],
+  };
+  const timed = [rhythmRow(form), noteValueRow(form)];
+  return {
+    shown: [{ title: form.t('setup.notes'), rows: notes }, paceGroup(form)],
+    folded: [
+      timingGroup(form, timed, whyNotShorter(form)),
+      earGroup(form),
+      hand,
+    ],
+  };
 }
