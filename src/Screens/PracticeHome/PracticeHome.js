@@ -9,6 +9,7 @@ import { usePreparedRepeat } from '../../State/Session/usePreparedRepeat';
 import LastSession from './Components/LastSession';
 import ModeCard from './Components/ModeCard';
 import Suggestion from './Components/Suggestion';
+import WhoIsPlaying from './Components/WhoIsPlaying';
 
 const MODES = [
   { name: 'scale', icon: 'trending-up', route: ['ScaleSetup'] },
@@ -37,6 +38,7 @@ export default function PracticeHome({ navigation }) {
 
   return (
     <Page>
+      <WhoIsPlaying />
       {home.data ? (
         <Suggestion
           history={home.data}

@@ -11,7 +11,9 @@ import Notice from '../../Components/Notice';
 import Page from '../../Components/Page';
 import Section from '../../Components/Section';
 import { useProgress } from '../../State/History/queries';
+import { useActiveProfile } from '../../State/profiles';
 import { GUTTER, MAX_CONTENT_WIDTH } from '../../Theme';
+import { profileLabel } from '../../Translations/profileLabel';
 import Charts from './Components/Charts';
 import Filters from './Components/Filters';
 import HistoryRow from './Components/HistoryRow';
@@ -42,6 +44,7 @@ export default function Progress({ navigation }) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState(FIRST_FILTER);
   const { statistics, sessions } = useProgress(filter, useIsFocused());
+  const profile = useActiveProfile();
   const { data } = statistics;
   const rows = (data?.figures.sessions > 0 && sessions.data) || NO_ROWS;
 
@@ -90,7 +93,7 @@ export default function Progress({ navigation }) {
           icon="stats-chart-outline"
           title={t('progress.empty.title')}
           message={t('progress.empty.message', {
-            instrument: t(`common.instruments.${data.instrument}`),
+            profile: profileLabel(profile, t),
           })}
         >
           <Button

@@ -101,4 +101,5 @@ test('a failed read offers a retry', async () => {
   fakeDatabase.readFailure = null;
   await tap('Try again');
   expect(await screen.findByText('Violin · 4 sessions')).toBeTruthy();
+  expect(screen.queryByText('Try again')).toBeNull();
 });

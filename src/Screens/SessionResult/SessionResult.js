@@ -42,6 +42,18 @@ export default function SessionResult({ navigation, route }) {
     });
   }
 
+  if (isSaved && review.data?.result.notes.length === 0) {
+    return (
+      <Page>
+        <Notice icon="alert-circle-outline" title={t('repair.notesLost')} />
+        <DeleteSession
+          id={review.data.result.id}
+          onDeleted={() => navigation.goBack()}
+        />
+      </Page>
+    );
+  }
+
   if (!review.data) {
     return (
       <Page>

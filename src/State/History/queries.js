@@ -60,7 +60,15 @@ export function useProgress({ period, type }, isShown) {
     placeholderData: keepForProfile,
     enabled: isShown,
   });
-  return { statistics, sessions };
+
+  // Both usually fail together, so one Try again reads both.
+  function refetch() {
+    [statistics, sessions]
+      .filter(({ isError }) => isError)
+      .forEach((query) => query.refetch());
+  }
+  const { data, isError } = statistics;
+  return { statistics: { data, isError, refetch }, sessions };
 }
 
 function flatten({ pages }) {

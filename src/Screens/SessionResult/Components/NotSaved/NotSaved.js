@@ -1,15 +1,30 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import AdviceCard from '../../../../Components/AdviceCard';
 import Button from '../../../../Components/Button';
+import Dialog from '../../../../Components/Dialog';
 import {
   isWorthSaving,
   MIN_ABORTED_NOTES,
 } from '../../../../Model/Statistics/sessionRules';
 
-/** Why a result is not in the history, with a retry if its save failed. */
+/**
+ * Why a result is not in the history. If its save failed there is a retry, and
+ * every way off the screen asks first.
+ */
 export default function NotSaved({ result, save }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [wayOut, setWayOut] = useState(null);
+  usePreventRemove(isWorthSaving(result), ({ data }) => setWayOut(data.action));
+
+  function leave() {
+    setWayOut(null);
+    navigation.dispatch(wayOut);
+  }
+
   if (!isWorthSaving(result)) {
     return (
       <AdviceCard
@@ -32,6 +47,20 @@ export default function NotSaved({ result, save }) {
         busy={save.isPending}
         onPress={() => save.mutate(result)}
       />
+      {wayOut && (
+        <Dialog
+          title={t('result.leaveUnsaved.question')}
+          message={t('result.leaveUnsaved.warning')}
+          actions={[
+            {
+              kind: 'destructive',
+              label: t('result.leaveUnsaved.leave'),
+              onPress: leave,
+            },
+          ]}
+          onClose={() => setWayOut(null)}
+        />
+      )}
     </AdviceCard>
   );
 }

@@ -56,6 +56,9 @@ export default function Trend({ result, earlier }) {
 
   const points = (isCompleted ? [...earlier, now] : earlier).map(pointOf);
   const centsBefore = meanIn(earlier, 'meanAbsCents');
+  const otherTolerances = [
+    ...new Set(earlier.map(({ toleranceCents }) => toleranceCents)),
+  ].filter((cents) => cents !== result.toleranceCents);
   const spoken = points.map((point) => point.spoken);
 
   return (
@@ -75,6 +78,14 @@ export default function Trend({ result, earlier }) {
             {t('result.trend.cents', {
               now: format.number(now.meanAbsCents, 1),
               before: format.number(centsBefore, 1),
+            })}
+          </Label>
+        )}
+        {otherTolerances.length > 0 && (
+          <Label variant="caption" color="secondaryText">
+            {t('result.trend.otherTolerance', {
+              now: result.toleranceCents,
+              before: otherTolerances.map((cents) => `±${cents}`).join(', '),
             })}
           </Label>
         )}
