@@ -63,6 +63,16 @@ test('an interruption closes the microphone and is reported once', async () => {
   expect(recorder.isRecording).toBe(false);
 });
 
+test.each([
+  [{ kind: 'bluetooth', latencyMs: 211.6 }, 212],
+  [{ kind: 'bluetooth', latencyMs: null }, 150],
+  [{ kind: 'speaker', latencyMs: null }, 80],
+])('the output %j has a latency of %d ms', async (reported, latencyMs) => {
+  recorder.output = reported;
+  const { output } = await startMicrophone(listener());
+  expect(output).toEqual({ kind: reported.kind, latencyMs });
+});
+
 test('an interruption while it opens fails the start', async () => {
   const { start } = recorder.module;
   recorder.module.start = () =>

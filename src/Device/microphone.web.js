@@ -21,6 +21,16 @@ async function createCapture() {
   }
 }
 
+// Browsers report the output's latency, and this stands for the input's.
+const INPUT_LATENCY_MS = 20;
+
+/** See microphone.js. A browser doesn't say what kind of output it has. */
+export async function currentOutput() {
+  const { baseLatency, outputLatency = 0 } = audioContext();
+  const outputMs = Math.round(1000 * (baseLatency + outputLatency));
+  return { kind: 'other', latencyMs: outputMs + INPUT_LATENCY_MS };
+}
+
 async function openInput({ onChunk, onInterrupted }) {
   capture ??= await createCapture();
   const stream = await requestStream();
@@ -51,7 +61,11 @@ async function openInput({ onChunk, onInterrupted }) {
     closeStream(stream);
   }
 
-  return { sampleRate: context.sampleRate, close };
+  return {
+    sampleRate: context.sampleRate,
+    output: await currentOutput(),
+    close,
+  };
 }
 
 /** See microphone.js. The sample rate is the audio hardware's. */

@@ -96,6 +96,9 @@ async function startSession(platform) {
   };
 }
 
+// iOS gives the audio session back on a timer, which must not outlive a test.
+jest.useFakeTimers({ doNotFake: ['setImmediate', 'Date'] });
+
 describe.each(PLATFORMS)('on %s', (platform) => {
   test('a scale goes from base64 chunks to saved rows', async () => {
     const { recorder, players, disk, repository, shown, samples } =

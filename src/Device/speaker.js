@@ -7,6 +7,7 @@ import {
 import { Platform } from 'react-native';
 import Sound from 'react-native-sound';
 
+import { holdAudioSession } from './Audio/audioSession';
 import { joinParts } from './Audio/joinParts';
 import { deviceError } from './deviceError';
 
@@ -51,9 +52,14 @@ function openPlayer(path) {
 function controlsFor(player, path) {
   let playback = null;
 
+  function endPlayback() {
+    playback?.releaseSession();
+    playback = null;
+  }
+
   function stop() {
     if (playback) {
-      playback = null;
+      endPlayback();
       player.stop();
     }
   }
@@ -64,12 +70,12 @@ function controlsFor(player, path) {
     if (!player.isLoaded()) {
       return;
     }
-    const started = {};
+    const started = { releaseSession: holdAudioSession() };
     playback = started;
     player.setNumberOfLoops(loop ? LOOP_FOREVER : 0);
     player.play(function finish() {
       if (playback === started) {
-        playback = null;
+        endPlayback();
         onEnd?.();
       }
     });
@@ -90,7 +96,7 @@ function controlsFor(player, path) {
 
   function release() {
     if (player.isLoaded()) {
-      playback = null;
+      endPlayback();
       player.release();
       remove(path);
     }

@@ -4,6 +4,9 @@ import { PLATFORMS, startPhone } from './testing/Native/startPhone';
 
 const tone = (durationMs = 1000) => toneWav({ hz: 440, durationMs });
 
+// iOS gives the audio session back on a timer, which must not outlive a test.
+jest.useFakeTimers({ doNotFake: ['setImmediate', 'Date'] });
+
 describe.each(PLATFORMS)('on %s', (platform) => {
   let disk;
   let players;

@@ -6,7 +6,7 @@ import { deviceError } from '../deviceError';
  * and an owner hears nothing once it has stopped or been interrupted.
  *
  * @param openInput `({onChunk, onInterrupted})`, resolving to
- *   `{sampleRate, close()}`.
+ *   `{sampleRate, output, close()}`.
  * @returns The platform's `startMicrophone`.
  */
 export function exclusiveMicrophone(openInput) {
@@ -64,7 +64,7 @@ export function exclusiveMicrophone(openInput) {
         throw deviceError('unavailable', earlyInterruption);
       }
       hasStarted = true;
-      return { sampleRate: input.sampleRate, stop };
+      return { sampleRate: input.sampleRate, output: input.output, stop };
     });
   };
 }

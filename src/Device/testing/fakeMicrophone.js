@@ -6,7 +6,12 @@ const CHUNK_SAMPLES = 1024;
 // Enough for a short chain of promises, such as a poll of the speaker.
 const MICROTASKS_PER_CHUNK = 10;
 
-const FRESH = { sampleRate: 44100, startCount: 0, isUnavailable: false };
+const FRESH = {
+  sampleRate: 44100,
+  output: { kind: 'wired', latencyMs: 0 },
+  startCount: 0,
+  isUnavailable: false,
+};
 
 let listener = null;
 
@@ -44,6 +49,10 @@ export const fakeMicrophone = {
   },
 };
 
+export async function currentOutput() {
+  return fakeMicrophone.output;
+}
+
 export async function openInput(callbacks) {
   if (fakePermissions.status !== 'granted') {
     throw deviceError('permission');
@@ -55,6 +64,7 @@ export async function openInput(callbacks) {
   listener = callbacks;
   return {
     sampleRate: fakeMicrophone.sampleRate,
+    output: fakeMicrophone.output,
     close() {
       listener = null;
     },

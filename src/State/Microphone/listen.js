@@ -10,13 +10,15 @@ const INTERRUPTIONS = {
   failed: 'microphoneLost',
   interrupted: 'interrupted',
   routeChanged: 'routeChanged',
+  silenced: 'microphoneSilenced',
 };
 
 /**
  * Opens the microphone until it is closed or runs into trouble. Closing is
  * safe at any moment, even while it opens, and no callback follows it.
  * @param {Object} handlers
- * @param {(sampleRate: number) => void} handlers.onOpen before the first chunk
+ * @param {(sampleRate: number, output: Output) => void} handlers.onOpen before
+ *   the first chunk
  * @param {(samples: Int16Array) => void} handlers.onChunk
  * @param {(trouble: string) => void} handlers.onTrouble once, after closing,
  *   with a key of the `session.trouble` texts
@@ -66,7 +68,7 @@ export function listen({ onOpen, onChunk, onTrouble }) {
     }
     microphone = opened;
     watchdog = setInterval(checkForChunks, CHECK_EVERY_MS);
-    onOpen(opened.sampleRate);
+    onOpen(opened.sampleRate, opened.output);
   }
 
   startMicrophone({

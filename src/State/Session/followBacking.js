@@ -20,7 +20,7 @@ function beatAt(beats, ms) {
  * `close`, the end or trouble, and each of them releases both devices.
  *
  * @param {number} [options.fromMs] Plan time at which the count-in leads in.
- * @param {({backing, sampleRate}) => Object} options.createRun
+ * @param {({backing, sampleRate, output}) => Object} options.createRun
  * @param {() => void} [options.onBegin] Playback has been asked to start.
  * @param {(nowMs: number) => void} [options.onTime] Plan time, at each chunk.
  * @param {(beat: Object, isCountIn: boolean) => void} options.onBeat
@@ -40,7 +40,7 @@ export function followBacking({
   onTrouble,
 }) {
   let isClosed = false;
-  let sampleRate = null;
+  let microphone = null;
   let backing = null;
   let sound = null;
   let run = null;
@@ -66,8 +66,8 @@ export function followBacking({
 
   // iOS changes its audio route as the microphone opens, so that goes first.
   function beginWhenReady() {
-    if (sampleRate && sound) {
-      run = createRun({ backing, sampleRate });
+    if (microphone && sound) {
+      run = createRun({ backing, ...microphone });
       sound.play();
       onBegin?.();
     }
@@ -112,7 +112,7 @@ export function followBacking({
       return;
     }
     run.push(samples);
-    sincePollMs += (1000 * samples.length) / sampleRate;
+    sincePollMs += (1000 * samples.length) / microphone.sampleRate;
     if (sincePollMs >= POLL_MS) {
       sincePollMs %= POLL_MS;
       sound.positionMs().then(notePosition, () => fail('playbackFailed'));
@@ -124,8 +124,8 @@ export function followBacking({
   }
 
   const closeMicrophone = listen({
-    onOpen(openedAt) {
-      sampleRate = openedAt;
+    onOpen(sampleRate, output) {
+      microphone = { sampleRate, output };
       beginWhenReady();
     },
     onChunk: push,

@@ -10,6 +10,7 @@ export function createRecorder(emit, onTimePassed) {
     options: null,
     /** The code that `start` rejects with, if any. */
     refusal: null,
+    output: { kind: 'wired', latencyMs: null },
 
     /** Sends an Int16Array as base64 events, in uneven chunks. */
     async hear(samples) {
@@ -39,6 +40,11 @@ export function createRecorder(emit, onTimePassed) {
         }
         recorder.isRecording = true;
       },
+      async getOutput() {
+        await crossBridge();
+        return recorder.output;
+      },
+      releaseSession: jest.fn(),
       async stop() {
         await crossBridge();
         recorder.isRecording = false;
