@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { installPlayer, pick, tap, testRepository } from './jest/render';
 import { launchApp, renderApp, restartApp } from './jest/renderApp';
@@ -22,7 +23,7 @@ test("onboarding speaks the device's language, and happens once", async () => {
   await tap('Mittelstufe', 'radio');
   await tap('Weiter');
   expect(fakePermissions.requestCount).toBe(0);
-  await tap('Mikrofon erlauben');
+  await tap('Fortfahren');
   expect(fakePermissions.status).toBe('granted');
 
   fakeSystem.language = 'fr';
@@ -39,9 +40,19 @@ test('onboarding in another language is English, and survives a refusal', async 
   fakeSystem.language = 'ja';
   Object.assign(fakePermissions, { status: 'denied', answer: 'blocked' });
   await launchApp();
+  await tap('Next');
   await tap('Continue');
-  await tap('Allow microphone');
   expectTabs('Practice', 'Tuner', 'Fingerboard', 'Progress', 'Settings');
+});
+
+test("Android's Back returns to the first step of onboarding", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await launchApp();
+  await tap('Next');
+  const [, onBack] = listen.mock.lastCall;
+  act(() => expect(onBack()).toBe(true));
+  await tap('Viola', 'radio');
+  expect(screen.getByRole('radio', { name: 'Viola' })).toBeChecked();
 });
 
 test('the language switches at once', async () => {

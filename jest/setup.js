@@ -9,6 +9,7 @@ jest.mock('../src/Device/appState');
 jest.mock('../src/Device/billing');
 jest.mock('../src/Device/database');
 jest.mock('../src/Device/files');
+jest.mock('../src/Device/links');
 jest.mock('../src/Device/locale');
 jest.mock('../src/Device/microphone');
 jest.mock('../src/Device/permissions');

@@ -42,8 +42,8 @@ export function drive(page, wavPath) {
       await page.goto('./');
       await app.tap(instrument, 'radio');
       await app.tap(level, 'radio');
+      await app.tap('Next');
       await app.tap('Continue');
-      await app.tap('Allow microphone');
       await page.getByRole('tablist').waitFor();
     },
 

@@ -108,6 +108,12 @@ export function tourOf(page, language, { hasHistory = true } = {}) {
     { name: 'Paywall', tap: row('pro.get'), shows: text('pro.headline') },
     back(settings),
     {
+      name: 'Privacy',
+      tap: row('common.screens.Privacy'),
+      shows: text('legal.privacy.microphone.title'),
+    },
+    back(settings),
+    {
       name: 'Delete question',
       tap: row('settings.deleteAll'),
       shows: button('common.cancel'),

@@ -6,8 +6,10 @@ import { StatusBar } from 'react-native';
 import TapShield, { shieldTaps } from '../Components/TapShield';
 import AudioDelay from '../Screens/AudioDelay';
 import Metronome from '../Screens/Metronome';
+import MicrophoneReason from '../Screens/MicrophoneReason';
 import Onboarding from '../Screens/Onboarding';
 import Paywall from '../Screens/Paywall';
+import Privacy from '../Screens/Privacy';
 import Session from '../Screens/Session';
 import SessionResult from '../Screens/SessionResult';
 import { useSetting } from '../State/settings';
@@ -72,14 +74,21 @@ export default function RootStack() {
             />
             <Stack.Screen name="Metronome" getComponent={() => Metronome} />
             <Stack.Screen name="Paywall" getComponent={() => Paywall} />
+            <Stack.Screen name="Privacy" getComponent={() => Privacy} />
             <Stack.Screen name="AudioDelay" getComponent={() => AudioDelay} />
           </>
         ) : (
-          <Stack.Screen
-            name="Onboarding"
-            getComponent={() => Onboarding}
-            options={NO_HEADER}
-          />
+          <>
+            <Stack.Screen
+              name="Onboarding"
+              getComponent={() => Onboarding}
+              options={NO_HEADER}
+            />
+            <Stack.Screen
+              name="MicrophoneReason"
+              getComponent={() => MicrophoneReason}
+            />
+          </>
         )}
       </Stack.Navigator>
       <TapShield />

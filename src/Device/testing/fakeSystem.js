@@ -1,6 +1,8 @@
 /** The phone around the app: its language, its screen and its app switcher. */
 export const fakeSystem = {
   language: 'en',
+  hasBrowser: true,
+  openedLinks: [],
   /** How many KeepAwake components are mounted. */
   keepAwakeCount: 0,
   backgroundListeners: new Set(),
@@ -16,5 +18,7 @@ export const fakeSystem = {
 
   reset() {
     this.language = 'en';
+    this.hasBrowser = true;
+    this.openedLinks = [];
   },
 };

@@ -7,6 +7,7 @@ import Label from '../../Components/Label';
 import Page from '../../Components/Page';
 import Rows from '../../Components/Rows';
 import Spinner from '../../Components/Spinner';
+import { useLegalRows } from '../../Components/useLegalRows';
 import { isStandIn } from '../../Device/billing';
 import { useIsPro, useProducts, useBilling } from '../../State/Pro';
 
@@ -23,6 +24,7 @@ export default function Paywall({ navigation }) {
   const { waitingFor, buy, restore } = useBilling();
   const isPro = useIsPro();
   const isFocused = useIsFocused();
+  const legalRows = useLegalRows();
 
   useEffect(
     function returnWithPro() {
@@ -70,6 +72,7 @@ export default function Paywall({ navigation }) {
       <Label variant="caption" color="secondaryText" centered>
         {t(isStandIn ? 'pro.nothingCharged' : 'pro.terms')}
       </Label>
+      <Rows rows={legalRows} />
     </Page>
   );
 }

@@ -5,6 +5,7 @@ import Page from '../../Components/Page';
 import PlayerRows from '../../Components/PlayerRows';
 import Rows from '../../Components/Rows';
 import TuningRows from '../../Components/TuningRows';
+import { useLegalRows } from '../../Components/useLegalRows';
 import { LIMITS } from '../../Model/Settings/limits';
 import { useSetting, useUpdateSettings } from '../../State/settings';
 import { useFollowDefaultTempo } from '../../State/Setup/useChoices';
@@ -16,6 +17,7 @@ import SubscriptionRows from './Components/SubscriptionRows';
 export default function Settings({ navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const legalRows = useLegalRows();
   const defaultBpm = useSetting('defaultBpm');
   const audioDelayMs = useSetting('audioDelayMs');
   const update = useUpdateSettings();
@@ -53,6 +55,7 @@ export default function Settings({ navigation }) {
       <Rows
         title={t('settings.about')}
         rows={[
+          ...legalRows,
           {
             kind: 'link',
             label: t('common.screens.Licences'),

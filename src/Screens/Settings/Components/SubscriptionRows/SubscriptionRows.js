@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Rows from '../../../../Components/Rows';
+import { ADDRESSES } from '../../../../Device/links';
 import { useIsPro, useBilling } from '../../../../State/Pro';
+import { useOpenLink } from '../../../../State/useOpenLink';
 
 /** Whether the player has PRO, and the ways to get it. */
 export default function SubscriptionRows() {
@@ -10,6 +12,7 @@ export default function SubscriptionRows() {
   const navigation = useNavigation();
   const isPro = useIsPro();
   const { waitingFor, restore } = useBilling();
+  const openLink = useOpenLink();
   return (
     <Rows
       title={t('pro.subscription')}
@@ -18,6 +21,12 @@ export default function SubscriptionRows() {
           kind: 'text',
           label: t('pro.status'),
           value: t(isPro ? 'pro.active' : 'pro.free'),
+        },
+        isPro && {
+          kind: 'link',
+          label: t('pro.manage'),
+          trailingIcon: 'open-outline',
+          onPress: () => openLink(ADDRESSES.subscriptions),
         },
         !isPro && {
           kind: 'link',

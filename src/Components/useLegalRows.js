@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ADDRESSES } from '../Device/links';
+import { useOpenLink } from '../State/useOpenLink';
+
+/** The rows to the privacy page and the terms, which both stores require. */
+export function useLegalRows() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openLink = useOpenLink();
+  return [
+    {
+      kind: 'link',
+      label: t('common.screens.Privacy'),
+      onPress: () => navigation.navigate('Privacy'),
+    },
+    {
+      kind: 'link',
+      label: t('legal.terms'),
+      trailingIcon: 'open-outline',
+      onPress: () => openLink(ADDRESSES.terms),
+    },
+  ];
+}
