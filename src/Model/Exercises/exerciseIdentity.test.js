@@ -24,7 +24,7 @@ test('instrument, material and pacing do', () => {
   const identities = [
     identity('scale'),
     identity('scale', {}, { instrument: 'viola' }),
-    identity('scale', { key: 'D' }),
+    identity('scale', { key: 'G' }),
     identity('scale', { mode: 'naturalMinor' }),
     identity('scale', { octaves: 2 }),
     identity('scale', { position: 3 }),
