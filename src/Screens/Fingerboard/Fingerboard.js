@@ -1,9 +1,10 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FIRST_POSITION, positionsOf } from '../../Model/Instruments/positions';
 import { isMinor, keysOf } from '../../Model/Music/keys';
 import { useSetting } from '../../State/settings';
+import { useChoices } from '../../State/Setup/useChoices';
 import { keyName, positionName } from '../../Translations/musicWords';
 import Choosers from './Components/Choosers';
 import Frame from './Components/Frame';
@@ -11,6 +12,7 @@ import Neck from './Components/Neck';
 import Readout from './Components/Readout';
 import { MELODY_IDS } from './utils/melodies';
 import { rowOf, rowsFor } from './utils/neck';
+import { numeralOf } from './utils/numeralOf';
 import { NO_MELODY, OWN_MELODY, useMelody } from './utils/useMelody';
 
 // The key filter's choices; the first filters nothing.
@@ -23,13 +25,28 @@ const SCALES = [
 
 function InstrumentBoard({ instrument }) {
   const { t, i18n } = useTranslation();
-  const [position, setPosition] = useState(FIRST_POSITION);
-  const [scaleIndex, setScaleIndex] = useState(0);
+  const [choices, choose] = useChoices(`fingerboard.${instrument}`);
+  const positions = positionsOf(instrument);
+  const position = positions.includes(choices.position)
+    ? choices.position
+    : FIRST_POSITION;
+  const scaleIndex = Math.max(
+    0,
+    SCALES.findIndex(
+      (scale) => scale?.key === choices.key && scale?.mode === choices.mode,
+    ),
+  );
   const view = useMemo(
     () => ({ instrument, position, scale: SCALES[scaleIndex] }),
     [instrument, position, scaleIndex],
   );
   const melody = useMelody(view);
+  // Where a melody has to shift, the header and the fingers go with it.
+  const hand = melody.current?.hand;
+  const shown = useMemo(
+    () => (hand ? { ...view, position: hand.position, hand } : view),
+    [view, hand],
+  );
 
   function scaleName({ key, mode }) {
     return keyName(key, isMinor(mode) ? 'minor' : mode, t, i18n.language);
@@ -38,13 +55,16 @@ function InstrumentBoard({ instrument }) {
   const choosers = [
     {
       label: t('fingerboard.position'),
-      options: positionsOf(instrument).map((value) => ({
+      options: positions.map((value) => ({
         value,
         label: positionName(value, t),
       })),
       perLine: 2,
       value: position,
-      onChange: setPosition,
+      shown: positions.includes(shown.position)
+        ? positionName(shown.position, t)
+        : numeralOf(shown.position),
+      onChange: (value) => choose({ position: value }),
     },
     {
       label: t('fingerboard.key'),
@@ -54,7 +74,7 @@ function InstrumentBoard({ instrument }) {
       })),
       perLine: 3,
       value: scaleIndex,
-      onChange: setScaleIndex,
+      onChange: (index) => choose(SCALES[index] ?? { key: null, mode: null }),
     },
     {
       label: t('fingerboard.playMelody'),
@@ -79,7 +99,7 @@ function InstrumentBoard({ instrument }) {
       legend={t('fingerboard.legend')}
       follow={isLed ? rowOf(melody.current, rows) : null}
     >
-      <Neck view={view} rows={rows} melody={melody} />
+      <Neck view={shown} rows={rows} melody={melody} />
     </Frame>
   );
 }

@@ -1,8 +1,9 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { renderScreen, settle, tap } from '../../../jest/render';
 import { fakeSpeaker, fakeSystem } from '../../Device/testing/fakeDevice';
 import Fingerboard from './Fingerboard';
+import { melodyFor } from './utils/melodies';
 
 const F_SHARP = 'F sharp 4, second finger on the D string';
 const G = 'G 4, third finger on the D string';
@@ -66,6 +67,45 @@ test('notes tapped in turn are played back, and can be cleared', async () => {
   await tap('Clear the melody');
   expect(fakeSpeaker.playing).toEqual([]);
   expect(screen.getByRole('button', { name: 'Listen' })).toBeDisabled();
+});
+
+test('a long melody keeps its first notes, and says when it is full', async () => {
+  await renderScreen(Fingerboard);
+  await pick('Play melody', 'Your own');
+  const note = screen.getByRole('button', { name: G });
+  for (let taps = 0; taps < 65; taps++) {
+    fireEvent.press(note);
+  }
+  await settle();
+  expect(screen.getByText(/64 of 64/)).toBeVisible();
+  expect(screen.getByText(/The melody is full at 64 notes/)).toBeVisible();
+});
+
+test('position and key are kept for the next launch', async () => {
+  const { repository } = await renderScreen(Fingerboard);
+  await pick('Position', '3rd position');
+  await pick('Key', 'F major');
+  const { choices } = await repository.loadSettings();
+  screen.unmount();
+  await renderScreen(Fingerboard, { settings: { choices } });
+  expect(screen.getByText('3rd position')).toBeVisible();
+  expect(screen.getByText('F major')).toBeVisible();
+});
+
+test('the header names the position that a melody has shifted to', async () => {
+  const choices = { 'fingerboard.doubleBass': { position: 4 } };
+  await renderScreen(Fingerboard, {
+    settings: { instrument: 'doubleBass', choices },
+  });
+  await pick('Play melody', 'Minuet (Petzold)');
+  const notes = melodyFor('minuet', 'doubleBass', 4);
+  const shift = notes.findIndex(({ hand }) => hand.position !== 4);
+  expect(shift).toBeGreaterThanOrEqual(0);
+  for (let step = 0; step < shift; step++) {
+    fireEvent.press(screen.getByTestId('current-spot'));
+  }
+  await settle();
+  expect(screen.queryByText('4th position')).toBeNull();
 });
 
 test('a bundled melody waits for each highlighted note', async () => {

@@ -20,7 +20,7 @@ const useStyles = themedStyles((colors) => ({
   },
 }));
 
-function Chooser({ label, message, options, value, perLine, onChange }) {
+function Chooser({ label, message, options, value, shown, perLine, onChange }) {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
@@ -37,7 +37,7 @@ function Chooser({ label, message, options, value, perLine, onChange }) {
           {label}
         </Label>
         <Label variant="caption" color="accent" bold>
-          {chosen.label}
+          {shown ?? chosen.label}
         </Label>
       </Touchable>
       {isOpen && (
@@ -55,8 +55,8 @@ function Chooser({ label, message, options, value, perLine, onChange }) {
 
 /**
  * Choices on one line, where a row each would push the neck off a small phone.
- * @param {object[]} props.choosers The props of `Segments` for each, and the
- *   `message` to show above them.
+ * @param {object[]} props.choosers The props of `Segments` for each, the
+ *   `message` to show above them, and any words `shown` in place of the choice.
  */
 export default function Choosers({ choosers }) {
   return (

@@ -2,11 +2,9 @@ import { useCallback, useEffect, useRef } from 'react';
 
 import FingerboardDiagram from '../../../Components/FingerboardDiagram';
 import Label from '../../../Components/Label';
-import { HALF_POSITION } from '../../../Model/Instruments/positions';
 import { isSameSpot, positionAt } from '../utils/neck';
+import { numeralOf } from '../utils/numeralOf';
 import Spot from './Spot';
-
-const NUMERALS = 'I II III IV V VI VII VIII IX X XI XII'.split(' ');
 
 /** The tappable notes around a position, with each position's numeral. */
 export default function Neck({ view, rows, melody }) {
@@ -43,7 +41,7 @@ export default function Neck({ view, rows, melody }) {
           color={here === position ? 'accent' : 'secondaryText'}
           maxFontSizeMultiplier={1}
         >
-          {here === HALF_POSITION ? '½' : NUMERALS[here - 1]}
+          {numeralOf(here)}
         </Label>
       )
     );

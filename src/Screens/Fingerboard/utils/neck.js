@@ -2,13 +2,9 @@ import { Note } from 'tonal';
 
 import { HANDS } from '../../../Model/Instruments/hands';
 import { INSTRUMENTS } from '../../../Model/Instruments/instruments';
-import { placesInPosition } from '../../../Model/Instruments/placements';
 import { positionsOf } from '../../../Model/Instruments/positions';
-import {
-  notesOfKey,
-  spellChromatic,
-  spellInKey,
-} from '../../../Model/Music/scales';
+import { spellChromatic, spellInKey } from '../../../Model/Music/scales';
+import { fingerOnString, isInScale } from './stringHand';
 
 // A bassist's hand spans only three rows, too few to see where on the neck it is.
 const MIN_ROWS = 7;
@@ -34,24 +30,19 @@ function spellingsOf(midi, scale) {
  *
  * @param {{key: string, mode: string}|null} view.scale Null for all notes.
  */
-export function describeSpot(spot, { instrument, position, scale }) {
+export function describeSpot(spot, view) {
+  const { scale } = view;
   const { string, semitone, midi } = spot;
   const spellings = spellingsOf(midi, scale);
-  const places = spellings
-    .flatMap((spelling) => placesInPosition(instrument, spelling, position))
-    .filter((each) => each.string === string);
-  // G♯ and A♭ take different fingers on a violin: prefer the one without a stretch.
   const place =
-    places.find(({ stretch, respelled }) => !stretch && !respelled) ??
-    places[0];
+    semitone === 0 ? { finger: 0 } : fingerOnString(string, spellings, view);
   return {
     ...spot,
     spelling: spellings[0],
     otherSpelling: spellings[1],
-    finger: semitone === 0 ? 0 : place?.finger,
+    finger: place?.finger,
     stretch: Boolean(place?.stretch),
-    isInKey:
-      !scale || notesOfKey({ ...scale, low: midi, high: midi }).length > 0,
+    isInKey: isInScale(midi, scale),
     isTonic: Boolean(scale) && Note.chroma(scale.key) === midi % 12,
   };
 }
@@ -95,13 +86,4 @@ export function positionAt(instrument, semitone) {
     );
     return Math.round(base) === semitone;
   });
-}
-
-/** The spot of a note on a string. */
-export function spotOn(instrument, string, midi) {
-  return {
-    string,
-    semitone: midi - INSTRUMENTS[instrument].strings[string],
-    midi,
-  };
 }

@@ -1,5 +1,9 @@
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { targetPitches } from '../../../Model/Instruments/targetPitch';
+import { useSetting } from '../../../State/settings';
+import { useToast } from '../../../State/toast';
 import { MELODY_IDS, melodyFor } from './melodies';
 import { describeSpot } from './neck';
 import { usePlayback } from './usePlayback';
@@ -8,7 +12,8 @@ export const NO_MELODY = 'off';
 export const OWN_MELODY = 'own';
 
 const OWN_NOTE_MS = 500;
-const MAX_OWN_NOTES = 16;
+// The melody is rendered as one sound when Listen is tapped.
+const MAX_OWN_NOTES = 64;
 
 /**
  * What the fingerboard sounds and points at. A tap plays its note. In the
@@ -20,8 +25,10 @@ const MAX_OWN_NOTES = 16;
  *   in `notes`. Without a melody, `notes` holds the last tap.
  */
 export function useMelody(view) {
-  const { instrument, position } = view;
-  const { sounding, playNote, playMelody, stop } = usePlayback();
+  const { instrument, position, scale } = view;
+  const { t } = useTranslation();
+  const toast = useToast();
+  const tuning = useSetting('tuning');
   const [id, setId] = useState(NO_MELODY);
   const [tapped, setTapped] = useState([]);
   const [due, setDue] = useState(0);
@@ -29,6 +36,10 @@ export function useMelody(view) {
     () =>
       MELODY_IDS.includes(id) ? melodyFor(id, instrument, position) : null,
     [id, instrument, position],
+  );
+  // The key filter says nothing of a bundled melody's key.
+  const { sounding, playNote, playMelody, stop } = usePlayback(
+    targetPitches(instrument, { tuning, ...(!bundled && scale) }),
   );
   const notes =
     bundled ??
@@ -45,12 +56,17 @@ export function useMelody(view) {
   }
 
   function tap(spot) {
-    playNote(spot);
-    if (!bundled) {
-      const kept = id === OWN_MELODY ? MAX_OWN_NOTES : 1;
-      setTapped((before) => [...before, spot].slice(-kept));
-    } else if (spot.midi === bundled[step].midi) {
-      setDue((step + 1) % bundled.length);
+    playNote(describeSpot(spot, view));
+    if (bundled) {
+      if (spot.midi === bundled[step].midi) {
+        setDue((step + 1) % bundled.length);
+      }
+    } else if (id === NO_MELODY) {
+      setTapped([spot]);
+    } else if (tapped.length < MAX_OWN_NOTES) {
+      setTapped((before) => [...before, spot]);
+    } else {
+      toast(t('fingerboard.full', { notes: MAX_OWN_NOTES }));
     }
   }
 

@@ -7,10 +7,11 @@ import { useTonePlayer } from '../../../State/Sound/useTonePlayer';
 /**
  * Sounds one note or a melody, and falls silent when the screen is left.
  *
+ * @param {(note: object) => number} centsOf From `targetPitches`.
  * @returns {object} `playNote(note)`, `playMelody(notes)`, `stop()`, and
  *   `sounding`: the index of the melody's note that is heard, or null.
  */
-export function usePlayback() {
+export function usePlayback(centsOf) {
   const { playMidi, stop: silence } = useTonePlayer();
   const [sounding, setSounding] = useState(null);
   // The timers of the melody that is playing; a new list for each start.
@@ -36,9 +37,9 @@ export function usePlayback() {
     ),
   );
 
-  function playNote({ midi }) {
+  function playNote(note) {
     stop();
-    playMidi(midi);
+    playMidi(centsOf(note) / 100);
   }
 
   async function playMelody(notes) {
@@ -46,7 +47,7 @@ export function usePlayback() {
     setSounding(0);
     const mine = timers.current;
     const lengthMs = await playMidi(
-      notes.map(({ midi }) => midi),
+      notes.map((note) => centsOf(note) / 100),
       { noteMs: notes.map(({ durationMs }) => durationMs) },
     );
     if (timers.current !== mine) {
