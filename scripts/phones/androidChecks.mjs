@@ -42,9 +42,30 @@ function checkPermissions() {
   assert.deepEqual([...merged], ['android.permission.RECORD_AUDIO']);
 }
 
-function checkRelease() {
+function checkBackups() {
   const { application } = readXml(join(MAIN, 'AndroidManifest.xml')).manifest;
-  assert.equal(application.allowBackup, 'false', 'Backups are on');
+  assert.equal(application.dataExtractionRules, '@xml/data_extraction_rules');
+  assert.equal(application.fullBackupContent, '@xml/backup_rules');
+  const rulesIn = (path, root) => readXml(join(MAIN, 'res', path))[root];
+  const newest = rulesIn(
+    'xml/data_extraction_rules.xml',
+    'data-extraction-rules',
+  );
+  const [oldest, middle] = ['xml', 'xml-v28'].map((folder) =>
+    rulesIn(`${folder}/backup_rules.xml`, 'full-backup-content'),
+  );
+  const domainsOf = (rules) => rules.map(({ domain }) => domain);
+  for (const { include, exclude } of [newest['cloud-backup'], oldest]) {
+    assert.equal(include, undefined, 'Cloud backups are on');
+    assert.match(String(domainsOf(exclude)), /root,file,database/);
+  }
+  middle.include.forEach(({ requireFlags }) =>
+    assert.equal(requireFlags, 'deviceToDeviceTransfer'),
+  );
+  assert.ok(domainsOf(newest['device-transfer'].include).includes('database'));
+}
+
+function checkRelease() {
   const [, release] = /^ {8}release \{([^}]*)\}/m.exec(
     readText('android/app/build.gradle'),
   );
@@ -77,6 +98,7 @@ function checkResources() {
 
 export const androidChecks = {
   'Android asks only for the microphone': checkPermissions,
-  'an Android release has no backups and no debug key': checkRelease,
+  'Android passes data to a new phone, never to the cloud': checkBackups,
+  'an Android release has no debug key': checkRelease,
   'every Android resource parses and resolves': checkResources,
 };

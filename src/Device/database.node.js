@@ -9,7 +9,7 @@ import initSqlJs from 'sql.js';
  */
 export async function openDatabase(bytes, engine) {
   const { Database } = engine ?? (await initSqlJs());
-  const database = new Database(bytes);
+  let database = new Database(bytes);
 
   function run(sql, params = []) {
     const statement = database.prepare(sql);
@@ -38,6 +38,10 @@ export async function openDatabase(bytes, engine) {
         run('ROLLBACK');
         throw error;
       }
+    },
+    async erase() {
+      database.close();
+      database = new Database();
     },
     async close() {
       database.close();

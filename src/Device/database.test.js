@@ -59,6 +59,33 @@ describe.each([...PLATFORMS, 'node'])('on %s', (platform) => {
   });
 });
 
+test.each(PLATFORMS)(
+  'on %s a replaced database is set aside, until all is erased',
+  async (platform) => {
+    const { disk } = startPhone(platform);
+    const device = require('./database');
+    const old = await device.openDatabase();
+    await old.batch([...SCHEMA, [ADD_PARENT, [1, 0, 'old']]]);
+    const fresh = await device.openReplacement();
+    await fresh.batch([...SCHEMA, [ADD_PARENT, [1, 0, 'new']]]);
+    await old.close();
+    await fresh.close();
+    await device.adoptReplacement();
+
+    const database = await device.openDatabase();
+    const names = 'SELECT name FROM parent';
+    expect(await database.query(names)).toEqual([{ name: 'new' }]);
+    const [aside] = [...disk.databases].filter(([path]) =>
+      /damaged/.test(path),
+    );
+    expect(await (await aside[1]).query(names)).toEqual([{ name: 'old' }]);
+
+    await database.erase();
+    expect(await database.query('SELECT * FROM sqlite_master')).toEqual([]);
+    expect(disk.databases.size).toBe(1);
+  },
+);
+
 describe('when the native side fails', () => {
   test('opening rejects, and can be tried again', async () => {
     const { sqlite } = startPhone('ios');

@@ -1,5 +1,11 @@
 import { deviceError } from './deviceError';
 
+const CURRENT = '/practice.db';
+const REPLACEMENT = '/replacement.db';
+
+// One worker holds all the files, for as long as the page is open.
+let started = null;
+
 function startWorker() {
   const worker = new Worker(
     new URL('./Browser/databaseWorker.web.js', import.meta.url),
@@ -11,6 +17,7 @@ function startWorker() {
 
   function end(error) {
     endedBy = error;
+    started = null;
     worker.terminate();
     waiting.forEach(({ reject }) => reject(error));
     waiting.clear();
@@ -37,27 +44,45 @@ function startWorker() {
     }
   };
 
-  return { call, end };
+  return call('start').then(
+    () => call,
+    (error) => {
+      end(error);
+      throw error;
+    },
+  );
+}
+
+async function inWorker(command, ...args) {
+  const call = await (started ??= startWorker());
+  return call(command, ...args);
+}
+
+async function connect(file) {
+  await inWorker('open', file);
+  return {
+    query: (sql, params) => inWorker('query', file, sql, params),
+    batch: (statements) => inWorker('batch', file, statements),
+    erase: () => inWorker('erase', file),
+    close: () => inWorker('close', file),
+  };
 }
 
 /**
  * See database.js. The file is in the origin's private file system, which one
- * connection holds at a time: a second is rejected with the code 'inUse'.
+ * page holds at a time: a second is rejected with the code 'inUse'.
  */
-export async function openDatabase() {
-  const { call, end } = startWorker();
-  try {
-    await call('open');
-  } catch (error) {
-    end(error);
-    throw error;
-  }
-  return {
-    query: (sql, params) => call('query', sql, params),
-    batch: (statements) => call('batch', statements),
-    async close() {
-      await call('close');
-      end(deviceError('sqlFailed', 'database is closed'));
-    },
-  };
+export function openDatabase() {
+  return connect(CURRENT);
+}
+
+/** See database.js. */
+export async function openReplacement() {
+  await inWorker('remove', REPLACEMENT);
+  return connect(REPLACEMENT);
+}
+
+/** See database.js. */
+export function adoptReplacement() {
+  return inWorker('replace', CURRENT, REPLACEMENT);
 }

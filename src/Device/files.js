@@ -1,17 +1,17 @@
 import {
+  appendFile,
   CachesDirectoryPath,
   DocumentDirectoryPath,
-  exists,
   mkdir,
   moveFile,
   read,
   stat,
-  unlink,
 } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   keepLocalCopy,
   pick,
+  saveDocuments,
   types,
 } from '@react-native-documents/picker';
 import { toByteArray } from 'base64-js';
@@ -20,17 +20,12 @@ import { listContents, unzip } from 'react-native-zip-archive';
 
 import { MAX_FILE_BYTES } from '../Model/MusicXml/refusal';
 import { deviceError } from './deviceError';
+import { remove } from './Files/onDisk';
 
 // Only names are stored, because iOS moves the app's folder with each update.
 const IMPORTS = `${DocumentDirectoryPath}/imports`;
-// Holds the running import, or what is left of one that the app died in.
+// Holds the file being read or saved, or what is left if the app died then.
 const WORK = `${CachesDirectoryPath}/importing`;
-
-async function remove(path) {
-  if (await exists(path)) {
-    await unlink(path);
-  }
-}
 
 function pathOf(uri) {
   return decodeURIComponent(uri.replace(/^file:\/\//, ''));
@@ -65,8 +60,8 @@ async function copyToCache(uri, temporary) {
   return folder;
 }
 
-async function openPicked({ uri, size }, temporary) {
-  if (size > MAX_FILE_BYTES) {
+async function openPicked({ uri, size }, temporary, maxBytes) {
+  if (size > maxBytes) {
     return { size };
   }
   const folder = await copyToCache(uri, temporary);
@@ -92,12 +87,12 @@ async function openPicked({ uri, size }, temporary) {
 
 /**
  * Lets the player pick a file of any type, since neither system reliably
- * knows MusicXML's.
+ * knows MusicXML's. Of one over `maxBytes`, only the size is read.
  * @returns {Promise<?{name, open, discard}>} Null if they back out. `open()`
  *   gives a file for `readMusicXml`, with `keep(name)` to store it. `discard()`
  *   removes every temporary copy, and must follow in any case.
  */
-export async function pickFile() {
+export async function pickFile(maxBytes = MAX_FILE_BYTES) {
   let picked;
   try {
     [picked] = await pick({ type: types.allFiles });
@@ -111,8 +106,46 @@ export async function pickFile() {
   const temporary = Platform.OS === 'ios' ? [pathOf(picked.uri)] : [];
   return {
     name: picked.name ?? 'MusicXML',
-    open: () => openPicked(picked, temporary),
+    open: () => openPicked(picked, temporary, maxBytes),
     discard: () => Promise.all(temporary.map(remove)),
+  };
+}
+
+/** As `pickFile`, for a file that is only read, a part at a time. */
+export const pickLargeFile = pickFile;
+
+/**
+ * Begins a text file for the player to save.
+ * @returns {Promise<{append, save, discard}>} `save()` shows the system's
+ *   dialog, and resolves to false if they back out. `discard()` removes the
+ *   temporary copy, and must follow in any case.
+ */
+export async function createTextFile(fileName) {
+  await remove(WORK);
+  await mkdir(WORK);
+  const path = `${WORK}/${fileName}`;
+  return {
+    append: (text) => appendFile(path, text, 'utf8'),
+    async save() {
+      try {
+        const [{ error }] = await saveDocuments({
+          sourceUris: [encodeURI(`file://${path}`)],
+          fileName,
+          mimeType: 'application/octet-stream',
+          copy: true,
+        });
+        if (error) {
+          throw deviceError('cannotCopy', error);
+        }
+        return true;
+      } catch (error) {
+        if (error.code === errorCodes.OPERATION_CANCELED) {
+          return false;
+        }
+        throw error;
+      }
+    },
+    discard: () => remove(WORK),
   };
 }
 

@@ -41,6 +41,22 @@ describe.each(PLATFORMS)('importing on %s', (platform) => {
     expect(await files.pickFile()).toBeNull();
   });
 
+  test('saves a text file, or says that it did not', async () => {
+    const file = await files.createTextFile('backup.jsonl');
+    await file.append('Zoë\n');
+    await file.append('🎻\n');
+    expect(await file.save()).toBe(false);
+
+    documents.choice = { copyError: 'No space left' };
+    await expect(file.save()).rejects.toThrow('No space left');
+
+    documents.choice = {};
+    expect(await file.save()).toBe(true);
+    expect(documents.saved.bytes.toString()).toBe('Zoë\n🎻\n');
+    await file.discard();
+    expectNothingLeft();
+  });
+
   test('keeps the file alone, out of backups, until it is deleted', async () => {
     const xml = longScore(150000);
     const { musicXml } = await importFile(xml);

@@ -1,9 +1,10 @@
 import initSqlite from '@sqlite.org/sqlite-wasm';
 
 import { deviceError } from '../deviceError';
+import { honourJournals } from './honourJournals.web';
 
 const POOL = 'intonation-trainer';
-const FILE = '/practice.db';
+const ASIDE = 'intonation-trainer-damaged';
 
 // After a reload, the last page's worker takes a moment to let go.
 const HANDOVER_MS = 3000;
@@ -12,7 +13,9 @@ const RETRY_MS = 50;
 // Without this SQLite warns that another VFS, unused here, is unavailable.
 globalThis.sqlite3ApiConfig = { warn() {} };
 
-let database = null;
+let sqlite = null;
+let pool = null;
+const databases = new Map();
 
 /** Resolves once this worker has the lock, which it keeps until it ends. */
 function takeLock() {
@@ -50,8 +53,32 @@ async function waitForFiles() {
   throw deviceError('inUse');
 }
 
-function query(sql, params = []) {
-  return database.exec({
+function open(file) {
+  close(file);
+  databases.set(file, new pool.OpfsSAHPoolDb(file));
+  honourJournals(sqlite, databases.get(file));
+}
+
+function close(file) {
+  databases.get(file)?.close();
+  databases.delete(file);
+}
+
+function remove(file) {
+  close(file);
+  pool.unlink(file);
+  pool.unlink(`${file}-journal`);
+}
+
+function connectionTo(file) {
+  if (!databases.has(file)) {
+    throw new Error('database is closed');
+  }
+  return databases.get(file);
+}
+
+function query(file, sql, params = []) {
+  return connectionTo(file).exec({
     sql,
     bind: params.length > 0 ? params : undefined,
     rowMode: 'object',
@@ -59,23 +86,50 @@ function query(sql, params = []) {
   });
 }
 
+/** The pool can't rename, so this copies a file out of it. */
+async function copyAside(file) {
+  const root = await navigator.storage.getDirectory();
+  const folder = await root.getDirectoryHandle(ASIDE, { create: true });
+  const copy = await folder.getFileHandle(`${Date.now()}.db`, { create: true });
+  const handle = await copy.createSyncAccessHandle();
+  try {
+    handle.write(pool.exportFile(file));
+    handle.flush();
+  } finally {
+    handle.close();
+  }
+}
+
+async function deleteSetAside() {
+  const root = await navigator.storage.getDirectory();
+  await root.getDirectoryHandle(ASIDE, { create: true });
+  await root.removeEntry(ASIDE, { recursive: true });
+}
+
 const COMMANDS = {
-  async open() {
-    const [sqlite] = await Promise.all([
-      initSqlite(),
-      takeLock().then(waitForFiles),
-    ]);
-    const pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL });
-    database = new pool.OpfsSAHPoolDb(FILE);
+  async start() {
+    [sqlite] = await Promise.all([initSqlite(), takeLock().then(waitForFiles)]);
+    pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL });
   },
+  open,
+  close,
+  remove,
   query,
-  batch(statements) {
-    database.transaction(() => {
-      statements.forEach(([sql, params]) => query(sql, params));
+  batch(file, statements) {
+    connectionTo(file).transaction(() => {
+      statements.forEach(([sql, params]) => query(file, sql, params));
     });
   },
-  close() {
-    database.close();
+  async erase(file) {
+    pool.getFileNames().forEach(remove);
+    open(file);
+    await deleteSetAside();
+  },
+  async replace(file, replacement) {
+    await copyAside(file);
+    remove(file);
+    pool.importDb(file, pool.exportFile(replacement));
+    remove(replacement);
   },
 };
 
@@ -83,7 +137,9 @@ self.onmessage = async function answer({ data: { id, command, args } }) {
   try {
     self.postMessage({ id, result: await COMMANDS[command](...args) });
   } catch (error) {
-    const failure = command === 'open' ? 'cannotOpen' : 'sqlFailed';
+    const failure = ['start', 'open'].includes(command)
+      ? 'cannotOpen'
+      : 'sqlFailed';
     const code = error.code === 'inUse' ? 'inUse' : failure;
     self.postMessage({ id, error: { code, message: error.message } });
   }

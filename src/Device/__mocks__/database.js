@@ -1,1 +1,5 @@
-export { openDatabase } from '../testing/fakeDatabase';
+export {
+  adoptReplacement,
+  openDatabase,
+  openReplacement,
+} from '../testing/fakeDatabase';

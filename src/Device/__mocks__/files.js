@@ -18,6 +18,21 @@ export async function pickFile() {
   };
 }
 
+export const pickLargeFile = pickFile;
+
+export async function createTextFile(name) {
+  let text = '';
+  fakeFiles.temporaryCount += 1;
+  return {
+    append: async (more) => (text += more),
+    async save() {
+      fakeFiles.saved = { name, bytes: Buffer.from(text) };
+      return true;
+    },
+    discard: async () => (fakeFiles.temporaryCount -= 1),
+  };
+}
+
 export async function deleteKeptFile(name) {
   fakeFiles.kept.delete(name);
 }

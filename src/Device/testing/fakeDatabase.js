@@ -7,9 +7,12 @@ const FRESH = {
   writeFailure: null,
   /** While set, every SELECT rejects with it. */
   readFailure: null,
+  /** The bytes of the database that was last set aside. */
+  setAside: null,
 };
 
 let stored = null;
+let replacement = null;
 
 /** Real SQLite that keeps its rows across an app restart, until `reset`. */
 export const fakeDatabase = {
@@ -19,6 +22,11 @@ export const fakeDatabase = {
   open() {
     stored ??= openInMemory();
     return stored;
+  },
+
+  /** Puts the bytes of a file in its place. */
+  install(bytes) {
+    stored = openInMemory(bytes);
   },
 
   reset() {
@@ -46,6 +54,20 @@ export async function openDatabase() {
       failWith(fakeDatabase.writeFailure);
       return database.batch(statements);
     },
+    async erase() {
+      fakeDatabase.setAside = null;
+      await database.erase();
+    },
     async close() {},
   };
+}
+
+export async function openReplacement() {
+  replacement = openInMemory();
+  return { ...(await replacement), async close() {} };
+}
+
+export async function adoptReplacement() {
+  fakeDatabase.setAside = (await fakeDatabase.open()).toBytes();
+  stored = replacement;
 }

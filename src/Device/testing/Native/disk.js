@@ -2,16 +2,27 @@ import { dirname } from 'node:path';
 
 import { crossBridge, nativeError } from './bridge';
 
-/** The part of ReactNativeFs's native half that the speaker uses. */
+/** The part of ReactNativeFs's native half that speaker and database use. */
 export function createDisk() {
   const folders = new Set();
   const disk = {
     /** Buffers by path. */
     files: new Map(),
+    /** The SQLite module's files, by path. */
+    databases: new Map(),
     freeBytes: Infinity,
 
     module: {
-      getConstants: () => ({ CachesDirectoryPath: '/caches' }),
+      getConstants: () => ({
+        CachesDirectoryPath: '/caches',
+        DocumentDirectoryPath: '/app/files',
+        LibraryDirectoryPath: '/library',
+      }),
+      exists: async (path) => folders.has(path) || disk.databases.has(path),
+      async moveFile(from, to) {
+        disk.databases.set(to, disk.databases.get(from));
+        disk.databases.delete(from);
+      },
       async mkdir(path) {
         await crossBridge();
         folders.add(path);
@@ -30,13 +41,15 @@ export function createDisk() {
       },
       async unlink(path) {
         await crossBridge();
-        const doomed = [...disk.files.keys()].filter(
+        const doomed = [...disk.files.keys(), ...disk.databases.keys()].filter(
           (file) => file === path || file.startsWith(`${path}/`),
         );
         if (!folders.delete(path) && doomed.length === 0) {
           throw nativeError('ENOENT');
         }
-        doomed.forEach((file) => disk.files.delete(file));
+        doomed.forEach(
+          (file) => disk.files.delete(file) || disk.databases.delete(file),
+        );
       },
     },
   };

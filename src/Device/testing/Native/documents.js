@@ -50,6 +50,10 @@ export function createDocuments(platform) {
       }
       return Buffer.from(bytes).toString('base64');
     },
+    async appendFile(path, base64) {
+      const before = files.get(path) ?? Buffer.alloc(0);
+      files.set(path, Buffer.concat([before, Buffer.from(base64, 'base64')]));
+    },
     async moveFile(from, to) {
       if (!folders.has(dirname(to))) {
         throw nativeError('ENOENT');
@@ -78,6 +82,16 @@ export function createDocuments(platform) {
       }
       files.set(`${INBOX}/${name}`, bytes);
       return [{ name, size, uri: encodeURI(`file://${INBOX}/${name}`) }];
+    },
+    // Android asks for the place in this call, and iOS in the next.
+    saveDocument: async (options) => options,
+    async writeDocuments({ sourceUris: [uri], fileName }) {
+      if (!documents.choice) {
+        throw nativeError('OPERATION_CANCELED');
+      }
+      const bytes = bytesAt(decodeURI(uri).replace('file://', ''));
+      documents.saved = { name: fileName, bytes };
+      return [{ uri, error: documents.choice.copyError ?? null }];
     },
     async keepLocalCopy({ files: [{ fileName }] }) {
       const { name, bytes, copyError } = documents.choice;
@@ -113,6 +127,8 @@ export function createDocuments(platform) {
   const documents = {
     /** What the picker returns: {name, bytes, size?, copyError?}, or null. */
     choice: null,
+    /** The last file that was saved: {name, bytes}. */
+    saved: null,
     /** Bytes by path. */
     files,
     /** The options that each folder was made with, by path. */

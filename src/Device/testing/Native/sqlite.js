@@ -3,6 +3,8 @@ import { crossBridge } from './bridge';
 
 const ANDROID_WRITE = /^\s*(insert|update|delete)\s/i;
 
+const FOLDERS = { ios: '/library/LocalDatabase', android: '/app/databases' };
+
 let oldEngine = null;
 
 /** Loaded on first use, as that is slow and prints a line. */
@@ -14,9 +16,7 @@ function engineOf(platform) {
  * The SQLite module's native half, on real SQLite. Android's is 3.8.7, just
  * older than Android 7's, so SQL that is too new fails as it would there.
  */
-export function createSqlite(platform) {
-  let opening = null;
-
+export function createSqlite(platform, { databases }) {
   function bind(sql, params) {
     const isBoundAsText = platform === 'android' && !ANDROID_WRITE.test(sql);
     return params.map((value) =>
@@ -25,9 +25,11 @@ export function createSqlite(platform) {
   }
 
   // A statement that fails is reported inside a success, and the rest go on.
-  async function execute({ qid, sql, params }) {
+  async function execute(name, { qid, sql, params }) {
     try {
-      const rows = await (await sqlite.open()).query(sql, bind(sql, params));
+      const rows = await (
+        await sqlite.open(name)
+      ).query(sql, bind(sql, params));
       const isLeftOut = platform === 'android' && rows.length === 0;
       return { qid, type: 'success', result: isLeftOut ? {} : { rows } };
     } catch (error) {
@@ -43,9 +45,12 @@ export function createSqlite(platform) {
     breakdown: null,
 
     /** The database itself. */
-    open() {
-      opening ??= openDatabase(undefined, engineOf(platform));
-      return opening;
+    open(name) {
+      const path = `${FOLDERS[platform]}/${name}`;
+      if (!databases.has(path)) {
+        databases.set(path, openDatabase(undefined, engineOf(platform)));
+      }
+      return databases.get(path);
     },
 
     module: {
@@ -54,7 +59,7 @@ export function createSqlite(platform) {
         sqlite.options = options;
         (sqlite.breakdown ? fail : succeed)(sqlite.breakdown);
       },
-      async backgroundExecuteSqlBatch({ executes }, succeed, fail) {
+      async backgroundExecuteSqlBatch({ dbargs, executes }, succeed, fail) {
         await crossBridge();
         if (sqlite.breakdown) {
           fail(sqlite.breakdown);
@@ -62,7 +67,7 @@ export function createSqlite(platform) {
         }
         const results = [];
         for (const statement of executes) {
-          results.push(await execute(statement));
+          results.push(await execute(dbargs.dbname, statement));
         }
         succeed(results);
       },

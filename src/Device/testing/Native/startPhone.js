@@ -27,7 +27,7 @@ export function startPhone(platform, modules = {}) {
   const disk = createDisk();
   const players = createPlayers(platform, disk);
   const recorder = createRecorder(emit, players.advance);
-  const sqlite = createSqlite(platform);
+  const sqlite = createSqlite(platform, disk);
 
   Object.assign(NativeModules, {
     AppState: {
