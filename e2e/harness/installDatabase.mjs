@@ -21,12 +21,8 @@ async function overwritePoolFile(address) {
   return false;
 }
 
-/** Launches the app on the bytes of a SQLite file, in place of its own. */
-export async function installDatabase(page, bytes) {
-  await page.goto('./');
-  await page.getByRole('button').first().waitFor();
-
-  // Leaving the app for an empty page makes it let go of the database.
+/** Goes to an empty page, which makes the app let go of the database. */
+export async function leaveApp(page) {
   await page.route('**/empty.html', (route) =>
     route.fulfill({
       contentType: 'text/html',
@@ -34,6 +30,14 @@ export async function installDatabase(page, bytes) {
     }),
   );
   await page.goto('empty.html');
+}
+
+/** Launches the app on the bytes of a SQLite file, in place of its own. */
+export async function installDatabase(page, bytes) {
+  await page.goto('./');
+  await page.getByRole('button').first().waitFor();
+
+  await leaveApp(page);
   await page.route(`**/${ADDRESS}`, (route) =>
     route.fulfill({ body: Buffer.from(bytes) }),
   );
@@ -43,5 +47,5 @@ export async function installDatabase(page, bytes) {
   await page.unrouteAll();
 
   await page.goto('./');
-  await page.getByRole('tablist').waitFor();
+  await page.getByRole('button').first().waitFor();
 }
