@@ -43,6 +43,12 @@ export function spokenNoteName(spelling, t, language) {
   return oct === undefined ? name : `${name} ${oct}`;
 }
 
+/** "D", "Sol" */
+export function openStringName(instrument, string, language) {
+  const open = INSTRUMENTS[instrument].strings[string];
+  return noteName(spellMidi(open), language, { octave: false });
+}
+
 /** A string's note, and which it is where two share it, as on the guitar. */
 function stringWords(instrument, string, language) {
   const { strings } = INSTRUMENTS[instrument];
@@ -52,7 +58,7 @@ function stringWords(instrument, string, language) {
   );
   const side = open < twin ? 'low' : 'high';
   return {
-    note: noteName(spellMidi(open), language, { octave: false }),
+    note: openStringName(instrument, string, language),
     kind: twin === undefined ? 'plain' : side,
   };
 }

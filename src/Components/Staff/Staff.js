@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -34,17 +34,26 @@ function Line({ layout, tempos, size, label }) {
   const { scale } = band;
   const barsAcross = bars.filter(({ x }) => x * scale < size.width).length;
   const { cues } = useMemo(() => scrollTrack(layout, tempos), [layout, tempos]);
-  const [cueIndex, setCueIndex] = useState(0);
-  const { clef, fifths } = cues[Math.min(cueIndex, cues.length - 1)];
+  const list = useRef(null);
+  const [passed, setPassed] = useState(null);
+  const { clef, fifths } = cues.includes(passed) ? passed : cues[0];
 
   function followScroll({ nativeEvent }) {
     const edge = nativeEvent.contentOffset.x / scale + SIGN_LEAD;
-    setCueIndex(Math.max(0, cues.filter(({ x }) => x <= edge).length - 1));
+    setPassed(cues.filter(({ x }) => x <= edge).pop());
   }
+
+  useEffect(
+    function showStartOfNewScore() {
+      list.current.scrollToOffset({ offset: 0, animated: false });
+    },
+    [cues],
+  );
 
   return (
     <>
       <FlatList
+        ref={list}
         horizontal
         accessible
         role="img"

@@ -62,6 +62,12 @@ describe('Staff', () => {
       },
     });
     expect(fifths()).toBe(-1);
+
+    const next = scoreOf(['k1 G4:4', 'k1 G4:4', 'k3 A4:4']);
+    screen.rerender(
+      <Staff score={planScore(next, { exercise: { params: {} } }).score} />,
+    );
+    expect(fifths()).toBe(1);
   });
 
   test('draws only the start of a long score', async () => {
@@ -88,9 +94,9 @@ describe('ScrollingStaff', () => {
     );
     const marks = screen.getAllByTestId(/^(target|verdict)-/, HIDDEN);
     expect(marks.map(({ props }) => props.testID)).toEqual([
-      'target-note',
       'verdict-inTune',
       'verdict-flat',
+      'target-note',
     ]);
   });
 
@@ -111,7 +117,7 @@ describe('ScrollingStaff', () => {
 
     position.value = 100 * BAR_MS;
     await wait();
-    expect(mountedBars()).toEqual([99, 100, 101, 102]);
+    expect(mountedBars()).toEqual([99, 100, 101, 102, 103]);
   });
 
   test('shows no more bars ahead than the plan allows', async () => {
@@ -127,6 +133,6 @@ describe('ScrollingStaff', () => {
     await measure(screen.getByRole('img'));
     screen.rerender(<ScrollingStaff plan={plan} targetIndex={40} />);
     await wait();
-    expect(mountedBars()).toEqual([9, 10, 11, 12]);
+    expect(mountedBars()).toEqual([9, 10, 11, 12, 13]);
   });
 });

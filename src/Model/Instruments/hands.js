@@ -82,7 +82,8 @@ const THREE_FINGER_SPACINGS = [
   [0, 2, 3],
   [0, 2, 4],
 ];
-const ABOVE_THE_NECK = 8;
+/** The position of every hand above the seventh, on a cello or bass. */
+export const ABOVE_THE_NECK = 8;
 // Thumb position, with the thumb on the octave harmonic.
 const THUMB_REACH = { finger: THUMB, stop: 12 };
 

@@ -1,10 +1,13 @@
 import { createPen } from './createPen.js';
 import { engraveGroup } from './engraveNotes.js';
+import { HAND_SIGN_HEIGHT, NUMBER_GAP } from './heights.js';
 import { drawFinger, drawGlyphs, drawTie, drawTuplet } from './marks.js';
 import { openingSign } from './signs.js';
 import { headWidth } from './spacing.js';
 import { DOT_WIDTH, STAFF_HEIGHT } from './units.js';
 
+// The longest sign, such as "VII+ (Sol)".
+const HAND_SIGN_WIDTH = 5 * HAND_SIGN_HEIGHT;
 const BARLINE = { thin: 1.4, thick: 5, gap: 4 };
 
 function drawBarline(pen, right, thickness) {
@@ -40,14 +43,23 @@ function drawTies(pen, symbol, bars) {
   });
 }
 
+/** Sets a bar's hand signs on one line, above everything else in it. */
+function placeHandSigns({ symbols }, inks) {
+  const y = Math.min(0, ...inks.map(({ top }) => top)) - NUMBER_GAP;
+  return symbols
+    .filter(({ handSign }) => handSign)
+    .map(({ handSign, x }) => ({ ...handSign, x, y }));
+}
+
 /**
  * Draws one bar of a layout, with x counted from the bar's left edge. Staff
  * lines are left out, as one set of them lies under all the bars.
  *
- * @returns {{frame: object, notes: object[], width: number}} `frame` is the
- *   ink (see createPen) of barlines, signs, beams and tuplets. A note is
+ * @returns {{frame: object, notes: object[], handSigns: object[],
+ *   width: number}} `frame` is the ink (see createPen) of barlines, signs, beams and tuplets. A note is
  *   `{ink, x, noteIndex, isAttack, isMuted}`, with `x` at its head's centre.
- *   `width` includes a tie that reaches into the next bar.
+ *   A hand sign (see handSigns.js) has the `x` and `y` where its text starts.
+ *   `width` includes a tie or sign that reaches into the next bar.
  */
 export function engraveBar({ bars }, index) {
   const bar = bars[index];
@@ -83,10 +95,17 @@ export function engraveBar({ bars }, index) {
       isMuted,
     };
   });
+  const inks = notes.map(({ ink }) => ink);
+  const handSigns = placeHandSigns(bar, [frame.ink, ...inks]);
   return {
     frame: frame.ink,
     notes,
-    width: notes.reduce((x, { ink }) => Math.max(x, ink.right), bar.width),
+    handSigns,
+    width: Math.max(
+      bar.width,
+      ...inks.map(({ right }) => right),
+      ...handSigns.map(({ x }) => x + HAND_SIGN_WIDTH),
+    ),
   };
 }
 

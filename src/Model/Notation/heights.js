@@ -10,6 +10,7 @@ import {
 // A beam rises by at most this much from end to end.
 export const MAX_BEAM_RISE = SPACE;
 export const FINGER_HEIGHT = 13;
+export const HAND_SIGN_HEIGHT = 12;
 export const TUPLET_HEIGHT = 12;
 // Between a finger or tuplet number and the notes or the staff.
 export const NUMBER_GAP = 5;
@@ -77,12 +78,15 @@ export function heightsOf(bars) {
   let bottom = CLEF_BOTTOM[bars[0].symbols[0].clef] ?? CLEF_BOTTOM.other;
   for (const bar of bars) {
     const below = bar.tuplets.length > 0 ? NUMBER_GAP + TUPLET_HEIGHT : 0;
+    const above = bar.symbols.some(({ handSign }) => handSign)
+      ? NUMBER_GAP + HAND_SIGN_HEIGHT
+      : 0;
     for (const group of bar.groups) {
       const reach = reachOf(group);
       const hasFinger = group.some(({ finger }) => finger !== undefined);
       top = Math.min(
         top,
-        reach.top - (hasFinger ? NUMBER_GAP + FINGER_HEIGHT : 0),
+        reach.top - above - (hasFinger ? NUMBER_GAP + FINGER_HEIGHT : 0),
       );
       bottom = Math.max(bottom, reach.bottom + below);
     }

@@ -1,6 +1,7 @@
 import { assignClefs } from './clefs.js';
 import { divideBar } from './divideBar.js';
 import { groupBeams, groupTuplets, stemDirection } from './groups.js';
+import { markHandSigns } from './handSigns.js';
 import { heightsOf } from './heights.js';
 import { linkTies, markAccidentals, writtenHeads } from './pitches.js';
 import { writeRhythm } from './rhythm.js';
@@ -67,13 +68,26 @@ export function layoutScore(score) {
   const symbols = bars.flatMap((bar) => bar.symbols);
   linkTies(symbols);
   markFingers(symbols);
+  markHandSigns(symbols, score.instrument);
   markAccidentals(bars);
   assignClefs(symbols, score);
+  // A line of long notes only is set as closely as one of quarters.
+  const unit = Math.max(
+    1,
+    symbols.reduce(
+      (shortest, { duration }) => Math.min(shortest, duration),
+      Infinity,
+    ),
+  );
   let x = 0;
   bars.forEach((bar, index) => {
     groupBar(bar);
-    Object.assign(bar, { x }, spaceBar(bar, bars[index - 1], bars[index + 1]));
+    Object.assign(
+      bar,
+      { x },
+      spaceBar(bar, bars[index - 1], bars[index + 1], unit),
+    );
     x += bar.width;
   });
-  return { bars, width: x, ...heightsOf(bars) };
+  return { instrument: score.instrument, bars, width: x, ...heightsOf(bars) };
 }

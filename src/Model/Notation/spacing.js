@@ -11,13 +11,13 @@ import {
 // A quarter's share of the line is wide enough to hold a barline too, so that
 // an even scale scrolls at an even speed. Twice the time gets half as much
 // room again, as in print.
-const QUARTER_ROOM = 38;
+const QUARTER_ROOM = 30;
 const ROOM_EXPONENT = 0.6;
 const MAX_ROOM = 4 * QUARTER_ROOM;
 // Leaves space for a verdict's mark under each note.
 const MIN_ROOM = 21;
 
-const AFTER_BARLINE = 13;
+const AFTER_BARLINE = 12;
 const DOUBLE_BARLINE_WIDTH = 10;
 const CLEARANCE = 6;
 const FLAG_WIDTH = 9;
@@ -69,8 +69,8 @@ function inkAfter(symbol) {
   );
 }
 
-function roomFor({ duration, isGrace }) {
-  const room = QUARTER_ROOM * duration ** ROOM_EXPONENT;
+function roomFor({ duration, isGrace }, unit) {
+  const room = QUARTER_ROOM * (duration / unit) ** ROOM_EXPONENT;
   return isGrace ? 0 : Math.min(MAX_ROOM, Math.max(MIN_ROOM, room));
 }
 
@@ -90,10 +90,11 @@ function changesAt(bar, before) {
 /**
  * Gives each symbol its `x`, from the bar's left edge to its head's.
  *
+ * @param {number} unit The length, in quarters, that gets a quarter's room.
  * @returns {{width: number, glyphs: object[]}} The bar's width, and the
  *   changes of clef, key and metre that stand in it.
  */
-export function spaceBar(bar, before, after) {
+export function spaceBar(bar, before, after, unit) {
   const changes = changesAt(bar, before);
   const glyphs = placeSign(changes, CLEARANCE);
   // `free` is where the ink so far ends; `due` where rhythm puts the next head.
@@ -103,7 +104,7 @@ export function spaceBar(bar, before, after) {
   bar.symbols.forEach((symbol, index) => {
     symbol.x = Math.max(due, free + CLEARANCE + inkBefore(symbol));
     free = symbol.x + inkAfter(symbol);
-    due = symbol.x + roomFor(symbol);
+    due = symbol.x + roomFor(symbol, unit);
     // A clef for the next bar stands before the barline.
     const next = bar.symbols[index + 1] ?? after?.symbols[0];
     if (next && next.clef !== symbol.clef) {

@@ -1,11 +1,15 @@
-import { memo } from 'react';
 import { Path } from 'react-native-svg';
 
 // Stems, ledger lines and brackets.
 const STROKE_WIDTH = 1.5;
+const BOLDER_BY = 0.7;
 
-/** Engraved paths in one colour. */
-function Ink({ ink, color }) {
+/**
+ * Engraved paths in one colour.
+ * @param {boolean} [props.isBold] Thick enough to hide the same ink under it.
+ */
+export default function Ink({ ink, color, isBold }) {
+  const extra = isBold ? BOLDER_BY : 0;
   return (
     <>
       {ink.stroke !== '' && (
@@ -13,12 +17,17 @@ function Ink({ ink, color }) {
           d={ink.stroke}
           fill="none"
           stroke={color}
-          strokeWidth={STROKE_WIDTH}
+          strokeWidth={STROKE_WIDTH + extra}
         />
       )}
-      <Path d={ink.fill} fill={color} />
+      {ink.fill !== '' && (
+        <Path
+          d={ink.fill}
+          fill={color}
+          stroke={isBold ? color : undefined}
+          strokeWidth={extra}
+        />
+      )}
     </>
   );
 }
-
-export default memo(Ink);

@@ -48,8 +48,8 @@ export default function MovingLine({
     [layout, plan],
   );
   const { band, opening, behind, ahead } = useMemo(
-    () => fitScrolling(layout, plan, size),
-    [layout, plan, size],
+    () => fitScrolling(layout, track, plan, size),
+    [layout, track, plan, size],
   );
   const { x, cueIndex } = useScroll(track, {
     isWaiting,
@@ -63,7 +63,7 @@ export default function MovingLine({
   }));
   const { clef, fifths } = track.cues[cueIndex];
   const shown = barsInView(layout, track, cueIndex, {
-    behind: behind + LEAD,
+    behind: playLine,
     ahead: ahead + LEAD,
     sightBars: plan.sightBars,
   });
@@ -98,7 +98,13 @@ export default function MovingLine({
         </Animated.View>
       </View>
       <View style={styles.layer}>
-        <Opening band={band} width={opening} clef={clef} fifths={fifths} />
+        <Opening
+          band={band}
+          width={opening}
+          bottom={layout.bottom}
+          clef={clef}
+          fifths={fifths}
+        />
       </View>
     </View>
   );

@@ -7,7 +7,7 @@ import { OPENING_MARGIN } from '../utils/fitStaff';
 import Ink from './Ink';
 import Panel from './Panel';
 
-function Cover({ band, width, color }) {
+function Cover({ top, bottom, width, color }) {
   // A browser has one set of ids, also for the screens that are hidden.
   const id = `cover${useId().replace(/\W/g, '')}`;
   return (
@@ -18,25 +18,30 @@ function Cover({ band, width, color }) {
           <Stop offset={1} stopColor={color} stopOpacity={0} />
         </LinearGradient>
       </Defs>
-      <Rect
-        y={band.top}
-        width={width}
-        height={band.bottom - band.top}
-        fill={`url(#${id})`}
-      />
+      <Rect y={top} width={width} height={bottom - top} fill={`url(#${id})`} />
     </>
   );
 }
 
-/** The clef and key signature, fading out the music that slides under them. */
-function Opening({ band, width, clef, fifths }) {
+/**
+ * The clef and key signature, fading out the music that slides under them.
+ * Verdict marks, which lie below `bottom`, stay in view.
+ */
+function Opening({ band, width, bottom = band.bottom, clef, fifths }) {
   const { colors } = useTheme();
   const ink = useMemo(() => engraveOpening({ clef, fifths }), [clef, fifths]);
   return (
     <Panel
       band={band}
       width={width}
-      behind={<Cover band={band} width={width} color={colors.surface} />}
+      behind={
+        <Cover
+          top={band.top}
+          bottom={bottom}
+          width={width}
+          color={colors.surface}
+        />
+      }
     >
       <G transform={`translate(${OPENING_MARGIN})`}>
         <Ink ink={ink} color={colors.text} />

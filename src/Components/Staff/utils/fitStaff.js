@@ -1,8 +1,9 @@
 // Lengths are in notation units, where staff lines are 10 apart; `size` is in
 // points, and a `scale` in points a unit.
 import { openingSign } from '../../../Model/Notation/signs';
+import { HEAD_WIDTH } from '../../../Model/Notation/units';
 
-export const OPENING_MARGIN = 7;
+export const OPENING_MARGIN = 5;
 // The row of verdict marks under the music.
 export const MARK_LANE = 22;
 
@@ -10,9 +11,12 @@ const PREVIEW_SCALE = { min: 0.72, max: 1.2 };
 
 // The minimum is a little smaller than a printed part; on a phone the maximum
 // is twice its size.
-const SESSION_SCALE = { min: 1, max: 2.2 };
-// About six quarter notes: two to look back on, and four to come.
-const MIN_VIEW_WIDTH = 215;
+const SESSION_SCALE = { min: 0.95, max: 2.2 };
+const NOTES_AHEAD = 6;
+// Long notes and rests would make the staff too small to show that many.
+const MAX_AHEAD = 240;
+// Room for the note just played. A wider view looks further back too.
+const MIN_BEHIND = 37;
 const BEHIND_SHARE = 0.38;
 const MAX_BEHIND = 130;
 // Quick music is drawn smaller, to show this much of it at once.
@@ -31,6 +35,16 @@ function openingWidth(bars) {
   return Math.max(...widths) + 2 * OPENING_MARGIN;
 }
 
+/** The width that shows the next notes after any target. */
+function widthAhead(noteXs) {
+  const widest = noteXs.reduce(
+    (width, x, index) =>
+      Math.max(width, x - noteXs[Math.max(0, index - NOTES_AHEAD)]),
+    0,
+  );
+  return Math.min(MAX_AHEAD, widest + HEAD_WIDTH / 2);
+}
+
 /** Sizes a preview to show all of a short score, and never to clip a note. */
 export function fitPreview({ bars, width, top, bottom }, size) {
   const opening = openingWidth(bars);
@@ -47,18 +61,22 @@ export function fitPreview({ bars, width, top, bottom }, size) {
  * @returns {{band, opening, behind, ahead}} The widths of the pinned clef and
  *   key, and of the music on each side of the play line.
  */
-export function fitScrolling(layout, { pacing, durationMs }, size) {
+export function fitScrolling(layout, { noteXs }, { pacing, durationMs }, size) {
   const { top } = layout;
   const bottom = layout.bottom + MARK_LANE;
   const opening = openingWidth(layout.bars);
   const speed = pacing === 'timed' ? layout.width / durationMs : 0;
-  const wanted = opening + Math.max(MIN_VIEW_WIDTH, speed * VIEW_MS);
+  const needed = MIN_BEHIND + widthAhead(noteXs);
+  const wanted = opening + Math.max(needed, speed * VIEW_MS);
   const scale = Math.min(
     within(SESSION_SCALE, size.width / wanted),
     Math.max(1, size.height - 2 * PADDING_POINTS) / (bottom - top),
   );
   const view = size.width / scale - opening;
-  const behind = Math.min(MAX_BEHIND, view * BEHIND_SHARE);
+  const behind = Math.min(
+    MAX_BEHIND,
+    MIN_BEHIND + Math.max(0, view - needed) * BEHIND_SHARE,
+  );
   return {
     band: { top, bottom, scale },
     opening,

@@ -1,11 +1,12 @@
 import { engraveBar } from '../engrave.js';
+import { HAND_SIGN_HEIGHT } from '../heights.js';
 import { layoutScore } from '../layoutScore.js';
 
 /** What is wrong with a score's engraving: bad numbers, clipping, collisions. */
 export function engravingFaults(score) {
   const layout = layoutScore(score);
   return layout.bars.flatMap((bar, index) => {
-    const { frame, notes, width } = engraveBar(layout, index);
+    const { frame, notes, handSigns, width } = engraveBar(layout, index);
     const faults = [];
     const check = (isFine, fault) =>
       isFine || faults.push(`${fault} in bar ${index + 1}`);
@@ -15,6 +16,9 @@ export function engravingFaults(score) {
       check(ink.bottom <= layout.bottom, 'clipped at the bottom');
       check(ink.left >= 0 && ink.right <= width, 'clipped at the side');
     }
+    handSigns.forEach(({ y }) =>
+      check(y - HAND_SIGN_HEIGHT >= layout.top, 'clipped sign'),
+    );
     notes.forEach(({ ink }, i) => {
       // Ties and muted beams are meant to reach the next note.
       const { heads, isBeamed, isMuted } = bar.symbols[i];

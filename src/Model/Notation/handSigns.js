@@ -1,0 +1,49 @@
+import { ABOVE_THE_NECK } from '../Instruments/hands.js';
+import { INSTRUMENTS } from '../Instruments/instruments.js';
+import { FIRST_POSITION } from '../Instruments/positions.js';
+import { midiOf } from '../Music/spelling.js';
+
+const ONES = ['', 'I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX'];
+
+/** "III", or "II½" between two of the bass's. The low strings count to VII. */
+function positionSign(instrument, position) {
+  const isLow = instrument === 'cello' || instrument === 'doubleBass';
+  if (isLow && position === ABOVE_THE_NECK) {
+    return 'VII+';
+  }
+  const whole = Math.floor(position);
+  const half = position > whole ? '½' : '';
+  return (whole >= 10 ? 'X' : '') + ONES[whole % 10] + half;
+}
+
+/** A reader looks for a note on the highest string that has it. */
+function isOnUsualString(instrument, { pitches, string }) {
+  const next = INSTRUMENTS[instrument].strings[string + 1];
+  return next === undefined || midiOf(pitches[0]) < next;
+}
+
+/**
+ * Gives a `handSign` to each symbol at which the hand moves: the `position` as
+ * it is printed, at a shift or at a start outside first position; and the
+ * `string`, where the hand comes to an unusual one outside first position.
+ */
+export function markHandSigns(symbols, instrument) {
+  let before = { position: FIRST_POSITION };
+  for (const symbol of symbols) {
+    const { event } = symbol;
+    if (event.finger > 0 && event !== before) {
+      const moves = event.shifted || event.position !== before.position;
+      const needsString =
+        (moves || event.string !== before.string) &&
+        event.position > FIRST_POSITION &&
+        !isOnUsualString(instrument, event);
+      if (moves || needsString) {
+        symbol.handSign = {
+          position: moves ? positionSign(instrument, event.position) : null,
+          string: needsString ? event.string : null,
+        };
+      }
+      before = event;
+    }
+  }
+}
