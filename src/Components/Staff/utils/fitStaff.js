@@ -15,16 +15,16 @@ const SESSION_SCALE = { min: 0.95, max: 2.2 };
 const NOTES_AHEAD = 6;
 // Long notes and rests would make the staff too small to show that many.
 const MAX_AHEAD = 240;
-// Room for the note just played. A wider view looks further back too.
-const MIN_BEHIND = 37;
+// A wide view looks further back; one crowded by a key signature, less far.
+const ONE_NOTE_BEHIND = 37;
 const BEHIND_SHARE = 0.38;
-const MAX_BEHIND = 130;
+const BEHIND = { min: 16, max: 130 };
 // Quick music is drawn smaller, to show this much of it at once.
 const VIEW_MS = 3500;
 const PADDING_POINTS = 4;
 
-function within({ min, max }, scale) {
-  return Math.max(min, Math.min(max, scale));
+function within({ min, max }, value) {
+  return Math.max(min, Math.min(max, value));
 }
 
 function openingWidth(bars) {
@@ -66,16 +66,17 @@ export function fitScrolling(layout, { noteXs }, { pacing, durationMs }, size) {
   const bottom = layout.bottom + MARK_LANE;
   const opening = openingWidth(layout.bars);
   const speed = pacing === 'timed' ? layout.width / durationMs : 0;
-  const needed = MIN_BEHIND + widthAhead(noteXs);
+  const needed = ONE_NOTE_BEHIND + widthAhead(noteXs);
   const wanted = opening + Math.max(needed, speed * VIEW_MS);
   const scale = Math.min(
     within(SESSION_SCALE, size.width / wanted),
     Math.max(1, size.height - 2 * PADDING_POINTS) / (bottom - top),
   );
   const view = size.width / scale - opening;
-  const behind = Math.min(
-    MAX_BEHIND,
-    MIN_BEHIND + Math.max(0, view - needed) * BEHIND_SHARE,
+  const spare = view - needed;
+  const behind = within(
+    BEHIND,
+    ONE_NOTE_BEHIND + Math.min(spare, spare * BEHIND_SHARE),
   );
   return {
     band: { top, bottom, scale },
