@@ -1,4 +1,16 @@
-module.exports = {
-  presets: ['module:@react-native/babel-preset'],
-  plugins: ['react-native-worklets/plugin'],
+const PRESET = 'module:@react-native/babel-preset';
+
+// Metro puts off named imports until they are used, but runs default ones at
+// once, and with them every screen. Here a phone runs each module on first use.
+const LAZY_ON_PHONES = {
+  test: ['./App.js', './src', './node_modules/react-native-svg'],
+  presets: [[PRESET, { lazyImportExportTransform: () => true }]],
 };
+
+module.exports = (api) => ({
+  presets: [PRESET],
+  plugins: ['react-native-worklets/plugin'],
+  overrides: api.caller((caller) => caller?.name === 'metro')
+    ? [LAZY_ON_PHONES]
+    : [],
+});

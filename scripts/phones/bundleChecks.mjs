@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { statSync } from 'node:fs';
 
+import { launchBundle } from './launchBundle.mjs';
 import { inProject, releaseBundle } from './project.mjs';
 
 const HERMESC = {
@@ -15,8 +16,18 @@ const NATIVE_BILLING = 'src/Device/InAppBilling/createNativeBilling.js';
 const NOT_FOR_PHONES =
   /\/src\/.*(\/testing\/|__mocks__|\.(web|node|test)\.js$)/;
 
+// Modules that may run before anything is rendered, and until Practice is.
+// About 240 of the latter are React Native's own.
+const MOST_MODULES = { atStart: 150, inAll: 750 };
+
+const bundles = {};
+
+function bundleFor(platform) {
+  return (bundles[platform] ??= releaseBundle('index.js', platform));
+}
+
 function checkBundle(platform) {
-  const bundle = releaseBundle('index.js', platform);
+  const bundle = bundleFor(platform);
   const sources = bundle.sources.map((path) => path.replaceAll('\\', '/'));
   const has = (path) => sources.some((source) => source.endsWith(path));
 
@@ -40,8 +51,23 @@ function checkBundle(platform) {
   return `${(statSync(bytecode).size / 1e6).toFixed(1)} MB of bytecode`;
 }
 
+async function checkLaunch() {
+  const { atStart, inAll } = await launchBundle(
+    bundleFor('android').file,
+    'Scales',
+  );
+  const counted = `${atStart} modules at the start, ${inAll} until Practice`;
+  assert.ok(atStart > 0, 'No module was counted');
+  assert.ok(
+    atStart <= MOST_MODULES.atStart && inAll <= MOST_MODULES.inAll,
+    counted,
+  );
+  return counted;
+}
+
 export const bundleChecks = {
   'the iOS release bundle compiles, with no stand-in': () => checkBundle('ios'),
   'the Android release bundle compiles, with no stand-in': () =>
     checkBundle('android'),
+  'the release bundle launches, and leaves other screens unloaded': checkLaunch,
 };
