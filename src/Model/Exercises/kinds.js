@@ -1,7 +1,7 @@
 import { mixedRhythm } from './mixedRhythm.js';
 import { randomMelody } from './randomMelody.js';
 import { randomSetup } from './randomSetup.js';
-import { scaleLine } from './scaleLine.js';
+import { runOf, scaleLine } from './scaleLine.js';
 import { scaleSetup } from './scaleSetup.js';
 
 /**
@@ -55,7 +55,7 @@ const PIECE = {
  * - `line(params, instrument)`: its notes, for barsOf. A piece's come from its file instead.
  * - `material`: what, of its params, makes it another exercise.
  * - `isInKey`: its results count for the statistics of its key.
- * - `isRun`: fingered as scale books do, with their shifts even for a beginner.
+ * - `run(params)`: its sort of run, if it is fingered as scale books do.
  */
 const KINDS = {
   scale: {
@@ -64,7 +64,7 @@ const KINDS = {
     line: scaleLine,
     material: scaleMaterial,
     isInKey: true,
-    isRun: true,
+    run: runOf,
   },
   random: {
     filedUnder: 'random',

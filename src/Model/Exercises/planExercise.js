@@ -7,8 +7,11 @@ import { planScore } from './planScore.js';
 export function planExercise(exercise) {
   const { instrument, params } = exercise;
   const { key, mode, level, bpm } = params;
-  const { line, isRun } = kindOf(exercise);
+  const { line, run } = kindOf(exercise);
   const bars = barsOf(line(params, instrument), fifthsOf(key, mode));
   const tempos = [{ at: 0, bpm }];
-  return planScore({ instrument, level, tempos, bars }, { exercise, isRun });
+  return planScore(
+    { instrument, level, tempos, bars },
+    { exercise, run: run?.(params) },
+  );
 }

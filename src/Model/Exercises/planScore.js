@@ -194,7 +194,7 @@ function endOf(sounds) {
  * @param {Score} written Left as it is.
  * @param {object} options
  * @param {import('./kinds.js').Exercise} options.exercise
- * @param {boolean} [options.isRun] See the table of kinds.
+ * @param {string} [options.run] See fingerLine.
  * @param {number} [options.countInBars] By default one, or none when waiting.
  * @param {number|null} [options.sightBars]
  * @param {{midi: number, spelling: string, start: number,
@@ -203,7 +203,7 @@ function endOf(sounds) {
  */
 export function planScore(
   written,
-  { exercise, isRun, countInBars = 1, sightBars = null, accompaniment = [] },
+  { exercise, run, countInBars = 1, sightBars = null, accompaniment = [] },
 ) {
   const { pacing = 'timed', metronome, position } = exercise.params;
   const isTimed = pacing === 'timed';
@@ -212,8 +212,8 @@ export function planScore(
   const msAt = tempoMap(score.tempos);
 
   const strokes = strokesOf(score.bars);
-  const avoidShifts = score.level === 'beginner' && !isRun;
-  addFingering(strokes, score.instrument, { position, avoidShifts });
+  const avoidShifts = score.level === 'beginner' && !run;
+  addFingering(strokes, score.instrument, { position, avoidShifts, run });
   const pitchOf = targetPitches(score.instrument, exercise.params);
   const { notes, unscored } = notesOf(strokes, msAt, pitchOf);
   const backing = accompaniment.map(({ midi, spelling, start, duration }) => ({

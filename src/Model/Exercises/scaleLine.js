@@ -8,6 +8,14 @@ export function scaleNotes(params, instrument) {
   return notes(firstNoteOf(params), params, INSTRUMENTS[instrument]);
 }
 
+/** How a scale or pattern moves, which decides how it is fingered. */
+export function runOf({ pattern = 'scale', mode }) {
+  if (pattern !== 'scale') {
+    return 'leaps';
+  }
+  return mode === 'chromatic' ? 'chromatic' : 'steps';
+}
+
 /** The same notes in their rhythm, as barsOf takes them. */
 export function scaleLine(params, instrument) {
   const spellings = scaleNotes(params, instrument);

@@ -1,7 +1,12 @@
-import { EFFORT_WEIGHTS } from './effortWeights.js';
 import { HANDS, THUMB } from './hands.js';
 import { INSTRUMENTS } from './instruments.js';
 import { FIRST_POSITION } from './positions.js';
+
+// Under this fret, a guitar's frets are too far apart to reach a fifth one.
+const WIDE_FRETS = 5;
+
+// In semitones: a shift of more than a fifth is hard to land.
+const LONG_SHIFT = 7;
 
 // Looked up once: these run for every pair of placements.
 const { abs, floor, max } = Math;
@@ -12,33 +17,51 @@ const { abs, floor, max } = Math;
  *
  * @returns {(placement: import('./placements.js').Placement) => number}
  */
-export function noteEffort(instrument, home) {
-  const weights = EFFORT_WEIGHTS[instrument];
-  const topString = INSTRUMENTS[instrument].strings.length - 1;
+export function noteEffort(instrument, home, weights) {
+  const { strings } = INSTRUMENTS[instrument];
+  const topString = strings.length - 1;
   const homeBase = HANDS[instrument].find((h) => h.position === home).base;
+  const usesOpenStrings = home <= weights.openStringsUpTo;
 
-  return ({ hand, string, stop, finger, stretch, respelled }) => {
+  function ofHand({ position, base, extended, reaches }) {
+    const isHighBackward =
+      extended && position > FIRST_POSITION && reaches[0].stop < base;
     const away =
-      hand.position === home
-        ? 0
-        : weights.awayFromHome +
-          weights.perSemitoneFromHome * abs(hand.base - homeBase);
-    const upLowString = string < topString ? max(0, stop - 12) : 0;
-    const isUnfamiliar =
-      hand.position !== home && floor(hand.position) % 2 === 0;
-    const isOpenInPosition = finger === 0 && home > FIRST_POSITION;
+      weights.awayFromHome +
+      weights.perSemitoneFromHome * abs(base - homeBase) +
+      (floor(position) % 2 === 0 ? weights.evenPosition : 0);
     return (
-      away +
-      (hand.extended ? weights.extension : 0) +
-      (isUnfamiliar ? weights.evenPosition : 0) +
-      (finger === THUMB ? weights.thumb : 0) +
-      upLowString * weights.perSemitoneUpLowString +
-      (isOpenInPosition ? weights.openStringInPosition : 0) +
+      (position === home ? 0 : away) +
+      (extended ? weights.extension : 0) +
+      (isHighBackward ? weights.highBackwardExtension : 0)
+    );
+  }
+
+  function ofString({ hand, midi, string, stop }) {
+    if (string === topString) {
+      return hand.base < weights.topStringFrom ? weights.lateOnTopString : 0;
+    }
+    const isPastNext = usesOpenStrings && midi >= strings[string + 1];
+    return (
+      max(0, stop - 12) * weights.perSemitoneUpLowString +
+      (isPastNext ? weights.pastNextString : 0)
+    );
+  }
+
+  function ofFinger({ hand, finger, stretch, respelled }) {
+    const isLowStretch = stretch && finger === 4 && hand.base < WIDE_FRETS;
+    return (
+      (finger === 0 && !usesOpenStrings ? weights.openStringInPosition : 0) +
       (finger === 4 ? weights.fourthFinger : 0) +
+      (finger === THUMB ? weights.thumb : 0) +
       (stretch ? weights.stretch : 0) +
+      (isLowStretch ? weights.lowStretch : 0) +
       (respelled ? weights.respelled : 0)
     );
-  };
+  }
+
+  return (placement) =>
+    ofHand(placement.hand) + ofString(placement) + ofFinger(placement);
 }
 
 function crossingEffort(weights, from, to) {
@@ -59,7 +82,8 @@ function sameFingerEffort(weights, from, to) {
     return 0;
   }
   if (from.string === to.string) {
-    return from.stop === to.stop ? 0 : weights.slide;
+    const slide = weights.slide + (to.finger === 4 ? weights.slideByFourth : 0);
+    return from.stop === to.stop ? 0 : slide;
   }
   return from.stop === to.stop ? weights.bar : weights.hop;
 }
@@ -67,7 +91,10 @@ function sameFingerEffort(weights, from, to) {
 /** A good shift has the first finger on its upper note, on one string. */
 function shiftEffort(weights, from, to) {
   const semitones = to.hand.base - from.hand.base;
-  const travel = weights.perSemitoneShifted * abs(semitones);
+  const travel =
+    weights.perSemitoneShifted * abs(semitones) +
+    weights.perSemitoneOfLongShift * max(0, abs(semitones) - LONG_SHIFT) +
+    (to.midi > from.midi && to.finger > 1 ? weights.shiftUpOntoOther : 0);
   if (from.finger === 0) {
     return weights.shiftOverOpenString + travel;
   }
@@ -110,13 +137,11 @@ function handEffort(weights, from, to) {
 }
 
 /** What the cheapest imaginable shift from a placement costs. */
-export function leastShiftEffort(instrument, from) {
-  const weights = EFFORT_WEIGHTS[instrument];
+export function leastShiftEffort(weights, from) {
   return from.finger === 0 ? weights.shiftOverOpenString : weights.shift;
 }
 
 /** What it costs to go from one placement to the next. */
-export function moveEffort(instrument, from, to) {
-  const weights = EFFORT_WEIGHTS[instrument];
+export function moveEffort(weights, from, to) {
   return handEffort(weights, from, to) + crossingEffort(weights, from, to);
 }

@@ -6,31 +6,50 @@ import { shiftsTo, staysTo } from './moves.js';
  * A fingering of a line up to its note `index`, which is played as `option`.
  *
  * @typedef {{option: import('./moves.js').Option, effort: number,
- *   before: ?Way, index: number}} Way
+ *   before: ?Way, index: number, isFresh: boolean}} Way It is fresh while
+ *   only one note has followed a shift, where that matters.
  */
 
 /** Adds to `kept` what is hopeful of `moves`, and returns the new limit. */
-function keep(kept, limitSoFar, before, moves, index, { margin, width }) {
+function keep(kept, limitSoFar, before, moves, index, search) {
+  const { margin, width } = search;
+  const { loneNote } = search.weights;
+  const isShift =
+    moves.length > 0 && moves[0].option.base !== before.option.base;
+  const soFar = before.effort + (isShift && before.isFresh ? loneNote : 0);
+  // In a scale, an open string doesn't keep a lone note company.
+  const staysFresh = search.isStepwise && before.isFresh;
   let limit = limitSoFar;
   for (let move = 0; move < moves.length; move++) {
-    const effort = before.effort + moves[move].effort;
+    const effort = soFar + moves[move].effort;
     if (effort >= limit) {
       break;
     }
     const { option } = moves[move];
-    const hasRival = option.way !== null && option.way.index === index;
-    if (hasRival && option.way.effort <= effort) {
+    const isFresh = isShift
+      ? loneNote > 0
+      : staysFresh && option.placement.finger === 0;
+    const slot = isFresh ? 1 : 0;
+    const rival = option.ways[slot];
+    const hasRival = rival !== null && rival.index === index;
+    if (hasRival && rival.effort <= effort) {
       continue;
     }
     // The new way takes its rival's place, or else the last, and moves up.
-    let place = hasRival ? kept.indexOf(option.way) : -1;
+    let place = hasRival ? kept.indexOf(rival) : -1;
     if (place < 0) {
       place = kept.length < width ? kept.length : width - 1;
     }
     for (; place > 0 && kept[place - 1].effort > effort; place--) {
       kept[place] = kept[place - 1];
     }
-    kept[place] = option.way = { option, effort, before, index };
+    kept[place] = option.ways[slot] = {
+      option,
+      effort,
+      before,
+      index,
+      isFresh,
+    };
     limit = kept[0].effort + margin;
     if (kept.length === width && kept[width - 1].effort < limit) {
       limit = kept[width - 1].effort;
@@ -44,7 +63,8 @@ function keep(kept, limitSoFar, before, moves, index, { margin, width }) {
  * that are within `margin` of the best, cheapest first.
  *
  * @param {Way[]} ways Cheapest first.
- * @param {{instrument: string, margin: number, width: number}} search
+ * @param {{weights: object, margin: number, width: number,
+ *   isStepwise: boolean}} search
  */
 export function extendWays(ways, note, index, search) {
   const { id, stopped } = note;

@@ -1,8 +1,11 @@
 import { noteEffort } from './effort.js';
+import { EFFORT_WEIGHTS } from './effortWeights.js';
 import { extendWays } from './extendWays.js';
+import { INSTRUMENTS } from './instruments.js';
 import { byEffort, noteOf } from './moves.js';
 import { placementsOf } from './placements.js';
 import { FIRST_POSITION, HALF_POSITION } from './positions.js';
+import { runWeights } from './runWeights.js';
 
 // Outweighs any fingering, so a line starts as near its position as it can.
 const PER_POSITION_FROM_START = 1000;
@@ -11,8 +14,8 @@ const PER_POSITION_FROM_START = 1000;
 const FREE_START_ELSEWHERE = 3;
 
 // How widely to search, by the length of the line. A way that is 7 dearer than
-// the best cannot catch up within one shift, so scales and random notes get
-// their best fingering. A whole movement gives up a little of that for speed.
+// the best cannot catch up within one shift, so random notes get their
+// best fingering. A whole movement gives up a little of that for speed.
 const SEARCHES = [
   { upToNotes: 100, margin: 7, width: Infinity },
   { upToNotes: 800, margin: 5, width: 12 },
@@ -20,21 +23,31 @@ const SEARCHES = [
   { upToNotes: Infinity, margin: 3.5, width: 5 },
 ];
 
+// Scale-book rules weigh more than a shift, and are paid for some notes later.
+const RUN_SEARCH = { margin: 14, width: 40 };
+
 function startEffort({ hand, finger }, position) {
   if (position === undefined) {
     return hand.position === FIRST_POSITION ? 0 : FREE_START_ELSEWHERE;
   }
+  // An open string starts nothing but half and first position.
   const actual =
-    finger === 0 ? Math.min(hand.position, FIRST_POSITION) : hand.position;
+    finger === 0 && position > FIRST_POSITION ? FIRST_POSITION : hand.position;
+  // The bass's positions between the numbered ones can't be asked for.
+  if (actual === position + 0.5 && position > FIRST_POSITION) {
+    return FREE_START_ELSEWHERE;
+  }
   return PER_POSITION_FROM_START * Math.abs(actual - position);
 }
 
 /** The placements in the first of `positions` that reaches every note. */
-function withinOne(positions, anywhere) {
+function withinOne(positions, anywhere, { fretted }) {
+  const liesIn =
+    (position) =>
+    ({ hand, stretch }) =>
+      hand.position === position && !(fretted && stretch);
   return positions
-    .map((position) =>
-      anywhere.map((all) => all.filter((p) => p.hand.position === position)),
-    )
+    .map((position) => anywhere.map((all) => all.filter(liesIn(position))))
     .find((within) => within.every(({ length }) => length > 0));
 }
 
@@ -49,8 +62,12 @@ function placementsAt(instrument, spelling, place) {
 }
 
 /** The search's note for each of a line's. Notes that are alike share one. */
-function notesOf(instrument, spellings, { places, home, avoidShifts }) {
-  const effortOf = noteEffort(instrument, home);
+function notesOf(
+  instrument,
+  spellings,
+  { places, home, avoidShifts, weights },
+) {
+  const effortOf = noteEffort(instrument, home, weights);
   const idOf = new Map();
   const anywhere = [];
   const ids = spellings.map((spelling, index) => {
@@ -63,22 +80,36 @@ function notesOf(instrument, spellings, { places, home, avoidShifts }) {
     return idOf.get(name);
   });
   const stayIn = avoidShifts ? [home, HALF_POSITION] : [];
-  const notes = (withinOne(stayIn, anywhere) ?? anywhere).map(
-    (placements, id) => noteOf(id, placements, { instrument, effortOf }),
-  );
+  const notes = (
+    withinOne(stayIn, anywhere, INSTRUMENTS[instrument]) ?? anywhere
+  ).map((placements, id) => noteOf(id, placements, { weights, effortOf }));
   return ids.map((id) => notes[id]);
 }
 
-function firstWays({ options }, index, position, { margin }) {
+function firstWays({ options }, index, position, { margin, isStepwise }) {
   const ways = options
     .map((option) => ({
       option,
       effort: option.effort + startEffort(option.placement, position),
       before: null,
       index,
+      isFresh: isStepwise && option.placement.finger > 0,
     }))
     .sort(byEffort);
   return ways.filter(({ effort }) => effort <= ways[0].effort + margin);
+}
+
+/** The best finished way. A run that comes back should end at `home`. */
+function bestEnding(ways, weights, home) {
+  const total = ({ effort, isFresh, option: { placement } }) => {
+    const isHome = Math.ceil(placement.hand.position) === Math.ceil(home);
+    return (
+      effort +
+      (isFresh ? weights.loneNote : 0) +
+      (home && !isHome ? weights.endingAway : 0)
+    );
+  };
+  return ways.reduce((best, way) => (total(way) < total(best) ? way : best));
 }
 
 /**
@@ -93,6 +124,8 @@ function firstWays({ options }, index, position, { margin }) {
  *   comfortable.
  * @param {boolean} [options.avoidShifts] If the position, or else half
  *   position, reaches every note, never leaves it, even for an easier shift.
+ * @param {'steps'|'chromatic'|'leaps'} [options.run] Fingers the line as scale
+ *   books do a run of that sort.
  * @param {?{string?: number, finger?: number, position?: number}[]}
  *   [options.places] What is fixed for each note, if anything.
  * @returns {({string: number, finger: number, position: number,
@@ -102,13 +135,24 @@ function firstWays({ options }, index, position, { margin }) {
 export function fingerLine(
   instrument,
   spellings,
-  { position, avoidShifts, places = [] } = {},
+  { position, avoidShifts, places = [], run } = {},
 ) {
   const home = position ?? FIRST_POSITION;
-  const notes = notesOf(instrument, spellings, { places, home, avoidShifts });
+  const weights = run
+    ? runWeights(instrument, run, spellings, home)
+    : EFFORT_WEIGHTS[instrument];
+  const notes = notesOf(instrument, spellings, {
+    places,
+    home,
+    avoidShifts,
+    weights,
+  });
   const search = {
-    instrument,
-    ...SEARCHES.find(({ upToNotes }) => spellings.length <= upToNotes),
+    weights,
+    isStepwise: run === 'steps',
+    ...(run
+      ? RUN_SEARCH
+      : SEARCHES.find(({ upToNotes }) => spellings.length <= upToNotes)),
   };
 
   let ways = null;
@@ -122,7 +166,9 @@ export function fingerLine(
   }
 
   const fingering = new Array(spellings.length).fill(null);
-  for (let way = ways?.[0]; way; way = way.before) {
+  const isRound = Boolean(run) && spellings.slice(-2).includes(spellings[0]);
+  const last = ways && bestEnding(ways, weights, isRound && home);
+  for (let way = last; way; way = way.before) {
     const { placement, base } = way.option;
     fingering[way.index] = {
       string: placement.string,

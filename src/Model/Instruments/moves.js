@@ -11,7 +11,8 @@ import { leastShiftEffort, moveEffort } from './effort.js';
  * @property {number} leastShift No shift from here costs less.
  * @property {Move[][]} stays
  * @property {Move[][]} shifts
- * @property {?object} way The search's latest way that ends here.
+ * @property {?object[]} ways The search's latest ways that end here: one with
+ *   the hand settled, and one where it has just arrived.
  *
  * @typedef {{option: Option, effort: number}} Move
  */
@@ -24,7 +25,7 @@ export function byEffort(a, b) {
  * A distinct note of a line: its `options` cheapest first, and those of them
  * that are `stopped`, since the hand moves during an open string, not before it.
  */
-export function noteOf(id, placements, { instrument, effortOf }) {
+export function noteOf(id, placements, { weights, effortOf }) {
   // A shift costs the same whatever shape the hand had.
   const shiftsFrom = {};
   const options = placements
@@ -34,10 +35,10 @@ export function noteOf(id, placements, { instrument, effortOf }) {
         placement,
         base: hand.base,
         effort: effortOf(placement),
-        leastShift: leastShiftEffort(instrument, placement),
+        leastShift: leastShiftEffort(weights, placement),
         stays: [],
         shifts: (shiftsFrom[`${hand.base} ${string} ${finger}`] ??= []),
-        way: null,
+        ways: [null, null],
       };
     })
     .sort(byEffort);
@@ -46,12 +47,12 @@ export function noteOf(id, placements, { instrument, effortOf }) {
 }
 
 /** The moves to a note that keep the hand where it is, cheapest first. */
-export function staysTo({ options }, { placement, base }, { instrument }) {
+export function staysTo({ options }, { placement, base }, { weights }) {
   const moves = [];
   for (let index = 0; index < options.length; index++) {
     const option = options[index];
     if (option.base === base) {
-      const move = moveEffort(instrument, placement, option.placement);
+      const move = moveEffort(weights, placement, option.placement);
       moves.push({ option, effort: option.effort + move });
     }
   }
@@ -59,7 +60,7 @@ export function staysTo({ options }, { placement, base }, { instrument }) {
 }
 
 /** The shifts to a note within `margin` of the cheapest, cheapest first. */
-export function shiftsTo({ stopped }, from, { instrument, margin }) {
+export function shiftsTo({ stopped }, from, { weights, margin }) {
   const { placement, base, leastShift } = from;
   const moves = [];
   let limit = Infinity;
@@ -70,7 +71,7 @@ export function shiftsTo({ stopped }, from, { instrument, margin }) {
     }
     if (option.base !== base) {
       const effort =
-        option.effort + moveEffort(instrument, placement, option.placement);
+        option.effort + moveEffort(weights, placement, option.placement);
       if (effort <= limit) {
         moves.push({ option, effort });
         limit = effort + margin < limit ? effort + margin : limit;
