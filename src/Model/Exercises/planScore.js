@@ -127,6 +127,7 @@ function canBeJudged({ midis, events, isRepeat }, durationMs) {
     midis.length === 1 &&
     isInRange &&
     !isRepeat &&
+    !events[0].isHarmonic &&
     isLongEnough(midis[0], durationMs)
   );
 }

@@ -24,7 +24,7 @@ const SEARCHES = [
 ];
 
 // Scale-book rules weigh more than a shift, and are paid for some notes later.
-const RUN_SEARCH = { margin: 14, width: 40 };
+const RUN_SEARCH = { margin: 9, width: 40 };
 
 function startEffort({ hand, finger }, position) {
   if (position === undefined) {

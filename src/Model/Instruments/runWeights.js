@@ -5,7 +5,7 @@ import { INSTRUMENTS } from './instruments.js';
 
 // What scale books do differently from a player who reads at sight. The weights
 // give the usual fingerings, which scaleFingering.test.js holds.
-const STEPS = { loneNote: 12, crossingAgainstTheLine: 8 };
+const STEPS = { loneNote: 12, crossingAgainstTheLine: 8, skippedString: 4 };
 const CHROMATIC = { ...STEPS, pastNextString: 8 };
 const LEAPS = {
   loneNote: 1.5,
