@@ -13,10 +13,9 @@ const PREVIEW_SCALE = { min: 0.72, max: 1.2 };
 // is twice its size.
 const SESSION_SCALE = { min: 0.95, max: 2.2 };
 const NOTES_AHEAD = 6;
-// Long notes and rests would make the staff too small to show that many.
-const MAX_AHEAD = 240;
+// Long notes and rests must not make the staff too small to read.
+const MAX_NEEDED = { behind: 64, ahead: 240 };
 // A wide view looks further back; one crowded by a key signature, less far.
-const ONE_NOTE_BEHIND = 37;
 const BEHIND_SHARE = 0.38;
 const BEHIND = { min: 16, max: 130 };
 // Quick music is drawn smaller, to show this much of it at once.
@@ -35,14 +34,14 @@ function openingWidth(bars) {
   return Math.max(...widths) + 2 * OPENING_MARGIN;
 }
 
-/** The width that shows the next notes after any target. */
-function widthAhead(noteXs) {
+/** The most room that so many steps from one note to the next take. */
+function widestSteps(noteXs, steps) {
   const widest = noteXs.reduce(
     (width, x, index) =>
-      Math.max(width, x - noteXs[Math.max(0, index - NOTES_AHEAD)]),
+      Math.max(width, x - noteXs[Math.max(0, index - steps)]),
     0,
   );
-  return Math.min(MAX_AHEAD, widest + HEAD_WIDTH / 2);
+  return widest + HEAD_WIDTH / 2;
 }
 
 /** Sizes a preview to show all of a short score, and never to clip a note. */
@@ -66,7 +65,10 @@ export function fitScrolling(layout, { noteXs }, { pacing, durationMs }, size) {
   const bottom = layout.bottom + MARK_LANE;
   const opening = openingWidth(layout.bars);
   const speed = pacing === 'timed' ? layout.width / durationMs : 0;
-  const needed = ONE_NOTE_BEHIND + widthAhead(noteXs);
+  // A note stays in view until the next one is due.
+  const oneBehind = Math.min(MAX_NEEDED.behind, widestSteps(noteXs, 1));
+  const needed =
+    oneBehind + Math.min(MAX_NEEDED.ahead, widestSteps(noteXs, NOTES_AHEAD));
   const wanted = opening + Math.max(needed, speed * VIEW_MS);
   const scale = Math.min(
     within(SESSION_SCALE, size.width / wanted),
@@ -76,7 +78,7 @@ export function fitScrolling(layout, { noteXs }, { pacing, durationMs }, size) {
   const spare = view - needed;
   const behind = within(
     BEHIND,
-    ONE_NOTE_BEHIND + Math.min(spare, spare * BEHIND_SHARE),
+    oneBehind + Math.min(spare, spare * BEHIND_SHARE),
   );
   return {
     band: { top, bottom, scale },
