@@ -43,6 +43,21 @@ function checkNames() {
   );
 }
 
+function checkPaymentSheet() {
+  assert.doesNotMatch(
+    readText(ANDROID, 'StoreBillingModule.kt'),
+    /\.enableAutoServiceReconnection\(/,
+    'With it, isReady is always true and startConnection is never called',
+  );
+  assert.match(
+    readText('android/app/src/main/AndroidManifest.xml'),
+    /launchMode="singleTop"/,
+    'Otherwise the launcher closes the payment sheet',
+  );
+}
+
 export const billingChecks = {
+  'Play is connected one way, and its payment sheet stays up':
+    checkPaymentSheet,
   'both billing modules export what JavaScript calls': checkNames,
 };
