@@ -47,6 +47,11 @@ export function tourOf(page, language, { hasHistory = true } = {}) {
 
   return [
     { name: 'Scale setup', tap: home, shows: start },
+    {
+      name: 'Scale setup, unfolded',
+      tap: button('setup.more'),
+      shows: text('setup.drone'),
+    },
     { name: 'Session', tap: start, shows: button('session.pause') },
     {
       name: 'Session, paused',
