@@ -4,16 +4,21 @@ import { createSpeakerWatch } from './createSpeakerWatch.js';
 
 const FULL_SCALE = 32767;
 
+// These outputs are taken for headphones until they are heard.
+const HEADPHONES = ['wired', 'bluetooth'];
+
 /**
  * Takes the app's own accompaniment out of what the microphone hears. A room
  * changes a sinusoid's level and phase but not its frequency, so a notch on
  * each sounding partial works in any room, with nothing to learn.
  *
- * It changes nothing until it is told of a loudspeaker, or notices one.
+ * With headphones it changes nothing, until it is told of a loudspeaker or
+ * notices one.
  *
  * @param {object} options
  * @param {Partial[]} options.partials In plan time, in order of onset.
  * @param {object[]} options.notes The player's, in order.
+ * @param {Output} options.output
  * @param {number} options.longestChunk In samples.
  */
 export function createEchoFilter(options) {
@@ -23,7 +28,7 @@ export function createEchoFilter(options) {
   const hearsSpeaker = createSpeakerWatch(notches, referenceHz);
   const work = new Float64Array(longestChunk);
   const cleaned = new Int16Array(longestChunk);
-  let isEngaged = false;
+  let isEngaged = !HEADPHONES.includes(options.output.kind);
 
   /**
    * @param {Int16Array} chunk

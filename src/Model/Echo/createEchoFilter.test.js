@@ -55,9 +55,24 @@ test('a player 10 dB above the loudspeaker gets at most 5 % wrong verdicts', () 
   ).toBeGreaterThanOrEqual(0.95);
 });
 
-test('a loudspeaker is noticed without its count-in', () => {
+test.each(['speaker', 'other'])(
+  'on the output %s nothing is scored, though the count-in is not heard',
+  (kind) => {
+    const run = simulateOrchestra(planOf(SAMPLE[1][0]), {
+      output: { kind },
+      isCountInMuted: true,
+      delayMs: 120,
+      storedDelayMs: 80,
+    });
+    expect(run.measuredMs).toBeNull();
+    expect(scored(run)).toEqual([]);
+  },
+);
+
+test('a Bluetooth loudspeaker is noticed without its count-in', () => {
   const plan = planOf('ensemble-ode-to-joy P4 doubleBass');
   const run = simulateOrchestra(plan, {
+    output: { kind: 'bluetooth' },
     isCountInMuted: true,
     delayMs: 120,
     storedDelayMs: 120,
@@ -79,7 +94,11 @@ test('a plucked note is heard as it fades under the accompaniment', () => {
 describe('with one other voice', () => {
   const plan = quarterNotes({ bpm: 120 });
   const shifted = (semitones) =>
-    plan.notes.map((note) => ({ ...note, midi: note.midi + semitones }));
+    plan.notes.map((note) => ({
+      ...note,
+      midi: note.midi + semitones,
+      targetCents: note.targetCents + 100 * semitones,
+    }));
 
   test.each([0, -12, 12, -7, -4])(
     '%d semitones away, it is not scored',

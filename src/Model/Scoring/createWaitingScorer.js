@@ -50,7 +50,7 @@ export function createWaitingScorer(options) {
   let landing = null;
 
   function screen(frame) {
-    if (frame.atMs < deafUntilMs) {
+    if (frame.atMs < deafUntilMs || options.isOwnSound?.(frame)) {
       frame.hz = null;
     }
     return false;

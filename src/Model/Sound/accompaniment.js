@@ -95,8 +95,9 @@ export function accompanimentPartials(plan, { fromMs, referenceHz }) {
   const partials = [];
   for (const note of plan.accompaniment) {
     const onsetMs = Math.max(fromMs, note.onsetMs);
+    const detuned = note.targetCents / 100 - note.midi;
     drawbarsOf(note).forEach((midi, drawbar) => {
-      const hz = midiToHz(midi, referenceHz);
+      const hz = midiToHz(midi + detuned, referenceHz);
       for (const span of unclaimed(onsetMs, endOf(note), claims.get(midi))) {
         partials.push({ hz, gain: DRAWBAR_GAINS[drawbar], ...span });
       }

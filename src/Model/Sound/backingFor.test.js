@@ -39,7 +39,9 @@ describe('accompaniment', () => {
   function render(midi, fromMs = 0) {
     const plan = {
       ...quarterNotes({ bpm: 60, metronome: false }),
-      accompaniment: [{ midi, onsetMs: 0, durationMs: 8000 }],
+      accompaniment: [
+        { midi, targetCents: 100 * midi, onsetMs: 0, durationMs: 8000 },
+      ],
     };
     const { wav, startMs } = backingFor(plan, { fromMs, referenceHz });
     const sound = decodeWav(wav);

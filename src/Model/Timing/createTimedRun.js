@@ -1,4 +1,5 @@
 import { createEchoFilter } from '../Echo/createEchoFilter.js';
+import { withoutDrone } from '../Echo/withoutDrone.js';
 import { createScorer } from '../Scoring/createScorer.js';
 import { LIMITS } from '../Settings/limits.js';
 import { SAME_MS } from '../Sound/countIn.js';
@@ -24,6 +25,7 @@ export function storableDelay(ms) {
  *
  * @param {object} options Besides these, the scorer's `sampleRate`,
  *   `referenceHz`, `toleranceCents`, `onReading` and `onVerdict`.
+ * @param {Output} options.output
  * @param {number} options.storedDelayMs Used unless the count-in is heard.
  * @param {(ms: number) => void} [options.onDelayMeasured] Called at most once.
  * @param {() => number} [options.clock] Wall time in ms.
@@ -31,6 +33,7 @@ export function storableDelay(ms) {
 export function createTimedRun({
   plan,
   backing,
+  output,
   storedDelayMs,
   onDelayMeasured,
   clock = Date.now,
@@ -52,12 +55,15 @@ export function createTimedRun({
           sampleRate,
           notes: plan.notes,
           referenceHz,
+          output,
           longestChunk: LONGEST_CHUNK,
         })
       : null;
 
-  const scorer = createScorer({
+  const scorer = withoutDrone(createScorer, {
     ...scoring,
+    output,
+    drone: plan.drone,
     instrument: plan.exercise.instrument,
     notes: plan.notes.filter(isAhead),
     unscored: plan.unscored.filter(isAhead),

@@ -1,4 +1,4 @@
-import { backingFor } from '../../Model/Sound/backingFor';
+import { backingFor, hasBacking } from '../../Model/Sound/backingFor';
 import { SETTLE_MS, startLoading } from './startLoading';
 
 // How long a backing outlives its screen, so that the session can take it.
@@ -18,7 +18,7 @@ function fillSlot(plan, { fromMs, referenceHz }) {
   clearTimeout(timer);
   if (
     slot?.plan === plan &&
-    slot.backing.fromMs === fromMs &&
+    (plan.pacing === 'waiting' || slot.backing.fromMs === fromMs) &&
     slot.referenceHz === referenceHz
   ) {
     return;
@@ -48,7 +48,7 @@ export function prepareBacking(plan, referenceHz, fromMs = 0) {
   const request = {};
   latestRequest = request;
   clearTimeout(timer);
-  if (plan?.pacing === 'timed') {
+  if (plan && hasBacking(plan)) {
     timer = setTimeout(fillSlot, SETTLE_MS, plan, { fromMs, referenceHz });
   } else {
     emptySlot();

@@ -50,30 +50,32 @@ export async function ensembleParts(choices) {
  *
  * @returns {{played: object[], expected: string[]}}
  */
-export function pupilsTry(plan, seed) {
+export function pupilsTry(plan, seed, maySkip = true) {
   const random = seededRandom(seed);
   const between = (low, high) => low + (high - low) * random();
   const sign = () => (random() < 0.5 ? -1 : 1);
   const played = [...plan.unscored];
-  const expected = plan.notes.map(({ midi, onsetMs, durationMs }) => {
-    if (random() < SKIPPED) {
-      return 'missed';
-    }
-    const size =
-      random() < 0.5
-        ? between(0, TOLERANCE_CENTS - MARGIN_CENTS)
-        : between(TOLERANCE_CENTS + MARGIN_CENTS, 35);
-    const cents = sign() * size + (random() < WRONG ? 100 * sign() : 0);
-    const lateMs = between(0, Math.min(30, durationMs / 10));
-    played.push({
-      midi,
-      cents,
-      onsetMs: onsetMs + lateMs,
-      durationMs: durationMs - lateMs,
-      vibratoCents: durationMs > 500 ? between(0, 20) : 0,
-    });
-    return pitchVerdict(cents, TOLERANCE_CENTS);
-  });
+  const expected = plan.notes.map(
+    ({ midi, targetCents, onsetMs, durationMs }) => {
+      if (random() < SKIPPED && maySkip) {
+        return 'missed';
+      }
+      const size =
+        random() < 0.5
+          ? between(0, TOLERANCE_CENTS - MARGIN_CENTS)
+          : between(TOLERANCE_CENTS + MARGIN_CENTS, 35);
+      const cents = sign() * size + (random() < WRONG ? 100 * sign() : 0);
+      const lateMs = between(0, Math.min(30, durationMs / 10));
+      played.push({
+        midi,
+        cents: cents + targetCents - 100 * midi,
+        onsetMs: onsetMs + lateMs,
+        durationMs: durationMs - lateMs,
+        vibratoCents: durationMs > 500 ? between(0, 20) : 0,
+      });
+      return pitchVerdict(cents, TOLERANCE_CENTS);
+    },
+  );
   return { played, expected };
 }
 
@@ -92,12 +94,16 @@ function rmsDuring(sound, notes, loop) {
 }
 
 /**
- * Plays an orchestra plan on a loudspeaker in a room.
+ * Plays a plan's accompaniment or drone on a loudspeaker in a room.
  *
  * @param {object} options The loop's; with `played`, also `playerAboveDb`.
- * @param {Function} [soundOf] Makes the player's sound for a loop.
+ * @param {Function} [options.soundOf] Makes the player's sound for a loop.
+ * @param {Function} [options.createRun] As `runLoop` takes it.
  */
-export function simulateOrchestra(plan, options, soundOf = playerSound) {
+export function simulateOrchestra(
+  plan,
+  { soundOf = playerSound, createRun, ...options },
+) {
   const loop = loopFor(plan, {
     room: { rt60Ms: 500 },
     toleranceCents: TOLERANCE_CENTS,
@@ -107,10 +113,10 @@ export function simulateOrchestra(plan, options, soundOf = playerSound) {
   let player = soundOf(loop);
   if (loop.played.length > 0) {
     const wanted =
-      rmsDuring(speaker, plan.accompaniment, loop) *
+      rmsDuring(speaker, plan.drone ? plan.notes : plan.accompaniment, loop) *
       10 ** (loop.playerAboveDb / 20);
     const gain = wanted / rmsDuring(player, loop.played, loop);
     player = Float32Array.from(player).map((value) => value * gain);
   }
-  return runLoop(loop, mix(player, speaker));
+  return runLoop(loop, mix(player, speaker), createRun);
 }

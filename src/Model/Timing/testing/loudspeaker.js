@@ -30,16 +30,20 @@ function upsample(samples, out, ratio, offset) {
  * @param {number} options.gain The sample value of the file's full scale.
  * @param {number} [options.ppm] How much faster the speaker's clock runs.
  * @param {number} [options.clipAt] The share of full scale that it can give.
+ * @param {(ms: number) => number} [options.volumeAt] A gain before clipping.
  * @param {object} [options.room] As `reverberate` takes it. Dry without.
  */
 export function loudspeaker(wav, options) {
   const { sampleRate, length, atMs, gain, ppm = 0, clipAt = 1, room } = options;
+  const { volumeAt } = options;
   const file = decodeWav(wav);
   const sound = new Float32Array(length);
   const ratio = sampleRate / file.sampleRate / (1 + ppm / 1e6);
   upsample(file.samples, sound, ratio, (atMs * sampleRate) / 1000);
   for (let i = 0; i < length; i++) {
-    const value = sound[i];
+    const value = volumeAt
+      ? sound[i] * volumeAt((1000 * i) / sampleRate)
+      : sound[i];
     sound[i] =
       gain * (value > clipAt ? clipAt : value < -clipAt ? -clipAt : value);
   }

@@ -29,6 +29,8 @@ const DEFAULTS = {
   clipAt: 1,
   // The volume is raised only after the count-in.
   isCountInMuted: false,
+  // The speaker's gain at a time of the plan, if it changes.
+  volumeAt: null,
   room: null,
   // Notes as `playNotes` takes them, in plan time as the player hears it.
   played: [],
@@ -49,7 +51,8 @@ export function heardAtMs({ startsAtMs, delayMs, ppm, backing }, planMs) {
 /** Completes a description of the loop; see DEFAULTS. */
 export function loopFor(plan, options) {
   const loop = { ...DEFAULTS, ...options, plan };
-  loop.backing = backingFor(plan, loop);
+  loop.output ??= { kind: loop.speakerDb === null ? 'bluetooth' : 'speaker' };
+  loop.backing ??= backingFor(plan, loop);
   loop.lengthMs ??= heardAtMs(loop, plan.durationMs + 700);
   return loop;
 }
@@ -57,15 +60,16 @@ export function loopFor(plan, options) {
 /** What reaches the microphone from the speaker. */
 export function speakerSound(loop) {
   const { backing, lengthMs, sampleRate, speakerDb, room, seed } = loop;
-  const sound = loudspeaker(backing.wav, {
+  return loudspeaker(backing.wav, {
     ...loop,
     length: Math.round((lengthMs * sampleRate) / 1000),
     atMs: heardAtMs(loop, backing.startMs),
     gain: amplitudeOf(speakerDb),
     room: room && { ...room, seed },
+    volumeAt: loop.isCountInMuted
+      ? (ms) => Number(ms >= heardAtMs(loop, backing.fromMs))
+      : loop.volumeAt && ((ms) => loop.volumeAt(ms - heardAtMs(loop, 0))),
   });
-  const mutedMs = loop.isCountInMuted ? heardAtMs(loop, backing.fromMs) : 0;
-  return sound.fill(0, 0, Math.round((mutedMs * sampleRate) / 1000));
 }
 
 /** What reaches the microphone from the player, with the room's noise. */
@@ -107,6 +111,7 @@ export function runLoop(loop, pcm, createRun = createTimedRun) {
     sampleRate,
     referenceHz: loop.referenceHz,
     toleranceCents: loop.toleranceCents,
+    output: loop.output,
     storedDelayMs: loop.storedDelayMs,
     clock: () => wallMs,
     onVerdict: (verdict) => verdicts.push(verdict),

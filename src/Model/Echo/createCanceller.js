@@ -1,0 +1,104 @@
+const SMOOTHING_MS = 30;
+// A steady sinusoid stays near its own mean over this time.
+const STEADY_OVER_MS = 100;
+const LEARN_MS = 120;
+
+// While somebody plays, a difference under this share of the amplitude is the
+// room or the clocks drifting. A larger one is the player, and moves the
+// estimate by only so much of its amplitude in a second.
+const DRIFT = 0.25;
+const CREEP_PER_MS = 0.00015;
+
+const powerOf = (re, im) => (re * re + im * im) / 2;
+
+/** How far a mean over `overMs` moves towards the value of a block. */
+export function smoothingOf(blockMs, overMs = SMOOTHING_MS) {
+  return blockMs / (overMs + blockMs / 2);
+}
+
+/**
+ * Learns the amplitude and phase with which one steady sinusoid reaches the
+ * microphone, and subtracts it. Unlike a notch, that leaves a player on the same
+ * pitch whole. Amplitudes are complex, with their phase at sample 0.
+ *
+ * Both loops use two-term recurrences, since Math.cos is slow on Hermes.
+ */
+export function createCanceller(hz, sampleRate, blockLength) {
+  const step = (2 * Math.PI * hz) / sampleRate;
+  const blockMs = (1000 * blockLength) / sampleRate;
+  const known = { re: 0, im: 0 };
+  const left = { re: 0, im: 0 };
+  const mean = { re: 0, im: 0 };
+  const block = { re: 0, im: 0 };
+
+  const valueAt = (n) =>
+    known.re * Math.cos(step * n) - known.im * Math.sin(step * n);
+
+  /** Cleans `length` samples in place, of which the first is number `first`. */
+  function subtract(samples, length, first) {
+    const twiceCos = 2 * Math.cos(step);
+    let before = valueAt(first - 1);
+    let value = valueAt(first);
+    for (let i = 0; i < length; i++) {
+      samples[i] -= value;
+      const next = twiceCos * value - before;
+      before = value;
+      value = next;
+    }
+  }
+
+  /** Adds what is left of it in the cleaned samples to the block (Goertzel). */
+  function measure(samples, length, first) {
+    const twiceCos = 2 * Math.cos(step);
+    let last = 0;
+    let before = 0;
+    for (let i = 0; i < length; i++) {
+      const next = samples[i] + twiceCos * last - before;
+      before = last;
+      last = next;
+    }
+    const end = step * (first + length);
+    const scale = 2 / blockLength;
+    block.re += scale * (last * Math.cos(end - step) - before * Math.cos(end));
+    block.im -= scale * (last * Math.sin(end - step) - before * Math.sin(end));
+  }
+
+  /**
+   * @returns The smoothed powers of all that is `heard` at this frequency, of
+   *   the part that is `unexplained`, and of how far it has just `moved`.
+   */
+  function endBlock() {
+    for (const axis of ['re', 'im']) {
+      left[axis] += smoothingOf(blockMs) * (block[axis] - left[axis]);
+      mean[axis] +=
+        smoothingOf(blockMs, STEADY_OVER_MS) *
+        (known[axis] + left[axis] - mean[axis]);
+      block[axis] = 0;
+    }
+    const re = known.re + left.re;
+    const im = known.im + left.im;
+    return {
+      heard: powerOf(re, im),
+      unexplained: powerOf(left.re, left.im),
+      moved: powerOf(re - mean.re, im - mean.im),
+    };
+  }
+
+  function rateUnderPlayer() {
+    const off = Math.hypot(left.re, left.im) / Math.hypot(known.re, known.im);
+    const rate = 1 / LEARN_MS / (1 + (off / DRIFT) ** 4);
+    // With nothing known or heard, `off` is not a number.
+    return Math.min(1 / LEARN_MS, Math.max(rate, CREEP_PER_MS / off)) || 0;
+  }
+
+  /** Moves the estimate towards what is heard: freely only with no player. */
+  function learn(isAlone) {
+    const share = blockMs * (isAlone ? 1 / LEARN_MS : rateUnderPlayer());
+    for (const axis of ['re', 'im']) {
+      known[axis] += share * left[axis];
+      left[axis] *= 1 - share;
+    }
+  }
+
+  return { subtract, measure, endBlock, learn };
+}

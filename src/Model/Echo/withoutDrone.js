@@ -1,0 +1,95 @@
+import { droneSound } from '../Sound/drone.js';
+import { createCanceller, smoothingOf } from './createCanceller.js';
+import { createDroneWatch } from './createDroneWatch.js';
+
+const FULL_SCALE = 32767;
+const BLOCK_MS = 12;
+// Steady partials move by less than this share of their power.
+const STEADY = 0.02;
+// A reading looks back over a window, which may still hold the drone's remains.
+const LINGERS_MS = 40;
+
+/**
+ * Makes a scorer that never hears the drone: it is subtracted from the samples,
+ * and what remains has no pitch while the drone sounds alone.
+ *
+ * @param {Function} createAnyScorer `createScorer` or `createWaitingScorer`.
+ * @param {object} options The scorer's, the plan's `drone` (or null) and the
+ *   `output` that plays it.
+ */
+export function withoutDrone(createAnyScorer, { drone, output, ...options }) {
+  if (!drone || output.kind === 'wired') {
+    return createAnyScorer(options);
+  }
+  const { sampleRate, referenceHz } = options;
+  const { rootHz, partials } = droneSound(drone, referenceHz);
+  // In whole periods of the root, no partial leaks into another's measurement.
+  const periods = Math.round((BLOCK_MS * rootHz) / 1000);
+  const blockLength = Math.round((periods * sampleRate) / rootHz);
+  const lengthMs = (1000 * blockLength) / sampleRate;
+  const cancellers = partials.map(({ hz }) =>
+    createCanceller(hz, sampleRate, blockLength),
+  );
+  const isDroneAlone = createDroneWatch(output.kind === 'speaker');
+  const work = new Float64Array(blockLength);
+  const cleaned = new Int16Array(blockLength);
+  let count = 0;
+  let energy = 0;
+  let power = 0;
+  let sinceAloneMs = Infinity;
+
+  const scorer = createAnyScorer({
+    ...options,
+    isOwnSound: () => sinceAloneMs <= LINGERS_MS,
+  });
+
+  function endBlock() {
+    power += smoothingOf(lengthMs) * (energy / blockLength - power);
+    energy = 0;
+    const powers = cancellers.map((canceller) => canceller.endBlock());
+    const totalOf = (name) => powers.reduce((sum, p) => sum + p[name], 0);
+    const isAlone = isDroneAlone({
+      lengthMs,
+      power,
+      heard: powers.map(({ heard }) => heard),
+      unexplained: powers.map(({ unexplained }) => unexplained),
+      isSteady: totalOf('moved') < STEADY * totalOf('heard'),
+    });
+    sinceAloneMs = isAlone ? 0 : sinceAloneMs + lengthMs;
+    cancellers.forEach((canceller) => canceller.learn(isAlone));
+  }
+
+  // Runs for every sample, so its loop works on locals alone.
+  function clean(piece) {
+    const { length } = piece;
+    const samples = work;
+    const out = cleaned;
+    const most = FULL_SCALE;
+    samples.set(piece);
+    cancellers.forEach(({ subtract }) => subtract(samples, length, count));
+    cancellers.forEach(({ measure }) => measure(samples, length, count));
+    let sum = 0;
+    for (let i = 0; i < length; i++) {
+      const value = samples[i];
+      sum += piece[i] * piece[i];
+      out[i] = value > most ? most : value < -most ? -most : value;
+    }
+    energy += sum;
+    count += length;
+    return out.subarray(0, length);
+  }
+
+  function push(chunk) {
+    for (let at = 0; at < chunk.length;) {
+      const end = at + blockLength - (count % blockLength);
+      const piece = clean(chunk.subarray(at, end));
+      if (count % blockLength === 0) {
+        endBlock();
+      }
+      scorer.push(piece);
+      at = end;
+    }
+  }
+
+  return { ...scorer, push };
+}

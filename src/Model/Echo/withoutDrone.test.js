@@ -1,0 +1,82 @@
+import { droneScale, simulateDrone, tryWithDrone } from './testing/drone.js';
+
+// A sample of what `npm run bench:sound -- drone` sweeps in full.
+const SAMPLE = [
+  ['violin', 'A', { speakerDb: -18, clipAt: 0.25, ppm: 40 }],
+  ['cello', 'D', { speakerDb: -28, sampleRate: 48000 }],
+];
+
+const verdictsOf = (run) => run.verdicts.map(({ verdict }) => verdict);
+const scoredIn = (run) => verdictsOf(run).filter((each) => each !== 'missed');
+
+describe.each(['timed', 'waiting'])('a %s scale', (pacing) => {
+  test.each(SAMPLE)(
+    'on a silent %s in %s gets nothing scored',
+    (instrument, key, speaker) => {
+      const plan = droneScale(instrument, { key, pacing });
+      expect(scoredIn(simulateDrone(plan, speaker))).toEqual([]);
+    },
+  );
+
+  test.each(SAMPLE)(
+    'on a %s in %s, 10 dB above the drone, gets its true verdicts',
+    (instrument, key, speaker) => {
+      const plan = droneScale(instrument, { key, pacing });
+      const { played, expected } = tryWithDrone(plan, 1);
+      const run = simulateDrone(plan, {
+        ...speaker,
+        played,
+        playerAboveDb: 10,
+      });
+      expect(verdictsOf(run)).toEqual(expected);
+    },
+  );
+});
+
+const plan = droneScale('violin', { key: 'A', pattern: 'arpeggio', bpm: 60 });
+
+function allOff(cents) {
+  return plan.notes.map((note) => ({
+    ...note,
+    cents: note.targetCents - 100 * note.midi + cents,
+  }));
+}
+
+test.each([
+  [0, 10],
+  [4, 10],
+  [-14, 10],
+  [15, -5],
+])('the unison and fifth, %d cents off at %d dB, are measured', (cents, db) => {
+  const { verdicts } = simulateDrone(plan, {
+    speakerDb: -20,
+    played: allOff(cents),
+    playerAboveDb: db,
+  });
+  expect(verdicts).toHaveLength(4);
+  for (const { centsOffset } of verdicts) {
+    expect(Math.abs((centsOffset ?? Infinity) - cents)).toBeLessThan(2);
+  }
+});
+
+test.each([
+  ['turned up late', { isCountInMuted: true }],
+  [
+    'turned up, then down',
+    { volumeAt: (ms) => (ms > 0 && ms < 3000 ? 1 : 0.2) },
+  ],
+  ['with a gap', { volumeAt: (ms) => (ms < 0 ? 1 : ms < 60 ? 0 : -1) }],
+])('a drone %s is not scored', (_, speaker) => {
+  expect(scoredIn(simulateDrone(plan, speaker))).toEqual([]);
+});
+
+test('with Bluetooth headphones, nothing is taken from the player', () => {
+  const { verdicts } = simulateDrone(plan, {
+    output: { kind: 'bluetooth' },
+    storedDelayMs: 120,
+    played: allOff(0),
+    playerAboveDb: 50,
+    speakerDb: -70,
+  });
+  expect(verdictsOf({ verdicts })).toEqual(Array(4).fill('inTune'));
+});
