@@ -138,5 +138,25 @@ export const MIGRATIONS = [
         UNION ALL SELECT 'choices', choices FROM settings
       ) shared`,
     'DROP TABLE settings',
+    'ALTER TABLE session ADD COLUMN is_delay_measured INTEGER',
+    'ALTER TABLE session ADD COLUMN string_cents TEXT',
+    'ALTER TABLE note_result ADD COLUMN position REAL',
+    'ALTER TABLE note_result ADD COLUMN slip INTEGER NOT NULL DEFAULT 0',
+    'ALTER TABLE note_result ADD COLUMN is_adrift INTEGER NOT NULL DEFAULT 0',
+    'ALTER TABLE note_result ADD COLUMN contour TEXT',
+    'ALTER TABLE note_total ADD COLUMN late INTEGER NOT NULL DEFAULT 0',
+    'ALTER TABLE note_total ADD COLUMN missed INTEGER NOT NULL DEFAULT 0',
+    `INSERT OR REPLACE INTO note_total
+      SELECT total.profile_id, total.type, total.spelling, total.string, midi,
+        tries, in_tune, lean_count, lean_sum, lean_squares, slips.late, slips.missed
+      FROM (
+        SELECT s.profile_id AS profile_id, s.type AS type, n.spelling AS spelling,
+          IFNULL(n.string, -1) AS string, SUM(n.verdict = 'late') AS late,
+          SUM(n.verdict = 'missed') AS missed
+        FROM note_result n JOIN session s ON s.id = n.session_id
+        WHERE n.verdict IN ('late', 'missed') AND s.mean_abs_cents IS NOT NULL
+        GROUP BY s.profile_id, s.type, n.spelling, n.string
+      ) slips
+      JOIN note_total total USING (profile_id, type, spelling, string)`,
   ],
 ];

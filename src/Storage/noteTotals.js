@@ -7,11 +7,23 @@ export const NO_STRING = -1;
 export const NOTE_SUMS = `
   n.spelling AS spelling, IFNULL(n.string, ${NO_STRING}) AS string,
   n.target_midi AS midi, COUNT(*) AS tries,
-  SUM(n.verdict = 'inTune') AS in_tune, COUNT(n.lean_tenths) AS lean_count,
+  SUM(n.verdict = 'inTune') AS in_tune, SUM(n.verdict = 'late') AS late,
+  SUM(n.verdict = 'missed') AS missed, COUNT(n.lean_tenths) AS lean_count,
   IFNULL(SUM(n.lean_tenths), 0) AS lean_sum,
   IFNULL(SUM(n.lean_tenths * n.lean_tenths), 0) AS lean_squares`;
 
-const COUNTERS = ['tries', 'in_tune', 'lean_count', 'lean_sum', 'lean_squares'];
+/** Holds for the notes `n` that count: none says anything once the place is lost. */
+export const IN_PLACE = 'n.is_adrift = 0';
+
+export const COUNTERS = [
+  'tries',
+  'in_tune',
+  'late',
+  'missed',
+  'lean_count',
+  'lean_sum',
+  'lean_squares',
+];
 
 function shiftTotals([which, params], operator) {
   const shifted = COUNTERS.map(
@@ -25,7 +37,7 @@ function shiftTotals([which, params], operator) {
      FROM (
        SELECT s.profile_id AS profile_id, s.type AS type, ${NOTE_SUMS}
        FROM session s JOIN note_result n ON n.session_id = s.id
-       WHERE ${which} AND ${HEARD}
+       WHERE ${which} AND ${HEARD} AND ${IN_PLACE}
        GROUP BY s.profile_id, s.type, n.spelling, n.string
      ) part
      LEFT JOIN note_total total

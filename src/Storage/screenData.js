@@ -1,6 +1,5 @@
+import { adviceFor } from '../Model/Advice/adviceFor.js';
 import { instrumentOf } from '../Model/Settings/profiles.js';
-import { drillOutcome } from '../Model/Statistics/drillOutcome.js';
-import { findingFor } from '../Model/Statistics/findingFor.js';
 import {
   chartDays,
   daysOf,
@@ -17,38 +16,39 @@ import {
 
 // All that each screen reads, in one place for the app and the benchmark.
 
+/** The advice on a result, stored or not; null if it has no notes. */
+export async function loadAdvice(repository, result) {
+  return result.notes.length > 0
+    ? adviceFor(result, await repository.runsBefore(result))
+    : null;
+}
+
+/** The advice on a profile's newest session up to today; null if it has none. */
+export async function loadCurrentAdvice(repository, profileId, today) {
+  const newest = await repository.lastSession(profileId, latestDay(today));
+  return (
+    newest && loadAdvice(repository, await repository.getSession(newest.id))
+  );
+}
+
 /** What Practice home needs; `last` is null before the first session. */
 export async function loadHome(repository, profileId, today) {
   const [newest, keyTotals] = await Promise.all([
     repository.lastSession(profileId, latestDay(today)),
     repository.keyTotals({ profileId, ...daysOf('month', today) }),
   ]);
-  const [last, earlier] = newest
-    ? await Promise.all([
-        repository.getSession(newest.id),
-        repository.digestsBefore(newest),
-      ])
-    : [null];
-  return {
-    today,
-    last,
-    finding: last && findingFor(last, earlier),
-    weakKeys: weakest(keyTotals),
-  };
+  const last = newest && (await repository.getSession(newest.id));
+  const advice = last && (await loadAdvice(repository, last));
+  return { today, last, advice, weakKeys: weakest(keyTotals) };
 }
 
 /** A result set against the sessions before it. */
 export async function loadReview(repository, result) {
-  const [trend, earlier] = await Promise.all([
+  const [trend, advice] = await Promise.all([
     repository.trendBefore(result),
-    repository.digestsBefore(result),
+    loadAdvice(repository, result),
   ]);
-  return {
-    result,
-    trend,
-    finding: findingFor(result, earlier),
-    drill: drillOutcome(result, earlier),
-  };
+  return { result, trend, advice };
 }
 
 async function loadPeriod(repository, filter, period, today) {
@@ -71,27 +71,30 @@ async function loadPeriodBefore(repository, filter, period) {
 
 /** What Progress shows above its list of sessions. */
 export async function loadProgress(repository, choice, today) {
-  const { profileId, type, period } = choice;
+  const { profileId, type, period, tuning } = choice;
   const filter = { profileId, type, ...daysOf(period, today) };
-  const [summary, before, last, daysInARow, noteTotals, keyTotals] =
+  const [summary, before, daysInARow, noteTotals, keyTotals] =
     await Promise.all([
       loadPeriod(repository, filter, period, today),
       loadPeriodBefore(repository, filter, period),
-      repository.lastSession(profileId),
       repository.daysInARow(profileId, today),
       repository.noteTotals(filter),
       repository.keyTotals(filter),
     ]);
+  const instrument = instrumentOf(profileId);
+  const weakNotes = weakestNotes(noteTotals, { instrument, tuning });
   return {
     ...choice,
-    instrument: instrumentOf(profileId),
+    instrument,
     today,
-    hasSessions: last !== null,
+    hasSessions:
+      summary.figures.sessions > 0 ||
+      (await repository.lastSession(profileId)) !== null,
     daysInARow,
     ...summary,
     before,
-    weakNotes: weakestNotes(noteTotals),
+    weakNotes,
     weakKeys: weakest(keyTotals),
-    tendencies: tendencyMap(noteTotals),
+    tendencies: tendencyMap(noteTotals, weakNotes),
   };
 }

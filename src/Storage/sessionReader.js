@@ -2,37 +2,48 @@ import { exerciseIdentity } from '../Model/Exercises/exerciseIdentity.js';
 import { filedExercise } from '../Model/Exercises/kinds.js';
 import { instrumentOf } from '../Model/Settings/profiles.js';
 import { DAY_MS } from '../Model/Statistics/days.js';
-import { unpackDigest } from './digestText.js';
+import { groupsOf } from '../Model/Statistics/samples.js';
 import { allOf, FINISHED, HEARD, INTEGER, ofProfile } from './sql.js';
 
 export const PAGE_SIZE = 30;
 const TREND_LENGTH = 5;
 
 // Advice looks this far back, so that a habit that is gone is soon forgotten.
-const RECENT = { sessions: 20, days: 30 };
+const RECENT = { sessions: 20, notes: 240, days: 30 };
 
 const SELECT_SESSION = `
   SELECT id, type, profile_id AS profileId, params, level,
     reference_hz AS referenceHz, tolerance_cents AS toleranceCents,
     started_at AS startedAt, day, duration_sec AS durationSec, state,
     note_count AS noteCount, accuracy_pct AS accuracyPct,
-    mean_abs_cents AS meanAbsCents, rhythm_pct AS rhythmPct
+    mean_abs_cents AS meanAbsCents, rhythm_pct AS rhythmPct,
+    is_delay_measured AS isDelayMeasured, string_cents AS stringCents
   FROM session`;
 
 const NOTE_COLUMNS = `
-  session_id || ':' || note_index AS id, session_id AS sessionId,
-  note_index AS "index", target_midi AS targetMidi,
-  target_onset_ms AS targetOnsetMs, spelling, string, finger, verdict,
-  detected_hz AS detectedHz, cents_offset AS centsOffset,
-  onset_error_ms AS onsetErrorMs`;
+  session_id AS sessionId, note_index AS "index", target_midi AS targetMidi,
+  target_onset_ms AS targetOnsetMs, spelling, string, finger, position, verdict,
+  cents_offset AS centsOffset, onset_error_ms AS onsetErrorMs, slip,
+  is_adrift AS isAdrift`;
 
 const NEWEST_FIRST = 'ORDER BY started_at DESC, id DESC';
 
-function toSession({ type, params, ...session }) {
+function toSession({ type, params, isDelayMeasured, stringCents, ...session }) {
   const instrument = instrumentOf(session.profileId);
   return {
     ...session,
+    isDelayMeasured: isDelayMeasured === null ? null : Boolean(isDelayMeasured),
+    stringCents: JSON.parse(stringCents),
     exercise: filedExercise(type, instrument, JSON.parse(params)),
+  };
+}
+
+function toNote(row) {
+  return {
+    ...row,
+    id: `${row.sessionId}:${row.index}`,
+    isAdrift: Boolean(row.isAdrift),
+    contour: JSON.parse(row.contour),
   };
 }
 
@@ -62,12 +73,12 @@ export async function readSession(database, id) {
   const [[row], notes] = await Promise.all([
     database.query(`${SELECT_SESSION} WHERE id = ?`, [id]),
     database.query(
-      `SELECT ${NOTE_COLUMNS} FROM note_result
+      `SELECT ${NOTE_COLUMNS}, detected_hz AS detectedHz, contour FROM note_result
        WHERE session_id = ? ORDER BY note_index`,
       [id],
     ),
   ]);
-  return row ? { ...toSession(row), notes } : null;
+  return row ? { ...toSession(row), notes: notes.map(toNote) } : null;
 }
 
 /** Reads of single sessions and of short lists of them. */
@@ -124,24 +135,34 @@ export function sessionReader(database) {
     },
 
     /**
-     * The digests of the sessions of its profile shortly before one,
-     * oldest first, each with its `day`.
+     * The heard sessions of its profile shortly before one, newest first, with
+     * what advice needs of their notes. One too long to fit is left out.
      */
-    async digestsBefore(session) {
-      const [where, params] = allOf([
+    async runsBefore(session) {
+      let room = RECENT.notes;
+      const runs = [];
+      for (const run of await newest(RECENT.sessions, 'session_by_time', [
         ofProfile(session.profileId),
         [HEARD],
         earlierThan(session),
         ...since(session.day - RECENT.days),
-      ]);
+      ])) {
+        if (run.noteCount <= room) {
+          room -= run.noteCount;
+          runs.push(run);
+        }
+      }
+      if (runs.length === 0) {
+        return [];
+      }
       const rows = await database.query(
-        `SELECT day, digest FROM session INDEXED BY session_by_time
-         WHERE ${where} ${NEWEST_FIRST} LIMIT ${RECENT.sessions}`,
-        params,
+        `SELECT ${NOTE_COLUMNS} FROM note_result
+         WHERE session_id IN (${runs.map(() => '?').join(',')})
+         ORDER BY session_id, note_index`,
+        runs.map(({ id }) => id),
       );
-      return rows
-        .map(({ day, digest }) => ({ day, ...unpackDigest(digest) }))
-        .reverse();
+      const notes = groupsOf(rows, ({ sessionId }) => sessionId);
+      return runs.map((run) => ({ ...run, notes: notes.get(run.id) ?? [] }));
     },
   };
 }

@@ -1,4 +1,3 @@
-import { digestOf } from '../Model/Statistics/digestOf.js';
 import {
   D_MAJOR,
   simulatedPlayer,
@@ -65,30 +64,57 @@ test('the trend has the 5 completed sessions before, at any tempo', async () => 
   expect(trend.map(({ id }) => id)).toEqual(['m1', 'm2', 'm3', 'm4', 'faster']);
 });
 
-test('advice reads the last 20 sessions of 30 days, oldest first', async () => {
+test('advice reads the last 20 sessions of 30 days, newest first', async () => {
   await store(-40 * 24 * 60);
-  expect(await repository.digestsBefore(await store(0))).toEqual([]);
+  expect(await repository.runsBefore(await store(0))).toEqual([]);
 
   const results = [];
   for (let minute = 1; minute <= 21; minute++) {
-    results.push(await store(minute));
+    results.unshift(await store(minute));
   }
-  const near = (value) => expect.closeTo(value, 0.99);
-  expect(await repository.digestsBefore(results.pop())).toEqual(
-    results.map(({ day, notes }) => {
-      const { tallies, runs } = digestOf(notes);
-      return {
-        day,
-        runs,
-        tallies: tallies.map((tally) => ({
-          ...tally,
-          sum: near(tally.sum),
-          squares: near(tally.squares),
-          distance: near(tally.distance),
-        })),
-      };
-    }),
+  expect(await repository.runsBefore(results.shift())).toMatchObject(
+    results.map(({ day, exercise, notes }) => ({
+      day,
+      exercise,
+      notes: notes.map(({ spelling, centsOffset }) => ({
+        spelling,
+        centsOffset,
+      })),
+    })),
   );
+});
+
+test('advice leaves out a run of hundreds of notes', async () => {
+  const short = await store(0);
+  await store(1, {}, SCALE, Array(40).fill(D_MAJOR).flat());
+  const runs = await repository.runsBefore(await store(2));
+  expect(runs.map(({ id }) => id)).toEqual([short.id]);
+});
+
+test('keeps what advice needs to know of a session and its notes', async () => {
+  const facts = { isDelayMeasured: false, stringCents: [null, -3, 0, null] };
+  const more = {
+    position: 0.5,
+    slip: -1,
+    isAdrift: true,
+    contour: [-70, 0, 4],
+  };
+  const notes = play(D_MAJOR).map((note) => ({ ...note, ...more }));
+  const { id } = await store(0, { ...facts, notes });
+  expect(await repository.getSession(id)).toMatchObject({ ...facts, notes });
+});
+
+test('notes played after the place was lost make no note weak', async () => {
+  const notes = play(D_MAJOR, { slips: 0 }).map((note) => ({
+    ...note,
+    isAdrift: note.index > 0,
+  }));
+  const { day } = await store(0, { notes });
+  for (const fromDay of [null, day]) {
+    expect(
+      await repository.noteTotals({ profileId: 'violin', fromDay }),
+    ).toMatchObject([{ spelling: 'D4', tries: 1 }]);
+  }
 });
 
 test('a session in which nothing was heard makes no note or key weak', async () => {

@@ -1,19 +1,21 @@
 import { exerciseIdentity } from '../Model/Exercises/exerciseIdentity.js';
 import { kindOf } from '../Model/Exercises/kinds.js';
 import { summarise } from '../Model/Scoring/summarise.js';
-import { digestOf } from '../Model/Statistics/digestOf.js';
 import {
   isWorthSaving,
   keyOf,
   leanOf,
 } from '../Model/Statistics/sessionRules.js';
-import { packDigest } from './digestText.js';
 import { addToTotals, takeFromTotals } from './noteTotals.js';
 import { readSession } from './sessionReader.js';
 import { putRows } from './sql.js';
 
 function rounded(value) {
   return typeof value === 'number' ? Math.round(value) : null;
+}
+
+function flag(value) {
+  return typeof value === 'boolean' ? Number(value) : null;
 }
 
 function putNotes(sessionId, notes) {
@@ -27,11 +29,15 @@ function putNotes(sessionId, notes) {
       spelling: note.spelling,
       string: note.string,
       finger: note.finger,
+      position: note.position,
       verdict: note.verdict,
       detected_hz: note.detectedHz,
       cents_offset: note.centsOffset,
       onset_error_ms: rounded(note.onsetErrorMs),
       lean_tenths: lean === null ? null : Math.round(lean * 10),
+      slip: note.slip ?? 0,
+      is_adrift: flag(note.isAdrift) ?? 0,
+      contour: note.contour && JSON.stringify(note.contour),
     };
   });
   return putRows('note_result', rows);
@@ -68,7 +74,9 @@ function putSession(session, notes) {
         accuracy_pct: figures?.accuracyPct,
         mean_abs_cents: figures?.meanAbsCents,
         rhythm_pct: figures?.rhythmPct,
-        digest: notes && packDigest(digestOf(notes)),
+        is_delay_measured: flag(session.isDelayMeasured),
+        string_cents:
+          session.stringCents && JSON.stringify(session.stringCents),
       },
     ]),
   ];
@@ -92,8 +100,10 @@ function removeSession(id) {
 /**
  * Writes of sessions. Each is one atomic batch, and safe to repeat.
  *
- * A session is `{id, profileId, exercise, level, referenceHz, toleranceCents, startedAt,
- * day, durationSec, state}`; a result is a session with its `notes`.
+ * A session is `{id, profileId, exercise, level, referenceHz, toleranceCents,
+ * startedAt, day, durationSec, state}`. It may also have `isDelayMeasured`, and
+ * `stringCents`: what the Tuner had read that day, by string. A result is a
+ * session with its `notes`.
  */
 export function sessionWriter(database) {
   /**

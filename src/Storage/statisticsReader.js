@@ -1,4 +1,4 @@
-import { NO_STRING, NOTE_SUMS } from './noteTotals.js';
+import { COUNTERS, IN_PLACE, NO_STRING, NOTE_SUMS } from './noteTotals.js';
 import { allOf, FINISHED, HEARD, INTEGER, ofProfile } from './sql.js';
 
 function matching({ profileId, type, fromDay, toDay }, ...more) {
@@ -31,6 +31,8 @@ function toNoteTotal(row) {
     string: row.string === NO_STRING ? null : row.string,
     tries: row.tries,
     inTune: row.in_tune,
+    late: row.late,
+    missed: row.missed,
     lean: {
       count: row.lean_count,
       sum: row.lean_sum / 10,
@@ -47,16 +49,15 @@ export function statisticsReader(database) {
   function allTimeNotes(filter) {
     const [where, params] = matching(filter, ['tries > 0']);
     return database.query(
-      `SELECT spelling, string, midi, SUM(tries) AS tries,
-         SUM(in_tune) AS in_tune, SUM(lean_count) AS lean_count,
-         SUM(lean_sum) AS lean_sum, SUM(lean_squares) AS lean_squares
+      `SELECT spelling, string, midi,
+         ${COUNTERS.map((name) => `SUM(${name}) AS ${name}`).join(', ')}
        FROM note_total WHERE ${where} GROUP BY spelling, string`,
       params,
     );
   }
 
   function recentNotes(filter) {
-    const [where, params] = matching(filter, [HEARD]);
+    const [where, params] = matching(filter, [HEARD], [IN_PLACE]);
     return database.query(
       `SELECT ${NOTE_SUMS}
        FROM session s INDEXED BY session_by_day

@@ -30,7 +30,7 @@ test('spells the range of random notes in their key', () => {
 });
 
 test('names a drill by its weak notes', () => {
-  const drill = drillFor({ ...PLAYER, focus: ['A#4'], bpm: 60, seed: 1 });
+  const drill = drillFor({ ...PLAYER, focus: [{ spelling: 'A#4' }], bpm: 60 });
   expect(words(drill)).toBe('Drill on A♯4: 12 notes · 60 BPM');
 });
 

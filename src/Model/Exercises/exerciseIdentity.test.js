@@ -39,8 +39,12 @@ test('instrument, material and pacing do', () => {
 
 // Players' trends are stored under these very texts.
 test('identities are those of release 1.0', () => {
-  const drill = (focus, seed) =>
-    exerciseIdentity(drillFor({ ...PLAYER, pacing: 'timed', focus, seed }));
+  const drill = (spellings, bpm) => {
+    const focus = spellings.map((spelling) => ({ spelling }));
+    return exerciseIdentity(
+      drillFor({ ...PLAYER, pacing: 'timed', focus, bpm }),
+    );
+  };
   const bars = { pieceId: 'air', partId: 'P1', staff: 1, barFrom: 1, barTo: 8 };
   const piece = (type, params) =>
     exerciseIdentity({

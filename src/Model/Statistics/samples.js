@@ -10,6 +10,17 @@ export function sumOf(items, valueOf = (value) => value) {
   return items.reduce((sum, item) => sum + valueOf(item), 0);
 }
 
+/** The mean of a value of some items; null if there are none. */
+export function meanBy(items, valueOf) {
+  return items.length > 0 ? sumOf(items, valueOf) / items.length : null;
+}
+
+export function medianOf(values) {
+  const sorted = [...values].sort((a, b) => a - b);
+  const last = sorted.length - 1;
+  return (sorted[last >> 1] + sorted[(last + 1) >> 1]) / 2;
+}
+
 /** A Map from each key to its items, in their order. */
 export function groupsOf(items, keyOf) {
   const groups = new Map();
@@ -46,29 +57,6 @@ export function meanOf({ count, sum }) {
   return count > 0 ? sum / count : null;
 }
 
-/** The variance of values about their own sample's mean, and its degrees of freedom. */
-export function pooledVariance(samples) {
-  const used = samples.filter(({ count }) => count > 0);
-  const freedom = sumOf(used, ({ count }) => count - 1);
-  const scatter = sumOf(used, (s) => s.squares - (s.sum * s.sum) / s.count);
-  return {
-    variance: Math.max(MIN_SPREAD ** 2, scatter / Math.max(1, freedom)),
-    freedom,
-  };
-}
-
-/**
- * A variance from few values, drawn towards a guess from many.
- *
- * @param {number} weight the degrees of freedom that the guess is worth
- */
-export function steadied(seen, guess, weight) {
-  const lent = Math.min(weight, guess.freedom);
-  const freedom = seen.freedom + lent;
-  const scatter = seen.freedom * seen.variance + lent * guess.variance;
-  return { variance: scatter / freedom, freedom };
-}
-
 /** The chance of Student's t falling further from 0, either way. */
 export function chanceOfT(t, degreesOfFreedom) {
   if (degreesOfFreedom < 1) {
@@ -88,12 +76,10 @@ export function chanceOfT(t, degreesOfFreedom) {
   return 1 - (isOdd ? (2 / Math.PI) * (angle + inside) : inside);
 }
 
-/**
- * The chance of a mean this far from 0 in a player who has no bias.
- *
- * @param [noise] `{variance, freedom}`; by default the sample's own
- */
-export function chanceOfMean(sample, noise = pooledVariance([sample])) {
-  const error = Math.sqrt(noise.variance / sample.count);
-  return chanceOfT(meanOf(sample) / error, noise.freedom);
+/** The chance of a mean this far from 0 in a player who has no bias. */
+export function chanceOfMean(sample) {
+  const { count, sum, squares } = sample;
+  const scatter = (squares - (sum * sum) / count) / Math.max(1, count - 1);
+  const error = Math.sqrt(Math.max(MIN_SPREAD ** 2, scatter) / count);
+  return chanceOfT(meanOf(sample) / error, count - 1);
 }

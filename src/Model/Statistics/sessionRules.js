@@ -3,9 +3,6 @@ import { isWrongNote } from '../Scoring/verdict.js';
 
 export const MIN_ABORTED_NOTES = 4;
 
-/** The most notes that one drill works on. */
-export const DRILL_NOTES = 3;
-
 /** Whether a session that has ended belongs in the history. */
 export function isWorthSaving({ state, notes }) {
   return notes.length >= (state === 'completed' ? 1 : MIN_ABORTED_NOTES);

@@ -68,7 +68,7 @@ export default function SessionResult({ navigation, route }) {
     );
   }
 
-  const { result, trend } = review.data;
+  const { result, trend, advice } = review.data;
   const hasNotes = result.notes.length > 0;
   const footer = (
     <View style={styles.actions}>
@@ -91,13 +91,7 @@ export default function SessionResult({ navigation, route }) {
     <Page footer={footer}>
       {!isSaved && <NotSaved result={result} save={save} />}
       <Summary result={result} />
-      {hasNotes && (
-        <Advice
-          review={review.data}
-          onPlay={play}
-          onTune={() => navigation.popTo('Tabs', { screen: 'TunerTab' })}
-        />
-      )}
+      {advice && <Advice advice={advice} onPlay={play} />}
       <BelowFold>
         {hasNotes && (
           <>

@@ -7,8 +7,8 @@ import {
   testRepository,
 } from '../../../jest/render';
 import { fakeDatabase, fakeSpeaker } from '../../Device/testing/fakeDevice';
+import { drillFor } from '../../Model/Exercises/drillFor';
 import { planExercise } from '../../Model/Exercises/planExercise';
-import { drillOn } from '../../Model/Statistics/suggestion';
 import {
   D_MAJOR,
   simulatedPlayer,
@@ -17,6 +17,14 @@ import { exerciseOf, resultOf } from '../../Storage/testing/practiceHistory';
 import SessionResult from './SessionResult';
 
 const SCALE = exerciseOf('scale', 'violin', { key: 'D' });
+const DRILL = drillFor({
+  instrument: 'violin',
+  focus: [{ spelling: 'F#4' }],
+  before: { tries: 2, inTune: 0, cents: 18 },
+  level: 'advanced',
+  bpm: 60,
+  pacing: 'timed',
+});
 const START = Date.UTC(2027, 0, 6, 12);
 const play = simulatedPlayer(1, { spread: 0, spreadMs: 0 });
 
@@ -55,7 +63,7 @@ test('shows the figures and the worst notes, and names a wrong one', async () =>
   expect(
     screen.getByLabelText('Note 3, F sharp 4: F instead of F♯, −100 cents'),
   ).toBeTruthy();
-  expect(screen.getByText('No clear pattern yet')).toBeTruthy();
+  expect(screen.getByText('Listen closely to F♯4 and E4')).toBeTruthy();
 });
 
 test('a tap on a note shows it, and plays two tones', async () => {
@@ -73,7 +81,7 @@ test('a tap on a note shows it, and plays two tones', async () => {
 test('a finding leads to a drill on its note', async () => {
   const { route } = await showLast(flatScales(7));
   await screen.findByText(
-    'F♯4, second finger on the D string, was flat in 7 of the last 7 tries, by about 18 cents.',
+    'F♯4 sounded about 18 cents too low. Aim nearer the bridge.',
   );
   expect(screen.getByText(/88%, against 88% over the 5 sessions/)).toBeTruthy();
   await tap('Practise this');
@@ -84,17 +92,17 @@ test('a finding leads to a drill on its note', async () => {
 });
 
 test('a drill says whether its notes improved', async () => {
-  const player = { instrument: 'violin', level: 'advanced', defaultBpm: 60 };
-  const drill = drillOn(['F#4'], player, 1);
-  const notes = play(planExercise(drill).notes, leaning({ 'F#4': -4 }));
-  await showLast([...flatScales(7), resultOf(drill, notes, START + 600000)]);
+  const notes = play(planExercise(DRILL).notes, leaning({ 'F#4': -4 }));
+  await showLast([resultOf(DRILL, notes, START)]);
   await screen.findByText('The drill helped');
-  expect(screen.getByText(/^F♯4: 4.0 cents off .* against 18.0/)).toBeTruthy();
+  expect(
+    screen.getByText(/^F♯4: 6 of 6 tries in tune. Before the drill: 0 of 2./),
+  ).toBeTruthy();
 });
 
 test('open strings that are off lead to the Tuner', async () => {
   const { route } = await showLast([scale(0, { lean: () => -20 })]);
-  await screen.findByText(/^Your open D string was about 20 cents flat/);
+  await screen.findByText(/^Your D string sounded about 20 cents too low/);
   await tap('Open the Tuner');
   expect(route().params).toEqual({ screen: 'TunerTab' });
 });
@@ -106,17 +114,15 @@ test('a note just outside the band does not read as on its edge', async () => {
 
 test('an open string that was furthest off is not left to the fingers', async () => {
   await showLast([scale(0, leaning({ E4: 15, 'F#4': -15, A4: 24, D5: -14 }))]);
-  await screen.findByText(/Check the tuning of A4\.$/);
+  await screen.findByText('Check your A4');
   expect(await screen.findByText('On the beat')).toBeTruthy();
   expect(screen.getByText('Open the Tuner')).toBeTruthy();
   expect(screen.queryByText('Practise this')).toBeNull();
 });
 
 test('a drill in which nothing was heard blames no note', async () => {
-  const player = { instrument: 'violin', level: 'advanced', defaultBpm: 60 };
-  const drill = drillOn(['F#4'], player, 1);
-  const notes = play(planExercise(drill).notes, { slips: 1 });
-  await showLast([resultOf(drill, notes, START)]);
+  const notes = play(planExercise(DRILL).notes, { slips: 1 });
+  await showLast([resultOf(DRILL, notes, START)]);
   await screen.findByText('Note by note');
   expect(screen.getByText('No notes were heard')).toBeTruthy();
   expect(screen.queryByText('Worst notes')).toBeNull();

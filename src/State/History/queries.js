@@ -35,7 +35,8 @@ export function useProgress({ period, type }, isShown) {
   const repository = useRepository();
   const profileId = useSetting('profileId');
   const today = useToday();
-  const choice = { profileId, period, type };
+  const tuning = useSetting('tuning');
+  const choice = { profileId, period, type, tuning };
   const filter = { profileId, type, ...daysOf(period, today) };
 
   // Another profile's figures never stay.
@@ -85,7 +86,7 @@ export function useReview({ sessionId, result: unsaved }) {
   async function load() {
     if (unsaved) {
       // A database that failed to write may fail to read; show what is known.
-      const alone = { result: unsaved, trend: [], finding: null, drill: null };
+      const alone = { result: unsaved, trend: [], advice: null };
       return loadReview(repository, unsaved).catch(() => alone);
     }
     const result = await repository.getSession(sessionId);

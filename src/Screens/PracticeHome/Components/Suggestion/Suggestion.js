@@ -9,7 +9,7 @@ import Section from '../../../../Components/Section';
 import { suggestionFor } from '../../../../Model/Statistics/suggestion';
 import { useSetting } from '../../../../State/settings';
 import { describeExercise } from '../../../../Translations/describeExercise';
-import { describeFinding } from '../../../../Translations/describeFinding';
+import { describeAdvice } from '../../../../Translations/describeAdvice';
 import { useFormat } from '../../../../Translations/useFormat';
 
 /** What to play next and why, from what `loadHome` has read. */
@@ -24,12 +24,12 @@ export default function Suggestion({ history, onPlay, onTune }) {
     [history, instrument, level, defaultBpm],
   );
 
-  const found = finding && describeFinding(finding, instrument, t, format);
+  const found = finding && describeAdvice(finding, t, format);
   const { title, detail } = exercise
     ? describeExercise(exercise, t, format.language)
     : found;
   const why =
-    found?.sentence ??
+    found?.headline ??
     t(`home.reasons.${reason}`, {
       accuracy: weakKey && format.percent(weakKey.accuracyPct),
     });

@@ -17,7 +17,7 @@ const WHOLE_FROM = 20;
 const styles = StyleSheet.create({ card: { gap: 20 } });
 
 /** Accuracy, mean cents and minutes, over the same days. */
-function Charts({ statistics: { points, span } }) {
+function Charts({ statistics: { points, span, figures } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const labels = axisLabels(points, format);
@@ -65,11 +65,15 @@ function Charts({ statistics: { points, span } }) {
   return (
     <Section note={notes.filter(Boolean).join(' ')}>
       <Card style={styles.card}>
-        {chart('accuracyPct', {
-          kind: 'line',
-          isPercent: true,
-        })}
-        {chart('meanAbsCents', { kind: 'line', height: 64 })}
+        {figures.accuracyPct === null ? (
+          <Label color="secondaryText">
+            {t('progress.charts.onlyStopped')}
+          </Label>
+        ) : (
+          chart('accuracyPct', { kind: 'line', isPercent: true })
+        )}
+        {figures.meanAbsCents !== null &&
+          chart('meanAbsCents', { kind: 'line', height: 64 })}
         {chart('minutesADay', { kind: 'bars', height: 64 })}
       </Card>
     </Section>

@@ -8,13 +8,11 @@ import Dialog from '../../../../Components/Dialog';
 import FingerboardDiagram from '../../../../Components/FingerboardDiagram';
 import Label from '../../../../Components/Label';
 import Section from '../../../../Components/Section';
-import VerdictMark from '../../../../Components/VerdictMark';
-import { freshSeed } from '../../../../Model/Exercises/randomSetup';
-import { drillOn } from '../../../../Model/Statistics/suggestion';
 import { useSettings } from '../../../../State/settings';
 import { stringName } from '../../../../Translations/musicWords';
 import { useFormat } from '../../../../Translations/useFormat';
 import { describeTendency } from '../../utils/describeTendency';
+import { drillOn, needsTuning } from '../../utils/remedies';
 import { semitoneOf } from '../../utils/semitoneOf';
 import TendencySpot, { MARKS } from '../TendencySpot';
 
@@ -24,7 +22,6 @@ const FIRST_SEMITONES = 7;
 const styles = StyleSheet.create({
   card: { gap: 12 },
   key: { columnGap: 16, flexDirection: 'row', flexWrap: 'wrap' },
-  entry: { alignItems: 'center', flexDirection: 'row', gap: 4 },
 });
 
 function idOf({ string, midi }) {
@@ -51,16 +48,16 @@ function TendencyMap({ statistics, onPlay, onTune }) {
   const byId = new Map(tendencies.map((spot) => [idOf(spot), spot]));
 
   function remedy() {
-    const isOpen = semitoneOf(chosen, instrument) === 0;
+    const isTuning = needsTuning(chosen, instrument);
     return {
-      icon: isOpen ? 'speedometer-outline' : 'play',
-      label: t(isOpen ? 'advice.openTuner' : 'advice.practise'),
+      icon: isTuning ? 'speedometer-outline' : 'play',
+      label: t(isTuning ? 'advice.openTuner' : 'advice.practise'),
       onPress() {
         setChosen(null);
-        if (isOpen) {
+        if (isTuning) {
           onTune();
         } else {
-          onPlay(drillOn([chosen.spelling], settings, freshSeed()));
+          onPlay(drillOn(chosen, settings));
         }
       },
     };
@@ -83,13 +80,10 @@ function TendencyMap({ statistics, onPlay, onTune }) {
     <Section title={t('progress.map.title')} note={t('progress.map.hint')}>
       <Card style={styles.card}>
         <View aria-hidden style={styles.key}>
-          {Object.entries(MARKS).map(([tendency, verdict]) => (
-            <View key={tendency} style={styles.entry}>
-              <VerdictMark verdict={verdict} size={12} />
-              <Label variant="caption" color="secondaryText">
-                {t(`progress.map.${tendency}`)}
-              </Label>
-            </View>
+          {Object.entries(MARKS).map(([tendency, { sign, color }]) => (
+            <Label key={tendency} variant="caption" color={color}>
+              {`${sign} ${t(`progress.map.${tendency}`)}`}
+            </Label>
           ))}
         </View>
         <FingerboardDiagram

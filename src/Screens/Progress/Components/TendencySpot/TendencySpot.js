@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import Label from '../../../../Components/Label';
 import Touchable from '../../../../Components/Touchable';
-import VerdictMark from '../../../../Components/VerdictMark';
 import { RADIUS, themedStyles } from '../../../../Theme';
 import {
   spokenNoteName,
@@ -12,24 +10,27 @@ import {
 import { useFormat } from '../../../../Translations/useFormat';
 import { describeTendency } from '../../utils/describeTendency';
 
-/** The mark of each tendency that has one. */
-export const MARKS = { sharp: 'sharp', flat: 'flat', centred: 'inTune' };
+/** The mark of each tendency that has one. As text, it costs no drawing of its own. */
+export const MARKS = {
+  sharp: { sign: '▲', color: 'off', hasCents: true },
+  flat: { sign: '▼', color: 'off', hasCents: true },
+  centred: { sign: '✓', color: 'inTune' },
+  weak: { sign: '!', color: 'near' },
+};
 
 const useStyles = themedStyles((colors) => ({
-  target: { alignSelf: 'stretch', alignItems: 'center', padding: 3 },
   spot: {
     alignItems: 'center',
     backgroundColor: colors.surface,
     borderColor: colors.separator,
     borderRadius: RADIUS,
     borderWidth: 1,
-    height: 38,
     justifyContent: 'center',
-    maxWidth: 50,
-    width: '100%',
+    marginVertical: 1,
+    maxWidth: 52,
+    width: '92%',
   },
-  lean: { alignItems: 'center', flexDirection: 'row', gap: 2, height: 14 },
-  cents: { fontSize: 11 },
+  mark: { fontSize: 11 },
 }));
 
 /** One place on the tendency map: its note, its mark and its mean cents. */
@@ -38,6 +39,7 @@ export default function TendencySpot({ spot, instrument, onPress }) {
   const format = useFormat();
   const styles = useStyles();
   const { spelling, string, tendency, cents } = spot;
+  const mark = MARKS[tendency];
   const spoken = [
     spokenNoteName(spelling, t, format.language),
     stringName(instrument, string, t, format.language),
@@ -46,24 +48,22 @@ export default function TendencySpot({ spot, instrument, onPress }) {
   return (
     <Touchable
       aria-label={spoken.join(', ')}
-      style={styles.target}
+      style={styles.spot}
       onPress={onPress}
     >
-      <View style={styles.spot}>
-        <Label bold allowFontScaling={false} variant="caption">
-          {format.note(spelling, { octave: false })}
+      <Label bold allowFontScaling={false} variant="caption">
+        {format.note(spelling, { octave: false })}
+      </Label>
+      {mark && (
+        <Label
+          bold
+          allowFontScaling={false}
+          color={mark.color}
+          style={styles.mark}
+        >
+          {mark.hasCents ? `${mark.sign} ${format.signed(cents)}` : mark.sign}
         </Label>
-        {MARKS[tendency] && (
-          <View style={styles.lean}>
-            <VerdictMark verdict={MARKS[tendency]} size={11} />
-            {tendency !== 'centred' && (
-              <Label allowFontScaling={false} color="off" style={styles.cents}>
-                {format.signed(cents)}
-              </Label>
-            )}
-          </View>
-        )}
-      </View>
+      )}
     </Touchable>
   );
 }

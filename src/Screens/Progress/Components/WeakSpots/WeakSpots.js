@@ -2,13 +2,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Rows from '../../../../Components/Rows';
-import { freshSeed } from '../../../../Model/Exercises/randomSetup';
-import { drillOn, scaleIn } from '../../../../Model/Statistics/suggestion';
 import { useSettings } from '../../../../State/settings';
 import { keyName } from '../../../../Translations/musicWords';
 import { useFormat } from '../../../../Translations/useFormat';
-import { describeTendency } from '../../utils/describeTendency';
-import { semitoneOf } from '../../utils/semitoneOf';
+import { describeWeakness } from '../../utils/describeTendency';
+import { drillOn, needsTuning, scaleIn } from '../../utils/remedies';
 
 const KEYS_SHOWN = 3;
 
@@ -19,15 +17,26 @@ function WeakSpots({ statistics, onPlay, onTune }) {
   const settings = useSettings();
   const { instrument, weakNotes, weakKeys } = statistics;
 
-  function row(spot, label, more, makeExercise) {
-    const record = t('progress.weak.record', {
-      inTune: format.number(spot.inTune),
-      tries: format.number(spot.tries),
+  function recordOf({ inTune, tries }) {
+    return t('progress.weak.record', {
+      inTune: format.number(inTune),
+      tries: format.number(tries),
     });
+  }
+
+  /** A note that was late or missed may well have been in tune. */
+  function whatIsWeak(note) {
+    const weakness = describeWeakness(note, t, format);
+    return 'count' in note.weakness
+      ? weakness
+      : `${recordOf(note)} · ${weakness}`;
+  }
+
+  function row(spot, label, detail, makeExercise) {
     return {
       kind: 'link',
       label,
-      detail: [record, more].filter(Boolean).join(' · '),
+      detail,
       value: format.percent(spot.accuracyPct),
       hint: t('advice.practise'),
       trailingIcon: 'play-circle-outline',
@@ -35,27 +44,25 @@ function WeakSpots({ statistics, onPlay, onTune }) {
     };
   }
 
-  // No finger can put an open string right.
   const tuning = {
     hint: t('advice.openTuner'),
     trailingIcon: 'speedometer-outline',
     onPress: onTune,
   };
   const noteRows = weakNotes.map((note) => ({
-    ...row(
-      note,
-      format.note(note.spelling),
-      ['sharp', 'flat'].includes(note.tendency) &&
-        describeTendency(note, t, format),
-      () => drillOn([note.spelling], settings, freshSeed()),
+    ...row(note, format.note(note.spelling), whatIsWeak(note), () =>
+      drillOn(note, settings),
     ),
-    ...(semitoneOf(note, instrument) === 0 && tuning),
+    ...(needsTuning(note, instrument) && tuning),
   }));
   const keyRows = weakKeys
     .slice(0, KEYS_SHOWN)
     .map((weak) =>
-      row(weak, keyName(...weak.key.split(' '), t, format.language), null, () =>
-        scaleIn(weak.key, settings),
+      row(
+        weak,
+        keyName(...weak.key.split(' '), t, format.language),
+        recordOf(weak),
+        () => scaleIn(weak.key, settings),
       ),
     );
   const none = { kind: 'text', label: t('progress.weak.none') };

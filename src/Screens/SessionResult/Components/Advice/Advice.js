@@ -1,105 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import AdviceCard from '../../../../Components/AdviceCard';
 import Button from '../../../../Components/Button';
-import { freshSeed } from '../../../../Model/Exercises/randomSetup';
-import { wasHeard } from '../../../../Model/Statistics/sessionRules';
-import { drillOn, remedyFor } from '../../../../Model/Statistics/suggestion';
-import { notesToMend } from '../../../../Model/Statistics/worstNotes';
-import { useSettings } from '../../../../State/settings';
-import { describeFinding } from '../../../../Translations/describeFinding';
+import { isPraise } from '../../../../Model/Advice/adviceFor';
+import { remedyFor } from '../../../../Model/Advice/remedyFor';
+import { useUpdateSettings } from '../../../../State/settings';
+import { describeAdvice } from '../../../../Translations/describeAdvice';
 import { useFormat } from '../../../../Translations/useFormat';
-import DrillOutcome from '../DrillOutcome';
+
+const BUTTONS = {
+  drill: { icon: 'play', text: 'advice.practise' },
+  slower: { icon: 'play', text: 'advice.actions.slower' },
+  waiting: { icon: 'play', text: 'advice.actions.waiting' },
+  again: { icon: 'play', text: 'advice.actions.again' },
+  tuning: { icon: 'play', text: 'advice.actions.tuning' },
+  tune: { icon: 'speedometer-outline', text: 'advice.openTuner' },
+  delay: { icon: 'timer-outline', text: 'advice.actions.delay' },
+};
+
+function lookOf(advice) {
+  if (isPraise(advice)) {
+    return { icon: 'checkmark-circle', color: 'inTune' };
+  }
+  return {
+    icon: advice.kind === 'unheard' ? 'mic-off-outline' : 'bulb-outline',
+  };
+}
 
 /** The one thing to learn from a session, and the button that works on it. */
-export default function Advice({ review, onPlay, onTune }) {
+export default function Advice({ advice, onPlay }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { result, finding, drill } = review;
-  const { exercise, notes } = result;
-  const settings = { ...useSettings(), instrument: exercise.instrument };
+  const navigation = useNavigation();
+  const updateSettings = useUpdateSettings();
+  const { headline, detail } = describeAdvice(advice, t, format);
+  const { action, exercise } = useMemo(() => remedyFor(advice), [advice]);
 
-  const tunerButton = (
-    <Button
-      icon="speedometer-outline"
-      label={t('advice.openTuner')}
-      onPress={onTune}
-    />
-  );
-
-  function practiseButton(makeExercise) {
-    return (
-      <Button
-        icon="play"
-        label={t('advice.practise')}
-        onPress={() => onPlay(makeExercise(freshSeed()))}
-      />
-    );
+  function act() {
+    if (action === 'tune') {
+      navigation.popTo('Tabs', { screen: 'TunerTab' });
+    } else if (action === 'delay') {
+      navigation.navigate('AudioDelay');
+    } else {
+      // Just tuning is only found under a drone, which proposes it by itself.
+      if (action === 'tuning' && advice.tuning !== 'just') {
+        updateSettings({ tuning: advice.tuning });
+      }
+      onPlay(exercise);
+    }
   }
 
-  if (!wasHeard(result)) {
-    return (
-      <AdviceCard
-        icon="mic-off-outline"
-        title={t('advice.unheard.title')}
-        message={t('advice.unheard.message')}
-      >
-        {tunerButton}
-      </AdviceCard>
-    );
-  }
-
-  // A drill's finding would be the one that led to it, told again.
-  if (drill && finding?.kind !== 'tuning') {
-    return <DrillOutcome drill={drill} />;
-  }
-
-  if (finding) {
-    const words = describeFinding(finding, exercise.instrument, t, format);
-    return (
-      <AdviceCard
-        icon="bulb-outline"
-        title={words.title}
-        message={words.sentence}
-      >
-        {finding.kind === 'tuning'
-          ? tunerButton
-          : practiseButton((seed) =>
-              remedyFor(finding, exercise, settings, seed),
-            )}
-      </AdviceCard>
-    );
-  }
-
-  if (notes.every(({ verdict }) => verdict === 'inTune')) {
-    return (
-      <AdviceCard
-        icon="checkmark-circle"
-        color="inTune"
-        title={t('advice.clean.title')}
-        message={t('advice.clean.message', { cents: result.toleranceCents })}
-      />
-    );
-  }
-
-  const { areOpen, spellings } = notesToMend(notes);
-  const hasNotes = spellings.length > 0;
-  const names = spellings.map((spelling) => format.note(spelling)).join(', ');
-  const message = [
-    t('advice.none.message'),
-    hasNotes &&
-      t(areOpen ? 'advice.none.open' : 'advice.none.stopped', { notes: names }),
-  ];
   return (
-    <AdviceCard
-      icon="bulb-outline"
-      title={t('advice.none.title')}
-      message={message.filter(Boolean).join(' ')}
-    >
-      {hasNotes &&
-        (areOpen
-          ? tunerButton
-          : practiseButton((seed) => drillOn(spellings, settings, seed)))}
+    <AdviceCard {...lookOf(advice)} title={headline} message={detail}>
+      {action && (
+        <Button
+          icon={BUTTONS[action].icon}
+          label={t(BUTTONS[action].text)}
+          onPress={act}
+        />
+      )}
     </AdviceCard>
   );
 }

@@ -1,0 +1,97 @@
+import { closingAdvice } from './closingAdvice.js';
+import { drillAdvice } from './drillAdvice.js';
+import { heardAdvice, placeAdvice } from './hearingAdvice.js';
+import { leanAdvice } from './leanAdvice.js';
+import { slideAdvice } from './slideAdvice.js';
+import { temperamentAdvice } from './temperamentAdvice.js';
+import { glaringTimingAdvice, subtleTimingAdvice } from './timingAdvice.js';
+import { triesOf } from './triesOf.js';
+import { octaveAdvice, wrongNoteAdvice } from './wrongNoteAdvice.js';
+
+/**
+ * What each step of the advice looks at.
+ *
+ * @typedef {object} Run
+ * @property {object} result The session, with its notes.
+ * @property {import('./triesOf.js').Try[]} tries Its notes.
+ * @property {import('./triesOf.js').Try[]} recent Those and the runs before.
+ * @property {number} runs How many runs `recent` holds.
+ */
+
+/** A habit that has just begun would be lost among all the recent runs. */
+const LATEST_RUNS = 4;
+
+/** The kinds that name no cause, and so no fault of the player. */
+const NO_FAULT = [
+  'temperament',
+  'drill',
+  'scattered',
+  'stray',
+  'strayBeat',
+  'strayMissed',
+  'clean',
+];
+
+/** A teacher's order of looking, at what one run is enough to show. */
+function glaringAdvice(run) {
+  const before =
+    heardAdvice(run) ??
+    octaveAdvice(run) ??
+    wrongNoteAdvice(run) ??
+    placeAdvice(run);
+  if (before) {
+    return before;
+  }
+  const lean = leanAdvice(run, 1);
+  if (lean?.kind === 'tuning') {
+    return lean;
+  }
+  // A slide pulls a note's pitch with it, so it comes before the hand. What a
+  // drill's own notes did is told by its outcome.
+  const isDrill = run.result.exercise.type === 'drill';
+  return (
+    slideAdvice(run) ??
+    (isDrill ? null : lean) ??
+    glaringTimingAdvice(run) ??
+    (isDrill ? drillAdvice(run) : null)
+  );
+}
+
+/** The same order, at what only shows over several runs. */
+function subtleAdvice(run) {
+  return (
+    (run.runs > 1 ? leanAdvice(run, LATEST_RUNS) : null) ??
+    (run.runs > LATEST_RUNS ? leanAdvice(run, run.runs) : null) ??
+    subtleTimingAdvice(run) ??
+    temperamentAdvice(run)
+  );
+}
+
+/** Whether a piece of advice says that the session went well. */
+export function isPraise({ kind, outcome }) {
+  return kind === 'clean' || outcome === 'helped' || outcome === 'held';
+}
+
+/**
+ * The one thing to tell the player after a session. `describeAdvice` words it
+ * and `remedyFor` gives what works on it.
+ *
+ * @param result A session with at least one note.
+ * @param [earlier] The sessions shortly before it, newest first, with notes.
+ * @returns `{kind, isFault, source, level, day}` and the figures of its kind;
+ *   `source` is the exercise that was played
+ */
+export function adviceFor(result, earlier = []) {
+  const byRun = [result, ...earlier].map(triesOf);
+  const [tries] = byRun;
+  const run = { result, tries, recent: byRun.flat(), runs: byRun.length };
+  const advice = glaringAdvice(run) ?? subtleAdvice(run) ?? closingAdvice(run);
+  return {
+    ...advice,
+    isFault: !NO_FAULT.includes(advice.kind),
+    isAllInTune: result.notes.every(({ verdict }) => verdict === 'inTune'),
+    source: result.exercise,
+    level: result.level,
+    day: result.day,
+  };
+}

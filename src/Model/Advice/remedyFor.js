@@ -1,0 +1,128 @@
+import { drillFor } from '../Exercises/drillFor.js';
+import { kindOf } from '../Exercises/kinds.js';
+import { INSTRUMENTS } from '../Instruments/instruments.js';
+import { LEVELS } from '../Instruments/levels.js';
+import { TEMPO_PCT } from '../Pieces/planPiece.js';
+import { LIMITS } from '../Settings/limits.js';
+import { isPraise } from './adviceFor.js';
+
+/**
+ * What the button under a piece of advice does.
+ *
+ * @typedef {object} Remedy
+ * @property {?('drill'|'slower'|'waiting'|'again'|'tune'|'delay'|'tuning')} action
+ *   Null if there is nothing to mend.
+ * @property {?object} exercise What to play; null if playing would not help.
+ */
+
+const SLOWER = 0.8;
+
+const TUNE = { action: 'tune', exercise: null };
+const NOTHING = { action: null, exercise: null };
+
+function changed(exercise, params) {
+  return { ...exercise, params: { ...exercise.params, ...params } };
+}
+
+/** The same notes a fifth slower, as far as setup allows, and with the click. */
+export function slowerThan(exercise) {
+  const { bpm, tempoPct } = exercise.params;
+  if (!kindOf(exercise).isPiece) {
+    const less = Math.max(LIMITS.bpm.min, Math.round(SLOWER * bpm));
+    return changed(exercise, { bpm: less, metronome: true });
+  }
+  // The orchestra keeps its tempo, so the part is practised alone.
+  const pct = Math.max(
+    TEMPO_PCT.min,
+    TEMPO_PCT.step * Math.round((SLOWER * tempoPct) / TEMPO_PCT.step),
+  );
+  return changed(
+    { ...exercise, type: 'piece' },
+    { tempoPct: pct, bpm: Math.round((bpm * pct) / tempoPct), metronome: true },
+  );
+}
+
+function again({ source }) {
+  return { action: 'again', exercise: source };
+}
+
+function slower(advice) {
+  const { pacing, bpm } = advice.source.params;
+  const exercise = slowerThan(advice.source);
+  if (pacing === 'waiting') {
+    return again(advice);
+  }
+  return { action: exercise.params.bpm < bpm ? 'slower' : 'again', exercise };
+}
+
+/** Wait for me where the exercise has it, so that there is time to find each note. */
+function withTime(advice) {
+  const { source } = advice;
+  return kindOf(source).isPiece || source.params.pacing === 'waiting'
+    ? slower(advice)
+    : { action: 'waiting', exercise: changed(source, { pacing: 'waiting' }) };
+}
+
+function drill({ source, level, focus, before }) {
+  const { key, mode, bpm, pacing, tuning, drone } = source.params;
+  const exercise = drillFor({
+    instrument: source.instrument,
+    focus,
+    before,
+    key,
+    mode,
+    level,
+    bpm: Math.min(bpm, LEVELS[level].bpm),
+    pacing,
+    tuning,
+    drone,
+  });
+  return { action: 'drill', exercise };
+}
+
+/** On frets a finger can push a note up, but only the string can make it flat. */
+function drillOrTune(advice) {
+  const { fretted } = INSTRUMENTS[advice.source.instrument];
+  return fretted && advice.cents < 0 ? TUNE : drill(advice);
+}
+
+function onBeat(advice) {
+  return { ...slower(advice), ...(advice.mayBeDelay && { action: 'delay' }) };
+}
+
+const REMEDIES = {
+  unheard: () => TUNE,
+  missed: withTime,
+  octave: again,
+  wrongNote: drill,
+  manyWrong: withTime,
+  place: slower,
+  tuning: () => TUNE,
+  openOrFingered: () => TUNE,
+  fingeredOpen: drillOrTune,
+  hand: drillOrTune,
+  drift: drillOrTune,
+  shift: drillOrTune,
+  finger: drillOrTune,
+  note: drillOrTune,
+  slide: drill,
+  late: onBeat,
+  early: onBeat,
+  cutShort: slower,
+  unsteady: slower,
+  temperament: ({ source, tuning }) => ({
+    action: 'tuning',
+    exercise: changed(source, { tuning }),
+  }),
+  drill: (advice) => (isPraise(advice) ? NOTHING : again(advice)),
+  scattered: withTime,
+  stray: (advice) => (advice.focus ? drill(advice) : again(advice)),
+  strayBeat: again,
+  strayMissed: again,
+  clean: () => NOTHING,
+};
+
+/** @returns {Remedy} What works on a piece of advice from `adviceFor`. */
+export function remedyFor(advice) {
+  return REMEDIES[advice.kind](advice);
+}

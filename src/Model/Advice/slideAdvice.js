@@ -1,0 +1,40 @@
+import { meanBy, medianOf } from '../Statistics/samples.js';
+import { focusOn } from './focusOn.js';
+import { hasPitch } from './triesOf.js';
+
+/** Every bowed or plucked note takes a moment to settle, but by less than this. */
+const MIN_CENTS = 25;
+const BEYOND_VIBRATO_CENTS = 10;
+const FEWEST_NOTES = 3;
+const SHARE = 0.5;
+const FEWEST_POINTS = 4;
+
+/** How far from its own later course a note began; 0 within its vibrato. */
+function slideOf({ note: { contour } }) {
+  const settled = contour.slice(contour.length >> 1);
+  const [start] = contour;
+  const slide = start - medianOf(settled);
+  const isOutside = settled.every(
+    (cents) => Math.sign(slide) * (start - cents) >= BEYOND_VIBRATO_CENTS,
+  );
+  return isOutside && Math.abs(slide) >= MIN_CENTS ? slide : 0;
+}
+
+/** Most fingered notes begin off pitch and slide into place. */
+export function slideAdvice(run) {
+  const stopped = run.tries.filter(
+    (one) =>
+      hasPitch(one) && !one.isOpen && one.note.contour?.length >= FEWEST_POINTS,
+  );
+  const slid = stopped.filter((one) => slideOf(one) !== 0);
+  if (slid.length < Math.max(FEWEST_NOTES, SHARE * stopped.length)) {
+    return null;
+  }
+  return {
+    kind: 'slide',
+    count: slid.length,
+    cents: meanBy(slid, (one) => Math.abs(slideOf(one))),
+    note: slid[0].note,
+    ...focusOn(slid, run),
+  };
+}

@@ -1,0 +1,76 @@
+import { INSTRUMENTS } from '../Instruments/instruments.js';
+import { stoppedTwin } from '../Exercises/drillPlaces.js';
+import { focusOn } from './focusOn.js';
+import { hasPitch, meanCents, splitBy } from './triesOf.js';
+
+/** Less than this is not worth stopping to tune for. */
+const MIN_CENTS = 6;
+
+/** Whether a reading has at least half of a lean, on the same side. */
+function bearsOut(reading, cents) {
+  return reading !== null && reading / cents >= 1 / 2;
+}
+
+function isFretted({ result }) {
+  return INSTRUMENTS[result.exercise.instrument].fretted;
+}
+
+/** What the Tuner last read on a string on the day of the run, or null. */
+function tunedTo({ result }, string) {
+  return result.stringCents?.[string] ?? null;
+}
+
+/**
+ * Strings whose notes all lie off together, as advice to tune. Null unless an
+ * open string, the Tuner or the frets show that it is not the hand.
+ *
+ * @param now The tries of this run on those strings.
+ */
+export function tuningAdvice(now, run) {
+  const cents = meanCents(now);
+  const strings = splitBy(now, 'string')
+    .map((onString) => {
+      const { string } = onString[0].note;
+      const open = meanCents(onString.filter(({ isOpen }) => isOpen));
+      const unplayed = isFretted(run)
+        ? meanCents(onString)
+        : tunedTo(run, string);
+      return { string, cents: open ?? unplayed };
+    })
+    .filter((one) => bearsOut(one.cents, cents))
+    .filter((one) => Math.abs(one.cents) >= MIN_CENTS)
+    .sort((a, b) => a.string - b.string);
+  return strings.length > 0 ? { kind: 'tuning', strings } : null;
+}
+
+/** Whether something else shows the string of some sour open notes in tune. */
+function isInTuneElsewhere(sour, run) {
+  const { string } = sour[0].note;
+  const others = run.tries.filter(
+    (one) =>
+      hasPitch(one) &&
+      one.note.string === string &&
+      (one.isOpen || isFretted(run)) &&
+      !sour.includes(one),
+  );
+  return [meanCents(others), tunedTo(run, string)].some(
+    (reading) => reading !== null && !bearsOut(reading, meanCents(sour)),
+  );
+}
+
+/**
+ * Notes printed as one open string are off, and the fingered notes on it are
+ * not. The player may have fingered them on the string below.
+ */
+export function openNoteAdvice(sour, run) {
+  const { note } = sour[0];
+  const cents = meanCents(sour);
+  const twin = stoppedTwin(run.result.exercise.instrument, note);
+  if (twin && isInTuneElsewhere(sour, run)) {
+    const { before } = focusOn(sour, run);
+    return { kind: 'fingeredOpen', note, cents, focus: [twin], before };
+  }
+  return twin && !bearsOut(tunedTo(run, note.string), cents)
+    ? { kind: 'openOrFingered', note, cents }
+    : { kind: 'tuning', strings: [{ string: note.string, cents }] };
+}

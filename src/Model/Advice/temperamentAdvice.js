@@ -1,0 +1,42 @@
+import { sumOf } from '../Statistics/samples.js';
+import { varianceOf } from './explainPitch.js';
+import { fairTunings } from './fairTunings.js';
+import { expectedSpread, leansOf } from './leansOf.js';
+
+const RECENT_RUNS = 4;
+
+/** Variances by which another tuning must fit better than the session's own. */
+const OVER_OWN = 9;
+
+function squaresIn(tries, tuning) {
+  return sumOf(tries, ({ cents, fair }) => (cents - (fair[tuning] ?? 0)) ** 2);
+}
+
+/** The player follows another fair tuning, and is marked down for it. */
+export function temperamentAdvice({ result, tries, recent }) {
+  const [own, ...others] = fairTunings(result.exercise);
+  const now = leansOf(tries);
+  const outIn = (tuning) =>
+    now.filter(
+      ({ cents, fair }) =>
+        Math.abs(cents - fair[tuning]) > result.toleranceCents,
+    ).length;
+  const mending = others.filter((tuning) => 2 * outIn(tuning) < outIn(own));
+  if (mending.length === 0) {
+    return null;
+  }
+
+  function isClearIn(some, tuning) {
+    const squares = squaresIn(some, tuning);
+    const variance = varianceOf(squares, some.length, expectedSpread(result));
+    return squaresIn(some, own) - squares >= OVER_OWN * variance;
+  }
+
+  const lately = leansOf(recent.filter(({ age }) => age < RECENT_RUNS));
+  const [tuning] = mending
+    .filter((one) => isClearIn(now, one) || isClearIn(lately, one))
+    .sort((a, b) => squaresIn(now, a) - squaresIn(now, b));
+  return tuning
+    ? { kind: 'temperament', tuning, count: outIn(own) - outIn(tuning) }
+    : null;
+}
