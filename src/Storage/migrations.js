@@ -138,6 +138,8 @@ export const MIGRATIONS = [
         UNION ALL SELECT 'choices', choices FROM settings
       ) shared`,
     'DROP TABLE settings',
+    `CREATE INDEX session_by_step ON session
+      (profile_id, exercise_id, state, day, started_at, accuracy_pct, rhythm_pct)`,
     'ALTER TABLE session ADD COLUMN is_delay_measured INTEGER',
     'ALTER TABLE session ADD COLUMN string_cents TEXT',
     'ALTER TABLE note_result ADD COLUMN position REAL',

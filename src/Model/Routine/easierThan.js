@@ -1,0 +1,31 @@
+import { slowerThan } from '../Advice/remedyFor.js';
+import { exerciseIdentity } from '../Exercises/exerciseIdentity.js';
+import { kindOf } from '../Exercises/kinds.js';
+
+// A mean deviation below this share of the tolerance leaves few notes off.
+const SOUND_PITCH = 0.7;
+
+function inWaitForMe(exercise, settings) {
+  const params = { ...exercise.params, pacing: 'waiting' };
+  const { setup } = kindOf(exercise);
+  return setup
+    ? setup({ ...settings, level: params.level }, params).exercise
+    : { ...exercise, params };
+}
+
+/**
+ * The repeat of a poor run: in Wait for me to mend its pitch, or slower if that
+ * was sound or the day has it in Wait for me anyway.
+ */
+export function easierThan(run, items, settings) {
+  const { exercise, meanAbsCents, toleranceCents } = run;
+  if (exercise.params.pacing === 'waiting') {
+    return exercise;
+  }
+  const waiting = inWaitForMe(exercise, settings);
+  const identity = exerciseIdentity(waiting);
+  const goesSlower =
+    meanAbsCents < SOUND_PITCH * toleranceCents ||
+    items.some((item) => item.identity === identity);
+  return goesSlower ? slowerThan(exercise) : waiting;
+}

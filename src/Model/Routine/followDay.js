@@ -1,0 +1,121 @@
+import { exerciseIdentity } from '../Exercises/exerciseIdentity.js';
+import { exerciseItem, HAND_OVER_SECONDS, secondsOf } from './dayItems.js';
+import { easierThan } from './easierThan.js';
+import { isGood, isPoor } from './grades.js';
+
+/** The items that every day has time for: up to the step's first run in time. */
+function openingOf(planned) {
+  const step = planned.findIndex(
+    ({ role, exercise }) =>
+      role === 'step' && exercise.params.pacing === 'timed',
+  );
+  const homework = planned.map(({ role }) => role).lastIndexOf('homework');
+  return planned.slice(0, 1 + Math.max(step, homework, 1));
+}
+
+function isDrill({ exercise }) {
+  return exercise.type === 'drill';
+}
+
+/** The drill follows the opening. Advice that comes later waits for tomorrow. */
+export function isDrillAhead({ planned, runs, skipped }) {
+  const opening = openingOf(planned);
+  const played = runs.map(({ exercise }) => exerciseIdentity(exercise));
+  const isPast = ({ key, identity }) =>
+    skipped.includes(key) ||
+    (played.includes(identity) &&
+      opening.every((item) => item.identity !== identity));
+  return !runs.some(isDrill) && !planned.slice(opening.length).some(isPast);
+}
+
+/**
+ * Gives each item the first run of its exercise that is still free, and puts a
+ * repeat after each poor one.
+ */
+function withRuns(items, { runs, skipped, isTuned }, settings) {
+  const free = runs.map((run) => [exerciseIdentity(run.exercise), run]);
+  const lastRuns = new Map(free);
+
+  /** What had to be slowed down stays so for the rest of the day. */
+  function atLastTempo(item) {
+    const { role, exercise, key, identity } = item;
+    const bpm = lastRuns.get(identity)?.exercise.params.bpm;
+    if (role === 'homework' || !(bpm < exercise?.params.bpm)) {
+      return item;
+    }
+    const slower = { ...exercise, params: { ...exercise.params, bpm } };
+    return exerciseItem(role, slower, key);
+  }
+
+  function settle(item) {
+    if (item.role === 'strings' && isTuned) {
+      return { ...item, isDone: true };
+    }
+    const isSkipped = skipped.includes(item.key);
+    const index = free.findIndex(([identity]) => identity === item.identity);
+    if (isSkipped || index < 0) {
+      return { ...item, isDone: isSkipped, isSkipped };
+    }
+    const [[, run]] = free.splice(index, 1);
+    const seconds = run.durationSec + HAND_OVER_SECONDS;
+    return { ...item, run, seconds, isDone: true };
+  }
+
+  return items.flatMap((planned) => {
+    const item = settle(atLastTempo(planned));
+    if (!item.run || !isPoor(item.run) || item.role === 'easy') {
+      return item;
+    }
+    const easier = easierThan(item.run, items, settings);
+    const repeat = exerciseItem(item.role, easier, `${item.key}+`);
+    return [item, settle({ ...repeat, isRepeat: true })];
+  });
+}
+
+/** Drops what the minutes no longer hold. */
+function within(items, seconds, mustStay) {
+  let left = seconds - secondsOf(items.filter(mustStay));
+  return items.filter((item) => {
+    if (mustStay(item)) {
+      return true;
+    }
+    // Wait for me takes as long as the player needs, so all of it must fit.
+    const share = item.exercise.params.pacing === 'waiting' ? 1 : 1 / 2;
+    const fits = left > share * item.seconds;
+    left -= fits ? item.seconds : 0;
+    return fits;
+  });
+}
+
+/**
+ * The day as the playing has left it. A poor run is repeated, advice brings a
+ * drill, and a day with no good run ends on something easy. What these take is
+ * made up by dropping the last rounds.
+ *
+ * @param {Item[]} day.planned From `planDay`.
+ * @param {object[]} day.runs The day's completed sessions, oldest first.
+ * @param {string[]} day.skipped The keys of the items that were skipped.
+ * @param {boolean} day.isTuned Every open string has its tick.
+ * @param {?object} day.drill The drill on the current advice, while
+ *   `isDrillAhead`.
+ * @param {() => object} day.easy Makes the easy exercise.
+ * @returns {Item[]} Each with `isDone`, and then `isSkipped` or its `run`.
+ */
+export function followDay(day, settings) {
+  const { planned, runs, minutes } = day;
+  const opening = openingOf(planned);
+  const drill = runs.find(isDrill)?.exercise ?? day.drill;
+  const items = [
+    ...opening,
+    drill && exerciseItem('drill', drill),
+    ...planned.slice(opening.length),
+    runs.length > 0 && exerciseItem('easy', day.easy()),
+  ];
+  const hasGoodRun = runs.some(isGood);
+  const wanted = withRuns(items.filter(Boolean), day, settings).filter(
+    ({ role, isDone }) => isDone || role !== 'easy' || !hasGoodRun,
+  );
+  const mustStay = ({ key, role, isDone }) =>
+    isDone || role === 'easy' || opening.some((item) => item.key === key);
+  return within(wanted, 60 * minutes, mustStay);
+}
