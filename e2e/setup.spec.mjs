@@ -1,3 +1,4 @@
+import { playNotes } from '../src/Model/Pitch/testing/player.js';
 import { expect, test } from './harness/test.mjs';
 
 const COUNT = 8;
@@ -53,6 +54,31 @@ test('each instrument keeps its last scale over a restart', async ({ app }) => {
   await app.restart();
   await open(app, 'Scales');
   await expect(app.text('Start: open A string. No shifts.')).toBeVisible();
+});
+
+test('an arpeggio in pure intervals is all in tune in just tuning', async ({
+  app,
+}) => {
+  const eFlatHz = (440 * 8) / 1.5 ** 6; // six pure fifths under A
+  const notes = [1, 5 / 4, 3 / 2, 2].map((ratio, index) => ({
+    hz: eFlatHz * ratio,
+    onsetMs: 1500 * index,
+    durationMs: 1500,
+  }));
+  app.hear(playNotes(notes, { startMs: 2000 }));
+  await app.onboard();
+  await app.tab('Settings');
+  await app.pick('Tuning', 'Just');
+  await app.enter('Tolerance', '3');
+  await app.tab('Practice');
+  await open(app, 'Scales');
+  await app.pick('Key', 'E♭');
+  await app.pick('Pattern', 'Arpeggio');
+  await app.tap('Start');
+  await expect(app.text('100%').first()).toBeVisible({ timeout: 30000 });
+  await expect(
+    app.page.getByText(/just tuning$/).filter({ visible: true }),
+  ).toBeVisible();
 });
 
 test.describe('on a small phone', () => {

@@ -3,6 +3,8 @@ import { keysOf } from '../Music/keys.js';
 import { PATTERNS } from '../Music/patterns.js';
 import { layoutScore } from '../Notation/layoutScore.js';
 import { engravingFaults } from '../Notation/testing/engravingFaults.js';
+import { playNotes } from '../Pitch/testing/player.js';
+import { scoreTake } from '../Scoring/testing/takes.js';
 import { defaultExercise } from './defaultExercise.js';
 import { planExercise } from './planExercise.js';
 import { SCALE_RHYTHMS } from './scaleRhythms.js';
@@ -54,6 +56,30 @@ test.each([
     quarters.map((length) => expect.closeTo(length)),
   );
 });
+
+test('a dominant seventh with long notes resolves on a downbeat', () => {
+  const choices = { pattern: 'dominantSeventh', direction: 'upDown' };
+  const { notes } = plan({ ...choices, rhythm: 'longTonic' });
+  expect(notes.map(({ start }) => start)).toEqual([
+    0, 5, 6, 7, 8, 13, 14, 15, 16, 20,
+  ]);
+});
+
+test.each(Object.keys(SCALE_RHYTHMS))(
+  '%s played exactly is in tune and in time',
+  (rhythm) => {
+    const { notes } = plan({
+      pattern: 'thirds',
+      rhythm,
+      noteValue: 0.5,
+      bpm: 120,
+    });
+    const verdicts = scoreTake(playNotes(notes), notes);
+    const isRight = ({ verdict, onsetErrorMs }) =>
+      verdict === 'inTune' && Math.abs(onsetErrorMs) < 50;
+    expect(verdicts.filter(isRight)).toHaveLength(15);
+  },
+);
 
 test.each(Object.keys(PATTERNS))(
   '%s is engraved cleanly in every rhythm, with whole triplets and true dots',

@@ -22,8 +22,11 @@ function inGroups(group) {
 function longTonic(spellings, perOctave) {
   const long = 2 + ((4 - ((perOctave + 1) % 4)) % 4);
   return spellings.map((_, index) => {
-    const isLast = index === spellings.length - 1;
-    return index % perOctave === 0 || isLast ? long : 1;
+    const isLong = index % perOctave === 0 || index === spellings.length - 1;
+    // Nothing follows the close, so it needs no tie to lead on.
+    const isClosing = index >= spellings.length - 2;
+    const held = isClosing ? Math.min(long, 4) : long;
+    return isLong ? held : 1;
   });
 }
 
