@@ -75,9 +75,9 @@ test.each(Object.keys(SCALE_RHYTHMS))(
       bpm: 120,
     });
     const verdicts = scoreTake(playNotes(notes), notes);
-    const isRight = ({ verdict, onsetErrorMs }) =>
+    const isExact = ({ verdict, onsetErrorMs }) =>
       verdict === 'inTune' && Math.abs(onsetErrorMs) < 50;
-    expect(verdicts.filter(isRight)).toHaveLength(15);
+    expect(verdicts.filter(isExact)).toHaveLength(15);
   },
 );
 
