@@ -8,16 +8,24 @@ import { useFormat } from '../../Translations/useFormat';
 import { useSize } from '../useSize';
 import { describeReadout } from './describeReadout';
 import Dial from './Dial';
-import { fitFace, READOUT_TOP, WIDTH, ZONE_COLORS } from './face';
+import { fitFace, WIDTH, ZONE_COLORS } from './face';
 import Pointer from './Pointer';
 import Readout from './Readout';
 
-const UNFITTED = { scale: 1, textScale: 1 };
+const UNMEASURED = { width: WIDTH, height: 184 };
 
 const styles = StyleSheet.create({
   room: { alignItems: 'center', flex: 1, justifyContent: 'center' },
   // Out of the flow, so that its size never changes the room it is fitted to.
-  face: { overflow: 'hidden', position: 'absolute' },
+  face: { left: 0, position: 'absolute', right: 0 },
+  // The pointer's pivot lies far below the dial.
+  dial: {
+    alignSelf: 'center',
+    bottom: 0,
+    overflow: 'hidden',
+    position: 'absolute',
+    top: 0,
+  },
 });
 
 /**
@@ -34,8 +42,7 @@ function Needle({ meter, toleranceCents }) {
   const zone = pitch && needleZone(pitch.cents, toleranceCents);
   const side = pitch && zone !== 'inTune' ? Math.sign(pitch.cents) : 0;
   const words = describeReadout(readout, { zone, toleranceCents }, t, format);
-  const { scale, textScale } = size ? fitFace(size) : UNFITTED;
-  const face = { paddingTop: READOUT_TOP * textScale, width: WIDTH * scale };
+  const { scale, noteScale, textScale, top } = fitFace(size ?? UNMEASURED);
 
   return (
     <View
@@ -46,19 +53,26 @@ function Needle({ meter, toleranceCents }) {
       style={styles.room}
       onLayout={onLayout}
     >
-      <View style={[styles.face, face]}>
-        <Dial
-          toleranceCents={toleranceCents}
+      <View style={[styles.face, { paddingTop: top }]}>
+        <View style={[styles.dial, { width: WIDTH * scale }]}>
+          <Dial
+            toleranceCents={toleranceCents}
+            zone={zone}
+            side={side}
+            scale={scale}
+          />
+          <Pointer
+            cents={meter.cents}
+            color={ZONE_COLORS[zone] ?? 'separator'}
+            scale={scale}
+          />
+        </View>
+        <Readout
+          words={words}
           zone={zone}
-          side={side}
-          scale={scale}
+          noteScale={noteScale}
+          scale={textScale}
         />
-        <Pointer
-          cents={meter.cents}
-          color={ZONE_COLORS[zone] ?? 'separator'}
-          scale={scale}
-        />
-        <Readout words={words} zone={zone} scale={textScale} />
       </View>
     </View>
   );

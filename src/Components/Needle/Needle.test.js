@@ -3,7 +3,7 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { renderScreen } from '../../../jest/render';
 import { useMeter } from '../../State/Microphone/useMeter';
-import { DEGREES_PER_CENT } from './face';
+import { DEGREES_PER_CENT, fitFace } from './face';
 import Needle from './Needle';
 
 let meter;
@@ -47,4 +47,20 @@ test('asks for the awaited note, not to stay on the one that is done', async () 
   const pitch = { hz: 440, cents: 0, spelling: 'A4', awaited: 'B4' };
   act(() => meter.show({ atMs: 0, level: 'ok' }, pitch));
   expect(screen.getByText('Play B4')).toBeTruthy();
+});
+
+test('says one cent in the singular', async () => {
+  await renderScreen(Meter);
+  show(0, 1.2);
+  expect(screen.getByText('+1 cent')).toBeTruthy();
+});
+
+test.each([
+  [296, 90],
+  [296, 117],
+  [220, 200],
+])('keeps its advice legible in %d by %d points', (width, height) => {
+  const { top, noteScale, textScale } = fitFace({ width, height });
+  expect(15 * textScale).toBeGreaterThanOrEqual(13);
+  expect(top + 66 * noteScale + 46 * textScale).toBeLessThan(height + 0.5);
 });

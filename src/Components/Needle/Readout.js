@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Icon from '../Icon';
 import Label from '../Label';
+import { ADVICE_HEIGHT, CENTS_HEIGHT, NOTE_HEIGHT } from './face';
 
 const styles = StyleSheet.create({
   line: {
@@ -29,25 +30,25 @@ const Words = memo(function SizedLabel({ size, ...rest }) {
  * The words under the arc. They grow with the dial, not the system's text.
  * @param {Object} props.words From `describeReadout`.
  */
-export default function Readout({ words, zone, scale }) {
+export default function Readout({ words, zone, scale, noteScale }) {
   const { note, cents, hz, listening, advice, hint } = words;
 
   function lineOf(height) {
-    return [styles.line, { gap: 16 * scale, height: height * scale }];
+    return [styles.line, { gap: 16 * scale, height }];
   }
 
   return (
     <>
-      <View style={lineOf(66)}>
+      <View style={lineOf(NOTE_HEIGHT * noteScale)}>
         {note ? (
-          <Words variant="display" size={56 * scale}>
+          <Words variant="display" size={56 * noteScale}>
             {note}
           </Words>
         ) : (
-          <Icon name="mic-outline" color="muted" size={46 * scale} />
+          <Icon name="mic-outline" color="muted" size={46 * noteScale} />
         )}
       </View>
-      <View style={lineOf(24)}>
+      <View style={lineOf(CENTS_HEIGHT * scale)}>
         <Words bold color={zone ?? 'text'} size={18 * scale}>
           {cents ?? listening}
         </Words>
@@ -57,7 +58,7 @@ export default function Readout({ words, zone, scale }) {
           </Words>
         )}
       </View>
-      <View style={lineOf(22)}>
+      <View style={lineOf(ADVICE_HEIGHT * scale)}>
         <Words bold={!hint} color={hint && 'secondaryText'} size={15 * scale}>
           {advice ?? hint}
         </Words>

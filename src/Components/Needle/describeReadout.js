@@ -1,4 +1,5 @@
 import { spokenNoteName } from '../../Translations/musicWords';
+import { signedCents } from '../../Translations/signedCents';
 
 // Further off than a slipped finger. Cents are counted from the target's nearest
 // octave, so from here "go lower" might lead away from the target.
@@ -47,7 +48,7 @@ export function describeReadout(readout, { zone, toleranceCents }, t, format) {
       spoken: `${label}, ${advice ?? listening}`,
     };
   }
-  const cents = `${format.signed(pitch.cents)} ${t('common.units.cents')}`;
+  const cents = signedCents(pitch.cents, t, format);
   const name = spokenNoteName(pitch.spelling, t, format.language);
   return {
     note: format.note(pitch.spelling),

@@ -157,6 +157,35 @@ test('a far wrong note is sent to the target, not to its nearest octave', async 
   expect(screen.getByText('Wrong note: play C4')).toBeTruthy();
 });
 
+test('praise goes once the next note is played wrong', async () => {
+  await open(waiting);
+  await hear(heldNote(60));
+  expect(screen.getByText('In tune')).toBeTruthy();
+  await hear(heldNote(62, -40));
+  expect(screen.queryByText('In tune')).toBeNull();
+});
+
+test('a beginner is told where the awaited note is', async () => {
+  await open(waiting, { level: 'beginner' });
+  expect(screen.getByText('G string, finger 3')).toBeTruthy();
+});
+
+test('the note to start on goes once it is due', async () => {
+  await open(timed.exercise);
+  await hear(takeOf(timed, { untilMs: 700 }));
+  expect(screen.getByText('Note 2 of 8')).toBeTruthy();
+  expect(screen.queryByText(/Start on/)).toBeNull();
+});
+
+test('by ear, there is no needle or verdict until the result', async () => {
+  const plan = planExercise(scaleExercise({ byEar: true }));
+  await open(plan.exercise);
+  await hear(takeOf(plan, { untilMs: 1400, changes: { 1: { cents: 40 } } }));
+  expect(screen.getByText(/Your marks come at the end/)).toBeTruthy();
+  expect(screen.queryByTestId('needle')).toBeNull();
+  expect(screen.queryByText(/Sharp|In tune|cents/)).toBeNull();
+});
+
 test('a call pauses, and says so', async () => {
   await open(timed.exercise);
   act(() => fakeMicrophone.interrupt());
@@ -185,7 +214,7 @@ describe('going back', () => {
     expect(await repository.getSession(route().params.sessionId)).toMatchObject(
       {
         state: 'aborted',
-        noteCount: 4,
+        noteCount: 5,
       },
     );
   });
@@ -229,6 +258,7 @@ describe('without the microphone', () => {
     await returnWith('denied');
     await tap('Allow microphone');
     expect(screen.getByText('You will be counted in at E4.')).toBeTruthy();
+    expect(screen.queryByText('You left the app.')).toBeNull();
   });
 });
 
@@ -236,15 +266,26 @@ test('while waiting, the target can be heard without being scored, or skipped', 
   await open(waiting);
   await tap('Hear note');
   expect(fakeSpeaker.playing).toHaveLength(1);
-  await hear(playTone(261.63, fakeSpeaker.playing[0].durationMs));
+  expect(screen.getByText('Listen, then play')).toBeTruthy();
+  await hear(playTone(261.63, fakeSpeaker.playing[0].durationMs + 50));
+  expect(screen.queryByText('Listen, then play')).toBeNull();
   expect(screen.getByText('Play C4')).toBeTruthy();
 
-  await hear(new Int16Array(fakeMicrophone.sampleRate));
+  await hear(new Int16Array(fakeMicrophone.sampleRate / 5));
   await hear(heldNote(60));
   expect(screen.getByText('In tune')).toBeTruthy();
   await tap('Skip');
   expect(screen.getByText('Missed')).toBeTruthy();
   expect(screen.getByText('Play E4')).toBeTruthy();
+});
+
+test('Skip ends the tone, and the next note is heard at once', async () => {
+  await open(waiting);
+  await tap('Hear note');
+  await tap('Skip');
+  expect(fakeSpeaker.playing).toHaveLength(0);
+  await hear(heldNote(62));
+  expect(screen.getByText('Note 3 of 8')).toBeTruthy();
 });
 
 test('an orchestra plays on through silence, and every note is missed', async () => {

@@ -28,6 +28,7 @@ export function createSessionRecorder({
   let playedMs = 0;
   let writes = Promise.resolve();
   let isWriteWaiting = false;
+  let isCompleted = false;
   let ending = null;
 
   function elapsedMs() {
@@ -50,12 +51,21 @@ export function createSessionRecorder({
     };
   }
 
+  function resultOf(state) {
+    return {
+      ...snapshot(state),
+      notes: [...notes.values()].sort((a, b) => a.index - b.index),
+    };
+  }
+
   async function write() {
     isWriteWaiting = false;
     const newNotes = [...unsaved];
     const session = snapshot(runningSince === null ? 'paused' : 'running');
     try {
-      await repository.saveUnfinishedSession(session, newNotes);
+      await (isCompleted
+        ? repository.finishSession(resultOf('completed'))
+        : repository.saveUnfinishedSession(session, newNotes));
       newNotes.forEach((note) => unsaved.delete(note));
     } catch {
       // Playing goes on. If the last write fails too, the result says so.
@@ -82,10 +92,7 @@ export function createSessionRecorder({
 
   async function end(state) {
     begin();
-    const result = {
-      ...snapshot(state),
-      notes: [...notes.values()].sort((a, b) => a.index - b.index),
-    };
+    const result = resultOf(state);
     await writes;
     try {
       await repository.finishSession(result);
@@ -111,6 +118,12 @@ export function createSessionRecorder({
       unsaved.delete(notes.get(note.index));
       notes.set(note.index, note);
       unsaved.add(note);
+      writeSoon();
+    },
+
+    /** Every note is judged, so it stays completed even if the app is killed. */
+    markCompleted() {
+      isCompleted = true;
       writeSoon();
     },
 

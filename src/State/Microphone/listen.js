@@ -5,6 +5,8 @@ import { startMicrophone } from '../../Device/microphone';
 // up chunks and timers alike, doesn't pass for a dead microphone.
 const CHECK_EVERY_MS = 500;
 const EMPTY_CHECKS_UNTIL_LOST = 4;
+// A Bluetooth headset can take seconds to open.
+const CHECKS_TO_OPEN = 12;
 
 const INTERRUPTIONS = {
   failed: 'microphoneLost',
@@ -27,8 +29,8 @@ const INTERRUPTIONS = {
 export function listen({ onOpen, onChunk, onTrouble }) {
   let isClosed = false;
   let microphone = null;
-  let watchdog = null;
   let emptyChecks = 0;
+  const watchdog = setInterval(checkForChunks, CHECK_EVERY_MS);
   const stopWatchingApp = onBackground(() => fail('background'));
 
   function close() {
@@ -49,8 +51,10 @@ export function listen({ onOpen, onChunk, onTrouble }) {
 
   function checkForChunks() {
     emptyChecks += 1;
-    if (emptyChecks > EMPTY_CHECKS_UNTIL_LOST) {
+    if (microphone && emptyChecks > EMPTY_CHECKS_UNTIL_LOST) {
       fail('microphoneLost');
+    } else if (emptyChecks > CHECKS_TO_OPEN) {
+      fail('microphoneFailed');
     }
   }
 
@@ -67,7 +71,7 @@ export function listen({ onOpen, onChunk, onTrouble }) {
       return;
     }
     microphone = opened;
-    watchdog = setInterval(checkForChunks, CHECK_EVERY_MS);
+    emptyChecks = 0;
     onOpen(opened.sampleRate, opened.output);
   }
 

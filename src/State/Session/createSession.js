@@ -1,8 +1,11 @@
 import { DEFAULT_DELAY_MS } from '../../Device/speaker';
 import { createNeedleAim } from '../../Model/Scoring/createNeedleAim';
-import { noteResultOf } from '../../Model/Scoring/noteResultOf';
+import { createResults } from './createResults';
 import { startMsOf, startTimedLeg } from './startTimedLeg';
 import { startWaitingLeg } from './startWaitingLeg';
+
+// A hands-free session stops after this many missed notes in a row.
+const MISSED_UNTIL_GONE = 8;
 
 /** Whether a session in this phase holds the microphone. */
 export function isRunning(phase) {
@@ -22,6 +25,8 @@ export function isRunning(phase) {
  *   `onBeat(beat)`, `onTime(nowMs, fromMs)`, `onReading(reading, pitch)` and
  *   `onHalt(resumeMs)`, which gets no time when the session ends.
  * @param {(delayMs: number) => void} options.onDelayMeasured
+ * @param {boolean} [options.isHandsFree] Stops by itself when nobody plays, and
+ *   stores nothing if nobody did.
  */
 export function createSession({
   plan,
@@ -29,11 +34,16 @@ export function createSession({
   recorder,
   display,
   onDelayMeasured,
+  isHandsFree,
 }) {
   const isWaiting = plan.pacing === 'waiting';
-  const aim = createNeedleAim(plan, referenceHz);
+  const aim = createNeedleAim(plan, referenceHz, toleranceCents);
+  const results = createResults({ plan, recorder, isHandsFree });
   let storedDelayMs = audioDelayMs ?? DEFAULT_DELAY_MS;
   let leg = null;
+  // The verdict on the note that a pause cut short. Resume plays that note
+  // again, but Stop keeps it.
+  let cutShort = null;
   let isClosed = false;
   let state = {
     plan,
@@ -42,57 +52,64 @@ export function createSession({
     phase: 'ready',
     trouble: null,
     targetIndex: 0,
+    // Whether the leg has got past its count-in and any opening rests.
+    hasEntered: false,
+    // The last target that the needle showed out of tune.
+    offIndex: -1,
+    isTonePlaying: false,
     results: [],
     outcome: null,
   };
 
   function update(change) {
-    state = { ...state, ...change };
+    state = { ...state, results: results.all(), ...change };
     if (!isClosed) {
       display.onState(state);
     }
   }
 
-  function isAllJudged() {
-    return state.results.length === plan.notes.length;
-  }
-
-  /** Gives up the running leg, for the caller to pause or stop. */
-  function takeLeg() {
-    const taken = leg;
+  /** Closing a leg brings the verdicts on the notes that it had heard. */
+  function closeLeg() {
+    const closing = leg;
     leg = null;
+    closing?.close();
+    results.dropHeldBack();
     recorder.pause();
-    return taken;
   }
 
   function pause(trouble = null) {
     if (!leg) {
       return;
     }
-    if (!isWaiting && isAllJudged()) {
+    closeLeg();
+    if (!isWaiting && results.isComplete()) {
       end();
       return;
     }
-    takeLeg().pause();
-    const targetIndex = isWaiting ? state.targetIndex : state.results.length;
+    const targetIndex = isWaiting ? state.targetIndex : results.all().length;
     display.onHalt(startMsOf(plan, targetIndex));
-    update({ phase: 'paused', trouble, targetIndex });
+    update({ phase: 'paused', trouble, targetIndex, isTonePlaying: false });
   }
 
   function end() {
-    if (state.phase !== 'ended') {
-      const ending = isAllJudged() ? 'completed' : 'aborted';
-      takeLeg()?.stop();
-      display.onHalt();
-      update({ phase: 'ended', trouble: null });
-      recorder.finish(ending).then((outcome) => update({ outcome }));
+    if (state.phase === 'ended') {
+      return;
     }
+    closeLeg();
+    if (cutShort?.index === results.all().length) {
+      results.add(cutShort);
+    }
+    display.onHalt();
+    update({ phase: 'ended', trouble: null });
+    recorder
+      .finish(results.isComplete() ? 'completed' : 'aborted')
+      .then((outcome) => update({ outcome }));
   }
 
   const events = {
     onBegin(phase) {
       recorder.start();
-      update({ phase });
+      update({ phase, hasEntered: isWaiting });
     },
     onBeat(beat, isCountIn) {
       display.onBeat(beat);
@@ -100,6 +117,7 @@ export function createSession({
         update({ phase: 'playing' });
       }
     },
+    onEntry: () => update({ hasEntered: true }),
     onTarget(targetIndex, handoverMs) {
       aim.moveTo(targetIndex, handoverMs);
       update({ targetIndex });
@@ -108,21 +126,35 @@ export function createSession({
     onReading(reading) {
       if (leg) {
         display.onReading(reading, aim.measure(reading));
+        const { offIndex, targetIndex } = state;
+        if (offIndex !== targetIndex && targetIndex > 0 && aim.isOff()) {
+          update({ offIndex: targetIndex });
+        }
       }
     },
     onVerdict(verdict) {
       // A note resumed in Wait for me is judged twice; the first one counts.
-      if (verdict.index === state.results.length) {
-        const result = noteResultOf(verdict, plan.notes[verdict.index]);
-        recorder.addNote(result);
-        update({ results: [...state.results, result] });
+      if (!isWaiting || verdict.index === results.all().length) {
+        results.add(verdict);
+        update({});
       }
     },
+    onCutShort(verdict) {
+      cutShort = verdict;
+    },
+    onAllJudged: results.storeAll,
     onDelayMeasured(delayMs) {
       storedDelayMs = delayMs;
       onDelayMeasured(delayMs);
     },
-    onTime: display.onTime,
+    onTime(nowMs, fromMs) {
+      display.onTime(nowMs, fromMs);
+      results.storeOverdue(nowMs);
+      if (isHandsFree && results.heldBackCount() >= MISSED_UNTIL_GONE) {
+        end();
+      }
+    },
+    onIdle: () => (isHandsFree ? end() : pause('idle')),
     onTrouble: pause,
     onEnd: end,
   };
@@ -131,14 +163,22 @@ export function createSession({
     if (leg || state.phase === 'ended') {
       return;
     }
+    cutShort = null;
     aim.moveTo(state.targetIndex);
     leg = (isWaiting ? startWaitingLeg : startTimedLeg)({
       plan,
       fromIndex: state.targetIndex,
-      settings: { referenceHz, toleranceCents, storedDelayMs },
+      settings: { referenceHz, toleranceCents, storedDelayMs, isHandsFree },
       events,
     });
-    update({ phase: 'starting', trouble: null });
+    update({ phase: 'starting', trouble: null, hasEntered: false });
+  }
+
+  function setTonePlaying(isTonePlaying) {
+    if (leg && isTonePlaying !== state.isTonePlaying) {
+      leg.setTonePlaying?.(isTonePlaying);
+      update({ isTonePlaying });
+    }
   }
 
   return {
@@ -151,8 +191,9 @@ export function createSession({
       /** Ends the session and saves it. `outcome` follows when that is done. */
       stop: end,
       skip: () => leg?.skip?.(),
-      /** Ignores the next `ms` of sound, while the app plays the target. */
-      deafen: (ms) => leg?.deafen?.(ms),
+      /** Nothing is heard while the app plays the target. */
+      setTonePlaying,
+      dismissTrouble: () => update({ trouble: null }),
     },
     /** Stops and saves, without calling the display, which has unmounted. */
     close() {

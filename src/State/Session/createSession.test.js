@@ -1,7 +1,5 @@
-import { QueryClient } from '@tanstack/react-query';
 import fc from 'fast-check';
 
-import { testRepository } from '../../../jest/render';
 import {
   fakeMicrophone,
   fakeSpeaker,
@@ -9,65 +7,11 @@ import {
 } from '../../Device/testing/fakeDevice';
 import { planExercise } from '../../Model/Exercises/planExercise';
 import { mix, playNotes } from '../../Model/Pitch/testing/player';
-import { firstSettings } from '../../Model/Settings/settings';
-import { createSessionRecorder } from '../History/createSessionRecorder';
-import { createSession } from './createSession';
+import { hear, open, start, verdictsOf, wait } from './testing/openSession';
 import { heldNote, scaleExercise, takeOf } from './testing/takes';
 
 const timed = planExercise(scaleExercise());
 const waiting = planExercise(scaleExercise({ pacing: 'waiting' }));
-const settings = firstSettings('en');
-
-let repository;
-
-beforeEach(async () => {
-  repository = await testRepository();
-  jest.useFakeTimers();
-});
-afterEach(() => jest.useRealTimers());
-
-function wait(ms = 0) {
-  return jest.advanceTimersByTimeAsync(ms);
-}
-
-function open(plan) {
-  const session = { beats: [], pitches: [], delays: [] };
-  const { firstState, controls } = createSession({
-    plan,
-    settings,
-    recorder: createSessionRecorder({
-      repository,
-      queryClient: new QueryClient(),
-      exercise: plan.exercise,
-      settings,
-    }),
-    display: {
-      onState: (state) => Object.assign(session, state),
-      onBeat: ({ beat }) => session.beats.push(beat),
-      onReading: (_reading, pitch) => pitch && session.pitches.push(pitch),
-      onTime() {},
-      onHalt() {},
-    },
-    onDelayMeasured: (ms) => session.delays.push(ms),
-  });
-  return Object.assign(session, firstState, controls);
-}
-
-async function start(plan) {
-  const session = open(plan);
-  session.play();
-  await wait();
-  return session;
-}
-
-async function hear(samples) {
-  await fakeMicrophone.feed(samples);
-  await wait();
-}
-
-function verdictsOf({ results }) {
-  return results.map(({ verdict }) => verdict);
-}
 
 function expectAllReleased() {
   expect(fakeMicrophone.isOpen).toBe(false);
@@ -86,7 +30,9 @@ describe('a timed session', () => {
       'inTune sharp inTune flat inTune missed inTune inTune',
     );
     expect(session.beats.join('')).toBe('012301230123');
-    const saved = await repository.getSession(session.outcome.sessionId);
+    const saved = await session.repository.getSession(
+      session.outcome.sessionId,
+    );
     expect(saved).toMatchObject({ state: 'completed', noteCount: 8 });
     expect(saved.notes[1]).toMatchObject({ spelling: 'D4', targetMidi: 62 });
     expectAllReleased();
@@ -289,7 +235,7 @@ test('200 sessions of taps in any order leave nothing open', async () => {
 
   await fc.assert(
     fc.asyncProperty(plans, names, async (plan, steps) => {
-      const session = open(plan);
+      const session = await open(plan);
       session.play();
       for (const name of steps) {
         const pending = STEPS[name](session);

@@ -21,6 +21,8 @@ function beatAt(beats, ms) {
  *
  * @param {number} [options.fromMs] Plan time at which the count-in leads in.
  * @param {({backing, sampleRate, output}) => Object} options.createRun
+ * @param {() => boolean} [options.isDone] False holds off the end, for a player
+ *   who is behind.
  * @param {() => void} [options.onBegin] Playback has been asked to start.
  * @param {(nowMs: number) => void} [options.onTime] Plan time, at each chunk.
  * @param {(beat: Object, isCountIn: boolean) => void} options.onBeat
@@ -33,6 +35,7 @@ export function followBacking({
   fromMs = 0,
   referenceHz,
   createRun,
+  isDone = () => true,
   onBegin,
   onTime,
   onBeat,
@@ -74,7 +77,7 @@ export function followBacking({
   }
 
   function notePosition(newMs) {
-    if (isClosed) {
+    if (isClosed || run.nowMs() > plan.durationMs) {
       return;
     }
     if (newMs && newMs !== positionMs) {
@@ -90,7 +93,7 @@ export function followBacking({
   }
 
   function followTime(nowMs) {
-    if (nowMs >= plan.durationMs + END_AFTER_MS) {
+    if (nowMs >= plan.durationMs + END_AFTER_MS && isDone()) {
       close();
       onEnd(run);
       return;

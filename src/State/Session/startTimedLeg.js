@@ -10,6 +10,13 @@ export function startMsOf(plan, fromIndex) {
   return fromIndex === 0 ? 0 : plan.notes[fromIndex].onsetMs;
 }
 
+/** When the player first has something to play, scored or not. */
+export function entryMsOf(plan, fromIndex) {
+  const { onsetMs } = plan.notes[fromIndex];
+  const greyMs = fromIndex === 0 ? plan.unscored[0]?.onsetMs : undefined;
+  return Math.min(onsetMs, greyMs ?? Infinity);
+}
+
 /**
  * One stretch of a timed session, from a count-in to a pause or the end.
  * @param {number} options.fromIndex The first note to play.
@@ -19,24 +26,54 @@ export function startTimedLeg({ plan, fromIndex, settings, events }) {
   const { notes } = plan;
   const { referenceHz, toleranceCents, storedDelayMs } = settings;
   const fromMs = startMsOf(plan, fromIndex);
+  let entryMs = entryMsOf(plan, fromIndex);
   let targetIndex = fromIndex;
+  // How far a player who has slipped is behind the music, and so where they are.
+  let shiftMs = 0;
+  let playerMs = -Infinity;
+  let isDone = false;
+  let isClosed = false;
 
   function nextOnsetMs() {
     return notes[targetIndex + 1]?.onsetMs ?? Infinity;
   }
 
-  function followTime(nowMs) {
+  function followTarget() {
     const before = targetIndex;
-    while (nowMs >= nextOnsetMs()) {
+    while (
+      targetIndex > fromIndex &&
+      playerMs < notes[targetIndex].onsetMs - IN_TIME_MS
+    ) {
+      targetIndex -= 1;
+    }
+    while (playerMs >= nextOnsetMs()) {
       targetIndex += 1;
     }
     if (targetIndex !== before) {
       events.onTarget(targetIndex, HANDOVER_MS);
     }
-    if (nowMs >= nextOnsetMs() - IN_TIME_MS) {
+    if (playerMs >= nextOnsetMs() - IN_TIME_MS) {
       events.onNearlyDue(targetIndex + 1);
     }
+  }
+
+  function followTime(nowMs) {
+    playerMs = nowMs - shiftMs;
+    if (nowMs >= entryMs - IN_TIME_MS) {
+      entryMs = Infinity;
+      events.onEntry();
+    }
+    followTarget();
     events.onTime(nowMs, fromMs);
+  }
+
+  function passOn(verdict) {
+    const { onsetMs, durationMs } = notes[verdict.index];
+    if (!isClosed || isDone || playerMs >= onsetMs + durationMs) {
+      events.onVerdict(verdict);
+    } else if (verdict.verdict !== 'missed') {
+      events.onCutShort(verdict);
+    }
   }
 
   const playback = followBacking({
@@ -51,23 +88,27 @@ export function startTimedLeg({ plan, fromIndex, settings, events }) {
         toleranceCents,
         storedDelayMs,
         onReading: events.onReading,
-        onVerdict: events.onVerdict,
+        onVerdict: passOn,
+        onShift: (ms) => (shiftMs = ms),
+        onDone() {
+          if (!isClosed) {
+            isDone = true;
+            events.onAllJudged();
+          }
+        },
         onDelayMeasured: events.onDelayMeasured,
       }),
+    isDone: () => isDone,
     onBegin: () => events.onBegin('countIn'),
     onTime: followTime,
     onBeat: events.onBeat,
-    onEnd(run) {
-      run.finish();
-      events.onEnd();
-    },
+    onEnd: events.onEnd,
     onTrouble: events.onTrouble,
   });
 
   return {
-    // A note cut off by a pause stays unjudged, and is played again.
-    pause: playback.close,
-    stop() {
+    close() {
+      isClosed = true;
       playback.close();
       playback.finish();
     },

@@ -1,8 +1,9 @@
 import { createWaitingScorer } from '../../Model/Scoring/createWaitingScorer';
 import { listen } from '../Microphone/listen';
 
-// Pauses after this much silence, which would otherwise count as practice.
+// More silence than this is no longer practice.
 const IDLE_MS = 120000;
+const HANDS_FREE_IDLE_MS = 30000;
 
 /**
  * One stretch of a session that waits for each note, up to a pause or the end.
@@ -10,6 +11,7 @@ const IDLE_MS = 120000;
  * @param {Object} options.events See `createSession`.
  */
 export function startWaitingLeg({ plan, fromIndex, settings, events }) {
+  const idleMs = settings.isHandsFree ? HANDS_FREE_IDLE_MS : IDLE_MS;
   let scorer = null;
   let heardAtMs = 0;
   let isIdle = false;
@@ -18,14 +20,14 @@ export function startWaitingLeg({ plan, fromIndex, settings, events }) {
     if (reading.hz !== null) {
       heardAtMs = reading.atMs;
     }
-    isIdle = reading.atMs - heardAtMs > IDLE_MS;
+    isIdle = reading.atMs - heardAtMs > idleMs;
     events.onReading(reading);
   }
 
   function push(samples) {
     scorer.push(samples);
     if (isIdle) {
-      events.onTrouble('idle');
+      events.onIdle();
     }
   }
 
@@ -59,16 +61,15 @@ export function startWaitingLeg({ plan, fromIndex, settings, events }) {
     onTrouble: events.onTrouble,
   });
 
-  // `finish` reports the current note's landing, so that a pause keeps it.
-  function leave() {
-    closeMicrophone();
-    scorer?.finish();
-  }
-
   return {
-    pause: leave,
-    stop: leave,
+    close() {
+      closeMicrophone();
+      scorer?.finish();
+    },
     skip: () => scorer?.skip(),
-    deafen: (ms) => scorer?.deafen(ms),
+    /** The tone's end reaches the microphone after the audio delay. */
+    setTonePlaying(isPlaying) {
+      scorer?.deafen(isPlaying ? Infinity : settings.storedDelayMs);
+    },
   };
 }

@@ -25,7 +25,7 @@ export const beatState = atom({ key: 'beat', ...UNFROZEN });
  * @returns `createSession`'s state, its `controls`, the needle's `meter` and
  *   the staff's `position` (a shared value in plan ms)
  */
-export function useSession(plan) {
+export function useSession(plan, isHandsFree) {
   const repository = useRepository();
   const queryClient = useQueryClient();
   // A session is judged throughout by the settings that it began with.
@@ -42,6 +42,7 @@ export function useSession(plan) {
     const created = createSession({
       plan,
       settings,
+      isHandsFree,
       recorder: createSessionRecorder({
         repository,
         queryClient,
@@ -64,6 +65,7 @@ export function useSession(plan) {
     return created;
   }, [
     plan,
+    isHandsFree,
     settings,
     repository,
     queryClient,

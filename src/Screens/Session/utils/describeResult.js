@@ -4,6 +4,7 @@ import {
   isWrongNote,
   octavesOut,
 } from '../../../Model/Scoring/verdict';
+import { signedCents } from '../../../Translations/signedCents';
 
 function describePitch(result, { plan, referenceHz }, t, format) {
   const { detectedHz, centsOffset, spelling, targetMidi } = result;
@@ -21,8 +22,7 @@ function describePitch(result, { plan, referenceHz }, t, format) {
   }
   return [
     format.note(spelling),
-    centsOffset !== null &&
-      `${format.signed(centsOffset)} ${t('common.units.cents')}`,
+    centsOffset !== null && signedCents(centsOffset, t, format),
     octaves !== 0 &&
       t(`session.verdict.${octaves > 0 ? 'octavesHigh' : 'octavesLow'}`, {
         count: Math.abs(octaves),

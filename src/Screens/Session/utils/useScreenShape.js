@@ -7,6 +7,7 @@ const LARGE_TEXT_SCALE = 1.3;
 export function useScreenShape() {
   const { width, height, fontScale } = useWindowDimensions();
   return {
+    height,
     isSideways: width > height,
     hasLargeText: fontScale > LARGE_TEXT_SCALE,
   };

@@ -49,6 +49,15 @@ export function useSessionFlow(session, permission, onFinish) {
   );
 
   useEffect(
+    function leaveTroubleToPermissionCard() {
+      if (trouble && isMissing) {
+        controls.dismissTrouble();
+      }
+    },
+    [controls, trouble, isMissing],
+  );
+
+  useEffect(
     function reportOutcome() {
       if (outcome && isFocused && !isReported.current) {
         isReported.current = true;

@@ -14,8 +14,10 @@ const styles = StyleSheet.create({ spinner: { flex: 1 } });
 /**
  * Plans an exercise and plays it.
  * @param {Function} props.onFinish Gets `{sessionId, result}`, once.
+ * @param {boolean} [props.isHandsFree] See `createSession`.
+ * @param {string} [props.caption] Goes before the title's second line.
  */
-export default function ExerciseSession({ exercise, onFinish }) {
+export default function ExerciseSession({ exercise, ...running }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const { plan, problem } = useSessionPlan(exercise);
@@ -23,7 +25,7 @@ export default function ExerciseSession({ exercise, onFinish }) {
   const area = problem === 'unplayable' ? 'session' : 'pieces';
 
   if (plan) {
-    return <RunningSession plan={plan} onFinish={onFinish} />;
+    return <RunningSession plan={plan} {...running} />;
   }
   return (
     <PageWithBack>

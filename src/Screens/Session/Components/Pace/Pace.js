@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Label from '../../../../Components/Label';
 import { themedStyles } from '../../../../Theme';
 import { useFormat } from '../../../../Translations/useFormat';
+import { describePlace } from '../../utils/describePlace';
 import Beats from '../Beats';
 
 const MAX_TEXT_SCALE = 1.3;
@@ -22,12 +23,16 @@ const useStyles = themedStyles((colors) => ({
   },
 }));
 
-/** The progress bar, and the beat or, in Wait for me, the note to play. */
+/** The progress bar, and the beat or, in Wait for me, the note and its place. */
 export default function Pace({ session: { plan, targetIndex, results } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
   const total = plan.notes.length;
+  const note = plan.notes[targetIndex];
+  const isWaiting = plan.pacing === 'waiting';
+  const { instrument, level } = plan.score;
+  const tellsPlace = isWaiting && level === 'beginner';
   const done = { width: `${(100 * results.length) / total}%` };
   return (
     <View>
@@ -35,21 +40,28 @@ export default function Pace({ session: { plan, targetIndex, results } }) {
         <View style={[styles.done, done]} />
       </View>
       <View style={styles.row}>
-        <Label
-          color="secondaryText"
-          style={styles.count}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        >
-          {t('session.progress', { number: targetIndex + 1, total })}
-        </Label>
-        {plan.pacing === 'waiting' ? (
+        <View style={styles.count}>
+          <Label
+            variant={tellsPlace ? 'caption' : 'body'}
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          >
+            {t('session.progress', { number: targetIndex + 1, total })}
+          </Label>
+          {tellsPlace && (
+            <Label bold maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+              {describePlace(instrument, note, t, format.language)}
+            </Label>
+          )}
+        </View>
+        {isWaiting ? (
           <Label
             variant="title"
             color="accent"
             maxFontSizeMultiplier={MAX_TEXT_SCALE}
           >
             {t('session.play', {
-              note: format.note(plan.notes[targetIndex].spelling),
+              note: format.note(note.spelling),
             })}
           </Label>
         ) : (

@@ -13,11 +13,16 @@ import PageWithBack from '../PageWithBack';
 import SessionLayout from '../SessionLayout';
 
 /** A planned session, from the first count-in until it has been saved. */
-export default function RunningSession({ plan, onFinish }) {
+export default function RunningSession({
+  plan,
+  caption,
+  isHandsFree,
+  onFinish,
+}) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const permission = useMicrophonePermission();
-  const session = useSession(plan);
+  const session = useSession(plan, isHandsFree);
   const guard = useLeaveGuard(session);
   useSessionFlow(session, permission, onFinish);
 
@@ -28,7 +33,7 @@ export default function RunningSession({ plan, onFinish }) {
           <PermissionCard permission={permission} />
         </PageWithBack>
       ) : (
-        <SessionLayout session={session} />
+        <SessionLayout session={session} caption={caption} />
       )}
       {isFocused && isRunning(session.phase) && <KeepAwake />}
       {guard.isAsking && (

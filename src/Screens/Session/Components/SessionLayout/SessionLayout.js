@@ -2,44 +2,49 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import Card from '../../../../Components/Card';
-import Needle from '../../../../Components/Needle';
 import Page from '../../../../Components/Page';
 import { ScrollingStaff } from '../../../../Components/Staff';
 import { themedStyles } from '../../../../Theme';
 import { useScreenShape } from '../../utils/useScreenShape';
+import Meter from '../Meter';
 import Pace from '../Pace';
-import PausedNotice from '../PausedNotice';
 import Status from '../Status';
 import TitleBar from '../TitleBar';
 import Transport from '../Transport';
 import WaitingControls from '../WaitingControls';
 
 const GAP = 8;
+const NO_MARKS = [];
 
 const useStyles = themedStyles((colors) => ({
   cards: { flex: 1, gap: GAP, paddingBottom: GAP, paddingHorizontal: GAP },
   sideways: { flexDirection: 'row' },
   music: { flex: 1 },
   staff: { borderBottomWidth: 1, borderColor: colors.fill, flex: 1 },
-  below: { gap: GAP, height: '44%' },
-  // With a second row of buttons.
-  belowWaiting: { gap: GAP, height: '51%' },
+  below: { gap: GAP },
   beside: { gap: GAP, width: '42%' },
-  meter: { flex: 1, padding: GAP / 2 },
+  meter: { padding: GAP / 2 },
+  tall: { flex: 1 },
 }));
 
+/** Upright, the needle gets a fifth of the screen, and the music the rest. */
+function meterHeightFor(screenHeight) {
+  return Math.max(120, Math.round(0.22 * screenHeight));
+}
+
 /** What the player sees from the music stand, upright or sideways. */
-function SessionLayout({ session }) {
+function SessionLayout({ session, caption }) {
   const styles = useStyles();
-  const { isSideways } = useScreenShape();
+  const { isSideways, height } = useScreenShape();
   const { plan, phase, targetIndex } = session;
-  const isPaused = phase === 'paused';
   const isWaiting = plan.pacing === 'waiting';
-  const below = isWaiting ? styles.belowWaiting : styles.below;
+  const meterSize = isSideways
+    ? styles.tall
+    : { height: meterHeightFor(height) };
 
   return (
     <Page scrolls={false}>
-      <TitleBar exercise={plan.exercise} />
+      <TitleBar exercise={plan.exercise} caption={caption} />
       <View style={[styles.cards, isSideways && styles.sideways]}>
         <Card flush style={styles.music}>
           <Pace session={session} />
@@ -48,21 +53,14 @@ function SessionLayout({ session }) {
               plan={plan}
               position={session.position}
               targetIndex={targetIndex}
-              verdicts={session.results}
+              verdicts={plan.exercise.params.byEar ? NO_MARKS : session.results}
             />
           </View>
           <Status session={session} />
         </Card>
-        <View style={isSideways ? styles.beside : below}>
-          <Card flush style={styles.meter}>
-            {isPaused ? (
-              <PausedNotice session={session} />
-            ) : (
-              <Needle
-                meter={session.meter}
-                toleranceCents={session.toleranceCents}
-              />
-            )}
+        <View style={isSideways ? styles.beside : styles.below}>
+          <Card flush style={[styles.meter, meterSize]}>
+            <Meter session={session} />
           </Card>
           {isWaiting && <WaitingControls session={session} />}
           <Transport phase={phase} controls={session.controls} />

@@ -9,6 +9,7 @@ import { beatState } from '../../../../State/Session/useSession';
 import { themedStyles, useTheme } from '../../../../Theme';
 import { useFormat } from '../../../../Translations/useFormat';
 import { describeResult } from '../../utils/describeResult';
+import { describeStatus, verdictToShow } from '../../utils/describeStatus';
 
 const MARK_SIZE = 48;
 
@@ -45,7 +46,7 @@ function Line({ mark, title, detail, titleColor }) {
         >
           {title}
         </Label>
-        <Label maxFontSizeMultiplier={1.3}>{detail}</Label>
+        {detail && <Label maxFontSizeMultiplier={1.3}>{detail}</Label>}
       </View>
     </View>
   );
@@ -76,35 +77,22 @@ export default function Status({ session }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { colors } = useTheme();
-  const { plan, phase, targetIndex, results } = session;
-  const latest = results[results.length - 1];
-  const startOn = t('session.firstNote', {
-    note: format.note(plan.notes[targetIndex].spelling),
-  });
+  const verdict = verdictToShow(session);
 
-  if (phase === 'countIn') {
-    return (
-      <Line mark={<Count />} title={t('session.countIn')} detail={startOn} />
-    );
-  }
-  if (latest) {
+  if (verdict) {
     return (
       <Line
-        mark={<VerdictMark verdict={latest.verdict} size={MARK_SIZE - 6} />}
-        titleColor={verdictColor(latest.verdict, colors)}
-        {...describeResult(latest, session, t, format)}
+        mark={<VerdictMark verdict={verdict.verdict} size={MARK_SIZE - 6} />}
+        titleColor={verdictColor(verdict.verdict, colors)}
+        {...describeResult(verdict, session, t, format)}
       />
     );
   }
-  return (
-    <Line
-      mark={<Icon name="musical-note" size={MARK_SIZE - 12} />}
-      title={t(
-        phase === 'playing'
-          ? `session.playing.${plan.pacing}`
-          : 'session.getReady',
-      )}
-      detail={plan.pacing === 'waiting' ? t('session.holdInTune') : startOn}
-    />
-  );
+  const mark =
+    session.phase === 'countIn' ? (
+      <Count />
+    ) : (
+      <Icon name="musical-note" size={MARK_SIZE - 12} />
+    );
+  return <Line mark={mark} {...describeStatus(session, t, format)} />;
 }

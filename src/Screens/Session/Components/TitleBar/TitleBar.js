@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
 });
 
 /** Back, the exercise's title, and Metronome, which pauses the session. */
-function TitleBar({ exercise }) {
+function TitleBar({ exercise, caption }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const { isSideways, hasLargeText } = useScreenShape();
@@ -36,7 +36,7 @@ function TitleBar({ exercise }) {
           {title}
         </Label>
         <Label variant="caption" color="secondaryText" {...COMPACT}>
-          {detail}
+          {caption ? `${caption} · ${detail}` : detail}
         </Label>
       </View>
       <Button

@@ -3,12 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
-import { TONE_MS } from '../../../../Model/Sound/toneWav';
 import { useTonePlayer } from '../../../../State/Sound/useTonePlayer';
 import { useScreenShape } from '../../utils/useScreenShape';
-
-// Covers a late start of playback, and the way from speaker to microphone.
-const TONE_MARGIN_MS = 700;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
@@ -20,20 +16,24 @@ export default function WaitingControls({ session }) {
   const { t } = useTranslation();
   const { isSideways, hasLargeText } = useScreenShape();
   const { playMidi, stop } = useTonePlayer();
-  const { plan, phase, targetIndex, controls } = session;
+  const { plan, phase, targetIndex, isTonePlaying, controls } = session;
 
   useEffect(
     function endToneWithItsNote() {
-      return stop;
+      return () => {
+        stop();
+        controls.setTonePlaying(false);
+      };
     },
-    [stop, phase, targetIndex],
+    [stop, controls, phase, targetIndex],
   );
 
   async function hearTarget() {
-    controls.deafen(TONE_MS + TONE_MARGIN_MS);
-    const lengthMs = await playMidi(plan.notes[targetIndex].targetCents / 100);
-    if (lengthMs !== null) {
-      controls.deafen(lengthMs + TONE_MARGIN_MS);
+    const onEnd = () => controls.setTonePlaying(false);
+    controls.setTonePlaying(true);
+    const midi = plan.notes[targetIndex].targetCents / 100;
+    if ((await playMidi(midi, { onEnd })) === null) {
+      onEnd();
     }
   }
 
@@ -49,6 +49,7 @@ export default function WaitingControls({ session }) {
         label={t('session.hear')}
         onPress={hearTarget}
         {...shared}
+        disabled={shared.disabled || isTonePlaying}
       />
       <Button
         icon="play-skip-forward"

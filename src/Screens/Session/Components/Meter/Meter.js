@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Icon from '../../../../Components/Icon';
+import Label from '../../../../Components/Label';
+import Needle from '../../../../Components/Needle';
+import PausedNotice from '../PausedNotice';
+
+const ICONS = {
+  opening: 'mic-outline',
+  tone: 'volume-high',
+  byEar: 'ear-outline',
+};
+
+const styles = StyleSheet.create({
+  notice: {
+    alignItems: 'center',
+    flex: 1,
+    gap: 4,
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+  },
+});
+
+function whyNoNeedle({ plan, phase, isTonePlaying }) {
+  if (isTonePlaying) {
+    return 'tone';
+  }
+  if (plan.exercise.params.byEar) {
+    return 'byEar';
+  }
+  return phase === 'ready' || phase === 'starting' ? 'opening' : null;
+}
+
+/** The needle, or the reason why there is none. */
+export default function Meter({ session }) {
+  const { t } = useTranslation();
+  const { phase, meter, toleranceCents } = session;
+  const reason = whyNoNeedle(session);
+
+  if (phase === 'paused') {
+    return <PausedNotice session={session} />;
+  }
+  if (!reason) {
+    return <Needle meter={meter} toleranceCents={toleranceCents} />;
+  }
+  return (
+    <View accessible style={styles.notice}>
+      <Icon name={ICONS[reason]} color="muted" size={36} />
+      <Label centered maxFontSizeMultiplier={1.3}>
+        {t(`session.noNeedle.${reason}`)}
+      </Label>
+    </View>
+  );
+}

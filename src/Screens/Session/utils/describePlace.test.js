@@ -1,0 +1,17 @@
+import i18next from '../../../Translations';
+import { describePlace } from './describePlace';
+
+test.each([
+  ['violin', 62, 1, 0, 1, 'Open D string'],
+  ['violin', 63, 1, 1, 1, 'D string, low 1'],
+  ['violin', 64, 1, 1, 1, 'D string, finger 1'],
+  ['violin', 65, 1, 2, 1, 'D string, low 2'],
+  ['violin', 66, 1, 2, 1, 'D string, high 2'],
+  ['viola', 54, 0, 3, 1, 'C string, high 3'],
+  ['violin', 81, 3, 1, 3, 'E string, finger 1'],
+  ['cello', 53, 2, 2, 1, 'D string, finger 2'],
+  ['guitar', 43, 0, 3, 1, 'Low E string, fret 3'],
+])('%s %d', (instrument, midi, string, finger, position, words) => {
+  const note = { midi, string, finger, position };
+  expect(describePlace(instrument, note, i18next.t, 'en')).toBe(words);
+});
