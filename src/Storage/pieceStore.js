@@ -88,12 +88,12 @@ export function pieceStore(database) {
       ]);
     },
 
-    /** Best accuracy in % of the completed runs of a whole part, by piece id. */
+    /** Best accuracy over 0 % of the completed runs of a whole part, by piece id. */
     async bestScores(profileId) {
       const rows = await database.query(
         `SELECT whole_piece_id AS id, MAX(accuracy_pct) AS best FROM session
          WHERE state = 'completed' AND profile_id = ?
-           AND whole_piece_id IS NOT NULL
+           AND whole_piece_id IS NOT NULL AND accuracy_pct > 0
          GROUP BY whole_piece_id`,
         [profileId],
       );

@@ -4,7 +4,9 @@ import { noteName } from '../Model/Music/noteNames';
 import { firstNoteOf } from '../Model/Music/patterns';
 import { spellInKey } from '../Model/Music/scales';
 import { midiOf } from '../Model/Music/spelling';
+import { formatsFor } from './formatsFor';
 import { keyName, positionName } from './musicWords';
+import { partName } from './partName';
 
 function scaleTitle({ key, mode, pattern = 'scale' }, t, language) {
   if (pattern === 'scale') {
@@ -57,13 +59,29 @@ function describeDrill({ notes, focus }, t, language) {
   };
 }
 
-function describePiece({ title, barFrom: from, barTo: to }, t) {
+function describePiece(params, t, language) {
+  const {
+    title,
+    part,
+    shift,
+    barFrom: from,
+    barTo: to,
+    tempoPct = 100,
+  } = params;
   const bars = from === to ? 'music.exercise.bar' : 'music.exercise.bars';
-  return { title, facts: [t(bars, { from, to })] };
+  return {
+    title,
+    facts: [
+      part && partName(part, t),
+      shift && t('pieces.transposed'),
+      t(bars, { from, to }),
+      tempoPct !== 100 && formatsFor(language).percent(tempoPct),
+    ],
+  };
 }
 
-function describeOrchestra(params, t) {
-  const { title, facts } = describePiece(params, t);
+function describeOrchestra(params, t, language) {
+  const { title, facts } = describePiece(params, t, language);
   return { title, facts: [t('music.exercise.orchestra'), ...facts] };
 }
 

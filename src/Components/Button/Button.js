@@ -1,6 +1,7 @@
 import { RADIUS, themedStyles } from '../../Theme';
 import Icon from '../Icon';
 import Label from '../Label';
+import { useCheckFields } from '../Page/fieldChecks';
 import Spinner from '../Spinner';
 import { shieldTaps } from '../TapShield';
 import Touchable from '../Touchable';
@@ -31,6 +32,8 @@ const useStyles = themedStyles((colors) => ({
  * @param {boolean} [props.iconOnly] Keeps the label for screen readers alone.
  * @param {boolean} [props.busy] Shows a spinner and ignores taps.
  * @param {boolean} [props.repeats] Counts quick taps, as a stepper must.
+ * @param {boolean} [props.submits] Holds back once for a field on its page that
+ *   refused what was typed.
  */
 export default function Button({
   label,
@@ -41,16 +44,20 @@ export default function Button({
   busy,
   disabled,
   repeats,
+  submits,
   style,
   onPress,
   ...rest
 }) {
   const styles = useStyles();
+  const checkFields = useCheckFields();
   const color = kind === 'destructive' ? 'off' : 'accent';
 
   function pressOnce(event) {
     shieldTaps();
-    onPress(event);
+    if (!submits || checkFields()) {
+      onPress(event);
+    }
   }
 
   return (

@@ -1,10 +1,11 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, MAX_CONTENT_WIDTH, themedStyles } from '../../Theme';
+import { FieldChecksContext } from './fieldChecks';
 
 const useStyles = themedStyles((colors) => ({
   page: { backgroundColor: colors.background, flex: 1 },
@@ -26,6 +27,7 @@ export default function Page({ children, footer, scrolls = true }) {
   const insets = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const [fieldChecks] = useState(() => new Set());
   const clearance = {
     paddingTop: Math.max(0, insets.top - headerHeight),
     paddingBottom: Math.max(0, insets.bottom - tabBarHeight),
@@ -39,24 +41,26 @@ export default function Page({ children, footer, scrolls = true }) {
       keyboardVerticalOffset={headerHeight}
       style={styles.page}
     >
-      <View style={[styles.fill, clearance]}>
-        {scrolls ? (
-          <ScrollView
-            contentContainerStyle={[styles.column, styles.content]}
-            keyboardDismissMode="interactive"
-            keyboardShouldPersistTaps="handled"
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
-        {footer && (
-          <View style={styles.footerBar}>
-            <View style={[styles.column, styles.footer]}>{footer}</View>
-          </View>
-        )}
-      </View>
+      <FieldChecksContext value={fieldChecks}>
+        <View style={[styles.fill, clearance]}>
+          {scrolls ? (
+            <ScrollView
+              contentContainerStyle={[styles.column, styles.content]}
+              keyboardDismissMode="interactive"
+              keyboardShouldPersistTaps="handled"
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {footer && (
+            <View style={styles.footerBar}>
+              <View style={[styles.column, styles.footer]}>{footer}</View>
+            </View>
+          )}
+        </View>
+      </FieldChecksContext>
     </KeyboardAvoidingView>
   );
 }

@@ -16,6 +16,7 @@ export default function StartButton({ exercise, plan }) {
 
   return (
     <Button
+      submits
       kind="main"
       icon="play"
       label={t('common.start')}

@@ -1,14 +1,20 @@
 // Tuplets don't add up exactly in floating point.
 const ROUNDING = 1e-6;
 
-function fullLength([count, unit]) {
+/** The quarters in a whole bar of a metre. */
+export function fullLength([count, unit]) {
   return (4 * count) / unit;
 }
 
 /** The beat of a metre in quarters: dotted in 6/8, 9/8, 12/8 and the like. */
-function beatLength([count, unit]) {
+export function beatLength([count, unit]) {
   const isCompound = count > 3 && count % 3 === 0;
   return ((isCompound ? 3 : 1) * 4) / unit;
+}
+
+/** A piece's bar may click faster or slower than its metre's beat. */
+function clickOf(bar) {
+  return bar.clickLength ?? beatLength(bar.time);
 }
 
 /**
@@ -23,7 +29,7 @@ function elapsedBefore(bar, previous) {
 
 /** The quarters from the last beat before a score's first bar to that bar. */
 export function offBeatStart(firstBar) {
-  const beat = beatLength(firstBar.time);
+  const beat = clickOf(firstBar);
   const elapsed = elapsedBefore(firstBar);
   const rest = elapsed - beat * Math.floor(elapsed / beat + ROUNDING);
   return rest > ROUNDING ? rest : 0;
@@ -42,7 +48,7 @@ export function beatsOf(bars, msAt) {
   bars.forEach((bar, index) => {
     // A bar that ended on its barline leaves nothing for this one to finish.
     elapsed = elapsed > 0 ? 0 : elapsedBefore(bar, bars[index - 1]);
-    const length = beatLength(bar.time);
+    const length = clickOf(bar);
     const beatsInBar = Math.round(fullLength(bar.time) / length);
     const end = elapsed + bar.length - ROUNDING;
     const first = Math.max(0, Math.ceil(elapsed / length - ROUNDING));

@@ -154,6 +154,7 @@ export function createPartReader(partId, name) {
       tie: marks.tie || undefined,
       tieStop: marks.tieStop || undefined,
       slurred: isChordSlurred || undefined,
+      isHarmonic: marks.isHarmonic || undefined,
       tuplet: modification && readTuplet(modification),
     });
   }

@@ -38,7 +38,8 @@ function barNumber(measure, previous) {
  *   clashCount}}, which counts notes that begin with another voice's;
  * - `bars`: [{number, length, time, fifths}];
  * - `notes`, in the file's order: [{bar (index), at, duration (0 for a grace
- *   note), midi, fifths, staff, voice, tie, tieStop, slurred, tuplet}];
+ *   note), midi, fifths, staff, voice, tie, tieStop, slurred, isHarmonic,
+ *   tuplet}];
  * - `tempos`: [{bar, at, bpm, isMark}].
  * Times are quarter notes from the start of the bar. Pitches and keys are as
  * they sound.

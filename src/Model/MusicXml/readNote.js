@@ -51,13 +51,24 @@ export function readTuplet(modification) {
   return isRatio && actual % normal !== 0 ? { actual, normal } : undefined;
 }
 
-/** The tie and slur marks of a <note>; slurs are listed by their number. */
+/**
+ * The marks of a <note>. Slurs are listed by their number. `isHarmonic` is for
+ * one written at its touching pitch or as its string, and not as it sounds.
+ */
 export function readMarks(note) {
   const marks = { tie: false, tieStop: false, slurStarts: [], slurStops: [] };
+  let isAsSounding = false;
 
   function read(element) {
-    if (element.notations) {
-      element.notations.forEach(read);
+    const inner = element.notations ?? element.technical ?? element.harmonic;
+    if (inner) {
+      inner.forEach(read);
+    } else if (element['sounding-pitch']) {
+      isAsSounding = true;
+    } else if (element['touching-pitch'] || element['base-pitch']) {
+      marks.isHarmonic = true;
+    } else if (element.notehead) {
+      marks.isHarmonic ||= textOf(element) === 'diamond';
     } else if (element.tie || element.tied) {
       const type = attributeOf(element, 'type');
       marks.tie ||= type === 'start' || type === 'continue';
@@ -74,5 +85,6 @@ export function readMarks(note) {
   }
 
   childrenOf(note).forEach(read);
+  marks.isHarmonic &&= !isAsSounding;
   return marks;
 }

@@ -11,7 +11,8 @@ const NAMES = {
     direction direction-type metronome beat-unit beat-unit-dot beat-unit-tied
     per-minute backup forward
     note grace cue chord pitch step alter octave duration voice staff
-    time-modification actual-notes normal-notes notations`,
+    time-modification actual-notes normal-notes notehead
+    notations technical harmonic base-pitch touching-pitch sounding-pitch`,
 };
 
 /**

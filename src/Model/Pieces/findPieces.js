@@ -22,16 +22,23 @@ function easiestFirst(a, b) {
 
 /**
  * The library's entries that match, in the groups that have any.
- * @param {string} filter.search Each word must be in the title, composer or
- *   opus, whatever its case and accents.
+ * @param {string} filter.search Each word must be in the title, composer,
+ *   opus or group, whatever its case and accents.
+ * @param {(group: string) => string} [filter.groupName] Its heading on screen.
  * @param {?string} filter.instrument Null for all.
  * @returns {{group: string, pieces: object[]}[]}
  */
-export function findPieces(entries, { search, instrument, ensembleOnly }) {
+export function findPieces(
+  entries,
+  { search, instrument, ensembleOnly, groupName = () => '' },
+) {
   const words = searchable(search).split(/\s+/);
   const found = entries.filter((piece) => {
+    const group = groupOf(piece);
     const text = searchable(
-      [piece.title, piece.composer, piece.opus].join(' '),
+      [piece.title, piece.composer, piece.opus, group, groupName(group)].join(
+        ' ',
+      ),
     );
     return (
       (!instrument || piece.instrumentKinds.includes(instrument)) &&

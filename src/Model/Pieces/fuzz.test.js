@@ -14,7 +14,8 @@ import {
 } from '../MusicXml/testing/writeMusicXml.js';
 import { importedEntry } from './importedEntry.js';
 import { linesFor } from './lines.js';
-import { pieceExercise, planPiece } from './planPiece.js';
+import { pieceExercise } from './pieceExercise.js';
+import { planPiece } from './planPiece.js';
 import { faultsOf } from './testing/faultsOf.js';
 
 const RUNS = Number(process.env.FUZZ_RUNS ?? 1000);

@@ -1,11 +1,13 @@
 import { simplestFifths, spellAt } from '../MusicXml/lineOfFifths.js';
-import { LIMITS } from '../Settings/limits.js';
 import { barEvents } from './barEvents.js';
 import { isInLine } from './lines.js';
 import { linkTies } from './soundingNotes.js';
 import { barStarts, MODERATE_BPM, tempoChanges } from './timeline.js';
 
 const MOST_ACCIDENTALS = 7;
+
+// In quarters a minute. A written tempo beyond these is a slip of the keyboard.
+const WRITTEN_BPM = { min: 10, max: 600 };
 
 /** How far along the line of fifths a key moves with `shift` semitones. */
 function keyChange(fifths, shift) {
@@ -32,7 +34,7 @@ function isTiedTo(event, next, links) {
 }
 
 /**
- * The tempos of a range of bars, scaled, then kept within the app's limits.
+ * The tempos of a range of bars, scaled, in quarters a minute.
  * @param {object} range From `barRange`.
  * @returns {{at: number, bpm: number}[]} The first is at 0.
  */
@@ -49,10 +51,10 @@ export function scaledTempos(piece, { first, bars }, tempoPct) {
         index < 0 ? 0 : starts[index] + Math.min(at, bars[index].length);
       tempos.set(start, bpm);
     });
-  const { min, max } = LIMITS.bpm;
+  const { min, max } = WRITTEN_BPM;
   return [...tempos].map(([at, bpm]) => ({
     at,
-    bpm: Math.min(max, Math.max(min, (bpm * tempoPct) / 100)),
+    bpm: (Math.min(max, Math.max(min, bpm)) * tempoPct) / 100,
   }));
 }
 
@@ -89,6 +91,7 @@ export function writtenBars(piece, line, range) {
         ...(isTiedTo(event, next, links) && { tie: true }),
         ...(event.duration === 0 && { grace: true }),
         ...(event.notes[0]?.slurred && { slurred: true }),
+        ...(event.notes[0]?.isHarmonic && { isHarmonic: true }),
         ...(event.tuplet && { tuplet: event.tuplet }),
       };
     });

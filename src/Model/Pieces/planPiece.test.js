@@ -12,7 +12,8 @@ import {
 } from '../MusicXml/testing/writeMusicXml.js';
 import { instrumentsFor, linesFor } from './lines.js';
 import { packPiece, unpackPiece } from './packPiece.js';
-import { pieceExercise, pieceMinutes, planPiece } from './planPiece.js';
+import { pieceExercise } from './pieceExercise.js';
+import { pieceMinutes, planPiece } from './planPiece.js';
 
 const BAR = quarters('G4 A4 B4 C5');
 const VOICE_2 = '<voice>2</voice>';
@@ -94,13 +95,54 @@ test('a range of bars takes the key, metre and tempo that hold there', async () 
 });
 
 test.each([
-  [40, 50, 30],
-  [220, 120, 240],
-  [300, 50, 150],
-])('%i BPM at %i per cent is %i', async (tempo, tempoPct, bpm) => {
-  const bars = [`<sound tempo="${tempo}"/>${BAR}`];
-  const plan = await planOf({ Violin: bars }, { tempoPct });
-  expect([plan.bpm, plan.exercise.params.bpm]).toEqual([bpm, bpm]);
+  // Metre, written quarters a minute, per cent; clicks a minute and in a bar.
+  [[4, 4], 96, 72, 69, 4],
+  [[6, 8], 96, 100, 64, 2],
+  [[6, 8], 96, 50, 96, 6],
+  [[2, 2], 72, 100, 72, 4],
+  [[2, 2], 72, 50, 72, 8],
+  [[4, 4], 30, 85, 51, 8],
+  [[4, 4], 220, 120, 132, 2],
+  [[3, 8], 150, 100, 100, 1],
+])(
+  '%j at %i and %i per cent clicks at %i',
+  async (metre, tempo, tempoPct, bpm, beatsInBar) => {
+    const whole = note('A4', (48 * metre[0]) / metre[1]);
+    const start = `${attributes(time(...metre))}<sound tempo="${tempo}"/>`;
+    const plan = await planOf({ Violin: [start + whole, whole] }, { tempoPct });
+    const [first] = plan.beats;
+    expect(plan.bpm).toBeCloseTo((tempo * tempoPct) / 100);
+    expect(plan.exercise.params.bpm).toBe(bpm);
+    expect(Math.round(60000 / first.durationMs)).toBe(bpm);
+    expect(first.beatsInBar).toBe(beatsInBar);
+    expect(plan.beats).toHaveLength(2 * beatsInBar);
+  },
+);
+
+test.each([
+  [100, true],
+  [120, false],
+])(
+  'at %i per cent, sixteenths at 110 can set a best score: %s',
+  async (tempoPct, isWhole) => {
+    const bar = `<sound tempo="110"/>${note('A4', 3) + note('B4', 3) + note('C5', 6) + note('D5', 36)}`;
+    const piece = await read(score({ Violin: [bar] }));
+    const slow = pieceExercise(piece, 'piece', 'violin', { tempoPct: 50 });
+    const faster = { ...slow, params: { ...slow.params, tempoPct } };
+    const plan = planPiece(piece, faster, 'beginner');
+    expect(plan.unscored).toHaveLength(isWhole ? 0 : 2);
+    expect(plan.exercise.params.isWhole).toBe(isWhole);
+  },
+);
+
+test('choices that the piece cannot meet are ignored', async () => {
+  const choices = { partId: 'P9', barFrom: 7, barTo: 0, tempoPct: 400 };
+  const { exercise } = await planOf({ Violin: [BAR, BAR] }, choices);
+  expect(exercise.params).toMatchObject({
+    barFrom: 1,
+    barTo: 2,
+    tempoPct: 100,
+  });
 });
 
 test("another part's whole rest doesn't stretch a pickup", async () => {

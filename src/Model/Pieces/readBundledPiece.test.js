@@ -4,7 +4,8 @@ import { INSTRUMENTS } from '../Instruments/instruments.js';
 import { BUNDLED_PIECES } from './catalogue.generated.js';
 import { findPieces } from './findPieces.js';
 import { linesFor } from './lines.js';
-import { pieceExercise, planPiece } from './planPiece.js';
+import { pieceExercise } from './pieceExercise.js';
+import { planPiece } from './planPiece.js';
 import { readBundledPiece } from './readBundledPiece.js';
 import { faultsOf } from './testing/faultsOf.js';
 

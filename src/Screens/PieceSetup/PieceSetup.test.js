@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { enter, pick, renderScreen, tap } from '../../../jest/render';
 import {
@@ -9,6 +9,8 @@ import {
   score,
 } from '../../Model/MusicXml/testing/writeMusicXml';
 import { storeImport } from '../../State/Pieces/testing/storeImport';
+import i18next from '../../Translations';
+import { describeExercise } from '../../Translations/describeExercise';
 import PieceSetup from './PieceSetup';
 
 function open(params, player = { isPro: true }) {
@@ -31,6 +33,62 @@ test('starts the part, bars and tempo that were chosen', async () => {
     type: 'orchestra',
     params: { partId: 'P2', barFrom: 9, barTo: 12, tempoPct: 75, bpm: 75 },
   });
+});
+
+test('remembers part, bars and any whole percentage', async () => {
+  const params = { pieceId: 'ensemble-ode-to-joy' };
+  const { repository } = await open(params);
+  await pick('Your part', 'Violin II');
+  await enter('To bar', '6');
+  await enter('From bar', '13');
+  await enter('From bar', '3');
+  await enter('Tempo', '72');
+  const { choices } = await repository.loadSettings();
+  screen.unmount();
+
+  const { route } = await open(params, { settings: { choices } });
+  await tap('Start');
+  expect(
+    describeExercise(route().params.exercise, i18next.t, 'en').detail,
+  ).toBe('Violin II · bars 3–6 · 72% · 72\u00a0BPM');
+});
+
+test.each([
+  ['300', false],
+  ['7', false],
+  ['300', true],
+])(
+  'Start holds back once for a tempo of %s (field left: %s)',
+  async (text, isLeft) => {
+    const { route } = await open({ pieceId: 'solo-twinkle' });
+    fireEvent.changeText(screen.getByLabelText('Tempo'), text);
+    if (isLeft) {
+      fireEvent(screen.getByLabelText('Tempo'), 'blur');
+    }
+    await tap('Start');
+    expect(route().name).toBe('Subject');
+    expect(
+      screen.getByText(/^Tempo is still 100. .* from 50 to 120/),
+    ).toBeOnTheScreen();
+    await tap('Start');
+    expect(route().params.exercise.params.tempoPct).toBe(100);
+  },
+);
+
+test('says that a part is transposed', async () => {
+  const { route } = await open(
+    { pieceId: 'solo-twinkle' },
+    { settings: { instrument: 'cello', tuning: 'just' } },
+  );
+  expect(
+    screen.getByText(/Transposed .* \d+ semitones lower/),
+  ).toBeOnTheScreen();
+  await tap('Start');
+  const { exercise } = route().params;
+  expect(describeExercise(exercise, i18next.t, 'en').detail).toMatch(
+    /^transposed/,
+  );
+  expect(exercise.params.tuning).toBe('pythagorean');
 });
 
 test('says how many notes are not scored', async () => {

@@ -70,9 +70,14 @@ function Library({ navigation, route, ownInstrument }) {
   const items = useMemo(
     () =>
       itemsOf(
-        findPieces(library.data ?? [], { search, instrument, ensembleOnly }),
+        findPieces(library.data ?? [], {
+          search,
+          instrument,
+          ensembleOnly,
+          groupName: (group) => t(`pieces.groups.${group}`),
+        }),
       ),
-    [ensembleOnly, instrument, library.data, search],
+    [ensembleOnly, instrument, library.data, search, t],
   );
 
   const open = useCallback(

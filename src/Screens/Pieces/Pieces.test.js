@@ -50,6 +50,16 @@ test('searches the pieces of the instrument, or of all', async () => {
   expect(route().params.pieceId).toBe('solo-spanish-romance');
 });
 
+test.each([
+  ['en', 'etude'],
+  ['it', 'studi'],
+])('in %s, a search for “%s” finds the etudes', async (language, word) => {
+  await open({ settings: { language } });
+  await enter(i18next.t('pieces.search'), word);
+  expect(screen.getByText(/Kreutzer/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Twinkle/)).toBeNull();
+});
+
 test('Orchestra mode lists only ensembles', async () => {
   const { route } = await open({ params: { ensemble: true } });
   expect(screen.queryByText('Solo pieces')).toBeNull();
@@ -126,6 +136,25 @@ test('a cancelled download does not hold up the next import', async () => {
     await screen.findByRole('button', { name: DUO_ROW }),
   ).toBeOnTheScreen();
 });
+
+test.each([
+  [DUO, /is now in your pieces/, 1],
+  [DUO.slice(0, 500), /could not be read. The file ends early/, 0],
+])(
+  'import %# goes on after Back, and tells how it ended',
+  async (content, words, count) => {
+    const { navigation, repository } = await open({ isPro: true });
+    let download;
+    const bytes = new Promise((resolve) => (download = resolve));
+    fakeFiles.choice = { name: 'cloud.xml', bytes };
+    await tap(IMPORT);
+    act(() => navigation.reset({ routes: [{ name: 'Paywall' }] }));
+    await settle();
+    download(bytesOf(content));
+    expect(await screen.findByText(words)).toBeOnTheScreen();
+    expect(await repository.listPieces()).toHaveLength(count);
+  },
+);
 
 test('a long press renames or deletes an import', async () => {
   const { repository } = await open({ isPro: true });

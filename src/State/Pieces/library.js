@@ -1,7 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { BUNDLED_PIECES } from '../../Model/Pieces/catalogue.generated';
-import { HISTORY } from '../History/refreshHistory';
+import { isBundled } from '../../Model/Pieces/readBundledPiece';
+import { HISTORY, refreshHistory } from '../History/refreshHistory';
 import { useRepository } from '../repository';
 import { useSetting } from '../settings';
 import { removePiece } from './importPiece';
@@ -9,8 +10,9 @@ import { loadPiece } from './loadPiece';
 
 const PIECES = 'pieces';
 
-/** Has the library, and any open piece, read again after a change. */
+/** Has the library, any open piece and the history's titles read again. */
 export function refreshPieces(queryClient) {
+  refreshHistory(queryClient);
   return queryClient.invalidateQueries({ queryKey: [PIECES] });
 }
 
@@ -47,6 +49,18 @@ export function usePiece(id) {
     structuralSharing: false,
     gcTime: 0,
   });
+}
+
+/** Whether an exercise is on an import that has been deleted since. */
+export function useIsPieceDeleted(exercise) {
+  const pieceId = exercise?.params.pieceId;
+  const repository = useRepository();
+  const { data } = useQuery({
+    queryKey: [PIECES, 'entry', pieceId],
+    queryFn: () => repository.getPiece(pieceId),
+    enabled: Boolean(pieceId) && !isBundled(pieceId),
+  });
+  return data === null;
 }
 
 function useLibraryChange(mutationFn) {

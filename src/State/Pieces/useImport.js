@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useRef } from 'react';
+import { atom, useRecoilState } from 'recoil';
 
 import { pickFile } from '../../Device/files';
 import { useRepository } from '../repository';
@@ -10,72 +11,76 @@ import { refreshPieces } from './library';
 // Each step of the progress shown costs a render.
 const PERCENT_STEP = 5;
 
+/** `{percent, cancel}` while a file is being read, else null. */
+const readingState = atom({ key: 'importReading', default: null });
+
 function causeOf(error) {
   return error.refusal ?? (error.isNotSaved ? 'notSaved' : 'unavailable');
 }
 
 /**
- * Imports one file at a time, and gives up when the screen closes.
- * @returns {object} `start()` shows the picker, and resolves to the new entry
- *   or to null. `percent` is null unless a file is being read. `failure` is
- *   null or a cause: a refusal, 'notSaved' or 'unavailable'. `dismiss()`
- *   cancels the import or clears the failure.
+ * Imports one file at a time. An import goes on when its screen is closed.
+ * @returns {object} `start()` shows the picker, and resolves to `{entry}`,
+ *   `{failure}`, or `{}` if cancelled. `percent` is null unless a file is being
+ *   read. A failure is a cause: a refusal, 'notSaved' or 'unavailable'.
+ *   `cancel()` stops the import.
  */
 export function useImport() {
   const repository = useRepository();
   const queryClient = useQueryClient();
   const instrument = useSetting('instrument');
-  const running = useRef(null);
-  const [percent, setPercent] = useState(null);
-  const [failure, setFailure] = useState(null);
+  const [reading, setReading] = useRecoilState(readingState);
+  const isPicking = useRef(false);
 
-  useEffect(function cancelOnClosing() {
-    return () => running.current?.abort();
-  }, []);
+  async function pick() {
+    isPicking.current = true;
+    try {
+      return await pickFile();
+    } finally {
+      isPicking.current = false;
+    }
+  }
 
   async function start() {
-    // A cancelled import may still be waiting for a download.
-    if (running.current?.signal.aborted === false) {
-      return null;
+    if (reading || isPicking.current) {
+      return {};
     }
-    running.current = new AbortController();
-    const { signal } = running.current;
+    const controller = new AbortController();
+    const { signal } = controller;
+    let shown = null;
+
+    function cancel() {
+      controller.abort();
+      setReading(null);
+    }
 
     function onProgress(share) {
-      if (!signal.aborted) {
-        setPercent(PERCENT_STEP * Math.floor((100 * share) / PERCENT_STEP));
+      const percent = PERCENT_STEP * Math.floor((100 * share) / PERCENT_STEP);
+      if (!signal.aborted && percent !== shown) {
+        shown = percent;
+        setReading({ percent, cancel });
       }
     }
 
     try {
-      const picked = await pickFile();
+      const picked = await pick();
       if (!picked) {
-        return null;
+        return {};
       }
-      setFailure(null);
       onProgress(0);
       const options = { instrument, signal, onProgress };
       const entry = await importPiece(repository, picked, options);
       await refreshPieces(queryClient);
-      return entry;
+      return { entry };
     } catch (error) {
-      if (!signal.aborted) {
-        setFailure(causeOf(error));
-      }
-      return null;
+      return signal.aborted ? {} : { failure: causeOf(error) };
     } finally {
-      if (running.current?.signal === signal) {
-        running.current = null;
-        setPercent(null);
+      // A cancelled import may end late, after the next one has begun.
+      if (!signal.aborted) {
+        setReading(null);
       }
     }
   }
 
-  function dismiss() {
-    running.current?.abort();
-    setPercent(null);
-    setFailure(null);
-  }
-
-  return { start, percent, failure, dismiss };
+  return { start, percent: reading?.percent ?? null, cancel: reading?.cancel };
 }

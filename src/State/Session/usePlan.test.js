@@ -3,7 +3,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import { renderScreen, testRepository } from '../../../jest/render';
 import { fakeSpeaker } from '../../Device/testing/fakeDevice';
 import { DUO } from '../../Model/MusicXml/testing/writeMusicXml';
-import { pieceExercise } from '../../Model/Pieces/planPiece';
+import { pieceExercise } from '../../Model/Pieces/pieceExercise';
 import { loadPiece } from '../Pieces/loadPiece';
 import { storeImport } from '../Pieces/testing/storeImport';
 import { takeBacking } from '../Sound/backingCache';

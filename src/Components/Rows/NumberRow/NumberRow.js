@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useToast } from '../../../State/toast';
 import { GUTTER, TYPE } from '../../../Theme';
 import { useFormat } from '../../../Translations/useFormat';
 import Button from '../../Button';
 import Label from '../../Label';
+import { useFieldCheck } from '../../Page/fieldChecks';
 import TextField from '../../TextField';
 import { useNumberDraft } from './useNumberDraft';
 
@@ -24,6 +26,7 @@ const styles = StyleSheet.create({
 /**
  * A number that is typed or stepped. `onChange` only ever gets allowed values.
  * @param {{min, max, step}} props.limit
+ * @param {number} [props.stride] What − and + change it by, if not one step.
  * @param {string} [props.unit]
  * @param {object} [props.action] Props of an icon button that replaces − and +.
  * @param {() => void} [props.onSettle] Follows a change that is final, which one
@@ -35,12 +38,14 @@ export default function NumberRow({
   detail,
   value,
   limit,
+  stride = limit.step,
   action,
   onChange,
   onSettle,
 }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const toast = useToast();
   const { fontScale } = useWindowDimensions();
   const draft = useNumberDraft({ value, limit, onChange, onSettle });
   const { min, max, step } = limit;
@@ -48,6 +53,29 @@ export default function NumberRow({
   const digits = Math.max(MIN_DIGITS, String(max).length);
   const scale = Math.min(fontScale, TYPE.body.maxScale);
   const width = digits * DIGIT_WIDTH * scale + 2 * FIELD_PADDING;
+
+  function describeLimit() {
+    return t(step === 1 ? 'common.allowedWhole' : 'common.allowedSteps', {
+      min: format.exact(min),
+      max: format.exact(max),
+      step: format.exact(step),
+    });
+  }
+
+  // In a toast, since the row may be scrolled out of view.
+  useFieldCheck(function reportRefusal() {
+    if (draft.isUnmet) {
+      draft.discard();
+      toast(
+        t('common.refusedField', {
+          label,
+          value: format.exact(value),
+          allowed: describeLimit(),
+        }),
+      );
+    }
+    return !draft.isUnmet;
+  });
 
   function iconButton({ onPress, ...props }) {
     function press() {
@@ -84,7 +112,7 @@ export default function NumberRow({
               icon: 'remove',
               label: t('common.decrease', { label }),
               disabled: value <= min,
-              onPress: () => onChange(Math.max(min, value - step)),
+              onPress: () => onChange(Math.max(min, value - stride)),
             })}
           <TextField
             selectTextOnFocus
@@ -103,18 +131,14 @@ export default function NumberRow({
               icon: 'add',
               label: t('common.increase', { label }),
               disabled: value >= max,
-              onPress: () => onChange(Math.min(max, value + step)),
+              onPress: () => onChange(Math.min(max, value + stride)),
             },
           )}
         </View>
       </View>
       {draft.isRefused && (
         <Label role="alert" variant="caption" color="off">
-          {t(isWhole ? 'common.allowedWhole' : 'common.allowedSteps', {
-            min: format.exact(min),
-            max: format.exact(max),
-            step: format.exact(step),
-          })}
+          {describeLimit()}
         </Label>
       )}
       {Boolean(detail) && (

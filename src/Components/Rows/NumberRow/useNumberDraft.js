@@ -44,5 +44,10 @@ export function useNumberDraft({ value, limit, onChange, onSettle }) {
     }
   }
 
-  return { ...draft, type, finish, discard: () => setDraft(IDLE) };
+  // Also true of unfinished text, which shows no error yet.
+  const isUnmet =
+    draft.isRefused ||
+    (draft.text !== null && !isAllowed(parseNumber(draft.text), limit));
+
+  return { ...draft, isUnmet, type, finish, discard: () => setDraft(IDLE) };
 }

@@ -1,26 +1,26 @@
 import { findLine } from '../../../Model/Pieces/lines';
-import { TEMPO_PCT } from '../../../Model/Pieces/planPiece';
-import { lineLabel } from './lineLabel';
+import { partOfLine } from '../../../Model/Pieces/partOfLine';
+import { TEMPO_PCT } from '../../../Model/Pieces/pieceExercise';
+import { partName } from '../../../Translations/partName';
+
+const TEMPO_PCT_PER_TAP = 5;
 
 function partRow({ piece, lines, params, choose, t }) {
   const label = t('pieces.part');
-  const options = lines.map((line, value) => ({
-    value,
-    label: lineLabel(piece, line, lines, t),
-  }));
   if (lines.length === 1) {
-    const isOneOfSeveral = piece.parts.length > 1;
-    return isOneOfSeveral && { kind: 'text', label, value: options[0].label };
+    return (
+      params.part && { kind: 'text', label, value: partName(params.part, t) }
+    );
   }
   return {
     kind: 'picker',
     label,
-    options,
+    options: lines.map((line, value) => ({
+      value,
+      label: partName(partOfLine(piece, line, lines), t),
+    })),
     value: lines.indexOf(findLine(lines, params)),
-    onChange: (index) => {
-      const { partId, staff, voice } = lines[index];
-      choose({ partId, staff, voice });
-    },
+    onChange: (line) => choose({ line }),
   };
 }
 
@@ -32,29 +32,31 @@ function barRows({ bars, params: { barFrom, barTo }, choose, t }) {
       label: t('pieces.barFrom'),
       limit: { min: bars[0].number, max, step: 1 },
       value: barFrom,
-      onChange: (from) =>
-        choose({ barFrom: from, barTo: Math.max(from, barTo) }),
+      onChange: (from) => choose({ barFrom: from }),
     },
     {
       kind: 'number',
       label: t('pieces.barTo'),
       limit: { min: barFrom, max, step: 1 },
       value: barTo,
-      onChange: (to) => choose({ barFrom, barTo: to }),
+      onChange: (to) => choose({ barTo: to }),
     },
   ];
 }
 
 /** The rows of the form, from the `params` of the exercise as it stands. */
 export function pieceRows(form) {
-  const { params, choose, t } = form;
+  const { params, plan, choose, t } = form;
   return [
     partRow(form),
     {
       kind: 'number',
       label: t('common.tempo'),
       unit: t('pieces.tempoUnit', { bpm: params.bpm }),
+      detail:
+        plan && t('pieces.clicksInBar', { clicks: plan.beats[0]?.beatsInBar }),
       limit: TEMPO_PCT,
+      stride: TEMPO_PCT_PER_TAP,
       value: params.tempoPct,
       onChange: (tempoPct) => choose({ tempoPct }),
     },

@@ -1,5 +1,6 @@
 import { defaultExercise } from '../../../Model/Exercises/defaultExercise';
-import { pieceExercise, planPiece } from '../../../Model/Pieces/planPiece';
+import { pieceExercise } from '../../../Model/Pieces/pieceExercise';
+import { planPiece } from '../../../Model/Pieces/planPiece';
 import { readBundledPiece } from '../../../Model/Pieces/readBundledPiece';
 import { playNotes } from '../../../Model/Pitch/testing/player';
 import { firstSettings } from '../../../Model/Settings/settings';

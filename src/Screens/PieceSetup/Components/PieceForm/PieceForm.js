@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,13 +11,12 @@ import TextRow from '../../../../Components/Rows/TextRow';
 import { Staff } from '../../../../Components/Staff';
 import StartButton from '../../../../Components/StartButton';
 import { linesFor } from '../../../../Model/Pieces/lines';
-import {
-  pieceExercise,
-  pieceMinutes,
-} from '../../../../Model/Pieces/planPiece';
+import { pieceExercise } from '../../../../Model/Pieces/pieceExercise';
+import { pieceMinutes } from '../../../../Model/Pieces/planPiece';
 import { sharedBars } from '../../../../Model/Pieces/timeline';
 import { usePlan } from '../../../../State/Session/usePlan';
 import { useSetting } from '../../../../State/settings';
+import { useChoices } from '../../../../State/Setup/useChoices';
 import { GUTTER } from '../../../../Theme';
 import { pieceRows } from '../../utils/pieceRows';
 
@@ -32,12 +31,18 @@ const styles = StyleSheet.create({
 export default function PieceForm({ piece, type }) {
   const { t } = useTranslation();
   const instrument = useSetting('instrument');
-  const [choices, setChoices] = useState({});
+  const tuning = useSetting('tuning');
+  const [choices, choose] = useChoices(`${type}.${instrument}.${piece.id}`);
   const lines = useMemo(() => linesFor(piece, instrument), [piece, instrument]);
   const bars = useMemo(() => sharedBars(piece), [piece]);
   const exercise = useMemo(
-    () => pieceExercise(piece, type, instrument, choices),
-    [piece, type, instrument, choices],
+    () =>
+      pieceExercise(piece, type, instrument, {
+        ...choices,
+        ...lines[choices.line],
+        tuning,
+      }),
+    [piece, type, instrument, choices, lines, tuning],
   );
 
   const isTooLong = pieceMinutes(piece, exercise.params) > MAX_MINUTES;
@@ -46,12 +51,22 @@ export default function PieceForm({ piece, type }) {
   const isPlayable = !isTooLong && !problem;
   const unscored = plan?.unscored.length ?? 0;
   const isOrchestra = type === 'orchestra';
+  const { shift, isWhole } = exercise.params;
+  const notes = [
+    shift !== 0 &&
+      t(`pieces.moved.${shift > 0 ? 'up' : 'down'}`, {
+        semitones: Math.abs(shift),
+      }),
+    unscored > 0 && t('pieces.unscored', { count: unscored }),
+    !isWhole && t('pieces.noBest'),
+  ];
   const rows = pieceRows({
     piece,
     lines,
     bars,
     params: exercise.params,
-    choose: (change) => setChoices({ ...choices, ...change }),
+    plan,
+    choose,
     t,
   });
 
@@ -95,10 +110,7 @@ export default function PieceForm({ piece, type }) {
           plan && <Staff score={plan.score} />
         )}
       </Card>
-      <Rows
-        rows={rows}
-        note={unscored > 0 && t('pieces.unscored', { count: unscored })}
-      />
+      <Rows rows={rows} note={notes.filter(Boolean).join('\n')} />
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -33,17 +33,23 @@ export default function ImportCard({ onImported }) {
   const isRequested = useRoute().params?.startImport;
   const isPro = useIsPro();
   const toast = useToast();
-  const { start, percent, failure, dismiss } = useImport();
+  const { start, percent, cancel } = useImport();
+  const [failure, setFailure] = useState(null);
 
   async function importFile() {
     if (!isPro) {
       navigation.navigate('Paywall');
       return;
     }
-    const entry = await start();
+    setFailure(null);
+    const { entry, failure: cause } = await start();
     if (entry) {
       onImported();
       toast(t('pieces.imported', { title: entry.title }));
+    } else if (cause && navigation.isFocused()) {
+      setFailure(cause);
+    } else if (cause) {
+      toast(`${t('pieces.unreadable')}. ${t(`pieces.causes.${cause}`)}`);
     }
   }
 
@@ -73,7 +79,7 @@ export default function ImportCard({ onImported }) {
         >
           <View style={[styles.done, { width: `${percent}%` }]} />
         </View>
-        <Button kind="plain" label={t('common.cancel')} onPress={dismiss} />
+        <Button kind="plain" label={t('common.cancel')} onPress={cancel} />
       </Card>
     );
   }
@@ -96,7 +102,11 @@ export default function ImportCard({ onImported }) {
             {t('pieces.unreadable')}
           </Label>
           <Label role="alert">{t(`pieces.causes.${failure}`)}</Label>
-          <Button kind="plain" label={t('common.close')} onPress={dismiss} />
+          <Button
+            kind="plain"
+            label={t('common.close')}
+            onPress={() => setFailure(null)}
+          />
         </Card>
       )}
     </>
