@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { statSync } from 'node:fs';
 
 import { launchBundle } from './launchBundle.mjs';
-import { inProject, releaseBundle } from './project.mjs';
+import { inProject, readText, releaseBundle } from './project.mjs';
 
 const HERMESC = {
   linux: 'linux64-bin/hermesc',
@@ -13,6 +13,7 @@ const HERMESC = {
 
 const STAND_IN = 'src/Device/InAppBilling/createStandIn.js';
 const NATIVE_BILLING = 'src/Device/InAppBilling/createNativeBilling.js';
+const PACKAGE_OF_PATH = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
 const NOT_FOR_PHONES =
   /\/src\/.*(\/testing\/|__mocks__|\.(web|node|test)\.js$)/;
 
@@ -51,6 +52,24 @@ function checkBundle(platform) {
   return `${(statSync(bytecode).size / 1e6).toFixed(1)} MB of bytecode`;
 }
 
+function checkLicences() {
+  const { libraries } = JSON.parse(
+    readText('src/Screens/Licences/licences.generated.json'),
+  );
+  const shipped = new Set(
+    ['ios', 'android']
+      .flatMap((platform) => bundleFor(platform).sources)
+      .map((path) => PACKAGE_OF_PATH.exec(path.replaceAll('\\', '/'))?.[1])
+      .filter(Boolean),
+  );
+  const isListed = (name) => libraries.some((each) => each.name === name);
+  assert.deepEqual(
+    [...shipped].filter((name) => !isListed(name)),
+    [],
+  );
+  return `${shipped.size} packages`;
+}
+
 async function checkLaunch() {
   const { atStart, inAll } = await launchBundle(
     bundleFor('android').file,
@@ -70,4 +89,5 @@ export const bundleChecks = {
   'the Android release bundle compiles, with no stand-in': () =>
     checkBundle('android'),
   'the release bundle launches, and leaves other screens unloaded': checkLaunch,
+  'Licences lists every package in the release bundles': checkLicences,
 };

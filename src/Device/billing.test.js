@@ -103,6 +103,38 @@ test('a slow store times out after 15 s, and no sheet follows', async () => {
   expect(StoreBilling.purchase).not.toHaveBeenCalled();
 });
 
+test('restoring gives up after 15 s in all, and a late success still counts', async () => {
+  const { restore, onEntitlementChange } = releaseBilling({
+    getProducts: () => after(13000).then(() => [MONTHLY]),
+    getPurchases: () => after(13000).then(() => [PAID]),
+  });
+  const [onFailure, onChange] = [jest.fn(), jest.fn()];
+  onEntitlementChange(onChange);
+  restore().catch((error) => onFailure(error.code));
+
+  await jest.advanceTimersByTimeAsync(15000);
+  expect(onFailure).toHaveBeenCalledWith('timeout');
+  await jest.advanceTimersByTimeAsync(11000);
+  expect(onChange.mock.calls).toEqual([[{ isPro: true, ...PAID }]]);
+});
+
+test.each([
+  ['fails', () => Promise.reject(nativeError('failed'))],
+  ['never answers', () => new Promise(() => {})],
+])(
+  'a payment gives PRO even if the check after it %s',
+  async (_, getPurchases) => {
+    const { purchase } = releaseBilling({ getPurchases });
+    const bought = purchase('pro_monthly');
+    await jest.advanceTimersByTimeAsync(15000);
+
+    expect(await bought).toMatchObject({
+      isPro: true,
+      productId: 'pro_monthly',
+    });
+  },
+);
+
 test('the player may take any time over the payment sheet', async () => {
   const { purchase } = releaseBilling({ purchase: () => after(600000) }, [
     PAID,

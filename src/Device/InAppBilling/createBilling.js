@@ -35,12 +35,12 @@ function entitlementFrom(purchases) {
  *
  * An entitlement is `{isPro, productId, expiresAt}`, with the time in epoch
  * milliseconds. Calls reject with the code 'timeout', 'cancelled', 'pending'
- * (awaiting approval or payment) or 'failed'. The timeout covers the store's
- * answers, never a sheet that waits for the player.
+ * (awaiting approval or payment) or 'failed'. The payment sheet has no timeout.
  */
 export function createBilling(store) {
   let askedCount = 0;
   let newest = { turn: 0 };
+  const listeners = new Set();
 
   /** @returns {Promise<{productId, title, price, period}[]>} Never empty. */
   async function getProducts() {
@@ -71,36 +71,51 @@ export function createBilling(store) {
     // Finds out that the store is slow before its payment sheet opens.
     await getProducts();
     await store.purchase(productId);
-    const entitlement = await getEntitlement();
+    // The player has paid, so a check that fails is no failure of the purchase.
+    const entitlement = await getEntitlement().catch(() => {
+      newest = { turn: ++askedCount, purchases: [{ productId }] };
+      return entitlementFrom(newest.purchases);
+    });
     if (!entitlement.isPro) {
       throw deviceError('pending');
     }
     return entitlement;
   }
 
+  function announce(entitlement) {
+    listeners.forEach((listener) => listener(entitlement));
+  }
+
   /** Resolves to null when there is nothing to restore. */
   async function restore() {
-    await getProducts();
-    await store.sync();
-    const entitlement = await getEntitlement();
-    return entitlement.isPro ? entitlement : null;
+    const restored = getProducts()
+      .then(() => store.sync())
+      .then(getEntitlement);
+    try {
+      const entitlement = await inTime(restored);
+      return entitlement.isPro ? entitlement : null;
+    } catch (error) {
+      // The player may still be on the store's sign-in sheet.
+      restored.then(announce, () => {});
+      throw error;
+    }
   }
 
   /**
-   * Reports what happens outside a call: an approval, a renewal, a refund.
-   * Returns the way to stop.
+   * Reports what happens outside a call: an approval, a renewal, a refund, or a
+   * restore that ends after its timeout. Returns the way to stop.
    */
   function onEntitlementChange(listener) {
-    let isListening = true;
+    listeners.add(listener);
     const unsubscribe = store.onChange(async function check() {
       // A failed check changes nothing; the next launch checks again.
       const entitlement = await getEntitlement().catch(() => null);
-      if (entitlement && isListening) {
+      if (entitlement && listeners.has(listener)) {
         listener(entitlement);
       }
     });
     return function stopListening() {
-      isListening = false;
+      listeners.delete(listener);
       unsubscribe();
     };
   }

@@ -1,6 +1,9 @@
 /** How long PRO outlasts its expiry while the store can't be asked. */
 const GRACE_MS = 7 * 24 * 60 * 60 * 1000;
 
+// Google Play tells no expiry date, so only asking again reveals the end.
+const RECHECK_MS = 60 * 60 * 1000;
+
 /**
  * What to keep of an answer from the store.
  * @param {?{isPro, productId, expiresAt}} answer Null if nothing is owned.
@@ -28,4 +31,14 @@ export function proEndsAt(entitlement) {
   return expiresAt === null
     ? Infinity
     : Math.max(expiresAt, lastCheckedAt) + GRACE_MS;
+}
+
+/** How long until PRO may have ended, in ms; null if it has already. */
+export function msUntilRecheck(entitlement, now) {
+  const endsAt = proEndsAt(entitlement);
+  if (endsAt <= now) {
+    return null;
+  }
+  const moments = [entitlement.expiresAt, endsAt, now + RECHECK_MS];
+  return Math.min(...moments.filter((moment) => moment > now)) - now;
 }

@@ -1,12 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import Dialog from '../../Components/Dialog';
+import Label from '../../Components/Label';
 import Page from '../../Components/Page';
 import Rows from '../../Components/Rows';
 import Segments from '../../Components/Segments';
 import { PIECE_CREDITS } from '../../Model/Pieces/credits.generated';
 import software from './licences.generated.json';
+
+// Of the screen's height, which leaves the title and Close in view.
+const NOTICE_SHARE = 0.45;
 
 const GROUPS = {
   music: PIECE_CREDITS.map(({ title, composer, source, licence, changes }) => ({
@@ -22,6 +27,7 @@ export default function Licences() {
   const { t } = useTranslation();
   const [group, setGroup] = useState('music');
   const [opened, setOpened] = useState(null);
+  const { height } = useWindowDimensions();
   return (
     <Page>
       <Segments
@@ -45,10 +51,17 @@ export default function Licences() {
       {opened && (
         <Dialog
           title={opened.name}
-          message={opened.notice}
           closeLabel={t('common.close')}
           onClose={() => setOpened(null)}
-        />
+        >
+          <ScrollView
+            nestedScrollEnabled
+            tabIndex={0}
+            style={{ maxHeight: NOTICE_SHARE * height }}
+          >
+            <Label color="secondaryText">{opened.notice}</Label>
+          </ScrollView>
+        </Dialog>
       )}
     </Page>
   );

@@ -135,3 +135,17 @@ test('a store that answers ends an expired PRO at once', async () => {
   const { lastCheckedAt } = await repository.loadEntitlement();
   expect(lastCheckedAt).toBeGreaterThanOrEqual(NOW + 2 * DAY_MS);
 });
+
+test.each([
+  ['at its expiry', false, 0],
+  ['7 days later without the store', true, 7 * DAY_MS],
+])('an app left open ends PRO %s', async (_, isDown, graceMs) => {
+  const expiresAt = NOW + 600000;
+  fakeBilling.set({ isPro: true, expiresAt });
+  await openSettings();
+  fakeBilling.set({ isDown });
+  await comeBackAt(expiresAt + graceMs - 60000);
+  expect(screen.getByText('PRO is active')).toBeOnTheScreen();
+  await pass(61000);
+  expect(screen.getByText('Free')).toBeOnTheScreen();
+});
