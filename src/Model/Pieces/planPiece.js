@@ -58,3 +58,4 @@ export function planPiece(piece, asked, level) {
       : { exercise, ...ALONE, accompaniment: [] },
   );
 }
+export { pieceExercise } from './pieceExercise.js';
