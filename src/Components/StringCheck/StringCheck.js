@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -16,9 +15,6 @@ import PermissionCard from '../PermissionCard';
 import Guidance from './Components/Guidance';
 import OpenStrings from './Components/OpenStrings';
 
-// Time to see the last tick.
-const DONE_AFTER_MS = 1000;
-
 const styles = StyleSheet.create({
   upright: { flexGrow: 1, gap: GUTTER },
   sideways: { flexDirection: 'row', flexGrow: 1, gap: GUTTER },
@@ -30,13 +26,12 @@ const styles = StyleSheet.create({
 
 /**
  * Checks the open strings hands-free: the needle, and a tick for each string
- * that is held in tune. It fills a `Page`.
- * @param {() => void} [props.onDone] Called soon after the last tick.
+ * that is held in tune. It fills a `Page`, and `todaysTuning` has what it heard.
  * @param {boolean} [props.isChromatic] Measures against the nearest note, and
  *   ticks nothing.
  * @param {React.ReactNode} [props.children] Goes under the strings.
  */
-export default function StringCheck({ isChromatic, onDone, children }) {
+export default function StringCheck({ isChromatic, children }) {
   const { t, i18n } = useTranslation();
   const instrument = useSetting('instrument');
   const toleranceCents = useSetting('toleranceCents');
@@ -53,19 +48,7 @@ export default function StringCheck({ isChromatic, onDone, children }) {
   }
 
   const tuner = useTuner({ permission, isChromatic, adviceFor });
-  const { trouble, isDone } = tuner;
-
-  const finish = useEffectEvent(() => onDone?.());
-  useEffect(
-    function reportDone() {
-      if (!isDone) {
-        return undefined;
-      }
-      const timer = setTimeout(() => finish(), DONE_AFTER_MS);
-      return () => clearTimeout(timer);
-    },
-    [isDone],
-  );
+  const { trouble } = tuner;
 
   const meter = trouble ? (
     <Notice

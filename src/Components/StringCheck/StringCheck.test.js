@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderScreen, settle } from '../../../jest/render';
 import { INSTRUMENTS } from '../../Model/Instruments/instruments';
 import { playNotes } from '../../Model/Pitch/testing/player';
+import { todaysTuning } from '../../Model/Tuner/todaysTuning';
 import { hear } from '../../State/Microphone/testing/hear';
 import StringCheck from './StringCheck';
 
@@ -15,22 +16,23 @@ test.each([
   ['doubleBass', {}],
   ['guitar', { decayMs: 700 }],
 ])('is done once every %s string is ticked', async (instrument, sound) => {
-  const onDone = jest.fn();
-  await renderScreen(() => <StringCheck onDone={onDone} />, {
+  const { repository } = await renderScreen(() => <StringCheck />, {
     settings: { instrument },
   });
   await settle();
+  async function ticks() {
+    const today = todaysTuning(await repository.loadSettings(), Date.now());
+    return today.map(({ isTicked }) => isTicked);
+  }
   const [lowest, ...others] = INSTRUMENTS[instrument].strings;
   await play(lowest, { ...sound, cents: -9 });
   for (const midi of others) {
     await play(midi, sound);
   }
   expect(screen.getAllByLabelText(/, in tune$/)).toHaveLength(others.length);
-  expect(onDone).not.toHaveBeenCalled();
+  expect(await ticks()).toEqual([false, ...others.map(() => true)]);
 
   await play(lowest, sound);
   expect(screen.getByText('All strings are in tune')).toBeTruthy();
-  await waitFor(() => expect(onDone).toHaveBeenCalledTimes(1), {
-    timeout: 2000,
-  });
+  expect(await ticks()).not.toContain(false);
 });

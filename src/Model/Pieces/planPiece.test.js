@@ -239,6 +239,27 @@ test('grace notes, chords, slurred repeats and low notes are not scored', async 
   expect(plan.unscored).toHaveLength(5);
 });
 
+const harmonic = (kind) =>
+  `<notations><technical><harmonic><natural/><${kind}-pitch/></harmonic></technical></notations>`;
+const DIAMOND = '<notehead filled="no">diamond</notehead>';
+
+test.each([
+  ['a diamond head', DIAMOND, false],
+  ['a touching pitch', harmonic('touching'), false],
+  ['a harmonic written as its string', harmonic('base'), false],
+  ['a diamond that sounds as written', DIAMOND + harmonic('sounding'), true],
+  ['a cross head', '<notehead>x</notehead>', true],
+])(
+  '%s is only scored, or played along, if it sounds so',
+  async (_, marks, isScored) => {
+    const bars = [note('G4') + note('D5', 12, marks)];
+    const plan = await planOf({ Violin: bars, Flute: bars }, {}, 'orchestra');
+    const expected = isScored ? [67, 74] : [67];
+    expect(plan.notes.map(({ midi }) => midi)).toEqual(expected);
+    expect(plan.accompaniment.map(({ midi }) => midi)).toEqual(expected);
+  },
+);
+
 describe('lines', () => {
   const tab = (staff) =>
     attributes(`<clef number="${staff}"><sign>TAB</sign></clef>`);
