@@ -50,7 +50,7 @@ test('remembers part, bars and any whole percentage', async () => {
   await tap('Start');
   expect(
     describeExercise(route().params.exercise, i18next.t, 'en').detail,
-  ).toBe('Violin II · bars 3–6 · 72% · 72\u00a0BPM');
+  ).toBe('Violin II · Bars 3–6 · 72% · 72\u00a0BPM');
 });
 
 test.each([

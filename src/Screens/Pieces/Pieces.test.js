@@ -56,7 +56,7 @@ test.each([
 ])('in %s, a search for “%s” finds the etudes', async (language, word) => {
   await open({ settings: { language } });
   await enter(i18next.t('pieces.search'), word);
-  expect(screen.getByText(/Kreutzer/)).toBeOnTheScreen();
+  expect(screen.getByText(/Kreutzer Study/)).toBeOnTheScreen();
   expect(screen.queryByText(/Twinkle/)).toBeNull();
 });
 
