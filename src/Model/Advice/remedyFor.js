@@ -2,7 +2,7 @@ import { drillFor } from '../Exercises/drillFor.js';
 import { kindOf } from '../Exercises/kinds.js';
 import { INSTRUMENTS } from '../Instruments/instruments.js';
 import { LEVELS } from '../Instruments/levels.js';
-import { TEMPO_PCT } from '../Pieces/planPiece.js';
+import { TEMPO_PCT } from '../Pieces/pieceExercise.js';
 import { LIMITS } from '../Settings/limits.js';
 import { isPraise } from './adviceFor.js';
 
@@ -34,7 +34,7 @@ export function slowerThan(exercise) {
   // The orchestra keeps its tempo, so the part is practised alone.
   const pct = Math.max(
     TEMPO_PCT.min,
-    TEMPO_PCT.step * Math.round((SLOWER * tempoPct) / TEMPO_PCT.step),
+    TEMPO_PCT.stride * Math.round((SLOWER * tempoPct) / TEMPO_PCT.stride),
   );
   return changed(
     { ...exercise, type: 'piece' },

@@ -9,7 +9,7 @@ import { scaledTempos } from './pieceScore.js';
 import { soundingNotes } from './soundingNotes.js';
 import { barRange, barStarts, sharedBars } from './timeline.js';
 
-export const TEMPO_PCT = { min: 50, max: 120, step: 1 };
+export const TEMPO_PCT = { min: 50, max: 120, step: 1, stride: 5 };
 
 // A whole quartet opens with about one movement chosen.
 const FIRST_BARS_OFFERED = 200;

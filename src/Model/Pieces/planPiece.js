@@ -58,4 +58,3 @@ export function planPiece(piece, asked, level) {
       : { exercise, ...ALONE, accompaniment: [] },
   );
 }
-export { pieceExercise } from './pieceExercise.js';

@@ -44,6 +44,7 @@ export default function Metronome() {
       footer={
         <Button
           kind="main"
+          submits={!isPlaying}
           icon={isPlaying ? 'stop' : 'play'}
           label={t(isPlaying ? 'common.stop' : 'common.start')}
           onPress={isPlaying ? stop : start}

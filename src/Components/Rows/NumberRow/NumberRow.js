@@ -25,8 +25,8 @@ const styles = StyleSheet.create({
 
 /**
  * A number that is typed or stepped. `onChange` only ever gets allowed values.
- * @param {{min, max, step}} props.limit
- * @param {number} [props.stride] What − and + change it by, if not one step.
+ * @param {{min, max, step, stride}} props.limit − and + change it by the
+ *   `stride`, or else by one step.
  * @param {string} [props.unit]
  * @param {object} [props.action] Props of an icon button that replaces − and +.
  * @param {() => void} [props.onSettle] Follows a change that is final, which one
@@ -38,7 +38,6 @@ export default function NumberRow({
   detail,
   value,
   limit,
-  stride = limit.step,
   action,
   onChange,
   onSettle,
@@ -48,7 +47,7 @@ export default function NumberRow({
   const toast = useToast();
   const { fontScale } = useWindowDimensions();
   const draft = useNumberDraft({ value, limit, onChange, onSettle });
-  const { min, max, step } = limit;
+  const { min, max, step, stride = step } = limit;
   const isWhole = Number.isInteger(step);
   const digits = Math.max(MIN_DIGITS, String(max).length);
   const scale = Math.min(fontScale, TYPE.body.maxScale);

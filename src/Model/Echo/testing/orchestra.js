@@ -1,7 +1,8 @@
 import { seededRandom } from '../../Music/random.js';
 import { BUNDLED_PIECES } from '../../Pieces/catalogue.generated.js';
 import { linesFor } from '../../Pieces/lines.js';
-import { pieceExercise, planPiece } from '../../Pieces/planPiece.js';
+import { pieceExercise } from '../../Pieces/pieceExercise.js';
+import { planPiece } from '../../Pieces/planPiece.js';
 import { readBundledPiece } from '../../Pieces/readBundledPiece.js';
 import { mix } from '../../Pitch/testing/player.js';
 import { pitchVerdict } from '../../Scoring/verdict.js';

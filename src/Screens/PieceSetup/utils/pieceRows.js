@@ -3,8 +3,6 @@ import { partOfLine } from '../../../Model/Pieces/partOfLine';
 import { TEMPO_PCT } from '../../../Model/Pieces/pieceExercise';
 import { partName } from '../../../Translations/partName';
 
-const TEMPO_PCT_PER_TAP = 5;
-
 function partRow({ piece, lines, params, choose, t }) {
   const label = t('pieces.part');
   if (lines.length === 1) {
@@ -56,7 +54,6 @@ export function pieceRows(form) {
       detail:
         plan && t('pieces.clicksInBar', { clicks: plan.beats[0]?.beatsInBar }),
       limit: TEMPO_PCT,
-      stride: TEMPO_PCT_PER_TAP,
       value: params.tempoPct,
       onChange: (tempoPct) => choose({ tempoPct }),
     },
