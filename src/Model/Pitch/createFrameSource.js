@@ -2,8 +2,10 @@ import { INSTRUMENTS } from '../Instruments/instruments.js';
 import { midiToHz } from '../Music/frequency.js';
 import { createBand, levelOf } from './createBand.js';
 import { createDetector } from './createDetector.js';
-import { createLevelMeter, isAudible } from './createLevelMeter.js';
+import { createLevelMeter } from './createLevelMeter.js';
 import { WINDOW } from './createPeriodFinder.js';
+import { createRoomWatch } from './createRoomWatch.js';
+import { createSoundFinder } from './createSoundFinder.js';
 
 const HOP_MS = 20;
 // The rate is as high as lets the window hold two periods of the lowest note.
@@ -20,6 +22,8 @@ const BEYOND_RANGE = 4;
 const STANDARD_HZ = 440;
 // Short enough to see into a bow change.
 const DIP_MS = 12;
+// No pitch is looked for below this level, in dBFS.
+const AUDIBLE_DB = -70;
 
 /**
  * @typedef {object} Frame
@@ -30,6 +34,11 @@ const DIP_MS = 12;
  * @property {'silent'|'quiet'|'ok'|'loud'} level
  * @property {number} db The window's level in dBFS, in the instrument's band.
  * @property {number} rms The same as a share of full scale.
+ * @property {number} fullDb A note's level without the band's high-pass.
+ * @property {boolean} isSoft Whether a note is soft enough for an appliance.
+ * @property {number} flatFrames For how many frames the level has not moved.
+ * @property {?object} sound The Sound that the pitch belongs to.
+ * @property {?object} voiceCues What that sound's odds were weighed from.
  * @property {number} dipDb The lowest brief level in this hop.
  * @property {number} muffledDipDb The same, below a click's frequencies.
  */
@@ -37,9 +46,10 @@ const DIP_MS = 12;
 /**
  * Cuts a stream of 16-bit samples into frames, about 20 ms apart.
  *
- * @param {object} options `onFrame` gets one reused Frame.
+ * @param {object} options `onFrame` gets one reused Frame. Before that, `screen`
+ *   may take away a pitch that it knows to be the app's own.
  */
-export function createFrameSource({ sampleRate, instrument, onFrame }) {
+export function createFrameSource({ sampleRate, instrument, screen, onFrame }) {
   const { low, high, fretted } = INSTRUMENTS[instrument];
   const band = createBand({
     ...BANDS[instrument],
@@ -52,9 +62,11 @@ export function createFrameSource({ sampleRate, instrument, onFrame }) {
     highHz: midiToHz(high + BEYOND_RANGE, STANDARD_HZ),
     isPlucked: fretted,
   });
-  const meter = createLevelMeter(BANDS[instrument].highPassHz);
+  const watchRoom = createRoomWatch(band, BANDS[instrument].highPassHz);
+  const findSound = createSoundFinder();
+  const meter = createLevelMeter();
   const windowMs = (1000 * WINDOW) / band.rate;
-  const frame = {};
+  const frame = { sound: null };
   let dipLength = Math.round((DIP_MS * band.rate) / 1000);
 
   function dipOf(energy) {
@@ -71,10 +83,10 @@ export function createFrameSource({ sampleRate, instrument, onFrame }) {
     frame.rms = 10 ** (frame.db / 20);
     frame.hz = null;
     frame.clarity = 0;
-    if (isAudible(frame.db)) {
+    if (frame.db > AUDIBLE_DB) {
       detect(frame);
     }
-    meter(frame, band.clipped);
+    watchRoom(frame, frame.sound);
     if (frame.hz !== null) {
       // Only whole periods of a steady note have a steady level.
       const periods = Math.ceil((DIP_MS * frame.hz) / 1000);
@@ -82,6 +94,9 @@ export function createFrameSource({ sampleRate, instrument, onFrame }) {
     }
     frame.dipDb = dipOf(band.energy);
     frame.muffledDipDb = dipOf(band.muffledEnergy);
+    screen?.(frame);
+    findSound(frame);
+    meter(frame, band.clipped);
     onFrame(frame);
   }
 

@@ -1,10 +1,11 @@
 import { createFrameSource } from './createFrameSource.js';
+import { isPlayed } from './createSoundFinder.js';
 
 /**
  * Follows the pitch of a stream of 16-bit samples, in chunks of any size.
  *
  * @param {object} options `onReading` gets `{atMs, hz, clarity, level}` about
- *   every 20 ms, in one reused object. `hz` is null when there is no pitch;
+ *   every 20 ms, in one reused object. `hz` is null unless a string sounds;
  *   `level` is 'silent', 'quiet', 'ok' or 'loud'.
  * @returns {{push: function(Int16Array)}}
  */
@@ -12,7 +13,10 @@ export function createPitchTracker({ sampleRate, instrument, onReading }) {
   const { push } = createFrameSource({
     sampleRate,
     instrument,
-    onFrame: onReading,
+    onFrame(frame) {
+      frame.hz = isPlayed(frame.sound) ? frame.hz : null;
+      onReading(frame);
+    },
   });
   return { push };
 }

@@ -34,10 +34,10 @@ describe.each(KINDS)('%s', (instrument) => {
         for (let midi = low; midi <= high; midi++) {
           const hz = midiToHz(midi, referenceHz);
           const harmonics = TIMBRES[(midi + a) % TIMBRES.length];
-          const note = { hz, harmonics, onsetMs: 0, durationMs: 200 };
-          const samples = playNotes([note], { sampleRate, lengthMs: 170 });
+          const note = { hz, harmonics, onsetMs: 0, durationMs: 240 };
+          const samples = playNotes([note], { sampleRate, lengthMs: 210 });
           const readings = track(samples, instrument, sampleRate);
-          const error = worstError(between(readings, 90, 170), hz);
+          const error = worstError(between(readings, 130, 210), hz);
           if (!(error <= 2)) {
             faults.push({ referenceHz, midi, harmonics, error });
           }
@@ -135,7 +135,8 @@ test.each([50, 60, 100, 120])('ignores mains hum at %i Hz', (hz) => {
 });
 
 test('keeps reading a soft note that is held for long', () => {
-  const readings = track(playTone(442, 20000, { levelDb: -45 }));
+  const bowed = { hz: 442, onsetMs: 0, durationMs: 20000, swellDb: 1 };
+  const readings = track(playNotes([bowed], { levelDb: -45 }));
   expect(worstError(between(readings, 100, 19900), 442)).toBeLessThan(2);
 });
 

@@ -22,7 +22,7 @@ export function copyPeak(from, to) {
 }
 
 /** How alike the newest `length` (even) samples are to those `lag` before. */
-function likeness({ samples, energy, end }, lag, length) {
+export function likeness({ samples, energy, end }, lag, length) {
   const from = end - length;
   let sum = 0;
   for (let i = from, j = from - lag; i < end; i += 2, j += 2) {

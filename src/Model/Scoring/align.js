@@ -23,6 +23,12 @@ const MAX_TIMING = 1.3;
 const CATCH_UP = 0.3;
 // A doubtful start is more doubtful still on the wrong pitch.
 const WRONG_DOUBT = 0.4;
+// Below these log odds of being the player's, a sound of the right pitch has a
+// cost. A wrong pitch needs this much more, and a wrong octave a share of that.
+const RIGHT_ODDS = 1.5;
+const WRONG_ODDS = 3;
+const OCTAVE_SURPRISE = 0.7;
+const COST_PER_ODDS = 0.7;
 // A sound must lie in the note's window. Only a sure one may just miss it.
 const MIN_OVERLAP_MS = 50;
 const MAX_MISS_MS = 60;
@@ -34,17 +40,38 @@ function wrongness(target, { cents }) {
   return min(1, max(0, (offset - RIGHT_CENTS) / (WRONG_CENTS - RIGHT_CENTS)));
 }
 
+/** For how long a candidate sounds in a window, or minus its distance from it. */
+function overlapOf({ spans, goesOn }, fromMs, toMs) {
+  const [own, ...later] = spans.map(
+    ([startMs, endMs]) => min(endMs, toMs) - max(startMs, fromMs),
+  );
+  return own > 0 && !goesOn
+    ? later.reduce((sum, ms) => sum + max(0, ms), own)
+    : own;
+}
+
+/** The cost of a sound that may be talk, an appliance or a drone. */
+function strangerCost({ targetCents }, { cents, odds }, wrong) {
+  const isOtherOctave = abs(cents - targetCents) > 600;
+  const surprise = max(wrong, isOtherOctave ? OCTAVE_SURPRISE : 0);
+  return COST_PER_ODDS * max(0, RIGHT_ODDS + WRONG_ODDS * surprise - odds);
+}
+
 function gainOf(target, candidate, lagMs) {
   const { onsetMs, durationMs, owed } = target;
   const errorMs = candidate.onsetMs - onsetMs;
   const wrong = wrongness(target, candidate);
-  const overlapMs =
-    min(candidate.endMs, onsetMs + durationMs + max(0, lagMs)) -
-    max(candidate.onsetMs, onsetMs);
-  const isSure = wrong < 1 && candidate.doubt === 0;
+  const overlapMs = overlapOf(
+    candidate,
+    onsetMs,
+    onsetMs + durationMs + max(0, lagMs),
+  );
+  const doubt = doubtAs(target, candidate);
+  const isSure = wrong < 1 && doubt === 0;
   if (
     overlapMs < (isSure ? -MAX_MISS_MS : MIN_OVERLAP_MS) ||
-    errorMs > max(durationMs + max(0, lagMs), MAX_LAG_MS)
+    errorMs > max(durationMs + max(0, lagMs), MAX_LAG_MS) ||
+    (wrong === 1 && errorMs < -max(durationMs, MAX_LAG_MS))
   ) {
     return 0;
   }
@@ -55,7 +82,8 @@ function gainOf(target, candidate, lagMs) {
     COVER_GAIN * min(1, max(0, overlapMs) / durationMs) -
     wrong * (isOwed ? OWED_COST : 1) -
     TIMING_COST * min(MAX_TIMING, outMs / max(durationMs, TIMING_SCALE_MS)) -
-    doubtAs(target, candidate) * (1 + WRONG_DOUBT * wrong)
+    doubt * (1 + WRONG_DOUBT * wrong) -
+    strangerCost(target, candidate, wrong)
   );
 }
 

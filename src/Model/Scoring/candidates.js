@@ -1,6 +1,7 @@
 // Weighs each tone as the start of a note. Doubt is in the units of align.js,
 // where 1 is as bad as a wrong pitch.
 import { foldCents } from '../Music/frequency.js';
+import { soundsOf } from './createToneFinder.js';
 import { slot } from './createTrace.js';
 import { repeatOdds } from './repeats.js';
 
@@ -30,6 +31,8 @@ const FADE_DB = 3;
 const ECHO_DOUBT_PER_DB = 0.3;
 // This far below the note, its reverberation no longer counts as playing.
 const RELEASED_DB = 12;
+// A sound this far below what follows its break did not start that note.
+const FALSE_START_DB = 12;
 
 /** Whether a tone could be the same note as an earlier one, in any octave. */
 export function continues(earlier, tone) {
@@ -57,7 +60,7 @@ function repeatDoubt(trace, tones, i, noteMs) {
 }
 
 /** The doubt that a tone is more than an earlier sound dying away. */
-function echoDoubt(trace, { first, last }) {
+function echoDoubtOf(trace, { first, last }) {
   const early = min(last, first + FADE_FRAMES / 2);
   const late = min(last, first + 2 * FADE_FRAMES);
   const topDb = trace.loudest(first, early);
@@ -68,6 +71,17 @@ function echoDoubt(trace, { first, last }) {
   }
   const dropDb = trace.loudest(first - ECHO_FRAMES, first - 1) - topDb;
   return ECHO_DOUBT_PER_DB * max(0, dropDb - ECHO_DB);
+}
+
+function wasRinging(trace, tones, i) {
+  const { first, last, cents } = tones[i];
+  return tones.some(
+    (tone, k) =>
+      k < i &&
+      first - tone.last < ECHO_FRAMES &&
+      abs(foldCents(tone.cents - cents)) < SAME_PITCH_CENTS &&
+      trace.loudest(tone.first, tone.last) > trace.loudest(first, last),
+  );
 }
 
 function releaseOf(trace, { first, last }) {
@@ -85,15 +99,47 @@ function isStable(trace, { onsetMs, count }, endMs) {
   return min(endMs - onsetMs, readMs) >= STABLE_MS;
 }
 
+/** What the sounds in a stretch say of who made it. */
+function sourceOf(trace, stretch) {
+  const sounds = soundsOf(trace, stretch);
+  const strings = sounds.filter(
+    ({ mayBeMachine, isDrone }) => !mayBeMachine && !isDrone,
+  );
+  return max(...strings.map(({ odds }) => odds));
+}
+
+/** The later candidate that takes a tone's pitch up again after a break. */
+function resumptionOf(trace, tone, later) {
+  const next = later.find((candidate) => continues(tone, candidate));
+  const isFaint =
+    next &&
+    trace.loudest(tone.first, tone.last) <
+      trace.loudest(next.first, next.last) - FALSE_START_DB;
+  return isFaint ? undefined : next;
+}
+
 /**
- * The tones from position `from` on, each with `endMs`, where the note that it
- * would start ends; `doubt`, that it starts a note at all; `isRepeat`, if it
- * surely plays the last pitch again; and `isOctave`, if it has that pitch in
- * another octave. `noteMs` is the written notes' length.
+ * A tone as the possible start of a note.
+ *
+ * @typedef {object} Candidate Besides the tone's fields:
+ * @property {number[][]} spans From when to when the note would sound. It goes
+ *   on after a bow stop, a touched string or a word.
+ * @property {number} doubt That it starts a note at all.
+ * @property {number} echoDoubt That it is more than a louder sound dying away.
+ * @property {boolean} wasRinging Whether its pitch had sounded louder just before.
+ * @property {number} odds The log odds that the player made it.
+ * @property {boolean} isRepeat Whether it surely plays the last pitch again.
+ * @property {boolean} goesOn Whether it may only carry on the last tone.
+ * @property {boolean} isOctave Whether it has that pitch in another octave.
+ */
+
+/**
+ * @param {number} noteMs The written notes' length.
+ * @returns {Candidate[]} The tones from position `from` on.
  */
 export function candidatesOf(trace, tones, from, noteMs = Infinity) {
   const candidates = [];
-  // What follows and may belong to the same note.
+  // What follows without a break and may belong to the same note.
   let rest = null;
   for (let i = tones.length - 1; i >= from; i--) {
     const tone = tones[i];
@@ -101,43 +147,56 @@ export function candidatesOf(trace, tones, from, noteMs = Infinity) {
       ? { ...tone, last: rest.last, count: tone.count + rest.count }
       : tone;
     const isJoined = i > 0 && continues(tones[i - 1], tone);
-    const joinDoubt = isJoined ? repeatDoubt(trace, tones, i, noteMs) : 0;
-    const doubt = joinDoubt + echoDoubt(trace, note);
+    const doubt = isJoined ? repeatDoubt(trace, tones, i, noteMs) : 0;
+    const echoDoubt = echoDoubtOf(trace, note);
     const endMs = releaseOf(trace, note);
     const isHeard = isStable(trace, note, endMs);
+    const next = rest ? candidates[0] : resumptionOf(trace, tone, candidates);
+    const laterSpans = next?.spans.slice(rest ? 1 : 0) ?? [];
     const isRepeat =
       isJoined &&
       isHeard &&
-      doubt === 0 &&
+      doubt + echoDoubt === 0 &&
       tone.onsetMs - tones[i - 1].onsetMs >= SHORTEST_NOTE_MS;
-    candidates.push({
+    candidates.unshift({
       ...tone,
-      endMs,
-      doubt: isHeard ? doubt : Infinity,
+      spans: [[tone.onsetMs, endMs], ...laterSpans],
+      doubt: isHeard || (!rest && next?.doubt < Infinity) ? doubt : Infinity,
+      echoDoubt,
+      wasRinging: wasRinging(trace, tones, i),
+      odds: max(sourceOf(trace, tone), next?.odds ?? -Infinity),
       isRepeat,
+      goesOn: isJoined && !isRepeat,
       isOctave: isJoined && abs(tone.cents - tones[i - 1].cents) > 600,
     });
     rest = isJoined && !isRepeat ? note : null;
   }
-  return candidates.reverse();
+  return candidates;
 }
 
 /**
  * A candidate's doubt as a given note. A bare change of octave may be a slip
- * of the detector, but hardly where the music leaps by one.
+ * of the detector, but hardly where the music leaps by one. A soft sound is
+ * no echo if it has the note's pitch and that pitch was not ringing.
  */
-export function doubtAs({ leapsOctave }, { doubt, isOctave }) {
-  if (!isOctave || doubt === Infinity) {
-    return doubt;
+export function doubtAs({ leapsOctave, targetCents }, candidate) {
+  const { doubt, echoDoubt, cents, isOctave } = candidate;
+  const isRight = abs(foldCents(cents - targetCents)) < SAME_PITCH_CENTS;
+  const sum = doubt + (isRight && !candidate.wasRinging ? 0 : echoDoubt);
+  if (!isOctave || sum === Infinity) {
+    return sum;
   }
-  return min(doubt, leapsOctave ? LEAP_DOUBT : OCTAVE_DOUBT);
+  return min(sum, leapsOctave ? LEAP_DOUBT : OCTAVE_DOUBT);
 }
 
-/** The first of these candidates, joined with those that continue it. */
-export function joinNote([head, ...others]) {
+/**
+ * The first of these candidates, joined with those that continue it. A fresh
+ * stroke belongs to it only before `untilMs`.
+ */
+export function joinNote([head, ...others], untilMs = -Infinity) {
   const note = { ...head };
   for (const tone of others) {
-    if (tone.isRepeat) {
+    if (tone.isRepeat && tone.onsetMs > untilMs) {
       break;
     }
     if (continues(note, tone)) {

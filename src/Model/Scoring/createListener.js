@@ -1,31 +1,59 @@
 import { hzToMidi } from '../Music/frequency.js';
 import { createFrameSource } from '../Pitch/createFrameSource.js';
-import { createToneFinder } from './createToneFinder.js';
+import { isPlayed } from '../Pitch/createSoundFinder.js';
+import { createToneFinder, soundsOf } from './createToneFinder.js';
 import { createTrace } from './createTrace.js';
 
+// The pitch that is due needs only these odds of being a string to be shown.
+const DUE_ODDS = -1.5;
+
 /**
- * What both scorers share: turns samples into readings, a trace and tones.
+ * What both scorers share: turns samples into readings, a trace and tones. The
+ * readings have a pitch only while the player sounds. The trace and the tones
+ * hold every pitch, since a sound may prove to be the player's later.
  *
  * @param {object} options A scorer's options.
  * @param {function} screen Sees each frame first. It may take away its `hz`,
  *   and returns whether a click disturbs it.
  * @param {function} onHeard Called once the frame is in the trace and tones.
+ * @param {function(number): boolean} [isDue] Whether a pitch in cents is that
+ *   of the note to be played now.
  */
-export function createListener(options, screen, onHeard) {
+export function createListener(options, screen, onHeard, isDue) {
   const { sampleRate, instrument, referenceHz, onReading } = options;
-  const source = createFrameSource({ sampleRate, instrument, onFrame });
+  let isClicked = false;
+  const source = createFrameSource({
+    sampleRate,
+    instrument,
+    screen: (frame) => (isClicked = screen(frame)),
+    onFrame,
+  });
   const trace = createTrace(source);
   const finder = createToneFinder(trace);
 
+  function isShown(sound, cents) {
+    return (
+      isPlayed(sound) ||
+      (sound?.odds > DUE_ODDS && !sound.mayBeMachine && isDue?.(cents))
+    );
+  }
+
   function onFrame(frame) {
-    const clicked = screen(frame);
-    const { hz } = frame;
+    const { hz, sound } = frame;
     const cents = hz === null ? NaN : 100 * hzToMidi(hz, referenceHz);
-    trace.add(frame, cents, clicked);
+    const shown = isShown(sound, cents);
+    trace.add(frame, cents, isClicked, shown);
     finder.update();
+    frame.hz = shown ? hz : null;
     onReading?.(frame);
     onHeard(frame);
   }
 
-  return { push: source.push, trace, tones: finder.tones };
+  return {
+    push: source.push,
+    trace,
+    tones: finder.tones,
+    /** Whether a tone has so far proved to be neither talk nor an appliance. */
+    isPlayed: (tone) => soundsOf(trace, tone).some(isPlayed),
+  };
 }

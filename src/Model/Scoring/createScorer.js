@@ -1,27 +1,17 @@
-import { foldCents } from '../Music/frequency.js';
-import { align, MAX_LAG_MS } from './align.js';
-import { audibleOnset } from './attacks.js';
-import { candidatesOf, joinNote } from './candidates.js';
+import { markAdrift } from './adrift.js';
 import { createClickMask } from './createClickMask.js';
 import { createListener } from './createListener.js';
-import { judge, missed } from './judge.js';
-import { sustainOf } from './sustain.js';
+import { createNoteReader, LOOK_AHEAD_MS, START } from './createNoteReader.js';
+import { createSlipFinder, isFault, SLIP_MEMORY } from './findSlip.js';
+import { missed } from './judge.js';
 import { targetsOf } from './targets.js';
 import { isWrongNote } from './verdict.js';
 
-// With a hop and a chunk on top, a verdict is final within 300 ms of the end.
-const LOOK_AHEAD_MS = 230;
-// Notes this far ahead may already be sounding, played early.
-const EARLY_MS = 500;
-// Tones that ended this long before the next note no longer matter.
+// Tones that ended this long before any note that may be read no longer matter.
 const MEMORY_MS = 1500;
-// The player's lag follows the onset errors of the last few notes.
-const LAG_RATE = 0.3;
-const MAX_LEAD_MS = 100;
-// The lag is trusted once a note is heard, and less after a run of wrong ones.
-const LAG_CHANGE_COST = 1.6;
-const DOUBTED_LAG_COST = 0.8;
-const WRONG_RUN = 2;
+// A note's pitch is expected from this long before it is due.
+const DUE_EARLY_MS = 200;
+const DUE_CENTS = 60;
 
 /**
  * Scores a stream of 16-bit samples against written notes. Chunks of any size
@@ -32,28 +22,38 @@ const WRONG_RUN = 2;
  * @param {{midi, onsetMs, durationMs, index?}[]} options.notes
  * @param {object[]} [options.unscored] Notes that are played but not judged.
  * @param {number[]} [options.clicksMs] In order, with those of the count-in.
- * @param {function(object)} options.onVerdict Called once a note, in order.
+ * @param {function(object)} options.onVerdict Called for each note, in order,
+ *   and again for a recent one if the player turns out to have lost the place.
+ * @param {function(number)} [options.onShift] Told by how many ms the player is
+ *   now followed behind (+) or ahead (-) of the written times.
  * @param {function} [options.onDone] Called once the last verdict is final.
  * @param {function(object): boolean} [options.isOwnSound] Asked about each
  *   Frame that has a pitch; true takes the pitch away.
  */
 export function createScorer(options) {
   const { notes, unscored = [], clicksMs = [] } = options;
-  const { onVerdict, onDone, isOwnSound } = options;
+  const { onVerdict, onShift, onDone, isOwnSound } = options;
   const targets = targetsOf(notes, unscored);
-  const { push, trace, tones } = createListener(options, screen, onHeard);
+  const listener = createListener(options, screen, onHeard, isDue);
+  const { trace, tones } = listener;
   const mask = createClickMask(trace, clicksMs, targets[0]?.onsetMs);
+  // For each note judged so far, its verdict and the progress after it.
+  const marks = [];
+  // The verdicts as they were last reported.
+  const reported = [];
+  const readNote = createNoteReader(listener, targets, options);
+  const findSlip = createSlipFinder(listener, targets, marks);
+  let progress = START;
   let originMs = 0;
-  let next = 0;
-  // The first frame of the last tone that was given to a note.
-  let usedFrame = -1;
-  let lagMs = 0;
-  let wrongRun = 0;
-  // The last note, unless its pitch was heard.
-  let owed = null;
+  let isDone = targets.length === 0;
 
+  /** The time in the music, as the player has it. */
   function nowMs() {
-    return trace.timeOf(trace.count - 1) - originMs;
+    return trace.nowMs() - originMs - progress.shiftMs;
+  }
+
+  function isOver({ onsetMs, durationMs }, marginMs) {
+    return nowMs() >= onsetMs + durationMs + marginMs;
   }
 
   function screen(frame) {
@@ -64,85 +64,130 @@ export function createScorer(options) {
     return mask.disturbs;
   }
 
-  /** The next note and those that compete with it, in stream time. */
-  function targetsAhead() {
-    const ahead = [];
-    for (let t = next; targets[t]?.onsetMs < nowMs() + EARLY_MS; t++) {
-      ahead.push({ ...targets[t], onsetMs: targets[t].onsetMs + originMs });
+  function isDue(cents) {
+    const untilMs = nowMs() + DUE_EARLY_MS;
+    for (let t = marks.length; targets[t]?.onsetMs < untilMs; t++) {
+      if (Math.abs(cents - targets[t].targetCents) < DUE_CENTS) {
+        return true;
+      }
     }
-    return ahead;
+    return false;
   }
 
-  function lagCost() {
-    if (usedFrame < 0) {
-      return 0;
+  function report(position, verdict) {
+    const before = reported[position];
+    const isNews = ['verdict', 'centsOffset', 'slip', 'isAdrift'].some(
+      (field) => verdict[field] !== before?.[field],
+    );
+    reported[position] = verdict;
+    if (isNews && targets[position].isScored) {
+      onVerdict(verdict);
     }
-    return wrongRun < WRONG_RUN ? LAG_CHANGE_COST : DOUBTED_LAG_COST;
   }
 
-  function judgeNext() {
-    const ahead = targetsAhead();
-    const target = targets[next++];
-    ahead[0].owed = owed;
-    owed = target;
-    const used = tones.filter(({ first }) => first <= usedFrame).length;
-    const candidates = candidatesOf(trace, tones, used, target.durationMs);
-    const alignment = align(ahead, candidates, lagMs, lagCost());
-    const [chosen, ...later] = alignment.pairs;
-    if (chosen < 0) {
-      return missed(target);
-    }
-    const following = later.find((position) => position >= 0);
-    const note = joinNote(candidates.slice(chosen, following));
-    note.onsetMs = audibleOnset(trace, note);
-    const errorMs = Math.round(note.onsetMs - ahead[0].onsetMs) || 0;
-    const usualMs = Math.max(-MAX_LEAD_MS, Math.min(MAX_LAG_MS, errorMs));
-    lagMs = alignment.lagMs + LAG_RATE * (usualMs - alignment.lagMs);
-    const isWrong = isWrongNote(foldCents(note.cents - target.targetCents));
-    wrongRun = isWrong ? wrongRun + 1 : 0;
-    owed = isWrong ? target : null;
-    usedFrame = note.first;
-    const sustain = sustainOf(trace, note, candidates[following]?.onsetMs);
-    return sustain ? judge(target, sustain, errorMs, options) : missed(target);
+  function reportMarks() {
+    const from = Math.max(0, marks.length - SLIP_MEMORY);
+    const verdicts = marks.slice(from).map(({ verdict }) => verdict);
+    markAdrift(verdicts).forEach((verdict, i) => {
+      marks[from + i].verdict = verdict;
+      report(from + i, verdict);
+    });
   }
 
-  function isOver(target, marginMs) {
-    return nowMs() >= target.onsetMs + target.durationMs + marginMs;
+  function markNext() {
+    const mark = readNote(marks.length, progress, originMs);
+    marks.push(mark);
+    progress = mark.progress;
+  }
+
+  /** Takes back the marks since a slip, so that those notes are read again. */
+  function followSlip() {
+    const found = findSlip(originMs);
+    if (found) {
+      const { from, resumesAt, slip, shiftMs } = found;
+      const { usedFrame } = marks[from - 1]?.progress ?? START;
+      progress = { ...START, usedFrame, slip, shiftMs };
+      marks.length = from;
+      for (const target of targets.slice(from, resumesAt)) {
+        marks.push({ verdict: missed(target), progress });
+      }
+      onShift?.(shiftMs);
+    }
+    return Boolean(found);
+  }
+
+  function markWhile(isReady) {
+    while (marks.length < targets.length && isReady(targets[marks.length])) {
+      markNext();
+    }
+  }
+
+  function judgeWhile(isReady) {
+    markWhile(isReady);
+    if (
+      marks.slice(-2).some(({ verdict }) => isFault(verdict)) &&
+      followSlip()
+    ) {
+      markWhile(isReady);
+    }
+    reportMarks();
   }
 
   function forgetOldTones() {
-    const nextMs = next < targets.length ? targets[next].onsetMs : Infinity;
-    const neededMs = Math.min(trace.timeOf(trace.count), nextMs + originMs);
+    const { onsetMs } = targets[Math.max(0, marks.length - SLIP_MEMORY)];
+    const neededMs = Math.min(
+      trace.nowMs(),
+      onsetMs + originMs + Math.min(0, progress.shiftMs),
+    );
     while (tones.length && trace.timeOf(tones[0].last) < neededMs - MEMORY_MS) {
       tones.shift();
     }
   }
 
+  function isPast(target) {
+    return isOver(target, LOOK_AHEAD_MS);
+  }
+
+  /** After a wrong last note, the right one may still come, a note behind. */
+  function isEndKnown() {
+    const last = targets[targets.length - 1];
+    const isWrong = isWrongNote(marks[marks.length - 1].verdict.centsOffset);
+    return !isWrong || isOver(last, last.durationMs + LOOK_AHEAD_MS);
+  }
+
   function onHeard() {
-    while (next < targets.length && isOver(targets[next], LOOK_AHEAD_MS)) {
-      const { isScored } = targets[next];
-      const verdict = judgeNext();
-      if (isScored) {
-        onVerdict(verdict);
-      }
-      if (next === targets.length) {
-        onDone?.();
-      }
+    if (isDone) {
+      return;
+    }
+    const next = targets[marks.length];
+    if (next ? isPast(next) : isEndKnown()) {
+      judgeWhile(isPast);
+      isDone = marks.length === targets.length && isEndKnown();
     }
     forgetOldTones();
+    if (isDone) {
+      onDone?.();
+    }
   }
 
   /** Judges the notes that have begun, short of one not yet heard. */
   function finish() {
-    while (targets[next]?.onsetMs <= nowMs()) {
-      const target = targets[next];
-      const verdict = judgeNext();
-      const isCutOff = verdict.verdict === 'missed' && !isOver(target, 0);
-      if (target.isScored && !isCutOff) {
-        onVerdict(verdict);
-      }
+    if (isDone) {
+      return;
     }
-    next = targets.length;
+    isDone = true;
+    const hasBegun = ({ onsetMs }) => onsetMs <= nowMs();
+    markWhile(hasBegun);
+    const isCutOff = (t) =>
+      marks[t]?.verdict.verdict === 'missed' && !isOver(targets[t], 0);
+    while (isCutOff(marks.length - 1)) {
+      marks.pop();
+    }
+    reportMarks();
+    // A mark that a slip took back was on a note that is still to be played.
+    for (let t = marks.length; t < reported.length; t++) {
+      report(t, missed(targets[t]));
+    }
   }
 
   /** Says at which stream time the notes' 0 reaches the microphone. */
@@ -150,5 +195,5 @@ export function createScorer(options) {
     originMs = streamMs;
   }
 
-  return { push, setOrigin, finish };
+  return { push: listener.push, setOrigin, finish };
 }

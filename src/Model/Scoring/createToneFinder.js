@@ -52,6 +52,11 @@ export function framesOf(trace, { first, last, cents }) {
   return frames;
 }
 
+/** The Sounds that a tone's frames belong to. */
+export function soundsOf(trace, tone) {
+  return [...new Set(framesOf(trace, tone).map((n) => trace.sound[slot(n)]))];
+}
+
 function isTwelfth(cents) {
   return abs(abs(cents) - TWELFTH_CENTS) < SLIP_CENTS;
 }

@@ -14,7 +14,8 @@ export function slot(n) {
  * The recent frames, numbered from 0, as one array for each field.
  *
  * - `cents`: the pitch as 100 times its MIDI number, or NaN.
- * - `clarity`, `db` and `dipDb`: as in the frame.
+ * - `clarity`, `db`, `dipDb` and `sound`: as in the frame.
+ * - `shown`: 1 where the needle showed the pitch.
  * - `clicked`: 1 where a click disturbs the frame. If it hides the pitch,
  *   `dipDb` is estimated from below its frequencies,
  *   so that a bow change still shows.
@@ -28,12 +29,15 @@ export function createTrace({ hopMs, windowMs }) {
     clarity: new Float32Array(CAPACITY),
     db: new Float32Array(CAPACITY).fill(SILENCE_DB),
     dipDb: new Float32Array(CAPACITY).fill(SILENCE_DB),
+    sound: new Array(CAPACITY).fill(null),
+    shown: new Uint8Array(CAPACITY),
     clicked: new Uint8Array(CAPACITY),
     add,
     loudest,
     /** The stream time at which frame `n` was read: its window's end. */
     timeOf: (n) => (n + 1) * hopMs,
     centreOf: (n) => (n + 1) * hopMs - windowMs / 2,
+    nowMs: () => trace.count * hopMs,
     /** The first frame read at or after a stream time. */
     frameAt: (ms) => Math.ceil(ms / hopMs) - 1,
     /** Frame `n`, or the oldest still kept. */
@@ -52,13 +56,15 @@ export function createTrace({ hopMs, windowMs }) {
     }
   }
 
-  function add(frame, cents, clicked) {
+  function add(frame, cents, clicked, shown) {
     const n = trace.count++;
     const at = slot(n);
     trace.cents[at] = cents;
     trace.clarity[at] = frame.clarity;
     trace.db[at] = frame.db;
     trace.dipDb[at] = frame.dipDb;
+    trace.sound[at] = frame.sound;
+    trace.shown[at] = shown ? 1 : 0;
     trace.clicked[at] = clicked ? 1 : 0;
     heardDipDb[at] = frame.dipDb;
     muffledDipDb[at] = frame.muffledDipDb;

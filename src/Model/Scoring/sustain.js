@@ -76,7 +76,8 @@ export function sustainOf(trace, note, untilMs = Infinity) {
   const [octave] = [...octaves].reduce((a, b) => (b[1] > a[1] ? b : a));
   const cents = note.cents + 1200 * octave + sum / total;
   const shown = frames.find(
-    (n) => abs(trace.cents[slot(n)] - cents) <= NEEDLE_CENTS,
+    (n) =>
+      trace.shown[slot(n)] && abs(trace.cents[slot(n)] - cents) <= NEEDLE_CENTS,
   );
   return {
     cents,

@@ -3,12 +3,13 @@ import { seededRandom } from '../../Music/random.js';
 
 // Looking Math up for every sample is slow inside Jest's sandbox.
 const { ceil, cos, exp, floor, hypot, max, min, round, sin, sqrt } = Math;
-const { PI, SQRT2 } = Math;
+const { LN10, PI, SQRT2 } = Math;
 
 const FULL_SCALE = 32767;
 const BOWED = [1, 0.6, 0.45, 0.3, 0.2, 0.12];
 const ATTACK_MS = 12;
 const RELEASE_MS = 20;
+const SWELL_HZ = 0.7;
 const TAIL_MS = 500;
 const WAVE_SIZE = 4096;
 
@@ -49,7 +50,7 @@ function bendAt(ms, note) {
 
 function addNote(signal, note, { sampleRate, referenceHz, levelDb }) {
   const { midi, cents = 0, durationMs, decayMs = Infinity } = note;
-  const { attackMs = ATTACK_MS, releaseMs = RELEASE_MS } = note;
+  const { attackMs = ATTACK_MS, releaseMs = RELEASE_MS, swellDb = 0 } = note;
   const hz = (note.hz ?? midiToHz(midi, referenceHz)) * 2 ** (cents / 1200);
   const audible = floor((0.45 * sampleRate) / hz);
   const wave = waveOf((note.harmonics ?? BOWED).slice(0, audible));
@@ -62,7 +63,9 @@ function addNote(signal, note, { sampleRate, referenceHz, levelDb }) {
     const edges = min(1, ms / attackMs, (durationMs - ms) / releaseMs);
     const at = floor(phase);
     const value = wave[at] + (phase - at) * (wave[at + 1] - wave[at]);
-    signal[first + i] += amplitude * edges * exp(-ms / decayMs) * value;
+    const swell = swellDb && swellDb * sin((2 * PI * SWELL_HZ * ms) / 1000);
+    const gain = exp((swell * LN10) / 20 - ms / decayMs);
+    signal[first + i] += amplitude * edges * gain * value;
     phase += (WAVE_SIZE * hz * 2 ** (bendAt(ms, note) / 1200)) / sampleRate;
     phase %= WAVE_SIZE;
   }
@@ -76,7 +79,8 @@ function addNote(signal, note, { sampleRate, referenceHz, levelDb }) {
  * @param {object[]} notes Each has `midi` or `hz`, `onsetMs`, `durationMs`,
  *   and optionally `cents`, `levelDb`, `harmonics` (amplitudes, fundamental
  *   first), `vibratoCents`, `vibratoHz`, `slideCents` and `slideMs` (starts
- *   that far off), `attackMs`, `releaseMs` and `decayMs` (plucked).
+ *   that far off), `attackMs`, `releaseMs`, `decayMs` (plucked) and `swellDb`
+ *   (a level that wavers as under a real bow).
  * @param {object} [options] `startMs` is the time of the notes' 0. `lengthMs`
  *   defaults to half a second past the last note. Levels are RMS in dBFS.
  * @returns {Int16Array}

@@ -1,0 +1,105 @@
+import { isPlayed } from './createSoundFinder.js';
+import { likeness } from './periodicity.js';
+
+const { abs, acos, log10, max, min, round, sqrt, PI } = Math;
+
+// Levels are in dBFS; rates are per frame of 20 ms.
+// The room's own level is the lowest heard lately.
+const ROOM_RISE_DB = 0.02;
+const ABOVE_ROOM_DB = 5;
+// The first frames are low only because the window is still filling.
+const FILLING_MS = 80;
+// A sound at the room's level is the room's if it is this unclear, or soft.
+const MURKY = 0.9;
+// What counts as soft enough for an appliance: any sound, a nearly pure whine,
+// and mains hum that is already there when the microphone opens.
+const BUZZ_DB = -48;
+const WHINE_DB = -38;
+const HUM_DB = -28;
+const MAINS_HZ = [50, 60, 100, 120, 150, 180];
+const MAINS_SPREAD = 0.012;
+// A whine's mean frequency is at most this many times its pitch.
+const PURE = 1.6;
+// An appliance's level stays within this, plus what noise adds to a reading.
+const FLAT_DB = 0.25;
+const NOISY_DB = 3.5;
+const FLAT_MEAN_FRAMES = 32;
+// A soft sound that has been flat for this long is an appliance. So is any
+// other below WHINE_DB, once it has been flat for longer than a bow lasts.
+const SWITCHED_ON_FRAMES = 40;
+const OUTLASTING_FRAMES = 120;
+
+function isMains(hz) {
+  for (let i = 0; i < MAINS_HZ.length; i++) {
+    if (abs(hz / MAINS_HZ[i] - 1) < MAINS_SPREAD) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/**
+ * Learns what the room sounds like without the player: noise, hum, and any
+ * appliance that switches on.
+ *
+ * @returns {function(object, ?object)} Takes a frame and the Sound of the one
+ *   before. Takes away a pitch that is the room's. Sets its `fullDb`, `isSoft` and `flatFrames`.
+ */
+export function createRoomWatch(band, highPassHz) {
+  let roomDb = 0;
+  let applianceDb = -Infinity;
+  let flatDb = 0;
+  let flatFrames = 0;
+
+  /** Tells by how fast the wave changes, over an eighth of its period. */
+  function isPure({ hz, clarity }) {
+    const period = band.rate / hz;
+    const lag = max(1, round(period / 8));
+    const turn = acos(max(-1, min(1, likeness(band, lag, 256) / clarity)));
+    return turn < (PURE * 2 * PI * lag) / period;
+  }
+
+  function isSoft(frame) {
+    return frame.fullDb < BUZZ_DB || (frame.fullDb < WHINE_DB && isPure(frame));
+  }
+
+  function isRoom({ db, fullDb, hz, clarity, isSoft: soft }) {
+    return (
+      db < applianceDb + ABOVE_ROOM_DB ||
+      (db < roomDb + ABOVE_ROOM_DB &&
+        (clarity < MURKY || soft || (isMains(hz) && fullDb < HUM_DB)))
+    );
+  }
+
+  function followLevel({ db, clarity }) {
+    const noiseDb = NOISY_DB * sqrt(min(1 - MURKY, 1 - clarity));
+    flatFrames = abs(db - flatDb) < FLAT_DB + noiseDb ? flatFrames + 1 : 0;
+    flatDb += (db - flatDb) / min(flatFrames + 1, FLAT_MEAN_FRAMES);
+  }
+
+  return function watch(frame, lastSound) {
+    followLevel(frame);
+    frame.flatFrames = flatFrames;
+    if (frame.atMs > FILLING_MS) {
+      const riseDb = isPlayed(lastSound) ? 0 : ROOM_RISE_DB;
+      roomDb = min(roomDb + riseDb, frame.db);
+    }
+    if (frame.db < applianceDb - ABOVE_ROOM_DB) {
+      applianceDb = -Infinity;
+    }
+    if (frame.hz === null) {
+      return;
+    }
+    frame.fullDb = frame.db + 10 * log10(1 + (highPassHz / frame.hz) ** 2);
+    frame.isSoft = isSoft(frame);
+    const enough = lastSound?.mayBeMachine
+      ? SWITCHED_ON_FRAMES
+      : OUTLASTING_FRAMES;
+    if (frame.fullDb < WHINE_DB && flatFrames >= enough) {
+      applianceDb = flatDb;
+    }
+    if (isRoom(frame)) {
+      frame.hz = null;
+    }
+  };
+}

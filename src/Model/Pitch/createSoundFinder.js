@@ -1,0 +1,174 @@
+import { foldCents } from '../Music/frequency.js';
+import { createVoiceCues, VOICE_WEIGHTS } from './createVoiceCues.js';
+import { weigh } from './weigh.js';
+
+const { abs, log2, max, min } = Math;
+
+// A sound goes on while it stays this near its mean, with gaps this short.
+const SAME_SOUND_CENTS = 60;
+const MEAN_FRAMES = 25;
+const MAX_GAP_FRAMES = 3;
+/** From these log odds on, a sound is taken for a string. */
+export const STRING_ODDS = 1.5;
+// Odds that a sound has reached at this age no longer fall.
+const SETTLED_FRAMES = 10;
+// No syllable keeps its pitch for so long, whatever the other cues say.
+const SURE_FRAMES = 32;
+const SURE_ODDS = 4;
+// The player's level is that of the loudest recent note; it falls 0.5 dB/s.
+const PLAYER_FALL_DB = 0.01;
+// An appliance lies further below the player than this.
+const NEAR_PLAYER_DB = 10;
+// A room takes this many frames to fill with a sound that is switched on.
+const FILLING_FRAMES = 14;
+// A sound has stopped once the level is this far below it.
+const STOPPED_DB = 6;
+const NOTE_FRAMES = 4;
+const REST_FRAMES = 100;
+const RISE_DB = 4;
+// A sound that lasts this long may be a drone, which shows again in every gap.
+const DRONE_FRAMES = 90;
+const DRONE_CENTS = 25;
+const UNDER_PLAYER_DB = 7;
+const DRONE_SWING_DB = 8;
+
+/**
+ * One pitch from its start to its end, and what seems to make it. The fields
+ * change as more of it is heard.
+ *
+ * @typedef {object} Sound
+ * @property {number} frames How many have had its pitch.
+ * @property {number} cents Its mean pitch, in any octave, above 1 Hz.
+ * @property {number} db Its highest level.
+ * @property {number} faintDb How far that lies below the player's level.
+ * @property {number} odds The log odds of a string against a voice.
+ * @property {boolean} isString Whether those odds are high enough.
+ * @property {boolean} mayBeMachine It is soft, and so far as even as a fridge.
+ * @property {boolean} isDrone It sounded for long before, under the player.
+ */
+
+/** Whether the needle shows a sound, which may be null. */
+export function isPlayed(sound) {
+  return sound !== null && sound.isString && !sound.mayBeMachine;
+}
+
+/**
+ * Groups frames into Sounds, and tells the player's from talk and appliances.
+ *
+ * @returns {function(object)} Takes a frame, and sets its `sound` and its
+ *   `voiceCues`, or null if it has no pitch.
+ */
+export function createSoundFinder() {
+  const voice = createVoiceCues();
+  let sound = null;
+  let before = null;
+  let drone = null;
+  let gap = Infinity;
+  let lastCents = 0;
+  let playerDb = -Infinity;
+  let sincePlayed = Infinity;
+  // The lowest level since the player last sounded.
+  let lowestDb = 0;
+
+  function begin(cents, { db }) {
+    before =
+      gap <= MAX_GAP_FRAMES && sound.frames >= NOTE_FRAMES ? sound : null;
+    sound = {
+      frames: 0,
+      cents,
+      db,
+      faintDb: 0,
+      odds: 0,
+      isString: false,
+      mayBeMachine: abs(playerDb - db) > NEAR_PLAYER_DB,
+      isDrone: false,
+    };
+  }
+
+  function extend(cents, { db }) {
+    sound.frames += 1;
+    sound.cents +=
+      foldCents(cents - sound.cents) / min(sound.frames, MEAN_FRAMES);
+    sound.db = max(sound.db, db);
+    sound.faintDb = max(0, playerDb - sound.db);
+  }
+
+  function weighVoice(cues) {
+    const odds = weigh(VOICE_WEIGHTS, cues);
+    const isSettled = sound.frames > SETTLED_FRAMES && sound.isString;
+    sound.odds = max(
+      odds,
+      isSettled ? sound.odds : -Infinity,
+      sound.frames >= SURE_FRAMES ? SURE_ODDS : -Infinity,
+    );
+    sound.isString = sound.odds >= STRING_ODDS;
+  }
+
+  /** A machine is soft, keeps its level, and plays no melody. */
+  function weighMachine({ db, isSoft, flatFrames }) {
+    const isMelody =
+      sound.frames === NOTE_FRAMES &&
+      before !== null &&
+      abs(before.db - sound.db) < STOPPED_DB;
+    const hasMoved = flatFrames === 0 && sound.frames > FILLING_FRAMES;
+    if (isMelody) {
+      before.mayBeMachine = false;
+    }
+    // The player's next note rises out of a dip. A machine is only uncovered.
+    const isNextNote = sincePlayed < REST_FRAMES && db > lowestDb + RISE_DB;
+    if (!isSoft || hasMoved || isMelody || isNextNote) {
+      sound.mayBeMachine = false;
+    }
+  }
+
+  function weighDrone({ db }) {
+    sound.isDrone =
+      drone !== null &&
+      abs(foldCents(sound.cents - drone.cents)) < DRONE_CENTS &&
+      sound.db < drone.db + DRONE_SWING_DB &&
+      sound.faintDb > UNDER_PLAYER_DB;
+    if (sound.frames === DRONE_FRAMES && drone === null) {
+      drone = { cents: sound.cents, db };
+    }
+  }
+
+  return function find(frame) {
+    gap += 1;
+    playerDb -= PLAYER_FALL_DB;
+    sincePlayed += 1;
+    lowestDb = min(lowestDb, frame.db);
+    voice.age();
+    frame.sound = null;
+    frame.voiceCues = null;
+    if (sound?.frames >= NOTE_FRAMES && frame.db < sound.db - STOPPED_DB) {
+      sound.mayBeMachine = false;
+    }
+    if (frame.db < drone?.db - DRONE_SWING_DB) {
+      drone = null;
+    }
+    if (frame.hz === null) {
+      return;
+    }
+    const cents = 1200 * log2(frame.hz);
+    if (
+      gap > MAX_GAP_FRAMES ||
+      abs(foldCents(cents - sound.cents)) > SAME_SOUND_CENTS
+    ) {
+      begin(cents, frame);
+    }
+    extend(cents, frame);
+    const step = foldCents(cents - lastCents);
+    frame.sound = sound;
+    frame.voiceCues = voice.read(frame, sound, step, gap === 1);
+    weighVoice(frame.voiceCues);
+    weighMachine(frame);
+    weighDrone(frame);
+    if (sound.frames > SETTLED_FRAMES && isPlayed(sound)) {
+      playerDb = max(playerDb, frame.db);
+      sincePlayed = 0;
+      lowestDb = frame.db;
+    }
+    gap = 0;
+    lastCents = cents;
+  };
+}

@@ -1,0 +1,116 @@
+import { foldCents } from '../Music/frequency.js';
+import { align, MAX_LAG_MS } from './align.js';
+import { audibleOnset } from './attacks.js';
+import { candidatesOf, joinNote } from './candidates.js';
+import { judge, missed } from './judge.js';
+import { sustainOf } from './sustain.js';
+import { isWrongNote } from './verdict.js';
+
+/** With a hop and a chunk on top, a verdict comes within 300 ms of the end. */
+export const LOOK_AHEAD_MS = 230;
+// Notes this far ahead may already be sounding, played early.
+const EARLY_MS = 500;
+// The player's lag follows the onset errors of the last few notes.
+const LAG_RATE = 0.3;
+const MAX_LEAD_MS = 100;
+// The lag is trusted once a note is heard, and less after a run of wrong ones.
+const LAG_CHANGE_COST = 1.6;
+const DOUBTED_LAG_COST = 0.8;
+const WRONG_RUN = 2;
+// A fresh stroke in this share of a note's time carries on after a bow stop.
+const RESUMED_SHARE = 0.7;
+
+/**
+ * What the notes so far say about the next one.
+ *
+ * @typedef {object} Progress
+ * @property {number} usedFrame Where the last tone given to a note began.
+ * @property {number} lagMs How far behind the beat the player has been.
+ * @property {number} wrongRun How many wrong notes came last.
+ * @property {?object} owed The last note, unless its pitch was heard.
+ * @property {number} slip How many notes behind (+) or ahead (-) they are.
+ * @property {number} shiftMs The same in time.
+ */
+
+/** @type {Progress} */
+export const START = {
+  usedFrame: -1,
+  lagMs: 0,
+  wrongRun: 0,
+  owed: null,
+  slip: 0,
+  shiftMs: 0,
+};
+
+function lagCostOf({ usedFrame, wrongRun }) {
+  if (usedFrame < 0) {
+    return 0;
+  }
+  return wrongRun < WRONG_RUN ? LAG_CHANGE_COST : DOUBTED_LAG_COST;
+}
+
+/**
+ * Finds a written note among the tones, and judges it. It keeps no state, so a
+ * note can be read again on another assumption.
+ *
+ * @returns {function(number, Progress, number): {verdict, progress}} Takes the
+ *   target's position, the progress before it, and the origin in stream time.
+ */
+export function createNoteReader({ trace, tones }, targets, options) {
+  /** The note and those that compete with it, in stream time. */
+  function targetsFrom(position, startMs) {
+    const { onsetMs, durationMs } = targets[position];
+    const untilMs = onsetMs + durationMs + LOOK_AHEAD_MS + EARLY_MS;
+    const ahead = [];
+    for (let t = position; targets[t]?.onsetMs < untilMs; t++) {
+      ahead.push({ ...targets[t], onsetMs: targets[t].onsetMs + startMs });
+    }
+    return ahead;
+  }
+
+  return function readNote(position, progress, originMs) {
+    const { usedFrame, owed, slip, shiftMs } = progress;
+    const target = targets[position];
+    const ahead = targetsFrom(position, originMs + shiftMs);
+    ahead[0].owed = owed;
+    const dueMs = ahead[0].onsetMs;
+    const used = tones.filter(({ first }) => first <= usedFrame).length;
+    const candidates = candidatesOf(trace, tones, used, target.durationMs);
+    const { pairs, lagMs } = align(
+      ahead,
+      candidates,
+      progress.lagMs,
+      lagCostOf(progress),
+    );
+    const [chosen, ...later] = pairs;
+    if (chosen < 0) {
+      return {
+        verdict: missed(target),
+        progress: { ...progress, owed: target },
+      };
+    }
+    const following = later.find((at) => at >= 0);
+    const note = joinNote(
+      candidates.slice(chosen, following),
+      dueMs + RESUMED_SHARE * target.durationMs,
+    );
+    note.onsetMs = audibleOnset(trace, note);
+    const lateMs = note.onsetMs - dueMs;
+    const usualMs = Math.max(-MAX_LEAD_MS, Math.min(MAX_LAG_MS, lateMs));
+    const isWrong = isWrongNote(foldCents(note.cents - target.targetCents));
+    const sustain = sustainOf(trace, note, candidates[following]?.onsetMs);
+    const errorMs = Math.round(lateMs + shiftMs) || 0;
+    return {
+      verdict: sustain
+        ? { ...judge(target, sustain, errorMs, options), slip }
+        : missed(target),
+      progress: {
+        ...progress,
+        usedFrame: note.first,
+        lagMs: lagMs + LAG_RATE * (usualMs - lagMs),
+        wrongRun: isWrong ? progress.wrongRun + 1 : 0,
+        owed: isWrong ? target : null,
+      },
+    };
+  };
+}
