@@ -107,9 +107,23 @@ export function createSlipFinder({ trace, tones }, targets, marks) {
     return verdict.verdict !== 'missed' && !isLastAgain;
   }
 
+  /** How many of the last notes are wrong by one and the same interval. */
+  function transposedCount() {
+    const offsets = marks
+      .slice(oldest())
+      .map(({ verdict }) => verdict.centsOffset);
+    const last = offsets[offsets.length - 1];
+    const other = offsets
+      .reverse()
+      .findIndex(
+        (cents) => !isWrongNote(cents) || abs(cents - last) > SAME_CENTS,
+      );
+    return other < 0 ? offsets.length : other;
+  }
+
   function weighShift(shiftMs, originMs) {
     const { first, last, fit } = runAt(originMs + shiftMs);
-    if (fit === 0) {
+    if (fit === 0 || fit < transposedCount()) {
       return { spare: -Infinity };
     }
     const runStartMs = targets[first].onsetMs + shiftMs;
