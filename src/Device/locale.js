@@ -1,4 +1,8 @@
-import { findBestLanguageTag } from 'react-native-localize';
+import {
+  findBestLanguageTag,
+  getCountry,
+  uses24HourClock,
+} from 'react-native-localize';
 
 /**
  * The first of the user's preferred languages that the app has, or English.
@@ -7,4 +11,10 @@ import { findBestLanguageTag } from 'react-native-localize';
  */
 export function deviceLanguage(supported) {
   return findBestLanguageTag(supported)?.languageTag ?? 'en';
+}
+
+/** How the device writes dates and times; `country` is absent if it has none. */
+export function deviceRegion() {
+  const [country] = getCountry().match(/^[A-Z]{2}$/) ?? [];
+  return { country, uses24Hours: uses24HourClock() };
 }

@@ -16,3 +16,17 @@ test.each([
 
   expect(require('./locale').deviceLanguage(['de', 'en', 'es'])).toBe(language);
 });
+
+test.each([
+  ['GB', 'GB'],
+  ['', undefined],
+])('the region %j gives %j', (reported, country) => {
+  startPhone('ios', {
+    RNLocalize: { getCountry: () => reported, uses24HourClock: () => true },
+  });
+
+  expect(require('./locale').deviceRegion()).toEqual({
+    country,
+    uses24Hours: true,
+  });
+});

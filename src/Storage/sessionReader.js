@@ -17,7 +17,10 @@ const SELECT_SESSION = `
     started_at AS startedAt, day, duration_sec AS durationSec, state,
     note_count AS noteCount, accuracy_pct AS accuracyPct,
     mean_abs_cents AS meanAbsCents, rhythm_pct AS rhythmPct,
-    is_delay_measured AS isDelayMeasured, string_cents AS stringCents
+    is_delay_measured AS isDelayMeasured, string_cents AS stringCents,
+    CASE WHEN type IN ('piece', 'orchestra') THEN
+      (SELECT title FROM piece WHERE instr(session.params, '"' || piece.id || '"'))
+    END AS title
   FROM session`;
 
 const NOTE_COLUMNS = `
@@ -28,13 +31,24 @@ const NOTE_COLUMNS = `
 
 const NEWEST_FIRST = 'ORDER BY started_at DESC, id DESC';
 
-function toSession({ type, params, isDelayMeasured, stringCents, ...session }) {
+/** `title` is an imported piece's present one, which may have changed since. */
+function toSession({
+  type,
+  params,
+  title,
+  isDelayMeasured,
+  stringCents,
+  ...session
+}) {
   const instrument = instrumentOf(session.profileId);
   return {
     ...session,
     isDelayMeasured: isDelayMeasured === null ? null : Boolean(isDelayMeasured),
     stringCents: JSON.parse(stringCents),
-    exercise: filedExercise(type, instrument, JSON.parse(params)),
+    exercise: filedExercise(type, instrument, {
+      ...JSON.parse(params),
+      ...(title && { title }),
+    }),
   };
 }
 

@@ -150,3 +150,23 @@ test('a best score comes from completed runs of a whole part on the instrument',
   );
   expect(await repository.bestScores('violin')).toEqual({ 7: 50 });
 });
+
+test('a session on an import has the title that the piece has now', async () => {
+  const params = { pieceId: 'mine', title: 'Old', pacing: 'timed' };
+  const { id } = await store(
+    0,
+    {},
+    { type: 'piece', instrument: 'violin', params },
+  );
+  const titleOf = async () =>
+    (await repository.getSession(id)).exercise.params.title;
+  expect(await titleOf()).toBe('Old');
+  await database.batch([
+    [
+      `INSERT INTO piece (id, title, source, instrument_kinds, difficulty, music_xml, parts,
+        is_ensemble, created_at) VALUES ('mine', 'New', 'imported', '[]', 1, '', '[]', 0, 0)`,
+      [],
+    ],
+  ]);
+  expect(await titleOf()).toBe('New');
+});

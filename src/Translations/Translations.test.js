@@ -1,7 +1,7 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { formatsFor } from './formatsFor';
+import { formatsFor, setRegion } from './formatsFor';
 import i18next, { LANGUAGES } from './index';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
@@ -77,3 +77,20 @@ test('numbers and dates follow the language', () => {
   expect(german.percent(null)).toBe('—');
   expect(formatsFor('fr').date(new Date(2027, 0, 6))).toBe('6 janv.');
 });
+
+test.each([
+  ['en', 'GB', true, '6 Jan 2020, 15:04'],
+  ['en', 'US', false, 'Jan 6, 2020, 3:04 PM'],
+  ['en', 'US', true, 'Jan 6, 2020, 15:04'],
+  ['de', 'AT', true, '6. Jän. 2020, 15:04'],
+])(
+  'dates in %s follow the region %s',
+  (language, country, uses24Hours, text) => {
+    setRegion({ country, uses24Hours });
+    const format = formatsFor(language);
+    const time = new Date(2020, 0, 6, 15, 4).getTime();
+    expect(format.dateTime(time).replace(/\s/g, ' ')).toBe(text);
+    expect(format.dateTime(time)).toContain(format.time(time));
+    setRegion({});
+  },
+);

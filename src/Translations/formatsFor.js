@@ -1,9 +1,33 @@
 import { noteName } from '../Model/Music/noteNames';
+import { DAY_MS } from '../Model/Statistics/days';
 
 const NOTHING = '—';
 const MINUS = '−';
 
+const HALF_YEAR_MS = 180 * DAY_MS;
+const DAY = { day: 'numeric', month: 'short' };
+
 const formatters = new Map();
+
+let region = {};
+
+/**
+ * Makes dates and times follow the device, whatever the language.
+ * @param {{country?: string, uses24Hours?: boolean}} deviceRegion
+ */
+export function setRegion(deviceRegion) {
+  region = deviceRegion;
+}
+
+function clockOptions() {
+  const { uses24Hours } = region;
+  if (uses24Hours === undefined) {
+    return { hour: 'numeric', minute: '2-digit' };
+  }
+  return uses24Hours
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
+}
 
 /** Intl formatters are slow to make on phones, so each is made once. */
 function formatter(kind, language, options) {
@@ -29,8 +53,9 @@ export function formatsFor(language) {
     });
   }
 
-  function date(time, options = { day: 'numeric', month: 'short' }) {
-    return formatter('DateTimeFormat', language, options).format(time);
+  function date(time, options = DAY) {
+    const locale = region.country ? `${language}-${region.country}` : language;
+    return formatter('DateTimeFormat', locale, options).format(time);
   }
 
   return {
@@ -50,14 +75,13 @@ export function formatsFor(language) {
       const sign = value > 0 ? '+' : MINUS;
       return (size === 0 ? '' : sign) + number(size, digits);
     },
-    dateTime: (time) =>
-      date(time, {
-        day: 'numeric',
-        month: 'short',
-        year: 'numeric',
-        hour: 'numeric',
-        minute: '2-digit',
-      }),
+    time: (time) => date(time, clockOptions()),
+    /** Within half a year, a date can't be taken for another year's. */
+    dateTime(time) {
+      const year =
+        Math.abs(Date.now() - time) > HALF_YEAR_MS ? { year: 'numeric' } : {};
+      return date(time, { ...DAY, ...year, ...clockOptions() });
+    },
     note: (spelling, options) => noteName(spelling, language, options),
   };
 }

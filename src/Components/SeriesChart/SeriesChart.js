@@ -1,31 +1,39 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { useTheme } from '../../Theme';
+import { GUTTER, useTheme } from '../../Theme';
 import ChartText, { CHART_TEXT_HEIGHT } from '../ChartText';
-import { useSize } from '../useSize';
+import ChartTicks, { TICKS_WIDTH } from '../ChartTicks';
+import { useCardWidth } from '../useCardWidth';
 import { barsPath, dotsPath, linePaths } from './chartPaths';
 
-const AXIS_WIDTH = 40;
-const AXIS_GAP = 6;
-const TOP = 20;
-const UNDER_PLOT = 12;
-const LABEL_WIDTH = 64;
+/** Room above and below the plot, for a dot on its edge. */
+const MARGIN = 9;
+const GAP = 4;
 const MAX_BAR_WIDTH = 22;
 const REST_DOT_RADIUS = 1.5;
 
-/** A point this wide has room for its value and for a full-size dot. */
-const ROOMY_STEP = 32;
+/** So few points have room for their values, their labels and full-size dots. */
+const FEW_POINTS = 7;
+
+const styles = StyleSheet.create({
+  chart: { paddingLeft: TICKS_WIDTH, paddingTop: GAP },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  cell: { flex: 1 },
+  values: { height: CHART_TEXT_HEIGHT },
+  value: { position: 'absolute' },
+});
 
 /**
- * A line or bars over evenly spaced points. The line is dashed across points
- * without a value.
+ * A line or bars over evenly spaced points, in a card. The line is dashed across
+ * points without a value. Values stand above the plot, where no line runs.
  *
  * @param {string} props.description What the chart shows, for screen readers.
  * @param {'line'|'bars'} props.kind
- * @param {{value: ?number, label?, note?, isRest?}[]} props.points
- *   `label` and `note` are written under the axis; `isRest` puts a grey dot there.
- * @param {number[]} props.ticks Ascending; the first and last bound the plot.
+ * @param {{value: ?number, label?: string, isRest?: boolean}[]} props.points
+ *   Each of a few points has a `label`; of many, the first, middle and last.
+ *   `isRest` puts a grey dot under the axis.
+ * @param {number[]} props.ticks Ascending in even steps; they bound the plot.
  * @param {(value: number) => string} props.write Words a value.
  * @param {(tick: number) => string} [props.writeTick] Where ticks read differently.
  * @param {number} [props.height] Of the plot, in points.
@@ -37,110 +45,91 @@ export default function SeriesChart({
   ticks,
   write,
   writeTick = write,
-  height = 110,
+  height = 100,
 }) {
   const { colors } = useTheme();
-  const { size, ref, onLayout } = useSize();
-  const width = size?.width ?? 0;
-  const bottom = TOP + height;
-  const labelY = bottom + UNDER_PLOT + CHART_TEXT_HEIGHT / 2;
-  const lines = points.some(({ note }) => note) ? 2 : 1;
-  const fullHeight = bottom + UNDER_PLOT + lines * CHART_TEXT_HEIGHT;
-  const step = (width - AXIS_WIDTH) / points.length;
-  const isRoomy = step >= ROOMY_STEP;
+  const width = useCardWidth() - 2 * GUTTER - TICKS_WIDTH;
+  const bottom = MARGIN + height;
+  const step = width / points.length;
+  const areFew = points.length <= FEW_POINTS;
 
   function yOf(value) {
     const range = ticks[ticks.length - 1] - ticks[0];
     return bottom - ((value - ticks[0]) / range) * height;
   }
 
-  const placed = points.map((point, index) => ({
-    ...point,
+  const placed = points.map(({ value, isRest }, index) => ({
+    value,
+    isRest,
     index,
-    x: AXIS_WIDTH + (index + 0.5) * step,
-    y: point.value === null ? bottom + UNDER_PLOT / 2 : yOf(point.value),
+    x: (index + 0.5) * step,
+    y: value === null ? bottom + MARGIN - 3 : yOf(value),
   }));
   const filled = placed.filter(({ value }) => value !== null);
   const rests = placed.filter(({ isRest }) => isRest);
-  const grid = ticks.map((tick) => `M${AXIS_WIDTH} ${yOf(tick)}H${width}`);
-  const { joined, bridged } = linePaths(filled);
+  const { joined, bridged } = linePaths(kind === 'line' ? filled : []);
+  const marks =
+    kind === 'line'
+      ? dotsPath(filled, areFew ? 4 : Math.min(2.5, step / 2))
+      : barsPath(filled, Math.min(0.7 * step, MAX_BAR_WIDTH), bottom);
   const stroke = { fill: 'none', stroke: colors.accent };
-
-  function textAt({ x, index }, y, text, props) {
-    const left = Math.min(x - LABEL_WIDTH / 2, width - LABEL_WIDTH);
-    const isPushedIn = left < x - LABEL_WIDTH / 2;
-    const box =
-      isPushedIn && isRoomy
-        ? { left: x - step / 2, width: step }
-        : { left, width: LABEL_WIDTH, align: isPushedIn ? 'right' : 'center' };
-    return (
-      Boolean(text) && (
-        <ChartText key={index} y={y} {...box} {...props}>
-          {text}
-        </ChartText>
-      )
-    );
-  }
+  const top = GAP + (areFew ? CHART_TEXT_HEIGHT : 0) + MARGIN;
 
   return (
-    <View
-      ref={ref}
-      accessible
-      role="img"
-      aria-label={description}
-      style={{ height: fullHeight }}
-      onLayout={onLayout}
-    >
-      {width > AXIS_WIDTH && (
-        <>
-          <Svg width={width} height={fullHeight}>
-            <Path d={grid.join('')} stroke={colors.fill} />
-            <Path d={grid[0]} stroke={colors.separator} />
-            <Path d={dotsPath(rests, REST_DOT_RADIUS)} fill={colors.muted} />
-            {kind === 'bars' ? (
-              <Path
-                d={barsPath(
-                  filled,
-                  Math.min(0.7 * step, MAX_BAR_WIDTH),
-                  bottom,
-                )}
-                fill={colors.accent}
-              />
-            ) : (
-              <>
-                <Path d={joined} {...stroke} strokeWidth={2} />
-                <Path d={bridged} {...stroke} strokeDasharray="2 3" />
-                <Path
-                  d={dotsPath(filled, isRoomy ? 4 : Math.min(2.5, step / 2))}
-                  fill={colors.accent}
-                />
-              </>
-            )}
-          </Svg>
-          {ticks.map((tick) => (
+    <View accessible role="img" aria-label={description} style={styles.chart}>
+      <ChartTicks
+        texts={ticks.map((tick) => writeTick(tick)).reverse()}
+        plot={{ top, height }}
+      />
+      {areFew && (
+        <View style={styles.values}>
+          {filled.map(({ value, index }) => (
             <ChartText
-              key={tick}
-              align="right"
-              left={0}
-              width={AXIS_WIDTH - AXIS_GAP}
-              y={yOf(tick)}
+              key={index}
+              bold
+              color="text"
+              style={[
+                styles.value,
+                {
+                  left: `${(100 * index) / points.length}%`,
+                  width: `${100 / points.length}%`,
+                },
+              ]}
             >
-              {writeTick(tick)}
+              {write(value)}
             </ChartText>
           ))}
-          {isRoomy &&
-            filled.map((point) =>
-              textAt(point, point.y - 13, write(point.value), {
-                bold: true,
-                color: 'text',
-              }),
-            )}
-          {placed.map((point) => textAt(point, labelY, point.label))}
-          {placed.map((point) =>
-            textAt(point, labelY + CHART_TEXT_HEIGHT, point.note),
-          )}
-        </>
+        </View>
       )}
+      <Svg
+        width="100%"
+        height={bottom + MARGIN}
+        viewBox={`0 0 ${width} ${bottom + MARGIN}`}
+        preserveAspectRatio="none"
+      >
+        <Path
+          d={ticks.map((tick) => `M0 ${yOf(tick)}H${width}`).join('')}
+          stroke={colors.fill}
+        />
+        {rests.length > 0 && (
+          <Path d={dotsPath(rests, REST_DOT_RADIUS)} fill={colors.muted} />
+        )}
+        {joined !== '' && <Path d={joined} {...stroke} strokeWidth={2} />}
+        {bridged !== '' && (
+          <Path d={bridged} {...stroke} strokeDasharray="2 3" />
+        )}
+        <Path d={marks} fill={colors.accent} />
+      </Svg>
+      <View style={styles.row}>
+        {points.map(
+          ({ label }, index) =>
+            label && (
+              <ChartText key={index} style={areFew && styles.cell}>
+                {label}
+              </ChartText>
+            ),
+        )}
+      </View>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 const STEPS = [1, 2, 5, 10, 15, 20, 30, 60, 100];
 
-export const PERCENT_TICKS = [0, 25, 50, 75, 100];
+export const PERCENT_TICKS = [0, 50, 100];
 
 /** At most four round ticks from 0 that reach the largest value. */
 export function ticksFor(values) {

@@ -19,19 +19,12 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 1 },
 });
 
-const TIME = { hour: 'numeric', minute: '2-digit' };
 const NAMED_DAYS = ['today', 'yesterday'];
-
-/** Within this many days, a date can't be taken for another year's. */
-const RECENT_DAYS = 180;
 
 function whenOf({ startedAt, day }, today, t, format) {
   const name = NAMED_DAYS[today - day];
-  if (name) {
-    return t(`progress.when.${name}`, { time: format.date(startedAt, TIME) });
-  }
-  return today - day < RECENT_DAYS
-    ? format.date(startedAt, { day: 'numeric', month: 'short', ...TIME })
+  return name
+    ? t(`progress.when.${name}`, { time: format.time(startedAt) })
     : format.dateTime(startedAt);
 }
 

@@ -1,25 +1,29 @@
-import { View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../Theme';
 
-// Each mark is drawn in a square of this size, around the origin.
+// Each mark is drawn in a square of this size, in steps from its middle.
 const BOX = 20;
-const DISC = 'M0 -9A9 9 0 0 0 0 9A9 9 0 0 0 0 -9Z';
+const DISC = 'm0 -9a9 9 0 0 0 0 18a9 9 0 0 0 0 -18z';
+const ROUND = { strokeLinecap: 'round', strokeLinejoin: 'round' };
 
 // `body` has the verdict's colour, and `cut` that of the surface behind it.
 // A `markColor` is brighter than text may be.
 const MARKS = {
-  inTune: { color: 'inTune', body: DISC, cut: 'M-4.5 0.5L-1.3 3.7L4.5 -3.5' },
-  sharp: { color: 'off', body: 'M0 -8L8.5 7H-8.5Z' },
-  flat: { color: 'off', body: 'M0 8L8.5 -7H-8.5Z' },
+  inTune: { color: 'inTune', body: DISC, cut: 'm-4.5 0.5l3.2 3.2l5.8 -7.2' },
+  sharp: { color: 'off', body: 'm0 -8l8.5 15h-17z' },
+  flat: { color: 'off', body: 'm0 8l8.5 -15h-17z' },
   late: {
     color: 'near',
     markColor: 'nearMark',
     body: DISC,
-    cut: 'M0 -5.5V0.5H4.5',
+    cut: 'm0 -5.5v6h4.5',
   },
-  missed: { color: 'secondaryText', body: 'M-6 -6L6 6M6 -6L-6 6', weight: 3.5 },
+  missed: {
+    color: 'secondaryText',
+    body: 'm-6 -6l12 12m0 -12l-12 12',
+    weight: 3.5,
+  },
 };
 
 /** The colour of a verdict, from a theme's `colors`. */
@@ -27,23 +31,38 @@ export function verdictColor(verdict, colors) {
   return colors[MARKS[verdict].color];
 }
 
-/** A verdict's mark inside an `Svg`, centred on `x` and `y`. */
-export function VerdictShape({ verdict, x, y, size }) {
+/**
+ * A verdict's mark inside an `Svg`, centred on `x` and `y`.
+ * @param {{x, y}[]} [props.points] Several places for it instead, at no more cost.
+ */
+export function VerdictShape({ verdict, x, y, points = [{ x, y }], size }) {
   const { colors } = useTheme();
   const { body, cut, markColor, weight = 2 } = MARKS[verdict];
   const color = colors[markColor] ?? verdictColor(verdict, colors);
+  const scale = size / BOX;
+  const shared = { ...ROUND, transform: `scale(${scale})` };
+  const atEach = (shape) =>
+    points.map((at) => `M${at.x / scale} ${at.y / scale}${shape}`).join('');
   return (
-    <G
-      testID={`verdict-${verdict}`}
-      transform={`translate(${x} ${y}) scale(${size / BOX})`}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    >
-      <Path d={body} fill={color} stroke={color} strokeWidth={weight} />
+    <>
+      <Path
+        testID={`verdict-${verdict}`}
+        {...shared}
+        d={atEach(body)}
+        fill={color}
+        stroke={color}
+        strokeWidth={weight}
+      />
       {cut && (
-        <Path d={cut} fill="none" stroke={colors.surface} strokeWidth={2.6} />
+        <Path
+          {...shared}
+          d={atEach(cut)}
+          fill="none"
+          stroke={colors.surface}
+          strokeWidth={2.6}
+        />
       )}
-    </G>
+    </>
   );
 }
 
@@ -53,10 +72,8 @@ export function VerdictShape({ verdict, x, y, size }) {
  */
 export default function VerdictMark({ verdict, size = BOX }) {
   return (
-    <View aria-hidden>
-      <Svg width={size} height={size}>
-        <VerdictShape verdict={verdict} x={size / 2} y={size / 2} size={size} />
-      </Svg>
-    </View>
+    <Svg aria-hidden width={size} height={size}>
+      <VerdictShape verdict={verdict} x={size / 2} y={size / 2} size={size} />
+    </Svg>
   );
 }

@@ -7,6 +7,7 @@ import LoadingState from '../../Components/LoadingState';
 import Notice from '../../Components/Notice';
 import Page from '../../Components/Page';
 import { useReview, useSaveResult } from '../../State/History/queries';
+import { useIsPieceDeleted } from '../../State/Pieces/library';
 import { usePreparedRepeat } from '../../State/Session/usePreparedRepeat';
 import Advice from './Components/Advice';
 import DeleteSession from './Components/DeleteSession';
@@ -28,6 +29,7 @@ export default function SessionResult({ navigation, route }) {
   const { t } = useTranslation();
   const review = useReview(route.params);
   usePreparedRepeat(review.data?.result.exercise);
+  const isGone = useIsPieceDeleted(review.data?.result.exercise);
   const save = useSaveResult();
   const isSaved = Boolean(route.params.sessionId) || save.isSuccess;
 
@@ -72,12 +74,14 @@ export default function SessionResult({ navigation, route }) {
   const hasNotes = result.notes.length > 0;
   const footer = (
     <View style={styles.actions}>
-      <Button
-        icon="repeat"
-        label={t('result.repeat')}
-        style={styles.action}
-        onPress={() => play(result.exercise)}
-      />
+      {!isGone && (
+        <Button
+          icon="repeat"
+          label={t('result.repeat')}
+          style={styles.action}
+          onPress={() => play(result.exercise)}
+        />
+      )}
       <Button
         kind="main"
         label={t('common.done')}
@@ -91,7 +95,7 @@ export default function SessionResult({ navigation, route }) {
     <Page footer={footer}>
       {!isSaved && <NotSaved result={result} save={save} />}
       <Summary result={result} />
-      {advice && <Advice advice={advice} onPlay={play} />}
+      {advice && <Advice advice={advice} isPieceGone={isGone} onPlay={play} />}
       <BelowFold>
         {hasNotes && (
           <>

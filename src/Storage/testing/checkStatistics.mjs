@@ -9,7 +9,7 @@ import {
   simulatedPlayer,
   targetsOf,
 } from '../../Model/Statistics/testing/simulatedPlayer.js';
-import { weakest } from '../../Model/Statistics/weakSpots.js';
+import { weakest, weakestNotes } from '../../Model/Statistics/weakSpots.js';
 import { openRepository } from '../openRepository.js';
 import { loadProgress } from '../screenData.js';
 import {
@@ -18,6 +18,7 @@ import {
   naiveFigures,
   naiveRecord,
   naiveSession,
+  naiveTotal,
 } from './naiveStatistics.js';
 import { exerciseOf, resultOf } from './practiceHistory.js';
 import { strictDatabase } from './strictDatabase.js';
@@ -118,12 +119,19 @@ function checkSpots(shown, all) {
       n.string === spot.string && n.targetMidi === spot.midi;
     assertClose(spot, naiveRecord(results, isHere));
   }
-  checkWeakest(
-    shown.weakNotes,
-    notes.map((note) => note.targetMidi),
-    (midi) => naiveRecord(results, (note) => note.targetMidi === midi),
-    (spot) => spot.midi,
+  const totals = [...new Set(notes.map((note) => note.targetMidi))].map(
+    (midi) => naiveTotal(notes.filter((note) => note.targetMidi === midi)),
   );
+  const ranks = (list) => list.map((note) => `${note.inTune}/${note.tries}`);
+  assert.deepEqual(ranks(shown.weakNotes), ranks(weakestNotes(totals, shown)));
+  for (const { midi, weakness } of shown.weakNotes) {
+    const own = totals.filter((total) => total.midi === midi);
+    const [{ weakness: expected }] = weakestNotes(own, shown);
+    assert.deepEqual(
+      [weakness.kind, weakness.count],
+      [expected.kind, expected.count],
+    );
+  }
   const inMajor = results.filter((r) => r.exercise.params.mode === 'major');
   checkWeakest(
     shown.weakKeys,
@@ -198,5 +206,6 @@ await fc.assert(
     fc.array(sessions, { maxLength: 30, size: 'max' }),
     agreesWithNaive,
   ),
-  { seed: 4, numRuns: 15 },
+  // Shrinking a failure would take many minutes.
+  { seed: 4, numRuns: 15, endOnFailure: true },
 );

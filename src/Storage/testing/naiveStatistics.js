@@ -16,6 +16,13 @@ function sizes(notes, field) {
   return notes.filter((n) => n[field] !== null).map((n) => Math.abs(n[field]));
 }
 
+function leansOf(notes) {
+  return notes
+    .map(({ centsOffset }) => centsOffset)
+    .filter((cents) => cents !== null && Math.abs(cents) <= 50)
+    .map((cents) => Math.round(cents * 10) / 10);
+}
+
 export function naiveDay(timeMs) {
   return Date.parse(new Date(timeMs).toLocaleDateString('sv-SE')) / DAY_MS;
 }
@@ -46,14 +53,33 @@ export function naiveFigures(results) {
 /** The record of those notes of some results that pass a test. */
 export function naiveRecord(results, test = () => true) {
   const notes = results.flatMap((result) => result.notes).filter(test);
-  const leans = notes
-    .map(({ centsOffset }) => centsOffset)
-    .filter((cents) => cents !== null && Math.abs(cents) <= 50)
-    .map((cents) => Math.round(cents * 10) / 10);
   return {
     tries: notes.length,
     inTune: inTuneCount(notes),
-    cents: mean(leans),
+    cents: mean(leansOf(notes)),
+  };
+}
+
+/** The total of some notes of one pitch, under their commonest spelling. */
+export function naiveTotal(notes) {
+  const countOf = (field, value) =>
+    notes.filter((n) => n[field] === value).length;
+  const [{ spelling, targetMidi }] = [...notes].sort(
+    (a, b) => countOf('spelling', b.spelling) - countOf('spelling', a.spelling),
+  );
+  const leans = leansOf(notes);
+  return {
+    midi: targetMidi,
+    spelling,
+    tries: notes.length,
+    inTune: inTuneCount(notes),
+    late: countOf('verdict', 'late'),
+    missed: countOf('verdict', 'missed'),
+    lean: {
+      count: leans.length,
+      sum: leans.reduce((sum, cents) => sum + cents, 0),
+      squares: leans.reduce((sum, cents) => sum + cents * cents, 0),
+    },
   };
 }
 

@@ -1,3 +1,4 @@
+import { targetPitches } from '../../../Model/Instruments/targetPitch';
 import { midiToHz } from '../../../Model/Music/frequency';
 import { spellInKey } from '../../../Model/Music/scales';
 import { isWrongNote, octavesOut } from '../../../Model/Scoring/verdict';
@@ -12,19 +13,15 @@ function centsOf(cents, toleranceCents, t, format) {
   const isJustOut =
     size > toleranceCents && Math.round(size) === toleranceCents;
   const shown = isJustOut ? Math.ceil(10 * size) / 10 : Math.round(size);
-  return t('result.note.cents', {
+  return t('common.cents', {
     count: shown,
-    signed: format.signed(Math.sign(cents) * shown, isJustOut ? 1 : 0),
+    cents: format.signed(Math.sign(cents) * shown, isJustOut ? 1 : 0),
   });
 }
 
-function verdictOf(note, result, t, format) {
+function pitchOf(note, result, t, format) {
   const { exercise, referenceHz, toleranceCents } = result;
   const { verdict, centsOffset, detectedHz, targetMidi, spelling } = note;
-  const word = t(`common.verdicts.${verdict}`);
-  if (verdict === 'missed') {
-    return word;
-  }
   const octaves = octavesOut(detectedHz, targetMidi, referenceHz);
   const { key = 'C', mode = 'major' } = exercise.params;
   const playedMidi = targetMidi + Math.round(centsOffset / 100);
@@ -36,48 +33,58 @@ function verdictOf(note, result, t, format) {
           }),
           target: format.note(spelling, { octave: false }),
         })
-      : word,
+      : t(`common.verdicts.${verdict}`),
     centsOf(centsOffset, toleranceCents, t, format),
     octaves !== 0 &&
       t(`session.verdict.${octaves > 0 ? 'octavesHigh' : 'octavesLow'}`, {
         count: Math.abs(octaves),
       }),
-  ]
-    .filter(Boolean)
-    .join(', ');
+  ];
 }
 
-function timingOf({ onsetErrorMs }, t, format) {
-  if (onsetErrorMs === null) {
-    return null;
-  }
-  if (Math.abs(onsetErrorMs) < ON_THE_BEAT_MS) {
-    return t('result.note.onTheBeat');
-  }
-  const ms = format.number(Math.abs(onsetErrorMs));
-  return t(`session.verdict.${onsetErrorMs < 0 ? 'earlyBy' : 'lateBy'}`, {
-    ms,
-  });
+function timingOf({ onsetErrorMs: ms }, t, format) {
+  return (
+    Math.abs(ms ?? 0) >= ON_THE_BEAT_MS &&
+    t(`session.verdict.${ms < 0 ? 'earlyBy' : 'lateBy'}`, {
+      ms: format.number(Math.abs(ms)),
+    })
+  );
 }
 
-/** A note result in words: `{verdict, place, pitch, timing}`; timing may be null. */
-export function describeNote(note, result, t, format) {
-  const { exercise, referenceHz } = result;
-  const { index, string, finger, targetMidi, detectedHz } = note;
-  const { instrument } = exercise;
-  const place = [
+/** "Sharp, +20 cents, 60 ms late" */
+export function describeVerdict(note, result, t, format) {
+  if (note.verdict === 'missed') {
+    return t('common.verdicts.missed');
+  }
+  const parts = note.isAdrift
+    ? [t(`common.verdicts.${note.verdict}`), t('result.note.adrift')]
+    : [...pitchOf(note, result, t, format), timingOf(note, t, format)];
+  return parts.filter(Boolean).join(', ');
+}
+
+/** "Note 6 · first finger on the A string" */
+export function describePlace(note, { exercise: { instrument } }, t, format) {
+  const { index, string, finger } = note;
+  return [
     t('result.note.number', { number: index + 1 }),
     string !== null &&
       finger !== null &&
       placeName({ instrument, string, finger }, t, format.language),
-  ];
-  return {
-    verdict: verdictOf(note, result, t, format),
-    place: place.filter(Boolean).join(' · '),
-    pitch: t(`result.note.${detectedHz === null ? 'target' : 'pitch'}`, {
-      target: format.number(midiToHz(targetMidi, referenceHz), 1),
-      played: format.number(detectedHz, 1),
-    }),
-    timing: timingOf(note, t, format),
-  };
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** The frequency that a note of a result was judged against. */
+export function targetHzOf(note, { exercise, referenceHz }) {
+  const cents = targetPitches(exercise.instrument, exercise.params)(note);
+  return midiToHz(cents / 100, referenceHz);
+}
+
+/** "Played 496.7 Hz, target 493.9 Hz" */
+export function describeFrequencies(note, result, t, format) {
+  return t(`result.note.${note.detectedHz === null ? 'target' : 'pitch'}`, {
+    target: format.number(targetHzOf(note, result), 1),
+    played: format.number(note.detectedHz, 1),
+  });
 }

@@ -30,13 +30,14 @@ function lookOf(advice) {
 }
 
 /** The one thing to learn from a session, and the button that works on it. */
-export default function Advice({ advice, onPlay }) {
+export default function Advice({ advice, isPieceGone, onPlay }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const updateSettings = useUpdateSettings();
   const { headline, detail } = describeAdvice(advice, t, format);
   const { action, exercise } = useMemo(() => remedyFor(advice), [advice]);
+  const needsPiece = action !== 'delay' && Boolean(exercise?.params.pieceId);
 
   function act() {
     if (action === 'tune') {
@@ -54,7 +55,7 @@ export default function Advice({ advice, onPlay }) {
 
   return (
     <AdviceCard {...lookOf(advice)} title={headline} message={detail}>
-      {action && (
+      {action && !(isPieceGone && needsPiece) && (
         <Button
           icon={BUTTONS[action].icon}
           label={t(BUTTONS[action].text)}

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import Card from '../../../../Components/Card';
 import Separator from '../../../../Components/Rows/Separator';
 import Section from '../../../../Components/Section';
-import { midiToHz } from '../../../../Model/Music/frequency';
 import { wasHeard } from '../../../../Model/Statistics/sessionRules';
 import { worstNotes } from '../../../../Model/Statistics/worstNotes';
 import { useTonePlayer } from '../../../../State/Sound/useTonePlayer';
+import { targetHzOf } from '../../utils/describeNote';
 import CentsChart from '../CentsChart';
+import Contour from '../Contour';
 import NoteRow from '../NoteRow';
 
 const TONE_MS = 900;
@@ -22,11 +23,11 @@ export default function NoteByNote({ result }) {
 
   const choose = useCallback(
     function showAndPlay(note) {
-      const targetHz = midiToHz(note.targetMidi, result.referenceHz);
+      const targetHz = targetHzOf(note, result);
       setChosen(note);
       playHz([targetHz, note.detectedHz].filter(Boolean), { noteMs: TONE_MS });
     },
-    [playHz, result.referenceHz],
+    [playHz, result],
   );
 
   return (
@@ -36,6 +37,12 @@ export default function NoteByNote({ result }) {
           <CentsChart result={result} chosen={chosen} onChoose={choose} />
           <Separator />
           <NoteRow inFull note={chosen} result={result} onPress={choose} />
+          {chosen.contour?.length > 1 && (
+            <Contour
+              contour={chosen.contour}
+              toleranceCents={result.toleranceCents}
+            />
+          )}
         </Card>
       </Section>
       {worst.length > 0 && (

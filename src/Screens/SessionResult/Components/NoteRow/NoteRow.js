@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +8,11 @@ import Touchable from '../../../../Components/Touchable';
 import VerdictMark from '../../../../Components/VerdictMark';
 import { GUTTER } from '../../../../Theme';
 import { useFormat } from '../../../../Translations/useFormat';
-import { describeNote } from '../../utils/describeNote';
+import {
+  describeFrequencies,
+  describePlace,
+  describeVerdict,
+} from '../../utils/describeNote';
 
 const styles = StyleSheet.create({
   row: {
@@ -22,13 +27,12 @@ const styles = StyleSheet.create({
 
 /**
  * One note of a result; a tap plays it.
- * @param {boolean} [props.inFull] Adds its frequencies and its timing.
+ * @param {boolean} [props.inFull] Adds its frequencies, and shows that it plays.
  */
-export default function NoteRow({ note, result, inFull, onPress }) {
+function NoteRow({ note, result, inFull, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const words = describeNote(note, result, t, format);
-  const lines = [words.place, inFull && words.pitch, inFull && words.timing];
+  const place = describePlace(note, result, t, format);
   return (
     <Touchable
       accessibilityHint={t('result.note.playHint')}
@@ -38,15 +42,17 @@ export default function NoteRow({ note, result, inFull, onPress }) {
       <VerdictMark verdict={note.verdict} />
       <View style={styles.words}>
         <Label>
-          <Label bold>{format.note(note.spelling)}</Label> · {words.verdict}
+          {`${format.note(note.spelling)} · ${describeVerdict(note, result, t, format)}`}
         </Label>
-        {lines.filter(Boolean).map((line) => (
-          <Label key={line} variant="caption" color="secondaryText">
-            {line}
-          </Label>
-        ))}
+        <Label variant="caption" color="secondaryText">
+          {inFull
+            ? `${place}\n${describeFrequencies(note, result, t, format)}`
+            : place}
+        </Label>
       </View>
-      <Icon name="volume-medium-outline" />
+      {inFull && <Icon name="volume-medium-outline" />}
     </Touchable>
   );
 }
+
+export default memo(NoteRow);

@@ -5,15 +5,12 @@ import Label from '../../../../Components/Label';
 import Section from '../../../../Components/Section';
 import SeriesChart, { PERCENT_TICKS } from '../../../../Components/SeriesChart';
 import { summarise } from '../../../../Model/Scoring/summarise';
-import { meanOf, sampleOf } from '../../../../Model/Statistics/samples';
+import { meanBy } from '../../../../Model/Statistics/samples';
 import { useFormat } from '../../../../Translations/useFormat';
 
-const SHORT_DATE = { day: 'numeric', month: 'numeric' };
-const TIME = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
-
 function meanIn(sessions, figure) {
-  const values = sessions.map((session) => session[figure]);
-  return meanOf(sampleOf(values.filter((value) => value !== null)));
+  const known = sessions.filter((session) => session[figure] !== null);
+  return meanBy(known, (session) => session[figure]);
 }
 
 /** A session against the last completed ones of the same exercise. */
@@ -36,21 +33,27 @@ export default function Trend({ result, earlier }) {
     );
   }
 
+  /** How fast a session was, to be `shown` and `spoken`. */
+  function paceOf({ bpm, tempoPct }) {
+    if (tempoPct) {
+      const shown = format.percent(tempoPct);
+      return { shown: `♩${shown}`, spoken: `${t('common.tempo')} ${shown}` };
+    }
+    const whole = Math.round(bpm);
+    return { shown: `♩${whole}`, spoken: `${whole} ${t('common.units.bpm')}` };
+  }
+
   function pointOf(session) {
-    const bpm = Math.round(session.exercise.params.bpm);
-    const label =
-      session === now
-        ? t('result.trend.this')
-        : format.date(
-            session.startedAt,
-            session.day === result.day ? TIME : SHORT_DATE,
-          );
-    const score = `${label}, ${format.percent(session.accuracyPct)}`;
+    const { startedAt, day, accuracyPct, exercise } = session;
+    const write = day === result.day ? format.time : format.date;
+    const when = session === now ? t('result.trend.this') : write(startedAt);
+    const pace = isTimed ? paceOf(exercise.params) : {};
+    const spoken = [when, format.percent(accuracyPct), pace.spoken];
     return {
-      value: session.accuracyPct,
-      label,
-      note: isTimed ? `♩${bpm}` : undefined,
-      spoken: isTimed ? `${score}, ${bpm} ${t('common.units.bpm')}` : score,
+      value: accuracyPct,
+      // A narrow label may break before "PM".
+      label: [pace.shown, when.replace(/\s/g, ' ')].filter(Boolean).join('\n'),
+      spoken: spoken.filter(Boolean).join(', '),
     };
   }
 

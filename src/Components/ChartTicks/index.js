@@ -1,0 +1,1 @@
+export { default, TICKS_WIDTH } from './ChartTicks';

@@ -1,1 +1,0 @@
-export { default, COLUMN_HEIGHT, PLOT } from './NoteColumn';

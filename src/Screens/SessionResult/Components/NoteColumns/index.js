@@ -1,0 +1,1 @@
+export { default, COLUMN_HEIGHT, PLOT } from './NoteColumns';
