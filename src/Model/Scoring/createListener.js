@@ -1,4 +1,4 @@
-import { hzToMidi } from '../Music/frequency.js';
+import { hzToMidi, midiToHz } from '../Music/frequency.js';
 import { createFrameSource } from '../Pitch/createFrameSource.js';
 import { isPlayed } from '../Pitch/createSoundFinder.js';
 import { createToneFinder, soundsOf } from './createToneFinder.js';
@@ -6,6 +6,7 @@ import { createTrace } from './createTrace.js';
 
 // The pitch that is due needs only these odds of being a string to be shown.
 const DUE_ODDS = -1.5;
+const DUE_CENTS = 60;
 
 /**
  * What both scorers share: turns samples into readings, a trace and tones. The
@@ -16,16 +17,17 @@ const DUE_ODDS = -1.5;
  * @param {function} screen Sees each frame first. It may take away its `hz`,
  *   and returns whether a click disturbs it.
  * @param {function} onHeard Called once the frame is in the trace and tones.
- * @param {function(number): boolean} [isDue] Whether a pitch in cents is that
- *   of the note to be played now.
+ * @param {function(): ?number} [dueCents] The `targetCents` of the note to be
+ *   played now, which is listened for more closely.
  */
-export function createListener(options, screen, onHeard, isDue) {
+export function createListener(options, screen, onHeard, dueCents) {
   const { sampleRate, instrument, referenceHz, onReading } = options;
   let isClicked = false;
   const source = createFrameSource({
     sampleRate,
     instrument,
     screen: (frame) => (isClicked = screen(frame)),
+    dueHz: () => midiToHz((dueCents?.() ?? NaN) / 100, referenceHz),
     onFrame,
   });
   const trace = createTrace(source);
@@ -34,7 +36,9 @@ export function createListener(options, screen, onHeard, isDue) {
   function isShown(sound, cents) {
     return (
       isPlayed(sound) ||
-      (sound?.odds > DUE_ODDS && !sound.mayBeMachine && isDue?.(cents))
+      (sound?.odds > DUE_ODDS &&
+        !sound.mayBeMachine &&
+        Math.abs(cents - dueCents?.()) < DUE_CENTS)
     );
   }
 

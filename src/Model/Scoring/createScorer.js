@@ -10,8 +10,7 @@ import { isWrongNote } from './verdict.js';
 // Tones that ended this long before any note that may be read no longer matter.
 const MEMORY_MS = 1500;
 // A note's pitch is expected from this long before it is due.
-const DUE_EARLY_MS = 200;
-const DUE_CENTS = 60;
+const DUE_EARLY_MS = 0;
 
 /**
  * Scores a stream of 16-bit samples against written notes. Chunks of any size
@@ -34,7 +33,7 @@ export function createScorer(options) {
   const { notes, unscored = [], clicksMs = [] } = options;
   const { onVerdict, onShift, onDone, isOwnSound } = options;
   const targets = targetsOf(notes, unscored);
-  const listener = createListener(options, screen, onHeard, isDue);
+  const listener = createListener(options, screen, onHeard, dueCents);
   const { trace, tones } = listener;
   const mask = createClickMask(trace, clicksMs, targets[0]?.onsetMs);
   // For each note judged so far, its verdict and the progress after it.
@@ -64,14 +63,13 @@ export function createScorer(options) {
     return mask.disturbs;
   }
 
-  function isDue(cents) {
+  function dueCents() {
     const untilMs = nowMs() + DUE_EARLY_MS;
-    for (let t = marks.length; targets[t]?.onsetMs < untilMs; t++) {
-      if (Math.abs(cents - targets[t].targetCents) < DUE_CENTS) {
-        return true;
-      }
+    let t = marks.length;
+    while (targets[t + 1]?.onsetMs < untilMs) {
+      t += 1;
     }
-    return false;
+    return targets[t]?.onsetMs < untilMs ? targets[t].targetCents : undefined;
   }
 
   function report(position, verdict) {

@@ -102,7 +102,7 @@ export function microphoneSound(loop) {
 export function runLoop(loop, pcm, createRun = createTimedRun) {
   const { sampleRate, startsAtMs, ppm, lateMs, burst, staleMs } = loop;
   const random = seededRandom(loop.seed);
-  const verdicts = [];
+  const byIndex = new Map();
   let measuredMs = null;
   let wallMs = 0;
   const run = createRun({
@@ -114,7 +114,7 @@ export function runLoop(loop, pcm, createRun = createTimedRun) {
     output: loop.output,
     storedDelayMs: loop.storedDelayMs,
     clock: () => wallMs,
-    onVerdict: (verdict) => verdicts.push(verdict),
+    onVerdict: (verdict) => byIndex.set(verdict.index, verdict),
     onDelayMeasured: (ms) => (measuredMs = ms),
   });
 
@@ -135,7 +135,7 @@ export function runLoop(loop, pcm, createRun = createTimedRun) {
   });
   const nowMs = run.nowMs();
   const result = run.finish();
-  return { verdicts, measuredMs, nowMs, result };
+  return { verdicts: [...byIndex.values()], measuredMs, nowMs, result };
 }
 
 /** Plays a plan through a simulated speaker, player and microphone. */
