@@ -46,6 +46,13 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     expect(onEnd).toHaveBeenCalledTimes(1);
   });
 
+  test('starts from a given time', async () => {
+    const sound = await loadSound(tone());
+    sound.play({ fromMs: 400 });
+    await pass(players.startLatencyMs + 100);
+    expect(await sound.positionMs()).toBe(500);
+  });
+
   test('playing a busy sound starts it again', async () => {
     const sound = await loadSound(tone());
     const [first, second] = [jest.fn(), jest.fn()];

@@ -53,9 +53,9 @@ export async function loadSound(wav) {
   const sound = { ...audio, playback: null };
   fakeSpeaker.loaded.push(sound);
   return {
-    play({ loop = false, onEnd } = {}) {
+    play({ loop = false, fromMs = 0, onEnd } = {}) {
       if (fakeSpeaker.loaded.includes(sound)) {
-        const elapsedMs = -fakeSpeaker.startLatencyMs;
+        const elapsedMs = fromMs - fakeSpeaker.startLatencyMs;
         sound.playback = { loop, onEnd, elapsedMs };
         fakeSpeaker.played.push({ ...audio, loop });
       }

@@ -42,3 +42,19 @@ export function metronomeWav({ bpm, beatsPerBar, accent, subdivision }) {
     listClicks,
   });
 }
+
+/**
+ * The beat of the bar at a time in `metronomeWav`, or null before the first. A
+ * bar of one beat has none in its second half, so that a light for it blinks.
+ */
+export function beatAt(ms, { bpm, beatsPerBar }) {
+  const beats = (ms * bpm) / 60000;
+  const isDark = beats < 0 || (beatsPerBar === 1 && beats % 1 > 0.5);
+  return isDark ? null : Math.floor(beats) % beatsPerBar;
+}
+
+/** The time in a new metronome with the same place in the bar as in the old. */
+export function carriedOverMs(ms, before, after) {
+  const beats = ((ms * before.bpm) / 60000) % before.beatsPerBar;
+  return ((beats % after.beatsPerBar) * 60000) / after.bpm;
+}

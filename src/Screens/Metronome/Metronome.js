@@ -1,8 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import BeatLights from '../../Components/BeatLights';
 import Button from '../../Components/Button';
+import Card from '../../Components/Card';
 import Page from '../../Components/Page';
 import Rows from '../../Components/Rows';
 import KeepAwake from '../../Device/KeepAwake';
@@ -15,13 +18,31 @@ const BEATS_PER_BAR = { min: 1, max: 12, step: 1 };
 const SUBDIVISIONS = [1, 2, 3, 4];
 const DEFAULTS = { beatsPerBar: 4, accent: true, subdivision: 1 };
 
-/** A metronome that remembers its values, and is silent once it is left. */
-export default function Metronome() {
+const styles = StyleSheet.create({
+  lights: { flex: 0, flexBasis: 44, justifyContent: 'center' },
+});
+
+/** The tempo and bar of a plan's beat. A long bar is counted in equal parts. */
+function valuesOf({ durationMs, beatsInBar }) {
+  let beatsPerBar = Math.min(beatsInBar, BEATS_PER_BAR.max);
+  while (beatsInBar % beatsPerBar !== 0) {
+    beatsPerBar -= 1;
+  }
+  return { bpm: Math.round(60000 / durationMs), beatsPerBar };
+}
+
+/**
+ * A metronome that remembers what is chosen on it, and is silent once it is
+ * left. From a session it opens with `route.params.beat`, one of the plan's.
+ */
+export default function Metronome({ route }) {
   const { t } = useTranslation();
   const defaultBpm = useSetting('defaultBpm');
   const [choices, choose] = useChoices('metronome');
-  const values = { bpm: defaultBpm, ...DEFAULTS, ...choices };
-  const { isPlaying, start, stop } = useMetronomePlayer(values);
+  const given = route.params?.beat;
+  const [shown, setShown] = useState(given && valuesOf(given));
+  const values = { bpm: defaultBpm, ...DEFAULTS, ...choices, ...shown };
+  const { isPlaying, beat, start, stop } = useMetronomePlayer(values);
 
   useFocusEffect(
     useCallback(
@@ -35,7 +56,10 @@ export default function Metronome() {
   function field(name) {
     return {
       value: values[name],
-      onChange: (value) => choose({ [name]: value }),
+      onChange(value) {
+        setShown({ ...shown, [name]: value });
+        choose({ [name]: value });
+      },
     };
   }
 
@@ -52,6 +76,13 @@ export default function Metronome() {
       }
     >
       {isPlaying && <KeepAwake />}
+      <Card>
+        <BeatLights
+          total={values.beatsPerBar}
+          beat={beat}
+          style={styles.lights}
+        />
+      </Card>
       <Rows
         rows={[
           {

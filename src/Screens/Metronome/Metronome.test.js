@@ -64,3 +64,35 @@ test('refuses a bar of more than twelve beats', async () => {
   await enter('Beats per bar', '13');
   expect(screen.getByText('Enter a whole number from 1 to 12.')).toBeVisible();
 });
+
+test("opens with a session's tempo and bar, and doesn't keep them", async () => {
+  const choices = { metronome: { bpm: 52 } };
+  const { repository } = await renderScreen(Metronome, {
+    params: { beat: { durationMs: 60000 / 84, beatsInBar: 16 } },
+    settings: { choices },
+  });
+  expect(screen.getByLabelText('Tempo')).toHaveDisplayValue('84');
+  expect(screen.getByLabelText('Beats per bar')).toHaveDisplayValue('8');
+  expect((await repository.loadSettings()).choices).toEqual(choices);
+
+  await enter('Tempo', '90');
+  expect(screen.getByLabelText('Tempo')).toHaveDisplayValue('90');
+});
+
+test('lights the beat that is heard, after the delay of the output', async () => {
+  await renderScreen(Metronome, {
+    settings: { defaultBpm: 60, audioDelays: { wired: 200 } },
+  });
+  await start();
+  for (const [ms, number] of [
+    [2100, 2],
+    [200, 3],
+    [2000, 1],
+  ]) {
+    fakeSpeaker.advance(ms);
+    await settle();
+    expect(screen.getByLabelText(`Beat ${number} of 4`)).toBeTruthy();
+  }
+  await tap('Stop');
+  expect(screen.queryByLabelText(/^Beat \d/)).toBeNull();
+});

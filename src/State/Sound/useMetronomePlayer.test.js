@@ -34,15 +34,20 @@ test('is ready before the tap, and loops one sound for an hour', async () => {
   expect(fakeSpeaker.loaded.length).toBe(0);
 });
 
-test('follows a change of tempo, holding one sound at a time', async () => {
+test('a change of tempo takes over in mid-bar, with no silence', async () => {
   act(() => metronome.start());
   await playsOne();
+  const [old] = fakeSpeaker.playing;
+  fakeSpeaker.advance(6500);
   act(() => metronome.setBpm(119));
   act(() => metronome.setBpm(120));
-  await playsOne();
+  expect(fakeSpeaker.playing[0] === old).toBe(true);
+
+  await waitFor(() => expect(fakeSpeaker.played.length).toBe(2));
   expect(fakeSpeaker.loaded.length).toBe(1);
-  expect(fakeSpeaker.played.length).toBe(2);
   expect(clicksIn(fakeSpeaker.playing[0])).toHaveLength(1200);
+  // Halfway through the third beat.
+  expect(fakeSpeaker.playing[0].playback.elapsedMs).toBe(1250);
 });
 
 test('stops when the app is left', async () => {

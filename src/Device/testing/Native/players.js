@@ -45,8 +45,13 @@ export function createPlayers(platform, disk) {
       play(key, onEnd) {
         const player = byKey.get(key);
         if (!player.isPlaying) {
-          const elapsedMs = -players.startLatencyMs;
-          Object.assign(player, { isPlaying: true, elapsedMs, onEnd });
+          const elapsedMs = (player.soughtMs ?? 0) - players.startLatencyMs;
+          Object.assign(player, {
+            isPlaying: true,
+            elapsedMs,
+            onEnd,
+            soughtMs: 0,
+          });
         } else if (platform === 'ios') {
           player.onEnd = onEnd;
         }
@@ -54,6 +59,9 @@ export function createPlayers(platform, disk) {
       stop(key, callback) {
         Object.assign(byKey.get(key), { isPlaying: false, elapsedMs: 0 });
         answer(callback);
+      },
+      setCurrentTime(key, seconds) {
+        byKey.get(key).soughtMs = 1000 * seconds;
       },
       release(key) {
         byKey.delete(key);

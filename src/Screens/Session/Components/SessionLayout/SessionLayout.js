@@ -44,7 +44,7 @@ function SessionLayout({ session, caption }) {
 
   return (
     <Page scrolls={false}>
-      <TitleBar exercise={plan.exercise} caption={caption} />
+      <TitleBar plan={plan} caption={caption} />
       <View style={[styles.cards, isSideways && styles.sideways]}>
         <Card flush style={styles.music}>
           <Pace session={session} />

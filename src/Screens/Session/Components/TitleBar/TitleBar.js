@@ -17,11 +17,11 @@ const styles = StyleSheet.create({
 });
 
 /** Back, the exercise's title, and Metronome, which pauses the session. */
-function TitleBar({ exercise, caption }) {
+function TitleBar({ plan, caption }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const { isSideways, hasLargeText } = useScreenShape();
-  const { title, detail } = describeExercise(exercise, t, i18n.language);
+  const { title, detail } = describeExercise(plan.exercise, t, i18n.language);
   return (
     <View style={styles.bar}>
       <Button
@@ -45,7 +45,9 @@ function TitleBar({ exercise, caption }) {
         icon="timer-outline"
         label={t('common.screens.Metronome')}
         hint={t('session.metronomeHint')}
-        onPress={() => navigation.navigate('Metronome')}
+        onPress={() =>
+          navigation.navigate('Metronome', { beat: plan.beats[0] })
+        }
       />
     </View>
   );
