@@ -9,7 +9,7 @@ import { openRepository } from '../Storage/openRepository.js';
 import { settle } from './testing/Native/bridge';
 import { PLATFORMS, startPhone } from './testing/Native/startPhone';
 
-const SETTINGS = { ...firstSettings('en'), audioDelayMs: 90 };
+const SETTINGS = { ...firstSettings('en'), audioDelays: { wired: 90 } };
 const CHOICES = {
   key: 'C',
   mode: 'major',
@@ -74,7 +74,7 @@ async function startSession(platform) {
       onReading() {},
       onHalt() {},
     },
-    onDelayMeasured() {},
+    keepDelays() {},
   });
   controls.play();
   while (shown.phase === 'starting') {
@@ -86,7 +86,7 @@ async function startSession(platform) {
     referenceHz: SETTINGS.referenceHz,
   });
   const heardAtMs =
-    phone.players.startLatencyMs - startMs + SETTINGS.audioDelayMs;
+    phone.players.startLatencyMs - startMs + SETTINGS.audioDelays.wired;
   return {
     ...phone,
     repository,

@@ -4,18 +4,11 @@ import {
   mkdir,
   unlink,
 } from '@dr.pogodin/react-native-fs';
-import { Platform } from 'react-native';
 import Sound from 'react-native-sound';
 
 import { holdAudioSession } from './Audio/audioSession';
 import { joinParts } from './Audio/joinParts';
 import { deviceError } from './deviceError';
-
-/**
- * An estimate of the time from a position that the player reports to that
- * sound's arrival from the microphone. It serves until the delay is measured.
- */
-export const DEFAULT_DELAY_MS = Platform.OS === 'ios' ? 30 : 80;
 
 const FOLDER = `${CachesDirectoryPath}/sounds`;
 const LOOP_FOREVER = -1;
@@ -64,7 +57,7 @@ function controlsFor(player, path) {
     }
   }
 
-  function play({ loop = false, onEnd } = {}) {
+  function play({ loop = false, fromMs = 0, onEnd } = {}) {
     // Android ignores `play` on a busy player.
     stop();
     if (!player.isLoaded()) {
@@ -73,6 +66,9 @@ function controlsFor(player, path) {
     const started = { releaseSession: holdAudioSession() };
     playback = started;
     player.setNumberOfLoops(loop ? LOOP_FOREVER : 0);
+    if (fromMs > 0) {
+      player.setCurrentTime(fromMs / 1000);
+    }
     player.play(function finish() {
       if (playback === started) {
         endPlayback();
@@ -108,8 +104,8 @@ function controlsFor(player, path) {
 /**
  * Readies a sound for playing. The caller must release it.
  *
- * `play({loop, onEnd})` always starts from the beginning, and calls `onEnd`
- * only if the sound plays out. `positionMs()` resolves to null unless the
+ * `play({loop, fromMs, onEnd})` starts anew each time, and calls `onEnd` only
+ * if the sound plays out. `positionMs()` resolves to null unless the
  * sound is moving. Nothing has an effect after `release()`.
  *
  * @param {Iterable<string>} wav The base64 parts of one WAV file.

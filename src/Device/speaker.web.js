@@ -3,9 +3,6 @@ import { toByteArray } from 'base64-js';
 import { joinParts } from './Audio/joinParts';
 import { audioContext } from './Browser/audioContext.web';
 
-/** See speaker.js. */
-export const DEFAULT_DELAY_MS = 50;
-
 // A start in the past is moved to the present, which would falsify the
 // position. This is longer than the audio thread renders in one go.
 const START_LEAD_SECONDS = 0.025;
@@ -51,7 +48,7 @@ export async function loadSound(wav) {
     }
   }
 
-  function play({ loop = false, onEnd } = {}) {
+  function play({ loop = false, fromMs = 0, onEnd } = {}) {
     stop();
     if (!buffer) {
       return;
@@ -63,8 +60,9 @@ export async function loadSound(wav) {
       onEnd?.();
     };
     source.connect(context.destination);
-    startsAt = context.currentTime + START_LEAD_SECONDS;
-    source.start(startsAt);
+    const when = context.currentTime + START_LEAD_SECONDS;
+    source.start(when, fromMs / 1000);
+    startsAt = when - fromMs / 1000;
   }
 
   async function positionMs() {

@@ -125,9 +125,15 @@ export const MIGRATIONS = [
     `INSERT INTO setting
       SELECT 'device', 'onboarded',
         CASE WHEN onboarded THEN 'true' ELSE 'false' END FROM settings
-      UNION ALL SELECT 'device', 'language', '"' || language || '"' FROM settings
-      UNION ALL SELECT 'device', 'audioDelayMs', IFNULL(audio_delay_ms, 'null')
-        FROM settings`,
+      UNION ALL SELECT 'device', 'language', '"' || language || '"' FROM settings`,
+    // There was one delay for all outputs. Only Bluetooth has a long one.
+    `INSERT INTO setting
+      SELECT 'device', 'audioDelays',
+        CASE WHEN ms > 150 THEN '{"bluetooth":' || ms
+          ELSE '{"speaker":' || ms || ',"wired":' || ms
+        END || ',"other":' || ms || '}'
+      FROM (SELECT CAST(audio_delay_ms AS INTEGER) AS ms FROM settings)
+      WHERE ms IS NOT NULL`,
     `INSERT INTO setting
       SELECT profile.id, shared.name, shared.value
       FROM instrument_profile profile, (

@@ -20,7 +20,7 @@ test('a database of release 1.0.0 opens whole', async () => {
     instrument: 'violin',
     language: 'de',
     referenceHz: 442.5,
-    audioDelayMs: 83,
+    audioDelays: { speaker: 83, wired: 83, other: 83 },
   });
   expect(await repository.loadEntitlement()).toMatchObject({ isPro: true });
   expect(await repository.listPieces()).toMatchObject([
@@ -58,4 +58,15 @@ test('a database of release 1.0.0 opens whole', async () => {
     sessions[0].day,
   );
   expect(tendencies.reduce((sum, { tries }) => sum + tries, 0)).toBe(222);
+});
+
+test.each([
+  [285, { bluetooth: 285, other: 285 }],
+  [null, {}],
+])("release 1.0.0's audio delay of %s becomes %j", async (ms, delays) => {
+  const file = readFileSync(join(__dirname, 'testing/releases/1.0.0.sqlite'));
+  const database = await strictDatabase(file);
+  await database.batch([['UPDATE settings SET audio_delay_ms = ?', [ms]]]);
+  const repository = await openRepository(database);
+  expect((await repository.loadSettings()).audioDelays).toEqual(delays);
 });

@@ -1,7 +1,6 @@
 import { createEchoFilter } from '../Echo/createEchoFilter.js';
 import { withoutDrone } from '../Echo/withoutDrone.js';
 import { createScorer } from '../Scoring/createScorer.js';
-import { LIMITS } from '../Settings/limits.js';
 import { SAME_MS } from '../Sound/countIn.js';
 import { createCountInFinder } from './createCountInFinder.js';
 import { createPlaybackAnchor } from './createPlaybackAnchor.js';
@@ -11,12 +10,6 @@ export const POLL_MS = 100;
 
 // Longer chunks are split, so that the origin and the notches update promptly.
 const LONGEST_CHUNK = 1024;
-
-/** The nearest delay that Settings can hold. */
-export function storableDelay(ms) {
-  const { min, max } = LIMITS.audioDelayMs;
-  return Math.min(max, Math.max(min, Math.round(ms)));
-}
 
 /**
  * Scores a plan against its backing, from one start or resume until the next
@@ -88,7 +81,7 @@ export function createTimedRun({
   function fixDelay() {
     if (heardStartMs !== null) {
       heardStartMs = null;
-      onDelayMeasured?.(storableDelay(delayMs));
+      onDelayMeasured?.(Math.round(delayMs));
     }
   }
 

@@ -1,17 +1,20 @@
 import { INSTRUMENTS } from '../Instruments/instruments.js';
 import { LIMITS } from '../Settings/limits.js';
-import { createTimedRun, storableDelay } from './createTimedRun.js';
+import { createTimedRun } from './createTimedRun.js';
+import { storableDelay } from './outputDelays.js';
 
 const BEAT_MS = 1000;
 const BEATS_IN_BAR = 4;
 const NOTES = 8;
 
 // Listening is centred here, so that no delay is far from a note's window.
-const ASSUMED_DELAY_MS = 150;
+const ASSUMED_DELAY_MS = 250;
 
 // The delay is the middle onset. Enough of the others must lie near it.
 const FEWEST_AGREEING = 5;
 const AGREEING_MS = 60;
+
+const OUT_OF_RANGE = { delayMs: null, problem: 'outOfRange' };
 
 /** One note on each of eight slow clicks, on the second-highest open string. */
 export function playAlongPlan(instrument) {
@@ -40,7 +43,15 @@ export function playAlongPlan(instrument) {
   };
 }
 
-function delayOfPlayer(onsetErrorsMs) {
+function answerWith(ms, source) {
+  const delayMs = storableDelay(ms);
+  return delayMs === null ? OUT_OF_RANGE : { delayMs, source };
+}
+
+function delayOfPlayer(verdicts) {
+  const onsetErrorsMs = verdicts
+    .map(({ onsetErrorMs }) => onsetErrorMs)
+    .filter((ms) => ms !== null);
   if (onsetErrorsMs.length < FEWEST_AGREEING) {
     return { delayMs: null, problem: 'notHeard' };
   }
@@ -50,8 +61,12 @@ function delayOfPlayer(onsetErrorsMs) {
   if (agreeing.length < FEWEST_AGREEING) {
     return { delayMs: null, problem: 'uneven' };
   }
+  // All the notes are alike, so a delay of a beat more shows only in the first.
+  if (verdicts[0].onsetErrorMs === null) {
+    return OUT_OF_RANGE;
+  }
   const mean = agreeing.reduce((sum, ms) => sum + ms) / agreeing.length;
-  return { delayMs: storableDelay(ASSUMED_DELAY_MS + mean), source: 'player' };
+  return answerWith(ASSUMED_DELAY_MS + mean, 'player');
 }
 
 /**
@@ -60,29 +75,24 @@ function delayOfPlayer(onsetErrorsMs) {
  * decides; with headphones, the player's onsets do.
  *
  * `finish()` returns `{delayMs, source: 'click' | 'player'}`, or
- * `{delayMs: null, problem: 'notHeard' | 'uneven'}`.
+ * `{delayMs: null, problem: 'notHeard' | 'uneven' | 'outOfRange'}`.
  */
-export function createPlayAlong({ onVerdict, ...options }) {
-  const onsetErrorsMs = [];
+export function createPlayAlong(options) {
+  const verdicts = [];
   let measuredMs = null;
   const run = createTimedRun({
     ...options,
     toleranceCents: LIMITS.toleranceCents.max,
     storedDelayMs: ASSUMED_DELAY_MS,
     onDelayMeasured: (ms) => (measuredMs = ms),
-    onVerdict(verdict) {
-      if (verdict.onsetErrorMs !== null) {
-        onsetErrorsMs.push(verdict.onsetErrorMs);
-      }
-      onVerdict?.(verdict);
-    },
+    onVerdict: (verdict) => verdicts.push(verdict),
   });
 
   function finish() {
     run.finish();
     return measuredMs === null
-      ? delayOfPlayer(onsetErrorsMs)
-      : { delayMs: measuredMs, source: 'click' };
+      ? delayOfPlayer(verdicts)
+      : answerWith(measuredMs, 'click');
   }
 
   return { ...run, finish };

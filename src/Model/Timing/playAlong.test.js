@@ -49,3 +49,14 @@ test('too few notes, or scattered ones, set nothing', () => {
     problem: 'uneven',
   });
 });
+
+test.each([-300, -80, 560, 640, 790, 940, 1100, 1300])(
+  'notes %d ms after their clicks are refused',
+  (ms) => {
+    const errorsMs = HUMAN.map((error) => error + ms);
+    expect(playAlong('violin', errorsMs, { delayMs: 0 })).toEqual({
+      delayMs: null,
+      problem: 'outOfRange',
+    });
+  },
+);

@@ -8,12 +8,15 @@ import Page from '../../Components/Page';
 import PermissionCard from '../../Components/PermissionCard';
 import Rows from '../../Components/Rows';
 import KeepAwake from '../../Device/KeepAwake';
-import { DEFAULT_DELAY_MS } from '../../Device/speaker';
 import { spellMidi } from '../../Model/Music/spelling';
 import { LIMITS } from '../../Model/Settings/limits';
 import { playAlongPlan } from '../../Model/Timing/playAlong';
 import { useMicrophonePermission } from '../../State/Microphone/useMicrophonePermission';
-import { useSetting, useUpdateSettings } from '../../State/settings';
+import { useSetting } from '../../State/settings';
+import {
+  useKeepDelays,
+  useOutputDelay,
+} from '../../State/Sound/useOutputDelay';
 import { useFormat } from '../../Translations/useFormat';
 import { usePlayAlong } from './utils/usePlayAlong';
 
@@ -33,14 +36,20 @@ export default function AudioDelay() {
   const { t } = useTranslation();
   const format = useFormat();
   const instrument = useSetting('instrument');
-  const audioDelayMs = useSetting('audioDelayMs');
-  const updateSettings = useUpdateSettings();
+  const { output, keptMs } = useOutputDelay();
+  const keepDelays = useKeepDelays();
   const permission = useMicrophonePermission();
   const plan = useMemo(() => playAlongPlan(instrument), [instrument]);
   const playAlong = usePlayAlong(plan, permission);
   const { isRunning, delayMs } = playAlong;
   const note = format.note(spellMidi(plan.notes[0].midi));
   const status = statusKey(playAlong);
+
+  function type(ms) {
+    // What the play-along found no longer holds.
+    playAlong.stop();
+    keepDelays({ [output.kind]: ms });
+  }
 
   return (
     <Page
@@ -69,19 +78,23 @@ export default function AudioDelay() {
           <Label>{t('delay.how', { note })}</Label>
         </Card>
       )}
-      <Rows
-        note={t('delay.why')}
-        rows={[
-          {
-            kind: 'number',
-            label: t('common.screens.AudioDelay'),
-            unit: t('common.units.ms'),
-            limit: LIMITS.audioDelayMs,
-            value: audioDelayMs ?? DEFAULT_DELAY_MS,
-            onChange: (ms) => updateSettings({ audioDelayMs: ms }),
-          },
-        ]}
-      />
+      {output && (
+        <Rows
+          key={output.kind}
+          note={t('delay.why')}
+          rows={[
+            {
+              kind: 'number',
+              label: t(`delay.outputs.${output.kind}`),
+              unit: t('common.units.ms'),
+              limit: LIMITS.audioDelayMs,
+              value:
+                keptMs ?? Math.min(output.latencyMs, LIMITS.audioDelayMs.max),
+              onChange: type,
+            },
+          ]}
+        />
+      )}
       {isRunning && <KeepAwake />}
     </Page>
   );

@@ -9,8 +9,11 @@ import AudioDelay from './AudioDelay';
 
 const plan = playAlongPlan('violin');
 
-test('playing along sets the delay', async () => {
-  const { repository } = await renderScreen(AudioDelay);
+test('playing along sets the delay of the output in use', async () => {
+  fakeMicrophone.output = { kind: 'bluetooth', latencyMs: 150 };
+  const settings = { audioDelays: { speaker: 61 } };
+  const { repository } = await renderScreen(AudioDelay, { settings });
+  expect(screen.getByLabelText('Bluetooth')).toHaveDisplayValue('150');
   await tap('Start');
   const notes = plan.notes.map((note) => ({
     ...note,
@@ -20,19 +23,25 @@ test('playing along sets the delay', async () => {
   await hear(takeOf({ ...plan, notes }));
 
   expect(screen.getByText(/measured from your playing/)).toBeTruthy();
-  const { audioDelayMs } = await repository.loadSettings();
-  expect(Math.abs(audioDelayMs - 200)).toBeLessThan(30);
+  const { audioDelays } = await repository.loadSettings();
+  expect(audioDelays.speaker).toBe(61);
+  expect(Math.abs(audioDelays.bluetooth - 200)).toBeLessThan(30);
   expect(fakeMicrophone.isOpen).toBe(false);
+
+  await enter('Bluetooth', '285');
+  expect(screen.queryByText(/measured from your playing/)).toBeNull();
 });
 
 test('silence keeps the delay that was typed', async () => {
   const { repository } = await renderScreen(AudioDelay);
-  await enter('Audio delay', '90');
+  await enter('Wired headphones', '90');
   await tap('Start');
   await hear(takeOf({ ...plan, notes: [] }));
 
   expect(screen.getByText(/Too few notes were heard/)).toBeTruthy();
-  expect(await repository.loadSettings()).toMatchObject({ audioDelayMs: 90 });
+  expect(await repository.loadSettings()).toMatchObject({
+    audioDelays: { wired: 90 },
+  });
 });
 
 test('leaving stops the clicks and the microphone', async () => {

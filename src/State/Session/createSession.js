@@ -1,5 +1,5 @@
-import { DEFAULT_DELAY_MS } from '../../Device/speaker';
 import { createNeedleAim } from '../../Model/Scoring/createNeedleAim';
+import { createSessionDelays } from '../../Model/Timing/outputDelays';
 import { createResults } from './createResults';
 import { startMsOf, startTimedLeg } from './startTimedLeg';
 import { startWaitingLeg } from './startWaitingLeg';
@@ -24,22 +24,22 @@ export function isRunning(phase) {
  * @param {Object} options.display The screen's callbacks: `onState(state)`,
  *   `onBeat(beat)`, `onTime(nowMs, fromMs)`, `onReading(reading, pitch)` and
  *   `onHalt(resumeMs)`, which gets no time when the session ends.
- * @param {(delayMs: number) => void} options.onDelayMeasured
+ * @param {(delays: Object) => void} options.keepDelays By kind of output.
  * @param {boolean} [options.isHandsFree] Stops by itself when nobody plays, and
  *   stores nothing if nobody did.
  */
 export function createSession({
   plan,
-  settings: { referenceHz, toleranceCents, audioDelayMs },
+  settings: { referenceHz, toleranceCents, audioDelays },
   recorder,
   display,
-  onDelayMeasured,
+  keepDelays,
   isHandsFree,
 }) {
   const isWaiting = plan.pacing === 'waiting';
   const aim = createNeedleAim(plan, referenceHz, toleranceCents);
   const results = createResults({ plan, recorder, isHandsFree });
-  let storedDelayMs = audioDelayMs ?? DEFAULT_DELAY_MS;
+  const delays = createSessionDelays(audioDelays, keepDelays);
   let leg = null;
   // The verdict on the note that a pause cut short. Resume plays that note
   // again, but Stop keeps it.
@@ -102,7 +102,9 @@ export function createSession({
     display.onHalt();
     update({ phase: 'ended', trouble: null });
     recorder
-      .finish(results.isComplete() ? 'completed' : 'aborted')
+      .finish(results.isComplete() ? 'completed' : 'aborted', {
+        isDelayMeasured: isWaiting ? null : delays.isMeasured(),
+      })
       .then((outcome) => update({ outcome }));
   }
 
@@ -143,10 +145,6 @@ export function createSession({
       cutShort = verdict;
     },
     onAllJudged: results.storeAll,
-    onDelayMeasured(delayMs) {
-      storedDelayMs = delayMs;
-      onDelayMeasured(delayMs);
-    },
     onTime(nowMs, fromMs) {
       display.onTime(nowMs, fromMs);
       results.storeOverdue(nowMs);
@@ -168,7 +166,8 @@ export function createSession({
     leg = (isWaiting ? startWaitingLeg : startTimedLeg)({
       plan,
       fromIndex: state.targetIndex,
-      settings: { referenceHz, toleranceCents, storedDelayMs, isHandsFree },
+      settings: { referenceHz, toleranceCents, isHandsFree },
+      delays,
       events,
     });
     update({ phase: 'starting', trouble: null, hasEntered: false });

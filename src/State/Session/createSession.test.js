@@ -101,6 +101,7 @@ describe('a timed session', () => {
   });
 
   test('measures the delay from the loudspeaker, and takes it off', async () => {
+    fakeMicrophone.output = { kind: 'speaker', latencyMs: 0 };
     const session = await start(timed);
     const { samples, sampleRate } = fakeSpeaker.playing[0];
     const step = sampleRate / fakeMicrophone.sampleRate;
@@ -111,7 +112,7 @@ describe('a timed session', () => {
     await fakeMicrophone.feedSilence(220);
     await hear(mix(clicks, takeOf(timed)));
     expect(session.delays).toHaveLength(1);
-    expect(Math.abs(session.delays[0] - 220)).toBeLessThan(25);
+    expect(Math.abs(session.delays[0].speaker - 220)).toBeLessThan(25);
     expect(new Set(verdictsOf(session))).toEqual(new Set(['inTune']));
   });
 });

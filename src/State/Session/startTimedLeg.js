@@ -20,11 +20,12 @@ export function entryMsOf(plan, fromIndex) {
 /**
  * One stretch of a timed session, from a count-in to a pause or the end.
  * @param {number} options.fromIndex The first note to play.
+ * @param {Object} options.delays From `createSessionDelays`.
  * @param {Object} options.events See `createSession`.
  */
-export function startTimedLeg({ plan, fromIndex, settings, events }) {
+export function startTimedLeg({ plan, fromIndex, settings, delays, events }) {
   const { notes } = plan;
-  const { referenceHz, toleranceCents, storedDelayMs } = settings;
+  const { referenceHz, toleranceCents } = settings;
   const fromMs = startMsOf(plan, fromIndex);
   let entryMs = entryMsOf(plan, fromIndex);
   let targetIndex = fromIndex;
@@ -83,10 +84,10 @@ export function startTimedLeg({ plan, fromIndex, settings, events }) {
     createRun: (devices) =>
       createTimedRun({
         ...devices,
+        ...delays.forLeg(devices.output),
         plan,
         referenceHz,
         toleranceCents,
-        storedDelayMs,
         onReading: events.onReading,
         onVerdict: passOn,
         onShift: (ms) => (shiftMs = ms),
@@ -96,7 +97,6 @@ export function startTimedLeg({ plan, fromIndex, settings, events }) {
             events.onAllJudged();
           }
         },
-        onDelayMeasured: events.onDelayMeasured,
       }),
     isDone: () => isDone,
     onBegin: () => events.onBegin('countIn'),

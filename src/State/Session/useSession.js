@@ -6,7 +6,8 @@ import { atom, useRecoilState, useSetRecoilState } from 'recoil';
 import { createSessionRecorder } from '../History/createSessionRecorder';
 import { useMeter } from '../Microphone/useMeter';
 import { useRepository } from '../repository';
-import { useSettings, useUpdateSettings } from '../settings';
+import { useSettings } from '../settings';
+import { useKeepDelays } from '../Sound/useOutputDelay';
 import { createPlayhead } from './createPlayhead';
 import { createSession } from './createSession';
 
@@ -30,7 +31,7 @@ export function useSession(plan, isHandsFree) {
   const queryClient = useQueryClient();
   // A session is judged throughout by the settings that it began with.
   const [settings] = useState(useSettings());
-  const updateSettings = useUpdateSettings();
+  const keepDelays = useKeepDelays();
   const meter = useMeter('session');
   const position = useSharedValue(0);
   const [stored, setStored] = useRecoilState(sessionState);
@@ -60,7 +61,7 @@ export function useSession(plan, isHandsFree) {
           setBeat(null);
         },
       },
-      onDelayMeasured: (audioDelayMs) => updateSettings({ audioDelayMs }),
+      keepDelays,
     });
     return created;
   }, [
@@ -69,7 +70,7 @@ export function useSession(plan, isHandsFree) {
     settings,
     repository,
     queryClient,
-    updateSettings,
+    keepDelays,
     meter,
     position,
     setStored,

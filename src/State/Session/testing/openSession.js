@@ -31,7 +31,7 @@ export async function open(plan, options) {
       onTime() {},
       onHalt() {},
     },
-    onDelayMeasured: (ms) => session.delays.push(ms),
+    keepDelays: (delays) => session.delays.push(delays),
     ...options,
   });
   return Object.assign(session, firstState, controls);
