@@ -73,8 +73,8 @@ function describePiece(params, t, language) {
     title,
     facts: [
       part && partName(part, t),
-      shift && t('pieces.transposed'),
       t(bars, { from, to }),
+      shift && t('pieces.transposed'),
       tempoPct !== 100 && formatsFor(language).percent(tempoPct),
     ],
   };

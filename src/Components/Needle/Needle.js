@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
   // The pointer's pivot lies far below the dial.
   dial: {
     alignSelf: 'center',
-    bottom: 0,
+    height: '100%',
     overflow: 'hidden',
     position: 'absolute',
     top: 0,

@@ -86,7 +86,7 @@ test('says that a part is transposed', async () => {
   await tap('Start');
   const { exercise } = route().params;
   expect(describeExercise(exercise, i18next.t, 'en').detail).toMatch(
-    /^transposed/,
+    /· transposed/,
   );
   expect(exercise.params.tuning).toBe('pythagorean');
 });

@@ -10,7 +10,7 @@ import Icon from '../../../Icon';
 import Section from '../../../Section';
 
 const useStyles = themedStyles((colors) => ({
-  strings: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  strings: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
   string: { flexGrow: 1 },
   button: { minHeight: 52, paddingHorizontal: 4 },
   chosen: { backgroundColor: colors.accentFill },
