@@ -6,7 +6,6 @@ import { clickLength } from './clickLength.js';
 import { findLine, isInLine, likeliestLine, linesFor } from './lines.js';
 import { partOfLine } from './partOfLine.js';
 import { scaledTempos } from './pieceScore.js';
-import { soundingNotes } from './soundingNotes.js';
 import { barRange, barStarts, sharedBars } from './timeline.js';
 
 export const TEMPO_PCT = { min: 50, max: 120, step: 1, stride: 5 };
@@ -31,13 +30,14 @@ function isWhole(piece, line, range, tempoPct) {
   if (!part.notes.every(isInside)) {
     return false;
   }
-  const starts = [...Array(first).fill(0), ...barStarts(bars)];
-  const notes = soundingNotes(part, starts);
+  const starts = barStarts(bars);
   function audibleAt(pct) {
     const msAt = tempoMap(scaledTempos(piece, range, pct));
-    return notes.filter(({ midi, start, duration }) =>
-      isLongEnough(midi + line.shift, msAt(start + duration) - msAt(start)),
-    ).length;
+    return part.notes.filter(({ midi, bar, at, duration, tie, tieStop }) => {
+      const start = starts[bar - first] + at;
+      const ms = msAt(start + duration) - msAt(start);
+      return tie || tieStop || isLongEnough(midi + line.shift, ms);
+    }).length;
   }
   return (
     audibleAt(tempoPct) >= SHARE_FOR_A_BEST_SCORE * audibleAt(TEMPO_PCT.min)
