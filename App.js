@@ -6,34 +6,49 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import Toast from './src/Components/Toast';
 import RootStack from './src/Navigation/RootStack';
 import Failure, { FailureBoundary } from './src/Screens/Failure';
+import Repair from './src/Screens/Repair';
+import { RepairContext } from './src/State/Backup/useOfferRepair';
 import { launch } from './src/State/launch';
 import StateProvider from './src/State/StateProvider';
+import { isDamage } from './src/Storage/isDamage';
 
 const styles = StyleSheet.create({ root: { flex: 1 } });
 
 /** Opens the player's data, then shows the app or why it can't be opened. */
 export default function App() {
-  const [{ stored, error }, setOutcome] = useState({});
+  const [{ stored, error, isDamaged }, setOutcome] = useState({});
 
   function open() {
     launch().then(
       (opened) => setOutcome({ stored: opened }),
-      (failure) => setOutcome({ error: failure }),
+      (failure) =>
+        setOutcome(
+          isDamage(failure) ? { isDamaged: true } : { error: failure },
+        ),
     );
   }
   useEffect(open, []);
+
+  function openRepair() {
+    const show = () => setOutcome({ isDamaged: true });
+    setOutcome({});
+    stored.close().then(show, show);
+  }
 
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         {error && <Failure error={error} onRetry={open} />}
+        {isDamaged && <Repair onLaunch={open} />}
         {stored && (
-          <StateProvider {...stored}>
-            <FailureBoundary>
-              <RootStack />
-            </FailureBoundary>
-            <Toast />
-          </StateProvider>
+          <RepairContext value={openRepair}>
+            <StateProvider {...stored}>
+              <FailureBoundary>
+                <RootStack />
+              </FailureBoundary>
+              <Toast />
+            </StateProvider>
+          </RepairContext>
         )}
       </SafeAreaProvider>
     </GestureHandlerRootView>

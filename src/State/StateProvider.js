@@ -3,10 +3,11 @@ import { useEffect, useState } from 'react';
 import { RecoilRoot } from 'recoil';
 
 import i18next from '../Translations';
+import { useOfferRepair } from './Backup/useOfferRepair';
 import { entitlementState } from './Pro/entitlement';
 import { useFollowBilling } from './Pro/useFollowBilling';
 import { otherProfilesState } from './profiles';
-import { RepositoryContext } from './repository';
+import { RepositoryProvider } from './repository';
 import { settingsState, useSetting } from './settings';
 
 // The database is on the device and only this app writes to it. So queries run
@@ -19,6 +20,7 @@ const LOCAL_DATA = {
 /** Renders nothing, so that what it follows doesn't render the app again. */
 function Followers() {
   useFollowBilling();
+  useOfferRepair();
   const language = useSetting('language');
   useEffect(
     function followLanguage() {
@@ -50,13 +52,13 @@ export default function StateProvider({
   }
 
   return (
-    <RepositoryContext value={repository}>
-      <QueryClientProvider client={queryClient}>
-        <RecoilRoot initializeState={initializeState}>
+    <QueryClientProvider client={queryClient}>
+      <RecoilRoot initializeState={initializeState}>
+        <RepositoryProvider repository={repository}>
           <Followers />
           {children}
-        </RecoilRoot>
-      </QueryClientProvider>
-    </RepositoryContext>
+        </RepositoryProvider>
+      </RecoilRoot>
+    </QueryClientProvider>
   );
 }

@@ -7,6 +7,7 @@ import i18next, { LANGUAGES } from '../Translations';
 async function readStored(database, language) {
   const repository = await openRepository(database);
   // A full disk must not lock the player out. The next launch tries again.
+  await repository.recoverRestore().catch(() => {});
   await repository.recoverSessions().catch(() => {});
   const [settings, profiles, entitlement] = await Promise.all([
     repository.loadSettings(),
@@ -31,9 +32,9 @@ export async function launch() {
   try {
     const stored = await readStored(database, language);
     await i18next.changeLanguage(stored.settings.language);
-    return stored;
+    return { ...stored, close: database.close };
   } catch (error) {
-    await database.close();
+    await database.close().catch(() => {});
     throw error;
   }
 }

@@ -1,5 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
-import { atom, useRecoilCallback, useRecoilValue } from 'recoil';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  atom,
+  useRecoilCallback,
+  useRecoilState,
+  useRecoilValue,
+  useSetRecoilState,
+} from 'recoil';
 
 import {
   offeredProfiles,
@@ -70,4 +76,59 @@ export function useChangeInstrument() {
   const switchProfile = useSwitchProfile();
   return (instrument) =>
     switchProfile((profiles) => profileOnInstrument(profiles, instrument));
+}
+
+/** @returns {() => Promise} Shows the database anew, after much of it changed. */
+export function useReloadProfiles() {
+  const repository = useRepository();
+  const queryClient = useQueryClient();
+  const update = useUpdateSettings();
+  const setOthers = useSetRecoilState(otherProfilesState);
+  return async function reload() {
+    const profiles = await repository.listProfiles();
+    // If damage took them all, this saves the settings that are in use.
+    update(profiles.pop() ?? {});
+    setOthers(profiles);
+    queryClient.resetQueries();
+  };
+}
+
+/**
+ * Mutations of the active profile: `renaming` takes a name, and `deleting`
+ * switches to the last used of the rest. Its player's profiles that aren't
+ * offered go too, or they would appear in its place.
+ */
+export function useEditProfile() {
+  const repository = useRepository();
+  const queryClient = useQueryClient();
+  const active = useActiveProfile();
+  const offeredIds = useProfiles().map(({ profileId }) => profileId);
+  const [others, setOthers] = useRecoilState(otherProfilesState);
+  const update = useUpdateSettings();
+
+  const isUnseen = ({ name, profileId }) =>
+    name === active.name && !offeredIds.includes(profileId);
+  const unseenIds = others.filter(isUnseen).map(({ profileId }) => profileId);
+  const rest = others.filter((profile) => !isUnseen(profile));
+
+  const renaming = useMutation({
+    async mutationFn(name) {
+      await repository.deleteProfiles(unseenIds);
+      setOthers(rest);
+      update({ name });
+    },
+  });
+  const deleting = useMutation({
+    async mutationFn() {
+      await repository.deleteProfiles([active.profileId, ...unseenIds]);
+      const next = rest
+        .filter(({ profileId }) => offeredIds.includes(profileId))
+        .pop();
+      setOthers(rest.filter((profile) => profile !== next));
+      update(next);
+      // Its id may be used again, and must not bring back what was read.
+      queryClient.resetQueries({ queryKey: [HISTORY] });
+    },
+  });
+  return { renaming, deleting };
 }

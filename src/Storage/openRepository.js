@@ -1,4 +1,10 @@
+import { readBackup } from './Backup/readBackup.js';
+import { restoreRecords } from './Backup/restoreRecords.js';
+import { salvageRecords } from './Backup/salvage.js';
+import { clearStaging } from './Backup/staging.js';
+import { writeBackup } from './Backup/writeBackup.js';
 import { entitlementStore } from './entitlementStore.js';
+import { eraseHistory } from './eraseHistory.js';
 import { MIGRATIONS } from './migrations.js';
 import { pieceStore } from './pieceStore.js';
 import { profileStore } from './profileStore.js';
@@ -6,17 +12,8 @@ import { sessionReader } from './sessionReader.js';
 import { sessionWriter } from './sessionWriter.js';
 import { statisticsReader } from './statisticsReader.js';
 
-const PRACTICE_TABLES = [
-  'note_total',
-  'note_result',
-  'session',
-  'exercise',
-  'piece_score',
-  'piece',
-];
-
 function openingError(code, cause) {
-  const error = new Error(`The database could not be opened: ${code}`);
+  const error = new Error(cause?.message ?? code);
   return Object.assign(error, { code, cause });
 }
 
@@ -37,6 +34,8 @@ async function readVersion(database) {
 
 /** Applies the missing steps, each whole or not at all; returns the version found. */
 async function migrate(database) {
+  // What is deleted is overwritten, not just unlisted.
+  await database.query('PRAGMA secure_delete = ON', []);
   const found = await readVersion(database);
   for (let version = found + 1; version <= MIGRATIONS.length; version++) {
     await database.batch([
@@ -52,7 +51,7 @@ async function migrate(database) {
  * Rejects with `error.code` 'newerVersion' or 'cannotOpen', and then leaves
  * the data as it is.
  *
- * @param database `{query, batch}`, from Device/database
+ * @param database `{query, batch, erase}`, from Device/database
  */
 export async function openRepository(database) {
   const found = await migrate(database).catch((cause) => {
@@ -69,11 +68,28 @@ export async function openRepository(database) {
     ...sessionReader(database),
     ...statisticsReader(database),
 
-    /** Removes sessions and imported pieces; settings and PRO stay. */
-    deletePracticeData() {
-      return database.batch(
-        PRACTICE_TABLES.map((table) => [`DELETE FROM ${table}`, []]),
-      );
-    },
+    /** Removes sessions and imported pieces; profiles, settings and PRO stay. */
+    deletePracticeData: () => eraseHistory(database, () => migrate(database)),
+
+    saveBackup: (append, options) => writeBackup(database, append, options),
+
+    /** Takes a file's `{size, read}`; see `restoreRecords` for the answer. */
+    restoreBackup: (file, options) =>
+      restoreRecords(
+        database,
+        (take) => readBackup(file, take, options),
+        options,
+      ),
+
+    /** Takes what a damaged database still gives. */
+    salvage: (damaged, options) =>
+      restoreRecords(
+        database,
+        (take) => salvageRecords(damaged, take, options),
+        options,
+      ),
+
+    /** At launch: removes what is left of a restore that the app was killed in. */
+    recoverRestore: () => clearStaging(database),
   };
 }

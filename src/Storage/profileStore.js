@@ -6,7 +6,17 @@ import { putRows } from './sql.js';
 /** The owner of the settings that no profile owns. */
 export const DEVICE = 'device';
 
-function putSettings(owner, values) {
+export async function settingsOf(database, owner) {
+  const rows = await database.query(
+    'SELECT name, value FROM setting WHERE owner = ?',
+    [owner],
+  );
+  return Object.fromEntries(
+    rows.map(({ name, value }) => [name, JSON.parse(value)]),
+  );
+}
+
+export function putSettings(owner, values) {
   return putRows(
     'setting',
     Object.entries(values).map(([name, value]) => ({
@@ -43,18 +53,18 @@ export function activate(profileId) {
   return ['UPDATE instrument_profile SET is_active = (id = ?)', [profileId]];
 }
 
+function removeProfile(id) {
+  return [
+    'DELETE FROM note_result WHERE session_id IN (SELECT id FROM session WHERE profile_id = ?)',
+    'DELETE FROM session WHERE profile_id = ?',
+    'DELETE FROM note_total WHERE profile_id = ?',
+    'DELETE FROM setting WHERE owner = ?',
+    'DELETE FROM instrument_profile WHERE id = ?',
+  ].map((sql) => [sql, [id]]);
+}
+
 /** Profiles, their settings and those of the device. */
 export function profileStore(database) {
-  async function settingsOf(owner) {
-    const rows = await database.query(
-      'SELECT name, value FROM setting WHERE owner = ?',
-      [owner],
-    );
-    return Object.fromEntries(
-      rows.map(({ name, value }) => [name, JSON.parse(value)]),
-    );
-  }
-
   /** In the order of use, the active one last. */
   async function listProfiles() {
     const profiles = await database.query(
@@ -65,7 +75,7 @@ export function profileStore(database) {
     return Promise.all(
       profiles.map(async (profile) => ({
         ...firstProfile(),
-        ...(await settingsOf(profile.profileId)),
+        ...(await settingsOf(database, profile.profileId)),
         ...profile,
       })),
     );
@@ -78,7 +88,11 @@ export function profileStore(database) {
     async loadSettings() {
       const active = (await listProfiles()).pop();
       return active
-        ? { ...firstDevice('en'), ...(await settingsOf(DEVICE)), ...active }
+        ? {
+            ...firstDevice('en'),
+            ...(await settingsOf(database, DEVICE)),
+            ...active,
+          }
         : null;
     },
 
@@ -92,6 +106,17 @@ export function profileStore(database) {
         ...putProfile(profile),
         activate(profile.profileId),
         ...putSettings(DEVICE, Object.fromEntries(shared)),
+      ]);
+    },
+
+    /** With their settings and their whole history. */
+    deleteProfiles(ids) {
+      return database.batch([
+        ...ids.flatMap(removeProfile),
+        [
+          'DELETE FROM exercise WHERE id NOT IN (SELECT exercise_id FROM session)',
+          [],
+        ],
       ]);
     },
 

@@ -18,6 +18,11 @@ export function ofProfile(profileId) {
   return ['profile_id = ?', profileId];
 }
 
+/** A parameter mark for each of some values: '?,?,?'. */
+export function marksFor(values) {
+  return values.map(() => '?').join(',');
+}
+
 /**
  * Statements that write rows, replacing those with the same key.
  *
@@ -29,7 +34,7 @@ export function putRows(table, rows) {
     return [];
   }
   const columns = Object.keys(rows[0]);
-  const marks = `(${columns.map(() => '?').join(',')})`;
+  const marks = `(${marksFor(columns)})`;
   const rowsAtOnce = Math.floor(MAX_PARAMETERS / columns.length);
   const statements = [];
   for (let from = 0; from < rows.length; from += rowsAtOnce) {

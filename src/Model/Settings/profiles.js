@@ -60,3 +60,12 @@ export function offeredProfiles(profiles, played) {
     );
   });
 }
+
+/** A profile that has forgotten what it has practised, but not its choices. */
+export function withoutPractice(profile) {
+  const { routine, ...choices } = profile.choices;
+  if (routine) {
+    choices.routine = { ...routine, today: undefined, moved: undefined };
+  }
+  return { ...profile, choices };
+}

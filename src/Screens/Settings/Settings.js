@@ -18,6 +18,7 @@ export default function Settings({ navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const legalRows = useLegalRows();
+  const name = useSetting('name');
   const defaultBpm = useSetting('defaultBpm');
   const audioDelayMs = useSetting('audioDelayMs');
   const update = useUpdateSettings();
@@ -25,6 +26,17 @@ export default function Settings({ navigation }) {
 
   return (
     <Page>
+      <Rows
+        rows={[
+          {
+            kind: 'link',
+            icon: 'people-outline',
+            label: t('common.screens.Profiles'),
+            value: name,
+            onPress: () => navigation.navigate('Profiles'),
+          },
+        ]}
+      />
       <PlayerRows kind="picker" title={t('settings.player')} />
       <TuningRows offersTunings title={t('settings.pitch')} />
       <Rows

@@ -3,15 +3,31 @@ import { useTranslation } from 'react-i18next';
 
 import Dialog from '../../../../Components/Dialog';
 import Rows from '../../../../Components/Rows';
+import TransferDialog from '../../../../Components/TransferDialog';
+import { useBackup } from '../../../../State/Backup/useBackup';
+import { useRepair } from '../../../../State/Backup/useOfferRepair';
 import { useToast } from '../../../../State/toast';
 import { useDeletePracticeData } from '../../../../State/useDeletePracticeData';
 
-/** Deletes all practice data, after a confirmation. */
+/** Saves, restores or, after a question, deletes all practice data. */
 export default function DataRows() {
   const { t } = useTranslation();
   const toast = useToast();
+  const { transfer, save, restore } = useBackup();
+  const repair = useRepair();
   const deletion = useDeletePracticeData();
   const [isAsking, setIsAsking] = useState(false);
+
+  function action(label, onPress) {
+    return {
+      kind: 'link',
+      label,
+      color: 'accent',
+      trailingIcon: null,
+      disabled: deletion.isPending,
+      onPress,
+    };
+  }
 
   function confirm() {
     setIsAsking(false);
@@ -27,6 +43,9 @@ export default function DataRows() {
         title={t('settings.data')}
         note={t('settings.dataNote')}
         rows={[
+          repair && action(t('repair.open'), repair),
+          action(t('backup.save'), save),
+          action(t('backup.restore'), restore),
           {
             kind: 'link',
             label: t('settings.deleteAll'),
@@ -44,6 +63,9 @@ export default function DataRows() {
           onDelete={confirm}
           onClose={() => setIsAsking(false)}
         />
+      )}
+      {transfer.status && (
+        <TransferDialog status={transfer.status} onClose={transfer.dismiss} />
       )}
     </>
   );

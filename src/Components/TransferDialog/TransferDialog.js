@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import KeepAwake from '../../Device/KeepAwake';
+import { useFormat } from '../../Translations/useFormat';
+import Dialog from '../Dialog';
+import Label from '../Label';
+import ProgressBar from '../ProgressBar';
+
+const TEXTS = {
+  save: { busy: 'saving', done: 'saved', counts: 'holds', failed: 'notSaved' },
+  restore: {
+    busy: 'restoring',
+    done: 'restored',
+    counts: 'added',
+    failed: 'notRestored',
+  },
+};
+
+/** The `status` of `useTransfer`: its progress, then how it ended. */
+export default function TransferDialog({ status, onClose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { kind, percent, outcome, cause } = status;
+  const text = (name, values) => t(`backup.${TEXTS[kind][name]}`, values);
+
+  if (percent !== undefined) {
+    return (
+      <Dialog title={text('busy')} onClose={onClose}>
+        <ProgressBar label={text('busy')} percent={percent} />
+        <KeepAwake />
+      </Dialog>
+    );
+  }
+  return (
+    <Dialog
+      title={text(outcome ? 'done' : 'failed')}
+      closeLabel={t('common.close')}
+      onClose={onClose}
+    >
+      <Label role="alert">
+        {outcome
+          ? text('counts', {
+              sessions: format.number(outcome.sessions),
+              pieces: format.number(outcome.pieces),
+            })
+          : t(`backup.causes.${cause}`)}
+      </Label>
+      {outcome?.leftOut > 0 && (
+        <Label>
+          {t('backup.leftOut', { leftOut: format.number(outcome.leftOut) })}
+        </Label>
+      )}
+    </Dialog>
+  );
+}

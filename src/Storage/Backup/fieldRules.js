@@ -1,0 +1,169 @@
+import { exerciseIdentity } from '../../Model/Exercises/exerciseIdentity.js';
+import { filedExercise } from '../../Model/Exercises/kinds.js';
+import {
+  NOTE_COUNT,
+  RANDOM_RHYTHMS,
+  SEED,
+} from '../../Model/Exercises/randomSetup.js';
+import { SCALE_RHYTHMS } from '../../Model/Exercises/scaleRhythms.js';
+import { LEVELS } from '../../Model/Instruments/levels.js';
+import { MODES } from '../../Model/Music/keys.js';
+import { PATTERNS } from '../../Model/Music/patterns.js';
+import { midiOf } from '../../Model/Music/spelling.js';
+import { TUNINGS } from '../../Model/Music/tunings.js';
+import { isAllowed, LIMITS } from '../../Model/Settings/limits.js';
+import { instrumentOf } from '../../Model/Settings/profiles.js';
+import {
+  accepts,
+  flag,
+  id,
+  isObject,
+  listOf,
+  matching,
+  midi,
+  number,
+  oneOf,
+  optional,
+  shaped,
+  spelling,
+  text,
+  time,
+  whole,
+} from './rules.js';
+
+const within = (limit) => (value) =>
+  typeof value === 'number' && isAllowed(value, limit);
+
+export const place = {
+  string: optional(whole(0, 5)),
+  finger: optional(whole(0, 5)),
+  position: optional(number(0, 99)),
+};
+
+const level = oneOf(Object.keys(LEVELS));
+const bar = whole(0, 1e6);
+
+/** The fields of exercises' params and of saved choices, which share names. */
+export const FIELDS = {
+  key: matching(/^[A-G][#b]?$/),
+  mode: oneOf(MODES),
+  pattern: oneOf(Object.keys(PATTERNS)),
+  rhythm: oneOf([...Object.keys(SCALE_RHYTHMS), ...RANDOM_RHYTHMS]),
+  octaves: whole(1, 3),
+  startOctave: whole(0, 7),
+  position: number(0, 12),
+  direction: oneOf(['up', 'upDown']),
+  noteValue: number(1 / 16, 4),
+  low: midi,
+  high: midi,
+  count: within(NOTE_COUNT),
+  seed: within(SEED),
+  notes: listOf(spelling, 256),
+  focus: listOf(midi, 16),
+  places: listOf(optional(shaped(place)), 256),
+  level,
+  bpm: number(1, 1000),
+  pacing: oneOf(['timed', 'waiting']),
+  metronome: flag,
+  drone: flag,
+  byEar: flag,
+  tuning: oneOf(TUNINGS),
+  pieceId: id,
+  title: text(1000),
+  partId: text(1000),
+  staff: whole(0, 32),
+  voice: whole(0, 99),
+  barFrom: bar,
+  barTo: bar,
+  isWhole: flag,
+  tempoPct: whole(50, 120),
+};
+
+const PIECE_NEEDS = ['pieceId', 'title', 'partId', 'barFrom', 'barTo'];
+const NEEDS = {
+  scale: ['key', 'mode', 'octaves', 'startOctave', 'position', 'noteValue'],
+  random: ['key', 'mode', 'low', 'high', 'count', 'seed', 'level'],
+  drill: ['key', 'mode', 'notes', 'focus', 'level'],
+  piece: PIECE_NEEDS,
+  orchestra: PIECE_NEEDS,
+};
+
+const FIELD_RULES = new Map(Object.entries(FIELDS));
+
+function isParams(type, params) {
+  return (
+    ['bpm', 'pacing', ...NEEDS[type]].every(
+      (name) => params[name] !== undefined && params[name] !== null,
+    ) &&
+    Object.entries(params).every(
+      ([name, value]) =>
+        value === null || (FIELD_RULES.get(name)?.(value) ?? true),
+    ) &&
+    (params.focus ?? []).every((weak) =>
+      params.notes.some((note) => midiOf(note) === weak),
+    )
+  );
+}
+
+/** Whether a session's row describes the exercise that it is filed under. */
+export function hasItsExercise(row) {
+  const params = JSON.parse(row.params);
+  const instrument = instrumentOf(row.profile_id);
+  const exercise = filedExercise(row.type, instrument, params);
+  return (
+    isParams(exercise.type, params) &&
+    exerciseIdentity(exercise) === row.exercise_id
+  );
+}
+
+const stringReading = shaped({ cents: number(-1200, 1200), atMs: time });
+
+const CHOICE_RULES = new Map(
+  Object.entries({
+    ...FIELDS,
+    bpm: within(LIMITS.bpm),
+    beatsPerBar: whole(1, 12),
+    subdivision: whole(1, 4),
+    accent: flag,
+    minutes: oneOf([5, 10, 15, 20]),
+    homework: listOf((params) => isParams('scale', params), 9),
+    moved: shaped({ id: text(200), level, atMs: time }),
+    today: shaped({
+      day: whole(0, 3e6),
+      skipped: optional(listOf(text(200), 999)),
+      extraMinutes: optional(number(0, 1440)),
+    }),
+    ...Array(6).fill(stringReading),
+  }),
+);
+
+export const SETTINGS = {
+  level,
+  toleranceCents: within(LIMITS.toleranceCents),
+  defaultBpm: within(LIMITS.bpm),
+  referenceHz: within(LIMITS.referenceHz),
+  tuning: oneOf(TUNINGS),
+  choices: isObject,
+};
+
+function entriesWhere(record, isKept) {
+  return Object.entries(record).filter(([name, value]) => isKept(value, name));
+}
+
+/** A profile's settings, without those and the choices that break a rule. */
+export function soundSettings(settings) {
+  const sound = Object.fromEntries(
+    Object.keys(SETTINGS)
+      .filter((name) => accepts(SETTINGS[name], settings[name]))
+      .map((name) => [name, settings[name]]),
+  );
+  const isSoundField = (value, name) =>
+    value !== null && accepts(CHOICE_RULES.get(name) ?? (() => true), value);
+  const forms = entriesWhere(sound.choices ?? {}, isObject).map(
+    ([form, fields]) => [
+      form,
+      Object.fromEntries(entriesWhere(fields, isSoundField)),
+    ],
+  );
+  return { ...sound, choices: Object.fromEntries(forms) };
+}
