@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+
+import { tap, testRepository } from '../../../jest/render';
+import { launchApp } from '../../../jest/renderApp';
+import { fakeDatabase, fakeFiles } from '../../Device/testing/fakeDevice';
+import {
+  backupOf,
+  newPhone,
+  storeHousehold,
+  ZOE,
+} from '../../Storage/testing/household';
+
+const TITLE = 'Your practice data is damaged';
+const PAGE_BYTES = 4096;
+
+/** Launches on a household's file, without the first page of a table or index. */
+async function launchWithout(name) {
+  const { database, repository } = await newPhone();
+  await storeHousehold(repository, 1);
+  const backup = Buffer.from(await backupOf(repository));
+  const [{ rootpage } = { rootpage: 1 }] = await database.query(
+    'SELECT rootpage FROM sqlite_master WHERE name = ?',
+    [name],
+  );
+  const end = rootpage * PAGE_BYTES;
+  const bytes = database.toBytes().fill(0, end - PAGE_BYTES, end);
+  fakeDatabase.install(bytes.slice());
+  await launchApp();
+  return { bytes, backup };
+}
+
+async function expectHousehold(bytes) {
+  expect(await screen.findByRole('alert')).toHaveTextContent(/added: 6/);
+  await tap('Close');
+  expect(await screen.findByText(`${ZOE.name} · Violin`)).toBeOnTheScreen();
+  expect(Buffer.compare(fakeDatabase.setAside, bytes)).toBe(0);
+}
+
+test('damage that stops the launch offers to keep the rest', async () => {
+  const { bytes } = await launchWithout('migration');
+  expect(screen.getByText(TITLE)).toBeOnTheScreen();
+  await tap('Keep what can be read');
+  await expectHousehold(bytes);
+});
+
+test('damage that a screen meets offers the same', async () => {
+  await launchWithout('session_by_time');
+  expect(await screen.findByRole('alert', { name: TITLE })).toBeOnTheScreen();
+  await tap('Repair');
+  const bytes = (await fakeDatabase.open()).toBytes();
+  await tap('Keep what can be read');
+  await expectHousehold(bytes);
+});
+
+test('where nothing can be read, the file stays until a backup is accepted', async () => {
+  const { bytes, backup } = await launchWithout('sqlite_master');
+  await tap('Keep what can be read');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/could be read/);
+  await tap('Close');
+  fakeFiles.choice = { bytes: Buffer.from('Dear diary') };
+  await tap('Restore a backup');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/not a backup/);
+  await tap('Close');
+  expect(fakeDatabase.setAside).toBeNull();
+
+  fakeFiles.choice = { bytes: backup };
+  await tap('Restore a backup');
+  await expectHousehold(bytes);
+});
+
+test('starting afresh asks first', async () => {
+  const { bytes } = await launchWithout('migration');
+  await tap('Start afresh');
+  expect(fakeDatabase.setAside).toBeNull();
+  await tap('Start');
+  expect(await screen.findByRole('radio', { name: 'Cello' })).toBeOnTheScreen();
+  expect(Buffer.compare(fakeDatabase.setAside, bytes)).toBe(0);
+  expect(await (await testRepository()).listProfiles()).toEqual([]);
+});

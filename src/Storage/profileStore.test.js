@@ -1,0 +1,120 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { firstSettings } from '../Model/Settings/settings.js';
+import { DAY_MS, localDay } from '../Model/Statistics/days.js';
+import { loadHome, loadProgress } from './screenData.js';
+import {
+  BEN,
+  newPhone,
+  NOW,
+  screensOf,
+  sortedContentsOf,
+  storeHousehold,
+  ZOE,
+} from './testing/household.js';
+import { storeHistory } from './testing/practiceHistory.js';
+
+let database;
+let repository;
+beforeEach(async () => {
+  ({ database, repository } = await newPhone());
+});
+
+const holds = (text) => Buffer.from(database.toBytes()).includes(text);
+
+test('a profile keeps its own settings, and shares those of the device', async () => {
+  await repository.saveSettings(ZOE);
+  await repository.saveSettings({ ...BEN, language: 'fr', unheardOf: [1] });
+  const [zoe, ben] = await repository.listProfiles();
+  expect(zoe).toMatchObject({ name: ZOE.name, toleranceCents: 7 });
+  expect(zoe).not.toHaveProperty('language');
+  expect(ben).toMatchObject({ name: 'Ben', toleranceCents: 20 });
+  expect(await repository.loadSettings()).toEqual({
+    ...BEN,
+    language: 'fr',
+    unheardOf: [1],
+  });
+});
+
+test('another violinist changes nothing on a player’s screens, and is deleted without a trace', async () => {
+  await repository.saveSettings(ZOE);
+  await storeHistory(repository, { sessions: 9, days: 4, now: NOW });
+  const { violin } = await screensOf(repository);
+  const { exercise, ...before } = await sortedContentsOf(database);
+
+  await repository.saveSettings(BEN);
+  await repository.saveSettings(ZOE);
+  await storeHistory(repository, {
+    sessions: 30,
+    days: 4,
+    now: NOW,
+    profileId: BEN.profileId,
+  });
+  expect((await screensOf(repository)).violin).toEqual(violin);
+
+  await repository.deleteProfiles([BEN.profileId]);
+  expect(holds(BEN.profileId)).toBe(false);
+  expect(await sortedContentsOf(database)).toEqual({
+    ...before,
+    exercise: exercise.map(() => expect.any(String)),
+  });
+});
+
+test('Delete all leaves a small file with the profiles, and nothing that was played', async () => {
+  const emptySize = database.toBytes().length;
+  await storeHousehold(repository);
+  await repository.deletePracticeData();
+  expect(database.toBytes().length).toBeLessThanOrEqual(emptySize + 4096);
+  expect(['F#4', 'import-duo', 'skipped'].filter(holds)).toEqual([]);
+  expect(await repository.listProfiles()).toHaveLength(3);
+  const { name, choices } = await repository.loadSettings();
+  expect([name, choices.routine.minutes]).toEqual([ZOE.name, 15]);
+});
+
+test('each instrument of release 1.0.0 becomes a profile with its settings', async () => {
+  ({ repository } = await newPhone(
+    readFileSync(join(__dirname, 'testing/releases/1.0.0.sqlite')),
+  ));
+  expect((await repository.playedProfiles()).sort()).toEqual([
+    'cello',
+    'violin',
+  ]);
+  const profiles = await repository.listProfiles();
+  expect(profiles.at(-1).profileId).toBe('violin');
+  expect(profiles.find(({ profileId }) => profileId === 'cello')).toMatchObject(
+    {
+      name: '',
+      level: 'intermediate',
+      referenceHz: 442.5,
+      toleranceCents: 12,
+      defaultBpm: 72,
+    },
+  );
+});
+
+test('a session dated a year ahead shows only under all time', async () => {
+  await repository.saveSettings(firstSettings('en'));
+  await storeHistory(repository, { sessions: 5, days: 3, now: NOW });
+  const today = localDay(NOW);
+  const progress = (period) =>
+    loadProgress(
+      repository,
+      { profileId: 'violin', type: null, period },
+      today,
+    );
+  const recent = async () => [
+    await loadHome(repository, 'violin', today),
+    await progress('week'),
+    await progress('month'),
+  ];
+  const before = await recent();
+
+  await storeHistory(repository, {
+    sessions: 1,
+    days: 1,
+    now: NOW + 365 * DAY_MS,
+  });
+  expect(await recent()).toEqual(before);
+  expect((await progress('all')).figures.sessions).toBe(6);
+});
