@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { StatusBar } from 'react-native';
 
 import TapShield, { shieldTaps } from '../Components/TapShield';
+import { DETACHES_COVERED_SCREENS } from '../Device/coveredScreens';
 import AudioDelay from '../Screens/AudioDelay';
 import Metronome from '../Screens/Metronome';
 import MicrophoneReason from '../Screens/MicrophoneReason';
@@ -58,7 +59,11 @@ export default function RootStack() {
       onStateChange={shieldTaps}
     >
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-      <Stack.Navigator screenLayout={afterTap} screenOptions={screenOptions}>
+      <Stack.Navigator
+        detachInactiveScreens={DETACHES_COVERED_SCREENS}
+        screenLayout={afterTap}
+        screenOptions={screenOptions}
+      >
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} options={NO_HEADER} />

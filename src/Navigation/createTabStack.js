@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 
+import { DETACHES_COVERED_SCREENS } from '../Device/coveredScreens';
 import { afterTap } from './afterTap';
 import { useStackOptions } from './useStackOptions';
 
@@ -13,6 +14,7 @@ export function createTabStack(screens) {
   return function TabStack() {
     return (
       <Stack.Navigator
+        detachInactiveScreens={DETACHES_COVERED_SCREENS}
         screenLayout={afterTap}
         screenOptions={useStackOptions()}
       >
