@@ -97,6 +97,8 @@ test('Progress keeps its place in the list while a session is open', async ({
   await expect(rows.first()).toBeVisible();
   const before = await nameAtMiddle();
   await page.mouse.click(150, 300);
+  await expect(app.button('Repeat')).toBeVisible();
+  await expect(app.text('All time')).toHaveCount(0);
   await page
     .getByLabel('Back', { exact: true })
     .filter({ visible: true })

@@ -14,3 +14,8 @@ body,
   display: flex;
   overflow: hidden;
 }
+
+/* A tab's own stack would show its screen again inside a covered one. */
+[style*='visibility: hidden'] [style*='visibility: visible'] {
+  visibility: inherit !important;
+}
