@@ -2,6 +2,14 @@ import { firstSettings } from '../Model/Settings/settings.js';
 import { localDay } from '../Model/Statistics/days.js';
 import { openRepository } from '../Storage/openRepository.js';
 import { loadHome, loadProgress, loadReview } from '../Storage/screenData.js';
+import {
+  backupOf,
+  newPhone,
+  restore,
+  screensOf,
+  storeHousehold,
+  unwatched,
+} from '../Storage/testing/household.js';
 import { storeHistory } from '../Storage/testing/practiceHistory.js';
 import { openDatabase as openInMemory } from './database.node';
 import { startPhone } from './testing/Native/startPhone';
@@ -70,6 +78,19 @@ async function keepSettings(repository) {
   ];
 }
 
+async function keepBackup(repository) {
+  await storeHousehold(repository, 2);
+  const backup = await backupOf(repository);
+  await repository.deleteProfiles(['violin', 'cello']);
+  await repository.deletePiece('import-duo');
+  const restored = await restore(repository, backup);
+  await repository.recoverRestore();
+  const other = await newPhone();
+  await storeHousehold(other.repository, 3);
+  const salvaged = await repository.salvage(other.database, unwatched());
+  return [restored, salvaged, await screensOf(repository)];
+}
+
 // Newer releases of SQLite add fractions more exactly.
 function roughly(_, value) {
   return typeof value === 'number' ? Number(value.toFixed(6)) : value;
@@ -83,6 +104,7 @@ async function runEverything(database) {
     await keepHistory(repository),
     await keepPiece(repository),
     await keepSettings(repository),
+    await keepBackup(repository),
   ];
   return {
     answers: JSON.parse(JSON.stringify(answers, roughly)),

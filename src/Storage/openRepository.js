@@ -34,8 +34,6 @@ async function readVersion(database) {
 
 /** Applies the missing steps, each whole or not at all; returns the version found. */
 async function migrate(database) {
-  // What is deleted is overwritten, not just unlisted.
-  await database.query('PRAGMA secure_delete = ON', []);
   const found = await readVersion(database);
   for (let version = found + 1; version <= MIGRATIONS.length; version++) {
     await database.batch([

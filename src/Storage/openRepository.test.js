@@ -1,6 +1,7 @@
 import { firstSettings } from '../Model/Settings/settings.js';
 import { MIGRATIONS } from './migrations.js';
 import { openRepository } from './openRepository.js';
+import { sortedContentsOf } from './testing/household.js';
 import { storeHistory } from './testing/practiceHistory.js';
 import {
   contentsOf,
@@ -113,11 +114,11 @@ describe('an open repository', () => {
   test('deletes all practice data, but not the settings or PRO', async () => {
     await repository.saveSettings(firstSettings('en'));
     await repository.saveEntitlement(ENTITLEMENT);
-    const before = await contentsOf(database);
+    const before = await sortedContentsOf(database);
     await repository.addPiece(PIECE, ['score']);
     await storeHistory(repository, { sessions: 3, days: 2 });
     await repository.deletePracticeData();
-    expect(await contentsOf(database)).toEqual(before);
+    expect(await sortedContentsOf(database)).toEqual(before);
     expect(await repository.loadEntitlement()).toEqual(ENTITLEMENT);
   });
 });

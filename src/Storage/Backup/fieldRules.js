@@ -61,6 +61,11 @@ export const FIELDS = {
   notes: listOf(spelling, 256),
   focus: listOf(midi, 16),
   places: listOf(optional(shaped(place)), 256),
+  before: shaped({
+    tries: whole(0, 1e9),
+    inTune: whole(0, 1e9),
+    cents: optional(number(-20000, 20000)),
+  }),
   level,
   bpm: number(1, 1000),
   pacing: oneOf(['timed', 'waiting']),
@@ -76,7 +81,7 @@ export const FIELDS = {
   barFrom: bar,
   barTo: bar,
   isWhole: flag,
-  tempoPct: whole(50, 120),
+  tempoPct: number(10, 400),
 };
 
 const PIECE_NEEDS = ['pieceId', 'title', 'partId', 'barFrom', 'barTo'];

@@ -11,7 +11,7 @@ import { localDay } from '../../Model/Statistics/days.js';
 import { PERIOD_DAYS } from '../../Model/Statistics/periods.js';
 import { simulatedPlayer } from '../../Model/Statistics/testing/simulatedPlayer.js';
 import { openRepository } from '../openRepository.js';
-import { loadHome, loadProgress, loadReview } from '../screenData.js';
+import { loadCurrentAdvice, loadProgress, loadReview } from '../screenData.js';
 import { exerciseOf, resultOf, storeHistory } from './practiceHistory.js';
 import { contentsOf, strictDatabase } from './strictDatabase.js';
 
@@ -100,10 +100,10 @@ export async function storeHousehold(repository, sessions = 6) {
   const drill = drillFor({
     instrument: 'violin',
     level: 'advanced',
-    focus: ['F#4'],
+    focus: [{ spelling: 'F#4' }],
+    before: { tries: 4, inTune: 1, cents: 18 },
     bpm: 60,
     pacing: 'timed',
-    seed: 1,
   });
   const plans = [
     await storeDuo(repository),
@@ -158,7 +158,7 @@ export async function screensOf(repository) {
     const sessions = await repository.listSessions({ profileId });
     screens[profileId] = await Promise.all([
       sessions,
-      loadHome(repository, profileId, TODAY),
+      loadCurrentAdvice(repository, profileId, TODAY),
       repository.bestScores(profileId),
       ...Object.keys(PERIOD_DAYS).map((period) =>
         loadProgress(repository, { profileId, type: null, period }, TODAY),
