@@ -105,6 +105,24 @@ export function tourOf(page, language, { hasHistory = true } = {}) {
       : []),
     { name: 'Settings', tap: tab('Settings'), shows: settings },
     {
+      name: 'Profiles',
+      tap: row('common.screens.Profiles'),
+      shows: row('profiles.add'),
+    },
+    {
+      name: 'Profile name',
+      tap: row('profiles.add'),
+      shows: button('profiles.save'),
+    },
+    { tap: button('common.cancel'), shows: row('profiles.add') },
+    back(settings),
+    {
+      name: 'Backup saved',
+      tap: row('backup.save'),
+      shows: text('backup.saved'),
+    },
+    { tap: button('common.close'), shows: settings },
+    {
       name: 'Audio delay',
       tap: row('common.screens.AudioDelay'),
       shows: text('delay.why'),

@@ -7,7 +7,7 @@ const FRESH = {
   writeFailure: null,
   /** While set, every SELECT rejects with it. */
   readFailure: null,
-  /** The bytes of the database that was last set aside. */
+  /** The database that was last set aside. */
   setAside: null,
 };
 
@@ -68,6 +68,6 @@ export async function openReplacement() {
 }
 
 export async function adoptReplacement() {
-  fakeDatabase.setAside = (await fakeDatabase.open()).toBytes();
+  fakeDatabase.setAside = await fakeDatabase.open();
   stored = replacement;
 }
