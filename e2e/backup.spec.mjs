@@ -2,13 +2,13 @@ import { historyFile } from '../bench/historyFile.mjs';
 import { installDatabase } from './harness/installDatabase.mjs';
 import { expect, test } from './harness/test.mjs';
 
-const HISTORY = { sessions: 100, days: 30 };
+const HISTORY = { sessions: 300, days: 30 };
 const PAGE_BYTES = 4096;
 
 async function figuresOf(app, page) {
   await app.tab('Progress');
   await app.tap('All time', 'radio');
-  await expect(page.getByText(/ · 100 sessions$/)).toBeVisible();
+  await expect(page.getByText(/ · 300 sessions$/)).toBeVisible();
   const charts = page.getByRole('img').filter({ visible: true });
   return charts.evaluateAll((all) => all.map(({ ariaLabel }) => ariaLabel));
 }
@@ -17,7 +17,7 @@ async function restore(app, page, file) {
   const choosing = page.waitForEvent('filechooser');
   await app.tap('Restore a backup');
   await (await choosing).setFiles(file);
-  await expect(page.getByRole('alert')).toHaveText(/Sessions added: 100/);
+  await expect(page.getByRole('alert')).toHaveText(/Sessions added: 300/);
   await app.tap('Close');
 }
 
@@ -67,7 +67,7 @@ test('what a damaged file still gives is kept', async ({ app, page }) => {
   const bytes = await historyFile(HISTORY);
   await installDatabase(page, bytes.fill(0, PAGE_BYTES, 2 * PAGE_BYTES));
   await app.tap('Keep what can be read');
-  await expect(page.getByRole('alert')).toHaveText(/Sessions added: 100/);
+  await expect(page.getByRole('alert')).toHaveText(/Sessions added: 300/);
   await app.tap('Close');
   await page.getByRole('tablist').waitFor();
   await app.restart();

@@ -11,6 +11,7 @@ import { MODES } from '../../Model/Music/keys.js';
 import { PATTERNS } from '../../Model/Music/patterns.js';
 import { midiOf } from '../../Model/Music/spelling.js';
 import { TUNINGS } from '../../Model/Music/tunings.js';
+import { DAY_MINUTES } from '../../Model/Routine/routineChoices.js';
 import { isAllowed, LIMITS } from '../../Model/Settings/limits.js';
 import { instrumentOf } from '../../Model/Settings/profiles.js';
 import {
@@ -41,7 +42,8 @@ export const place = {
 };
 
 const level = oneOf(Object.keys(LEVELS));
-const bar = whole(0, 1e6);
+const count = whole(0, 1e9);
+const orNull = (rule) => (value) => value === null || rule(value);
 
 /** The fields of exercises' params and of saved choices, which share names. */
 export const FIELDS = {
@@ -62,9 +64,9 @@ export const FIELDS = {
   focus: listOf(midi, 16),
   places: listOf(optional(shaped(place)), 256),
   before: shaped({
-    tries: whole(0, 1e9),
-    inTune: whole(0, 1e9),
-    cents: optional(number(-20000, 20000)),
+    tries: count,
+    inTune: count,
+    cents: orNull(number(-20000, 20000)),
   }),
   level,
   bpm: number(1, 1000),
@@ -76,10 +78,17 @@ export const FIELDS = {
   pieceId: id,
   title: text(1000),
   partId: text(1000),
+  part: shaped({
+    name: text(1e5),
+    number: orNull(count),
+    staff: orNull(count),
+    voice: orNull((voice) => voice === 'all' || count(voice)),
+  }),
+  shift: whole(-48, 48),
   staff: whole(0, 32),
   voice: whole(0, 99),
-  barFrom: bar,
-  barTo: bar,
+  barFrom: count,
+  barTo: count,
   isWhole: flag,
   tempoPct: number(10, 400),
 };
@@ -130,13 +139,13 @@ const CHOICE_RULES = new Map(
     beatsPerBar: whole(1, 12),
     subdivision: whole(1, 4),
     accent: flag,
-    minutes: oneOf([5, 10, 15, 20]),
+    minutes: oneOf(DAY_MINUTES),
     homework: listOf((params) => isParams('scale', params), 9),
     moved: shaped({ id: text(200), level, atMs: time }),
     today: shaped({
       day: whole(0, 3e6),
-      skipped: optional(listOf(text(200), 999)),
-      extraMinutes: optional(number(0, 1440)),
+      skipped: listOf(text(200), 999),
+      extraMinutes: number(0, 1e6),
     }),
     ...Array(6).fill(stringReading),
   }),
