@@ -11,6 +11,8 @@ const FRESH = {
   output: { kind: 'wired', latencyMs: 0 },
   startCount: 0,
   isUnavailable: false,
+  /** While set, opening waits for this promise. */
+  opensAfter: null,
 };
 
 let listener = null;
@@ -59,6 +61,9 @@ export async function openInput(callbacks) {
   }
   if (fakeMicrophone.isUnavailable) {
     throw deviceError('unavailable');
+  }
+  if (fakeMicrophone.opensAfter) {
+    await fakeMicrophone.opensAfter;
   }
   fakeMicrophone.startCount += 1;
   listener = callbacks;

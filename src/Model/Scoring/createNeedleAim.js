@@ -32,8 +32,8 @@ export function createNeedleAim(plan, referenceHz, toleranceCents) {
   return {
     /** @param {number} handoverMs How long the old target may linger. */
     moveTo(index, handoverMs = 0) {
-      previous = handoverMs > 0 ? target : null;
-      previousUntilMs = nowMs + handoverMs;
+      previous = plan.notes[index - 1];
+      previousUntilMs = handoverMs > 0 ? nowMs + handoverMs : 0;
       target = plan.notes[index];
       coming = null;
       offsets = [];
@@ -48,23 +48,25 @@ export function createNeedleAim(plan, referenceHz, toleranceCents) {
     },
 
     /**
-     * @returns `describeHeard`'s answer, or null if there is no pitch. While the
-     *   music waits and the old note is still held, `awaited` spells the target.
+     * @returns `describeHeard`'s answer, or null if there is no pitch. If the
+     *   waiting scorer hears the note before, `awaited` spells the target.
      */
-    measure({ atMs, hz }) {
+    measure({ atMs, hz, isPrevious }) {
       nowMs = atMs;
       if (hz === null) {
         return null;
       }
+      if (isPrevious) {
+        const held = describeHeard(hz, previous, plan, referenceHz);
+        return { ...held, awaited: target.spelling };
+      }
       if (previous && atMs < previousUntilMs) {
         const lingering = describeHeard(hz, previous, plan, referenceHz);
         if (!isWrongNote(lingering.cents)) {
-          return previousUntilMs === Infinity
-            ? { ...lingering, awaited: target.spelling }
-            : lingering;
+          return lingering;
         }
       }
-      previous = null;
+      previousUntilMs = 0;
       const heard = describeHeard(hz, target, plan, referenceHz);
       if (coming && isWrongNote(heard.cents)) {
         const early = describeHeard(hz, coming, plan, referenceHz);

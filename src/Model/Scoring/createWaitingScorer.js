@@ -1,155 +1,97 @@
-import { foldCents } from '../Music/frequency.js';
-import { candidatesOf, continues, doubtAs } from './candidates.js';
 import { createListener } from './createListener.js';
-import { slot } from './createTrace.js';
 import { judge, missed } from './judge.js';
-import { sustainOf } from './sustain.js';
 import { targetsOf } from './targets.js';
-import { isWrongNote } from './verdict.js';
+import { createAwaitedNote } from './waiting/createAwaitedNote.js';
+import { createBackground } from './waiting/createBackground.js';
 
-// The first landing is measured before a player can hear it and correct it.
-const LANDING_MS = 400;
-// A shorter sound is a finger on its way, not a landing.
-const MIN_LANDING_MS = 200;
-// Long enough to average two cycles of vibrato.
-const HOLD_MS = 360;
-// Readings may drop out for this share of the hold.
-const MAX_UNHEARD = 0.25;
-const SEMITONE_CENTS = 100;
 // The room rings on after the app's own tone.
-const ROOM_TAIL_MS = 250;
-// A tone is weighed once it has this many frames.
-const FEWEST_FRAMES = 6;
-// With more doubt than this, a repeated note is the last one still sounding.
-const MAX_DOUBT = 2;
+const ROOM_TAIL_MS = 150;
 const KEPT_TONES = 16;
-
-function centsOff(cents, target) {
-  return foldCents(cents - target.targetCents);
-}
 
 /**
  * Scores notes at the player's own pace: each waits until it has been held in
  * tune, and gets the verdict of the first landing on it.
  *
- * @param {object} options As for `createScorer`, and `onAdvance`, which gets
- *   the next note's index after each verdict.
+ * @param {object} options As for `createScorer`. A reading also says whether it
+ *   `isPrevious`: the note before, still held or played again.
+ * @param {function(number)} [options.onAdvance] Gets the next note's index
+ *   after each verdict.
+ * @param {object} [options.previousNote] The one before the first, on resuming.
  */
 export function createWaitingScorer(options) {
-  const { notes, toleranceCents, onVerdict, onAdvance } = options;
+  const { notes, previousNote, toleranceCents, isOwnSound } = options;
+  const { onReading, onVerdict, onAdvance } = options;
   const targets = targetsOf(notes);
-  const { push, trace, tones } = createListener(options, screen, onHeard);
-  const holdFrames = Math.round(HOLD_MS / trace.hopMs);
   let next = 0;
   let deafUntilMs = 0;
-  let shownFrame = 0;
-  let isLastPlayed = false;
-  let weighed = null;
-  // The player's latest try at the current note, and the verdict on the first.
-  let attempt = null;
-  let landing = null;
+  let isPrevious = false;
+
+  const { push, trace, tones } = createListener(
+    { ...options, onReading: null },
+    screen,
+    onHeard,
+    () => targets[next]?.targetCents,
+  );
+  const background = createBackground(trace);
+  let awaited = awaitNext(
+    previousNote && {
+      targetCents: previousNote.targetCents,
+      cents: previousNote.targetCents,
+      untilMs: -Infinity,
+    },
+  );
+
+  function awaitNext(previous) {
+    const target = targets[next];
+    const hearing = { trace, tones, background };
+    return (
+      target && createAwaitedNote(hearing, target, previous, toleranceCents)
+    );
+  }
 
   function screen(frame) {
-    if (frame.atMs < deafUntilMs || options.isOwnSound?.(frame)) {
+    if (frame.atMs < deafUntilMs || isOwnSound?.(frame)) {
       frame.hz = null;
     }
     return false;
   }
 
-  function moveTo(position) {
-    next = position;
-    shownFrame = trace.count;
-    attempt = null;
-    landing = null;
+  function verdictOn(landing) {
+    const target = targets[next];
+    return landing
+      ? judge(target, landing.sustain, null, options)
+      : missed(target);
   }
 
-  function advance(verdict) {
-    isLastPlayed = verdict.verdict !== 'missed';
-    moveTo(next + 1);
+  function advance() {
+    const { landing, previous } = awaited.close();
+    const verdict = verdictOn(landing);
+    next += 1;
+    awaited = awaitNext(previous);
     onVerdict(verdict);
     onAdvance?.(verdict.index + 1);
   }
 
-  /** The last note, held or bowed again, is no try unless it is repeated. */
-  function isAttempt(tone) {
-    const isRight = !isWrongNote(centsOff(tone.cents, targets[next]));
-    const isNew = tone.first >= shownFrame;
-    if (!isLastPlayed || isWrongNote(centsOff(tone.cents, targets[next - 1]))) {
-      return isNew || isRight;
-    }
-    if (!isNew || !isRight || tone === weighed) {
-      return false;
-    }
-    weighed = tone;
-    const [candidate] = candidatesOf(trace, tones, tones.length - 1);
-    return doubtAs(targets[next], candidate) <= MAX_DOUBT;
-  }
-
-  function land(afterMs) {
-    if (
-      landing === null &&
-      attempt !== null &&
-      trace.centreOf(attempt.last) - attempt.onsetMs >= afterMs
-    ) {
-      const sustain = sustainOf(trace, attempt);
-      landing = sustain && judge(targets[next], sustain, null, options);
-    }
-  }
-
-  /** The mean is tapered, so that half a cycle of vibrato doesn't tip it. */
-  function isHeldInTune() {
-    const from = trace.count - holdFrames;
-    let sum = 0;
-    let total = 0;
-    let heard = 0;
-    for (let n = Math.max(from, attempt.first); n < trace.count; n++) {
-      const offset = centsOff(trace.cents[slot(n)], targets[next]);
-      if (Math.abs(offset) < SEMITONE_CENTS) {
-        const weight = Math.min(n - from + 1, trace.count - n);
-        sum += weight * offset;
-        total += weight;
-        heard += 1;
-      }
-    }
-    return (
-      heard >= (1 - MAX_UNHEARD) * holdFrames &&
-      Math.abs(sum / total) <= toleranceCents
-    );
-  }
-
-  function follow(tone) {
-    if (attempt !== null && continues(attempt, tone)) {
-      attempt.last = tone.last;
-      attempt.cents += foldCents(tone.cents - attempt.cents);
-    } else if (tone.count >= FEWEST_FRAMES && isAttempt(tone)) {
-      land(MIN_LANDING_MS);
-      attempt = { ...tone };
-    }
-  }
-
-  function onHeard() {
+  function onHeard(frame) {
     while (tones.length > KEPT_TONES) {
       tones.shift();
     }
-    if (next === targets.length || tones.length === 0) {
-      return;
+    background.update();
+    const heard = awaited?.hear(trace.count - 1);
+    isPrevious = heard ? heard === 'previous' : isPrevious;
+    frame.isPrevious = isPrevious;
+    onReading?.(frame);
+    if (heard === 'held' && awaited) {
+      advance();
     }
-    follow(tones[tones.length - 1]);
-    if (attempt !== null && isHeldInTune()) {
-      land(MIN_LANDING_MS);
-      if (landing !== null) {
-        advance(landing);
-      }
-    }
-    land(LANDING_MS);
   }
 
   return {
     push,
-    /** Marks the current note missed and moves on. */
+    /** Moves on. The note keeps its first landing, and is missed without one. */
     skip() {
-      if (next < targets.length) {
-        advance(missed(targets[next]));
+      if (awaited) {
+        advance();
       }
     },
     /** Ignores the next `ms` of sound, in which the app plays the target. */
@@ -158,11 +100,10 @@ export function createWaitingScorer(options) {
     },
     /** Ends the exercise, with the current note's verdict if it has one. */
     finish() {
-      land(MIN_LANDING_MS);
-      const verdict = landing;
-      moveTo(targets.length);
-      if (verdict !== null) {
-        onVerdict(verdict);
+      const landing = awaited?.close().landing;
+      awaited = null;
+      if (landing) {
+        onVerdict(verdictOn(landing));
       }
     },
   };

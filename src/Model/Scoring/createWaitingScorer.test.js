@@ -1,24 +1,8 @@
 import { INSTRUMENTS } from '../Instruments/instruments.js';
 import { playNotes, toPcm } from '../Pitch/testing/player.js';
 import { reverberate } from '../Timing/testing/room.js';
-import { createWaitingScorer } from './createWaitingScorer.js';
-import { lineOf, namesOf, SETTINGS } from './testing/takes.js';
-
-function start(midis, options) {
-  const verdicts = [];
-  const advances = [];
-  const scorer = createWaitingScorer({
-    ...SETTINGS,
-    notes: lineOf(midis),
-    onVerdict: (verdict) => verdicts.push(verdict),
-    onAdvance: (index) => advances.push(index),
-    ...options,
-  });
-  function play(midi, durationMs, more) {
-    scorer.push(playNotes([{ midi, onsetMs: 100, durationMs, ...more }]));
-  }
-  return { scorer, play, verdicts, advances };
-}
+import { lineOf, namesOf } from './testing/takes.js';
+import { startWaiting as start } from './testing/waiting.js';
 
 test('waits for each note, however long that takes', () => {
   const { scorer, play, verdicts, advances } = start([60, 62]);
@@ -86,12 +70,73 @@ test.each(Object.values(INSTRUMENTS))(
   },
 );
 
-test('a skipped note is missed, even after a try', () => {
+test('Skip keeps the first landing, and only an untried note is missed', () => {
   const { scorer, play, verdicts, advances } = start([60, 62]);
-  play(61, 600);
+  play(60, 600, { cents: -30 });
   [1, 2, 3].forEach(scorer.skip);
-  expect(namesOf(verdicts)).toEqual(['missed', 'missed']);
+  expect(namesOf(verdicts)).toEqual(['flat', 'missed']);
+  expect(verdicts[0].centsOffset).toBeCloseTo(-30, 0);
   expect(advances).toEqual([1, 2]);
+});
+
+test.each([60, 80, 140])(
+  'a flat note does not pass as it glides to the next in %i ms',
+  (slideMs) => {
+    const { scorer, advances } = start([60]);
+    const flat = { midi: 60, cents: -18, onsetMs: 100, durationMs: 800 };
+    const next = { midi: 62, onsetMs: 890, durationMs: 600, attackMs: 1 };
+    scorer.push(playNotes([flat, { ...next, slideCents: -218, slideMs }]));
+    expect(advances).toEqual([]);
+  },
+);
+
+describe('a semitone that is taken less than half way', () => {
+  test.each([
+    ['with a new bow', 300],
+    ['in the same bow', -15],
+  ])('%s reads and scores flat', (_, gapMs) => {
+    const { scorer, play, verdicts, readings } = start([64, 65]);
+    const onsetMs = 900 + gapMs;
+    scorer.push(
+      playNotes([
+        { midi: 64, onsetMs: 100, durationMs: 800 },
+        { midi: 65, cents: -60, onsetMs, durationMs: 800 },
+      ]),
+    );
+    const late = readings.filter(({ atMs }) => atMs > onsetMs + 250);
+    expect(new Set(late.map(({ isPrevious }) => isPrevious))).toEqual(
+      new Set([false]),
+    );
+    play(65, 600);
+    expect(namesOf(verdicts)).toEqual(['inTune', 'flat']);
+    expect(verdicts[1].centsOffset).toBeCloseTo(-60, -1);
+  });
+
+  test('is not found in the vibrato of the note before', () => {
+    const { play, verdicts } = start([64, 65]);
+    play(64, 2000, { vibratoCents: 35 });
+    play(65, 600);
+    expect(namesOf(verdicts)).toEqual(['inTune', 'inTune']);
+  });
+});
+
+describe('one more bow on the note before is not charged to the next', () => {
+  test('after Skip', () => {
+    const { scorer, play, verdicts } = start([60, 62]);
+    play(60, 600, { cents: -35 });
+    scorer.skip();
+    play(60, 600, { cents: -35 });
+    play(62, 600);
+    expect(namesOf(verdicts)).toEqual(['flat', 'inTune']);
+  });
+
+  test('after Resume', () => {
+    const previousNote = { targetCents: 6000 };
+    const { play, verdicts } = start([62], { previousNote });
+    play(60, 600, { cents: -35 });
+    play(62, 600);
+    expect(namesOf(verdicts)).toEqual(['inTune']);
+  });
 });
 
 test("does not listen to the app's own tone", () => {

@@ -177,6 +177,17 @@ test('the note to start on goes once it is due', async () => {
   expect(screen.queryByText(/Start on/)).toBeNull();
 });
 
+test('a microphone that never opens pauses, and says so', async () => {
+  let letOpen;
+  fakeMicrophone.opensAfter = new Promise((resolve) => (letOpen = resolve));
+  await open(waiting);
+  expect(screen.queryByText('Listening…')).toBeNull();
+  expect(await screen.findByText(/could not be opened/)).toBeTruthy();
+  letOpen();
+  await settle();
+  expect(fakeMicrophone.isOpen).toBe(false);
+});
+
 test('by ear, there is no needle or verdict until the result', async () => {
   const plan = planExercise(scaleExercise({ byEar: true }));
   await open(plan.exercise);

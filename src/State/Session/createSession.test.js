@@ -200,6 +200,29 @@ describe('a waiting session', () => {
     session.stop();
   });
 
+  test('shows a semitone taken too short as flat of the awaited note', async () => {
+    const session = await start(waiting);
+    for (const midi of [60, 62, 64]) {
+      await hear(heldNote(midi));
+    }
+    await hear(heldNote(65, -60));
+    expect(session.pitches.at(-10).target).toBe('F4');
+    expect(session.pitches.at(-10).cents).toBeCloseTo(-60, 0);
+    session.stop();
+  });
+
+  test('after a pause, takes the note before for no try', async () => {
+    const session = await start(waiting);
+    await hear(heldNote(60));
+    session.pause();
+    session.play();
+    await wait();
+    await hear(heldNote(60));
+    await hear(heldNote(62));
+    expect(verdictsOf(session)).toEqual(['inTune', 'inTune']);
+    session.stop();
+  });
+
   test('keeps the needle on a note that is held after it has passed', async () => {
     const session = await start(waiting);
     await hear(playNotes([{ midi: 60, onsetMs: 100, durationMs: 2000 }]));

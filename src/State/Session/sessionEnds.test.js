@@ -67,6 +67,21 @@ test('a note that a pause cut short counts if the session then stops', async () 
   expect(session.outcome.sessionId).not.toBeNull();
 });
 
+test('a player who is a beat behind is followed past the end of the music', async () => {
+  const changes = scale.notes.map(({ onsetMs }, i) => ({
+    onsetMs: i < 3 ? onsetMs : onsetMs + 500,
+  }));
+  const { outcome, repository } = await playUntil(scale, 7000, changes);
+  const { state, notes } = await repository.getSession(outcome.sessionId);
+  expect(state).toBe('completed');
+  expect(verdictsOf({ results: notes.slice(3) })).toEqual(
+    Array(5).fill('late'),
+  );
+  expect(notes.every(({ centsOffset }) => Math.abs(centsOffset) < 5)).toBe(
+    true,
+  );
+});
+
 describe('the notes missed on the way to a button', () => {
   test('do not count after Stop', async () => {
     const session = await playUntil(twoOctaves, 4600, without(5));

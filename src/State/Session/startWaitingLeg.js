@@ -38,8 +38,7 @@ export function startWaitingLeg({ plan, fromIndex, settings, delays, events }) {
 
   function advance(index) {
     if (index < plan.notes.length) {
-      // The player may hold the old note for as long as they like.
-      events.onTarget(index, Infinity);
+      events.onTarget(index);
     } else {
       closeMicrophone();
       events.onEnd();
@@ -56,6 +55,7 @@ export function startWaitingLeg({ plan, fromIndex, settings, delays, events }) {
       referenceHz: settings.referenceHz,
       toleranceCents: settings.toleranceCents,
       notes: plan.notes.slice(fromIndex),
+      previousNote: plan.notes[fromIndex - 1],
       onReading: noteReading,
       onVerdict: events.onVerdict,
       onAdvance: advance,

@@ -1,0 +1,40 @@
+// Measures a list of frames of one pitch. Offsets ignore octaves.
+import { foldCents } from '../../Music/frequency.js';
+import { slot } from '../createTrace.js';
+
+function offsetOf(trace, n, cents) {
+  return foldCents(trace.cents[slot(n)] - cents);
+}
+
+function mean(frames, valueOf) {
+  return frames.reduce((sum, n) => sum + valueOf(n), 0) / frames.length;
+}
+
+export function meanDb(trace, frames) {
+  return mean(frames, (n) => trace.db[slot(n)]);
+}
+
+/** The mean distance above `cents` of the first half, and of the second. */
+export function halvesOf(trace, frames, cents) {
+  const middle = frames.length >> 1;
+  return [frames.slice(0, middle), frames.slice(middle)].map((half) =>
+    mean(half, (n) => offsetOf(trace, n, cents)),
+  );
+}
+
+/** That of all, tapered so that half a cycle of vibrato doesn't tip it. */
+export function taperedOffset(trace, frames, cents) {
+  let sum = 0;
+  let total = 0;
+  frames.forEach((n, i) => {
+    const weight = Math.min(i + 1, frames.length - i);
+    sum += weight * offsetOf(trace, n, cents);
+    total += weight;
+  });
+  return sum / total;
+}
+
+/** The Sounds that the frames belong to: see `createSoundFinder`. */
+export function soundsIn(trace, frames) {
+  return [...new Set(frames.map((n) => trace.sound[slot(n)]))];
+}
