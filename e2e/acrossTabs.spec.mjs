@@ -87,7 +87,8 @@ test('an open import locks when PRO ends, and opens when it is bought again', as
 test('Delete all empties the open tabs', async ({ app }) => {
   app.hear(playNotes(C_MAJOR, { startMs: 500 }));
   await app.onboard();
-  await app.tap('Play now');
+  await app.tap(/^Scales/);
+  await app.tap('Start');
   await expect(app.button('Done')).toBeVisible({ timeout: 30000 });
   await openImport(app);
   await app.tab('Progress');

@@ -13,7 +13,8 @@ async function skipThroughScale(app, page) {
 
 test('check 12: sessions can be deleted', async ({ app, page }) => {
   await app.onboard();
-  await app.tap('Play now');
+  await app.tap(/^Scales/);
+  await app.tap('Start');
   await skipThroughScale(app, page);
   await app.tap('Done');
   await app.tab('Progress');
@@ -34,7 +35,8 @@ test('one tap repeats the last exercise, and the result shows the trend', async 
   page,
 }) => {
   await app.onboard();
-  await app.tap('Play now');
+  await app.tap(/^Scales/);
+  await app.tap('Start');
   await skipThroughScale(app, page);
   await app.tap('Done');
   await app.tap('Repeat last exercise');

@@ -1,7 +1,8 @@
 import { firstSettings } from '../Model/Settings/settings.js';
 import { localDay } from '../Model/Statistics/days.js';
 import { openRepository } from '../Storage/openRepository.js';
-import { loadHome, loadProgress, loadReview } from '../Storage/screenData.js';
+import { loadPlace } from '../Storage/routineData.js';
+import { loadProgress, loadReview } from '../Storage/screenData.js';
 import {
   backupOf,
   newPhone,
@@ -30,14 +31,18 @@ const PIECE = {
 };
 
 async function readHistory(repository) {
-  const home = await loadHome(repository, 'violin', TODAY);
+  const { id } = await repository.lastSession('violin', TODAY);
+  const last = await repository.getSession(id);
+  const player = { ...FILTER, instrument: 'violin', level: 'beginner' };
   const everyScale = { ...FILTER, type: 'scale', period: 'all' };
   return [
-    home,
-    await loadReview(repository, home.last),
+    last,
+    await loadPlace(repository, player, TODAY),
+    await repository.runsFrom('violin', last.day),
+    await loadReview(repository, last),
     await loadProgress(repository, { ...FILTER, period: 'week' }, TODAY),
     await loadProgress(repository, everyScale, TODAY),
-    await repository.listSessions(FILTER, home.last),
+    await repository.listSessions(FILTER, last),
   ];
 }
 

@@ -9,8 +9,10 @@ import AudioDelay from '../Screens/AudioDelay';
 import Metronome from '../Screens/Metronome';
 import MicrophoneReason from '../Screens/MicrophoneReason';
 import Onboarding from '../Screens/Onboarding';
+import Path from '../Screens/Path';
 import Paywall from '../Screens/Paywall';
 import Privacy from '../Screens/Privacy';
+import Routine from '../Screens/Routine';
 import Session from '../Screens/Session';
 import SessionResult from '../Screens/SessionResult';
 import { useSetting } from '../State/settings';
@@ -73,6 +75,13 @@ export default function RootStack() {
               layout={atOnce}
               options={FULL_SCREEN}
             />
+            <Stack.Screen
+              name="Routine"
+              getComponent={() => Routine}
+              layout={atOnce}
+              options={FULL_SCREEN}
+            />
+            <Stack.Screen name="Path" getComponent={() => Path} />
             <Stack.Screen
               name="SessionResult"
               getComponent={() => SessionResult}

@@ -6,6 +6,7 @@ import { writeBackup } from './Backup/writeBackup.js';
 import { entitlementStore } from './entitlementStore.js';
 import { eraseHistory } from './eraseHistory.js';
 import { MIGRATIONS } from './migrations.js';
+import { pathReader } from './pathReader.js';
 import { pieceStore } from './pieceStore.js';
 import { profileStore } from './profileStore.js';
 import { sessionReader } from './sessionReader.js';
@@ -65,6 +66,7 @@ export async function openRepository(database) {
     ...sessionWriter(database),
     ...sessionReader(database),
     ...statisticsReader(database),
+    ...pathReader(database),
 
     /** Removes sessions and imported pieces; profiles, settings and PRO stay. */
     deletePracticeData: () => eraseHistory(database, () => migrate(database)),

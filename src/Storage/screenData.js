@@ -31,17 +31,6 @@ export async function loadCurrentAdvice(repository, profileId, today) {
   );
 }
 
-/** What Practice home needs; `last` is null before the first session. */
-export async function loadHome(repository, profileId, today) {
-  const [newest, keyTotals] = await Promise.all([
-    repository.lastSession(profileId, latestDay(today)),
-    repository.keyTotals({ profileId, ...daysOf('month', today) }),
-  ]);
-  const last = newest && (await repository.getSession(newest.id));
-  const advice = last && (await loadAdvice(repository, last));
-  return { today, last, advice, weakKeys: weakest(keyTotals) };
-}
-
 /** A result set against the sessions before it. */
 export async function loadReview(repository, result) {
   const [trend, advice] = await Promise.all([

@@ -5,7 +5,7 @@ import { useChoices } from '../../State/Setup/useChoices';
 import BelowFold from '../BelowFold';
 import Page from '../Page';
 import Rows from '../Rows';
-import StartButton from '../StartButton';
+import StartButton, { useRepeatRow } from '../StartButton';
 import Preview from './Components/Preview';
 
 /**
@@ -18,8 +18,15 @@ import Preview from './Components/Preview';
  * @param {(change: object) => void} props.choose
  * @param {(form: object) => {shown: object[], folded: object[]}} props.groupsOf
  *   Describes the form's groups of rows; see utils/sharedRows.js.
+ * @param {object} [props.lastRow] Stands just above the fold.
  */
-export default function ExerciseSetup({ exercise, options, choose, groupsOf }) {
+export default function ExerciseSetup({
+  exercise,
+  options,
+  choose,
+  groupsOf,
+  lastRow,
+}) {
   const { t, i18n } = useTranslation();
   const { plan } = usePlan(exercise);
   const { instrument, params } = exercise;
@@ -35,7 +42,12 @@ export default function ExerciseSetup({ exercise, options, choose, groupsOf }) {
     trailingIcon: isOpen ? 'chevron-up' : 'chevron-down',
     onPress: () => setFold({ isOpen: !isOpen }),
   };
-  const groups = [...shown, { rows: [fold] }, ...(isOpen ? folded : [])];
+  const repeatRow = useRepeatRow();
+  const groups = [
+    ...shown,
+    { rows: [lastRow, fold] },
+    ...(isOpen ? [...folded, { rows: [repeatRow] }] : []),
+  ];
   const [first, ...rest] = groups.map((group, index) => (
     <Rows key={index} {...group} />
   ));

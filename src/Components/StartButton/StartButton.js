@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useRepeats } from '../../State/Setup/useRepeats';
 import { usePreparedBacking } from '../../State/Sound/usePreparedBacking';
 import Button from '../Button';
 
@@ -12,6 +13,7 @@ import Button from '../Button';
 export default function StartButton({ exercise, plan }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [repeats] = useRepeats();
   usePreparedBacking(plan);
 
   return (
@@ -22,7 +24,7 @@ export default function StartButton({ exercise, plan }) {
       label={t('common.start')}
       hint={t('setup.startHint')}
       disabled={!plan}
-      onPress={() => navigation.navigate('Session', { exercise })}
+      onPress={() => navigation.navigate('Session', { exercise, repeats })}
     />
   );
 }

@@ -1,1 +1,2 @@
 export { default } from './StartButton';
+export { useRepeatRow } from './useRepeatRow';

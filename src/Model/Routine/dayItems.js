@@ -18,7 +18,7 @@ import { INSTRUMENTS } from '../Instruments/instruments.js';
 export const HAND_OVER_SECONDS = 7;
 
 const COUNT_IN_BEATS = 4;
-const SECONDS_A_STRING = 8;
+const SECONDS_A_STRING = 7;
 const SECONDS_A_WAITING_NOTE = 2;
 
 function playingSeconds(exercise) {
@@ -43,4 +43,13 @@ export function exerciseItem(role, exercise, key = role) {
 
 export function secondsOf(items) {
   return items.reduce((sum, { seconds }) => sum + seconds, 0);
+}
+
+/**
+ * Whether there is time for an item: for half of it, or for all of one in Wait
+ * for me, which takes as long as the player needs.
+ */
+export function fitsIn(secondsLeft, { exercise, seconds }) {
+  const share = exercise.params.pacing === 'waiting' ? 1 : 1 / 2;
+  return secondsLeft > share * seconds;
 }

@@ -1,5 +1,10 @@
 import { exerciseIdentity } from '../Exercises/exerciseIdentity.js';
-import { exerciseItem, HAND_OVER_SECONDS, secondsOf } from './dayItems.js';
+import {
+  exerciseItem,
+  fitsIn,
+  HAND_OVER_SECONDS,
+  secondsOf,
+} from './dayItems.js';
 import { easierThan } from './easierThan.js';
 import { isGood, isPoor } from './grades.js';
 
@@ -58,7 +63,7 @@ function withRuns(items, { runs, skipped, isTuned }, settings) {
     }
     const [[, run]] = free.splice(index, 1);
     const seconds = run.durationSec + HAND_OVER_SECONDS;
-    return { ...item, run, seconds, isDone: true };
+    return { ...item, exercise: run.exercise, run, seconds, isDone: true };
   }
 
   return items.flatMap((planned) => {
@@ -79,9 +84,7 @@ function within(items, seconds, mustStay) {
     if (mustStay(item)) {
       return true;
     }
-    // Wait for me takes as long as the player needs, so all of it must fit.
-    const share = item.exercise.params.pacing === 'waiting' ? 1 : 1 / 2;
-    const fits = left > share * item.seconds;
+    const fits = fitsIn(left, item);
     left -= fits ? item.seconds : 0;
     return fits;
   });
@@ -117,5 +120,8 @@ export function followDay(day, settings) {
   );
   const mustStay = ({ key, role, isDone }) =>
     isDone || role === 'easy' || opening.some((item) => item.key === key);
-  return within(wanted, 60 * minutes, mustStay);
+  const [strings, ...rest] = within(wanted, 60 * minutes, mustStay);
+  // A string that slips after the last exercise doesn't open the day again.
+  const isOver = rest.every(({ isDone }) => isDone);
+  return [{ ...strings, isDone: strings.isDone || isOver }, ...rest];
 }

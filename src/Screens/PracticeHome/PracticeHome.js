@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import LoadingState from '../../Components/LoadingState';
+import BelowFold from '../../Components/BelowFold';
 import Page from '../../Components/Page';
 import Rows from '../../Components/Rows';
-import { useHome } from '../../State/History/queries';
+import { useLastSession } from '../../State/History/queries';
+import { useToday } from '../../State/History/useToday';
 import { usePreparedRepeat } from '../../State/Session/usePreparedRepeat';
 import LastSession from './Components/LastSession';
 import ModeCard from './Components/ModeCard';
-import Suggestion from './Components/Suggestion';
+import Today from './Components/Today';
 import WhoIsPlaying from './Components/WhoIsPlaying';
 
 const MODES = [
@@ -26,11 +27,12 @@ const styles = StyleSheet.create({
   modes: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });
 
-/** Today's suggestion, the last session, and the ways to practise. */
+/** Today's practice, the last session, and the ways to practise. */
 export default function PracticeHome({ navigation }) {
   const { t } = useTranslation();
-  const home = useHome();
-  usePreparedRepeat(home.data?.last?.exercise);
+  const today = useToday();
+  const { data: last } = useLastSession(today);
+  usePreparedRepeat(last?.exercise);
 
   function play(exercise) {
     navigation.navigate('Session', { exercise });
@@ -39,19 +41,11 @@ export default function PracticeHome({ navigation }) {
   return (
     <Page>
       <WhoIsPlaying />
-      {home.data ? (
-        <Suggestion
-          history={home.data}
-          onPlay={play}
-          onTune={() => navigation.navigate('TunerTab')}
-        />
-      ) : (
-        <LoadingState query={home} />
-      )}
-      {home.data?.last && (
+      <Today today={today} />
+      {last && (
         <LastSession
-          session={home.data.last}
-          today={home.data.today}
+          session={last}
+          today={today}
           onOpen={(sessionId) =>
             navigation.navigate('SessionResult', { sessionId })
           }
@@ -69,23 +63,32 @@ export default function PracticeHome({ navigation }) {
           />
         ))}
       </View>
-      <Rows
-        rows={[
-          {
-            kind: 'link',
-            icon: 'timer-outline',
-            label: t('common.screens.Metronome'),
-            onPress: () => navigation.navigate('Metronome'),
-          },
-          {
-            kind: 'link',
-            icon: 'download-outline',
-            label: t('home.import'),
-            badge: t('common.pro'),
-            onPress: () => navigation.navigate('Pieces', { startImport: true }),
-          },
-        ]}
-      />
+      <BelowFold>
+        <Rows
+          rows={[
+            {
+              kind: 'link',
+              icon: 'footsteps-outline',
+              label: t('common.screens.Path'),
+              onPress: () => navigation.navigate('Path'),
+            },
+            {
+              kind: 'link',
+              icon: 'timer-outline',
+              label: t('common.screens.Metronome'),
+              onPress: () => navigation.navigate('Metronome'),
+            },
+            {
+              kind: 'link',
+              icon: 'download-outline',
+              label: t('home.import'),
+              badge: t('common.pro'),
+              onPress: () =>
+                navigation.navigate('Pieces', { startImport: true }),
+            },
+          ]}
+        />
+      </BelowFold>
     </Page>
   );
 }

@@ -4,7 +4,15 @@ import { renderScreen, tap, testRepository } from '../../../jest/render';
 import { storeHistory } from '../../Storage/testing/practiceHistory';
 import PracticeHome from './PracticeHome';
 
-const leadsTo = ['Session', 'ScaleSetup', 'RandomSetup', 'Pieces', 'Metronome'];
+const leadsTo = [
+  'Session',
+  'ScaleSetup',
+  'RandomSetup',
+  'Pieces',
+  'Metronome',
+  'Routine',
+  'Path',
+];
 
 async function showAfterPractice() {
   await storeHistory(await testRepository(), { sessions: 12, days: 3 });
@@ -16,6 +24,7 @@ test.each([
   ['Random notes', 'RandomSetup', undefined],
   ['Pieces', 'Pieces', undefined],
   ['Orchestra mode', 'Pieces', { ensemble: true }],
+  ['Your path', 'Path', undefined],
   ['Metronome', 'Metronome', undefined],
   ['Import MusicXML', 'Pieces', { startImport: true }],
 ])('%s leads to %s', async (label, name, params) => {
@@ -24,18 +33,25 @@ test.each([
   expect([route().name, route().params]).toEqual([name, params]);
 });
 
-test('a newcomer is one tap from a scale', async () => {
+test('a newcomer is one tap from a day that fills the chosen minutes', async () => {
   const { route } = await renderScreen(PracticeHome, { leadsTo });
-  await screen.findByText(/^Begin with a scale/);
-  await tap('Play now');
-  expect(route().params.exercise.type).toBe('scale');
+  const minutes = () =>
+    screen
+      .getAllByText(/min$/)
+      .slice(0, -1)
+      .map(({ props }) => parseFloat(props.children.replace('½', '.5')))
+      .reduce((sum, some) => sum + some);
+  await screen.findByText('Step 1: D major');
+  expect(Math.abs(minutes() - 5)).toBeLessThanOrEqual(1);
+  await tap(/^15/, 'radio');
+  expect(Math.abs(minutes() - 15)).toBeLessThanOrEqual(1);
+  await tap('Start today’s practice');
+  expect(route().name).toBe('Routine');
 });
 
-test('suggests a drill, with its reason', async () => {
-  const { route } = await showAfterPractice();
-  await screen.findByText(/^Your second finger is too low/);
-  await tap('Play now');
-  expect(route().params.exercise.params.focus).toContain(66);
+test('the day has a drill on the current advice', async () => {
+  await showAfterPractice();
+  expect(await screen.findByText(/^Drill on .*F♯4/)).toBeTruthy();
 });
 
 test('one tap repeats the last exercise', async () => {

@@ -17,6 +17,7 @@ import { profileLabel } from '../../Translations/profileLabel';
 import Charts from './Components/Charts';
 import Filters from './Components/Filters';
 import HistoryRow from './Components/HistoryRow';
+import PathSoFar from './Components/PathSoFar';
 import PeriodFigures from './Components/PeriodFigures';
 import TendencyMap from './Components/TendencyMap';
 import WeakSpots from './Components/WeakSpots';
@@ -126,6 +127,7 @@ export default function Progress({ navigation }) {
           <PeriodFigures statistics={data} />
           <Charts statistics={data} />
           <BelowFold>
+            <PathSoFar today={data.today} />
             <WeakSpots statistics={data} onPlay={play} onTune={tune} />
             <TendencyMap statistics={data} onPlay={play} onTune={tune} />
           </BelowFold>

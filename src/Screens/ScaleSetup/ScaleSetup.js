@@ -5,6 +5,7 @@ import { scaleSetup } from '../../Model/Exercises/scaleSetup';
 import { useSettings } from '../../State/settings';
 import { useSetupChoices } from '../../State/Setup/useChoices';
 import { scaleGroups } from './utils/scaleGroups';
+import { useHomeworkRow } from './utils/useHomeworkRow';
 
 /** Chooses a scale and starts it. */
 export default function ScaleSetup() {
@@ -14,6 +15,14 @@ export default function ScaleSetup() {
     () => scaleSetup(settings, choices),
     [settings, choices],
   );
+  const homeworkRow = useHomeworkRow(setup.exercise);
 
-  return <ExerciseSetup {...setup} choose={choose} groupsOf={scaleGroups} />;
+  return (
+    <ExerciseSetup
+      {...setup}
+      choose={choose}
+      groupsOf={scaleGroups}
+      lastRow={homeworkRow}
+    />
+  );
 }

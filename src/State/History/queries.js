@@ -6,22 +6,21 @@ import {
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { daysOf } from '../../Model/Statistics/periods';
-import { loadHome, loadProgress, loadReview } from '../../Storage/screenData';
+import { daysOf, latestDay } from '../../Model/Statistics/periods';
+import { loadProgress, loadReview } from '../../Storage/screenData';
 import { PAGE_SIZE } from '../../Storage/sessionReader';
 import { useRepository } from '../repository';
 import { useSetting } from '../settings';
 import { HISTORY, refreshHistory } from './refreshHistory';
 import { useToday } from './useToday';
 
-/** The query behind Practice home. */
-export function useHome() {
+/** The query of the player's newest session, or null. */
+export function useLastSession(today) {
   const repository = useRepository();
   const profileId = useSetting('profileId');
-  const today = useToday();
   return useQuery({
-    queryKey: [HISTORY, 'home', profileId, today],
-    queryFn: () => loadHome(repository, profileId, today),
+    queryKey: [HISTORY, 'last', profileId, today],
+    queryFn: () => repository.lastSession(profileId, latestDay(today)),
   });
 }
 

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRepeats } from '../../State/Setup/useRepeats';
+
+/** The row of a setup that has its Start repeat the session by itself. */
+export function useRepeatRow() {
+  const { t } = useTranslation();
+  const [repeats, setRepeats] = useRepeats();
+  return {
+    kind: 'switch',
+    label: t('routine.repeats.label'),
+    detail: t('routine.repeats.about'),
+    value: repeats,
+    onChange: setRepeats,
+  };
+}

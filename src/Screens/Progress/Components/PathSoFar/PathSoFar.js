@@ -1,0 +1,38 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Rows from '../../../../Components/Rows';
+import { usePlace } from '../../../../State/Routine/queries';
+import { stepRow } from '../../../../Translations/describeRoutine';
+import { useFormat } from '../../../../Translations/useFormat';
+
+const PASSED_SHOWN = 2;
+
+/** The last steps passed, the current one and the next, and the way to all. */
+export default function PathSoFar({ today }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { data: place } = usePlace(today, useIsFocused());
+  if (!place) {
+    return null;
+  }
+
+  const { steps, current, next } = place;
+  const passed = steps.slice(0, current?.index).filter((step) => step.isPassed);
+  const rows = [...passed.slice(-PASSED_SHOWN), current, next]
+    .filter(Boolean)
+    .map((step) => ({ kind: 'text', ...stepRow(step, place, t, format) }));
+  const all = {
+    kind: 'link',
+    label: t('routine.path.all'),
+    onPress: () => navigation.navigate('Path'),
+  };
+  return (
+    <Rows
+      title={t('common.screens.Path')}
+      rows={[...rows, all]}
+      note={!current && t('routine.path.finished')}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../Components/Button';
+import HandOver from '../../Components/HandOver';
+import LoadingState from '../../Components/LoadingState';
+import Page from '../../Components/Page';
+import { wasPlayedThrough } from '../../Model/Routine/grades';
+import { useDay } from '../../State/Routine/queries';
+import { useRoutineChoices } from '../../State/Routine/useRoutineChoices';
+import { reasonForNext } from '../../Translations/describeRoutine';
+import ExerciseSession from '../Session/Components/ExerciseSession';
+import DoneForToday from './Components/DoneForToday';
+import StringsFirst from './Components/StringsFirst';
+import { useRetuning } from './utils/useRetuning';
+
+/**
+ * Plays what is left of `route.params.day`, hands-free. It keeps no place of
+ * its own: what comes next always follows from the day's sessions.
+ */
+export default function Routine({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useDay(route.params.day);
+  const { skip, addMinutes } = useRoutineChoices(route.params.day);
+  const [playing, setPlaying] = useState(null);
+  const [result, setResult] = useState(null);
+  const [skips, setSkips] = useState(0);
+  // Data from before the last run or choice would offer the same item again.
+  const day = query.isFetching ? undefined : query.data;
+  useRetuning(result);
+
+  function finish(outcome) {
+    if (!outcome.sessionId && wasPlayedThrough(outcome.result)) {
+      // It could not be saved, and its result offers to try again.
+      navigation.replace('SessionResult', { result: outcome.result });
+      return;
+    }
+    setResult(outcome.result);
+    setPlaying(null);
+  }
+
+  function skipNext() {
+    if (day?.next) {
+      skip(day.next);
+      setResult((last) => (last && wasPlayedThrough(last) ? last : null));
+      setSkips(skips + 1);
+    }
+  }
+
+  if (playing) {
+    return <ExerciseSession isHandsFree {...playing} onFinish={finish} />;
+  }
+  if (query.isError || (!day && !result && skips === 0)) {
+    const back = (
+      <Button label={t('common.back')} onPress={navigation.goBack} />
+    );
+    return (
+      <Page footer={back}>
+        <LoadingState query={query} />
+      </Page>
+    );
+  }
+  if (day?.next?.role === 'strings' && !result) {
+    return <StringsFirst onSkip={skipNext} onEnd={navigation.goBack} />;
+  }
+  if (day?.outcome && !result) {
+    return (
+      <DoneForToday
+        day={day}
+        onMore={() => addMinutes(day.items)}
+        onDone={navigation.goBack}
+      />
+    );
+  }
+
+  const exercise = day?.next?.exercise;
+  const reason = day?.next ? reasonForNext(day, t) : t('routine.wasLast');
+  return (
+    <HandOver
+      key={skips}
+      result={result}
+      next={day && { exercise, reason }}
+      onGo={() =>
+        exercise ? setPlaying({ exercise, caption: reason }) : setResult(null)
+      }
+      onSkip={day?.outcome ? undefined : skipNext}
+      onEnd={day?.outcome ? () => setResult(null) : navigation.goBack}
+    />
+  );
+}

@@ -1,0 +1,156 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { settle, tap } from '../../../jest/render';
+import { renderApp, restartApp } from '../../../jest/renderApp';
+import { fakeMicrophone, fakeSystem } from '../../Device/testing/fakeDevice';
+import { defaultExercise } from '../../Model/Exercises/defaultExercise';
+import { planExercise } from '../../Model/Exercises/planExercise';
+import { INSTRUMENTS } from '../../Model/Instruments/instruments';
+import { midiToHz } from '../../Model/Music/frequency';
+import { playTone } from '../../Model/Pitch/testing/player';
+import { hear } from '../../State/Microphone/testing/hear';
+import { takeOf } from '../../State/Session/testing/takes';
+
+// Quick, so that there is little sound to score.
+const settings = { level: 'intermediate', defaultBpm: 200 };
+const player = { instrument: 'violin', ...settings };
+const A_MAJOR = planExercise(
+  defaultExercise('scale', player, {
+    key: 'A',
+    octaves: 2,
+    direction: 'upDown',
+  }),
+);
+
+async function wait(seconds) {
+  for (let second = 0; second < seconds; second++) {
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+  }
+  await settle();
+}
+
+/** Starts the day, and skips the open strings. */
+async function begin() {
+  const app = await renderApp({ settings });
+  await tap('Start today’s practice');
+  await tap('Skip');
+  await screen.findByText('Step 15');
+  return app;
+}
+
+test('goes from one exercise to the next by itself, and resumes after a restart', async () => {
+  const { repository } = await begin();
+  await wait(7);
+  await hear(takeOf(A_MAJOR));
+  await screen.findByText('100%');
+  expect(await screen.findByRole('alert')).toBeTruthy();
+  expect(screen.getByText('Review')).toBeTruthy();
+  expect(fakeMicrophone.isOpen).toBe(false);
+  expect(fakeSystem.keepAwakeCount).toBe(1);
+  await wait(7);
+  expect(fakeMicrophone.isOpen).toBe(true);
+
+  await restartApp();
+  await tap('Go on');
+  await screen.findByText('Review');
+  expect(await repository.listSessions({ profileId: 'violin' })).toHaveLength(
+    1,
+  );
+});
+
+test('a string that has slipped brings the check of the strings back', async () => {
+  const { strings } = INSTRUMENTS.violin;
+  await renderApp({ settings });
+  await tap('Start today’s practice');
+  for (const midi of strings) {
+    await hear(playTone(midiToHz(midi, 440), 1500));
+  }
+  await screen.findByText('Step 15');
+  await wait(7);
+  const changes = A_MAJOR.notes.map(({ string }) => ({
+    cents: string === 2 ? -25 : 0,
+  }));
+  await hear(takeOf(A_MAJOR, { changes }));
+  await screen.findByText('Open strings');
+  await wait(7);
+  await hear(playTone(440, 1500));
+  await screen.findByText('Starts in 7');
+});
+
+test('pauses when nobody plays, and saves nothing', async () => {
+  const { repository } = await begin();
+  await wait(7);
+  await hear(new Int16Array(6 * fakeMicrophone.sampleRate));
+  await screen.findByText(/^No playing was heard/);
+  await wait(10);
+  expect(fakeMicrophone.isOpen).toBe(false);
+  expect(fakeSystem.keepAwakeCount).toBe(0);
+  expect(await repository.lastSession('violin')).toBeNull();
+
+  await tap('Go on');
+  expect(screen.getByText('Step 15')).toBeTruthy();
+  await wait(3);
+  expect(fakeMicrophone.isOpen).toBe(true);
+});
+
+test.each([
+  ['Pause', () => tap('Pause')],
+  ['leaving the app', () => act(() => fakeSystem.toBackground())],
+])('%s holds the count, and End goes back', async (_, hold) => {
+  await begin();
+  await hold();
+  await wait(10);
+  expect(screen.getByText('Paused')).toBeTruthy();
+  await tap('End');
+  await screen.findByRole('button', { name: 'Start today’s practice' });
+  expect(screen.getByText('skipped')).toBeTruthy();
+});
+
+test('a day that is skipped claims nothing, and more is one tap away', async () => {
+  const choices = { routine: { minutes: 5 } };
+  await renderApp({ settings: { choices } });
+  await tap('Start today’s practice');
+  while (screen.queryByRole('button', { name: 'Skip' })) {
+    await tap('Skip');
+  }
+  await screen.findByText('Nothing was played today.');
+  expect(screen.queryByText('Got better')).toBeNull();
+  await tap('Practise 5 more minutes');
+  await screen.findByText('Starts in 7');
+});
+
+test('homework is pinned in setup, comes first, and is removed on the path', async () => {
+  await renderApp({ settings });
+  await tap(/Scales/);
+  fireEvent(await screen.findByLabelText('Homework'), 'valueChange', true);
+  await settle();
+  await restartApp();
+  await screen.findByText('Homework: D major');
+
+  await tap(/Your path/);
+  await tap('Remove from homework: D major');
+  await tap(/Step 17: B♭ major/);
+  await tap('Go on from this step');
+  await restartApp();
+  await screen.findByText('Step 17: B♭ major, 2 octaves');
+  expect(screen.queryByText(/^Homework/)).toBeNull();
+});
+
+test('an ordinary session repeats by itself, and ends on its last result', async () => {
+  const choices = { session: { repeats: true } };
+  const { repository } = await renderApp({
+    settings: { ...settings, choices },
+  });
+  const take = takeOf(planExercise(defaultExercise('scale', player)));
+  await tap(/Scales/);
+  await tap('Start');
+  await hear(take);
+  await screen.findByText('Once more');
+  await wait(7);
+  await hear(take);
+  await tap('End');
+  await screen.findByRole('button', { name: 'Repeat' });
+  expect(await repository.listSessions({ profileId: 'violin' })).toHaveLength(
+    2,
+  );
+});

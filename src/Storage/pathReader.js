@@ -1,0 +1,86 @@
+import { filedExercise } from '../Model/Exercises/kinds.js';
+import { GRADE_PCT } from '../Model/Routine/grades.js';
+import { instrumentOf } from '../Model/Settings/profiles.js';
+import { latestDay } from '../Model/Statistics/periods.js';
+import { allOf, HEARD, INTEGER, ofProfile } from './sql.js';
+
+function reaches(grade) {
+  return `MIN(accuracy_pct, rhythm_pct) >= ${GRADE_PCT[grade]}`;
+}
+
+const GOOD_DAY = `CASE WHEN ${reaches('good')} THEN day END`;
+
+function toRecord({ firstGoodDay, lastGoodDay, hasFlawless, days, ...last }) {
+  const { day, params, accuracyPct, rhythmPct } = last;
+  const goodDays = new Set([firstGoodDay, lastGoodDay]).size;
+  return {
+    goodDays: firstGoodDay === null ? 0 : goodDays,
+    hasFlawless: Boolean(hasFlawless),
+    days,
+    last: { day, bpm: JSON.parse(params).bpm, accuracyPct, rhythmPct },
+  };
+}
+
+/** Reads of how the steps of the path, and a day, have gone. */
+export function pathReader(database) {
+  return {
+    /**
+     * @param {string[]} identities Of exercises in time.
+     * @param filter `{profileId, toDay}`, and `fromMs` to leave out older runs.
+     * @returns {Promise<Object<string, StepRecord>>} For those that were played.
+     */
+    async stepRecords(identities, { profileId, toDay, fromMs }) {
+      const [where, params] = allOf([
+        ofProfile(profileId),
+        [`exercise_id IN (${identities.map(() => '?')})`, ...identities],
+        // A run in which nothing was heard has no rhythm.
+        ["state = 'completed' AND rhythm_pct IS NOT NULL"],
+        [`day <= ${INTEGER}`, toDay],
+        [`started_at >= ${INTEGER}`, fromMs],
+      ]);
+      const rows = await database.query(
+        `SELECT step.*, day, params,
+           accuracy_pct AS accuracyPct, rhythm_pct AS rhythmPct
+         FROM (
+           SELECT exercise_id AS identity, MAX(started_at) AS lastAt,
+             MIN(${GOOD_DAY}) AS firstGoodDay, MAX(${GOOD_DAY}) AS lastGoodDay,
+             MAX(${reaches('flawless')}) AS hasFlawless, 
+             COUNT(DISTINCT day) AS days
+           FROM session INDEXED BY session_by_step
+           WHERE ${where} GROUP BY exercise_id
+         ) step
+         JOIN session INDEXED BY session_by_exercise
+           ON exercise_id = identity AND started_at = lastAt AND profile_id = ?`,
+        [...params, profileId],
+      );
+      return Object.fromEntries(
+        rows.map((row) => [row.identity, toRecord(row)]),
+      );
+    },
+
+    /**
+     * The completed sessions of a day in which something was heard, oldest
+     * first. Those after midnight count too, so that a day can be finished.
+     */
+    async runsFrom(profileId, day) {
+      const [where, values] = allOf([
+        ofProfile(profileId),
+        [`day BETWEEN ${INTEGER} AND ${INTEGER}`, day, latestDay(day)],
+        [`state = 'completed' AND ${HEARD}`],
+      ]);
+      const rows = await database.query(
+        `SELECT type, params, duration_sec AS durationSec,
+           accuracy_pct AS accuracyPct, rhythm_pct AS rhythmPct,
+           mean_abs_cents AS meanAbsCents, tolerance_cents AS toleranceCents
+         FROM session INDEXED BY session_by_day
+         WHERE ${where} ORDER BY started_at`,
+        values,
+      );
+      const instrument = instrumentOf(profileId);
+      return rows.map(({ type, params, ...figures }) => ({
+        ...figures,
+        exercise: filedExercise(type, instrument, JSON.parse(params)),
+      }));
+    },
+  };
+}

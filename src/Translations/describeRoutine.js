@@ -1,0 +1,96 @@
+import { FIRST_POSITION } from '../Model/Instruments/positions';
+import { describeExercise } from './describeExercise';
+import { positionName } from './musicWords';
+
+/** A scale's title with what sets it apart: "G major, 2 octaves, triplets". */
+export function scaleName(exercise, t, language) {
+  const { octaves, position, rhythm = 'even' } = exercise.params;
+  return [
+    describeExercise(exercise, t, language).title,
+    octaves > 1 && t('routine.octaves', { octaves }),
+    octaves === 1 && position > FIRST_POSITION && positionName(position, t),
+    rhythm !== 'even' && t(`music.exercise.rhythms.${rhythm}`),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** "Step 9: G major, 2 octaves". */
+export function stepName({ index, exercise }, t, language) {
+  return t('routine.named', {
+    role: t('routine.roles.step', { number: index + 1 }),
+    name: scaleName(exercise, t, language),
+  });
+}
+
+/** What a step that is not passed still needs, as a sentence. */
+export function stepNeeds({ record, goodDays }, t) {
+  if (goodDays > 0) {
+    return t('routine.path.oneMore');
+  }
+  return t(record ? 'routine.path.keepAt' : 'routine.path.isNew');
+}
+
+/** Why the next item of a day from `loadDay` comes, in a few words. */
+export function reasonForNext({ items, next, place }, t) {
+  const { key, role, isRepeat, exercise } = next;
+  if (isRepeat) {
+    return t(`routine.again.${exercise.params.pacing}`);
+  }
+  if (role !== 'step') {
+    return t(`routine.roles.${role}`);
+  }
+  if (exercise.params.direction === 'up') {
+    return t('routine.longNotes');
+  }
+  const before = items[items.findIndex((item) => item.key === key) - 1];
+  const followsWaiting =
+    before.role === 'step' && before.exercise.params.pacing === 'waiting';
+  return followsWaiting
+    ? t('routine.nowInTime')
+    : t('routine.roles.step', { number: place.current.index + 1 });
+}
+
+/** Minutes to the nearest half, and never none: "½", "2", "2½". */
+export function halfMinutes(seconds) {
+  const halves = Math.max(1, Math.round(seconds / 30));
+  return `${Math.floor(halves / 2) || ''}${halves % 2 ? '½' : ''}`;
+}
+
+/** "7 exercises played". */
+export function playedCount(items, t) {
+  const count = items.filter(({ run }) => run).length;
+  return t(count > 0 ? 'routine.done.played' : 'routine.done.nothing', {
+    count,
+  });
+}
+
+const STANDING_ICONS = {
+  passed: 'checkmark-circle',
+  current: 'arrow-forward-circle',
+};
+
+function standingOf({ id, isPassed }, place) {
+  return isPassed
+    ? 'passed'
+    : ['current', 'next'].find((name) => place[name]?.id === id);
+}
+
+/** A step as the props of a row: how it stands, and its last score. */
+export function stepRow(step, place, t, format) {
+  const standing = standingOf(step, place);
+  const last = step.record?.last;
+  const detail = [
+    standing && t(`routine.path.${standing}`),
+    // The score alone would make a run that was off the beat look passed.
+    last?.rhythmPct < last?.accuracyPct &&
+      `${t('result.rhythm')} ${format.percent(last.rhythmPct)}`,
+  ];
+  return {
+    icon: STANDING_ICONS[standing] ?? 'ellipse-outline',
+    label: stepName(step, t, format.language),
+    detail: detail.filter(Boolean).join(' · '),
+    color: standing === 'current' ? 'accent' : undefined,
+    value: last && format.percent(last.accuracyPct),
+  };
+}
