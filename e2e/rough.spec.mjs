@@ -124,7 +124,7 @@ test('a session outlasts a withdrawn permission', async ({ app, context }) => {
   await expectDevices(app, SILENT);
 
   await context.grantPermissions(['microphone']);
-  await app.tap('Allow microphone');
+  await app.tap('Continue');
   await expect(app.text('Missed')).toBeVisible();
   await app.tap('Resume');
   await expectDevices(app, PLAYING);

@@ -167,6 +167,6 @@ test('check 9: denied microphone permission is handled', async ({
   await app.tap('Start');
   await expect(app.text('The microphone is off')).toBeVisible();
   await context.grantPermissions(['microphone']);
-  await app.tap('Allow microphone');
+  await app.tap('Continue');
   await expect(app.button('Pause')).toBeVisible();
 });

@@ -24,7 +24,7 @@ export default function PermissionCard({ permission }) {
         {canAsk && (
           <Button
             kind="main"
-            label={t('tuner.permission.allow')}
+            label={t('common.continue')}
             onPress={permission.request}
           />
         )}

@@ -267,7 +267,7 @@ describe('without the microphone', () => {
     await hear(takeOf(timed, { untilMs: 1400 }));
     act(() => fakeSystem.toBackground());
     await returnWith('denied');
-    await tap('Allow microphone');
+    await tap('Continue');
     expect(screen.getByText('You will be counted in at E4.')).toBeTruthy();
     expect(screen.queryByText('You left the app.')).toBeNull();
   });

@@ -141,6 +141,6 @@ test('asks for the microphone, then listens', async () => {
   fakePermissions.status = 'denied';
   await open();
   expect(fakeMicrophone.startCount).toBe(0);
-  await tap('Allow microphone');
+  await tap('Continue');
   expect(fakeMicrophone.isOpen).toBe(true);
 });
