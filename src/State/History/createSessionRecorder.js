@@ -1,5 +1,6 @@
 import { localDay } from '../../Model/Statistics/days';
 import { isWorthSaving } from '../../Model/Statistics/sessionRules';
+import { todaysTuning } from '../../Model/Tuner/todaysTuning';
 import { refreshHistory } from './refreshHistory';
 
 function newId(timeMs) {
@@ -10,16 +11,21 @@ function newId(timeMs) {
  * Stores one session while it is played. Writes go one at a time in the
  * background; what a failed write held goes with the next one.
  *
- * @param options.settings profileId, level, referenceHz and toleranceCents are kept
+ * @param options.settings profileId, level, referenceHz and toleranceCents are
+ *   kept, and how the strings were tuned today
  * @param [options.now] the clock, in ms since 1970
  */
 export function createSessionRecorder({
   repository,
   queryClient,
   exercise,
-  settings: { profileId, level, referenceHz, toleranceCents },
+  settings,
   now = Date.now,
 }) {
+  const { profileId, level, referenceHz, toleranceCents } = settings;
+  const stringCents = todaysTuning(settings, now()).map(
+    (held) => held?.cents ?? null,
+  );
   const notes = new Map();
   const unsaved = new Set();
   let startedAt = null;
@@ -44,6 +50,7 @@ export function createSessionRecorder({
       level,
       referenceHz,
       toleranceCents,
+      stringCents,
       startedAt,
       day: localDay(startedAt),
       durationSec: Math.round(elapsedMs() / 1000),
@@ -90,9 +97,9 @@ export function createSessionRecorder({
     writeSoon();
   }
 
-  async function end(state) {
+  async function end(state, facts) {
     begin();
-    const result = resultOf(state);
+    const result = { ...resultOf(state), ...facts };
     await writes;
     try {
       await repository.finishSession(result);
@@ -131,10 +138,11 @@ export function createSessionRecorder({
      * Ends the session; later calls give the same answer. Never rejects.
      *
      * @param {'completed'|'aborted'} state
+     * @param {{isDelayMeasured: ?boolean}} [facts] What is known only at the end.
      * @returns `{sessionId, result}`; the id is null if nothing was saved
      */
-    finish(state) {
-      ending ??= end(state);
+    finish(state, facts) {
+      ending ??= end(state, facts);
       return ending;
     },
   };

@@ -1,7 +1,9 @@
+import { firstSettings } from '../../Model/Settings/settings';
 import {
   D_MAJOR,
   simulatedPlayer,
 } from '../../Model/Statistics/testing/simulatedPlayer';
+import { withHeldString } from '../../Model/Tuner/todaysTuning';
 import { openRepository } from '../../Storage/openRepository';
 import {
   naiveRecord,
@@ -16,7 +18,7 @@ import { createSessionRecorder } from './createSessionRecorder';
 
 const exercise = exerciseOf('scale', 'violin', { key: 'D' });
 const settings = {
-  profileId: 'violin',
+  ...firstSettings('en'),
   level: 'beginner',
   referenceHz: 442,
   toleranceCents: 12,
@@ -189,4 +191,26 @@ test('any one failed write is made good by the next, or by a retry', async () =>
       { state: 'completed', notes: NOTES },
     ]);
   });
+});
+
+test('keeps today’s tuning, and whether the delay was measured', async () => {
+  const database = await strictDatabase();
+  const repository = await openRepository(database);
+  const choices = withHeldString(settings, { string: 2, cents: -3 }, clock);
+  const recorder = createSessionRecorder({
+    repository,
+    queryClient: { invalidateQueries() {} },
+    exercise,
+    settings: { ...settings, choices },
+    now: () => clock,
+  });
+  NOTES.forEach(recorder.addNote);
+  const { sessionId } = await recorder.finish('completed', {
+    isDelayMeasured: false,
+  });
+  expect(await repository.getSession(sessionId)).toMatchObject({
+    stringCents: [null, null, -3, null],
+    isDelayMeasured: false,
+  });
+  await database.close();
 });
