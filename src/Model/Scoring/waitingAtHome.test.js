@@ -62,6 +62,12 @@ test('a drone passes neither the tonic nor its octave, and the player does', () 
   expect(verdicts[0].firstPitchAtMs).toBeGreaterThan(2000);
 });
 
+test('a player who already sounds as the microphone opens is heard', () => {
+  const { play, advances } = startWaiting([69]);
+  play(69, 700, { onsetMs: 0 });
+  expect(advances).toEqual([1]);
+});
+
 test('a brushed string on the pitch of the note does not pass it', () => {
   const { play, advances } = startWaiting([66, 69]);
   play(66, 600);

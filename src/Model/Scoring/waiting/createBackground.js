@@ -8,6 +8,8 @@ const QUIETER_DB = 25;
 // The window is filling until this frame, and a microphone may open on zeros.
 const FILLING_FRAMES = 2;
 const ZEROS_DB = -100;
+// Anything louder is a player who began early.
+const LOUDEST_DB = -30;
 const SAME_CENTS = 30;
 // On the same pitch, the player is this much louder.
 const OVER_DB = 5;
@@ -16,7 +18,7 @@ const STOPPED_DB = 12;
 const MEAN_FRAMES = 25;
 
 /**
- * Follows a pitch that already sounds when the microphone opens, such as a
+ * Follows a soft pitch that already sounds when the microphone opens, such as a
  * teacher's drone. Call `update` after each frame.
  */
 export function createBackground(trace) {
@@ -39,7 +41,8 @@ export function createBackground(trace) {
       quietestDb = Math.min(quietestDb, db);
     }
     if (!Number.isNaN(cents)) {
-      sound = db - quietestDb < QUIETER_DB ? { cents, db } : null;
+      const isBackground = db < LOUDEST_DB && db - quietestDb < QUIETER_DB;
+      sound = isBackground ? { cents, db } : null;
     }
   }
 
