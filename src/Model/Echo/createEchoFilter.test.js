@@ -81,6 +81,20 @@ test('a Bluetooth loudspeaker is noticed without its count-in', () => {
   expect(scored(run).filter(({ index }) => index > 0)).toEqual([]);
 });
 
+test('right sixteenths are heard under a loudspeaker 3 dB louder', async () => {
+  const parts = await ensembleParts({ barTo: 8 });
+  const { plan } = parts.find(({ name }) => name.endsWith('minuet P2 violin'));
+  const { verdicts } = simulateOrchestra(plan, {
+    speakerDb: -20,
+    played: [...plan.notes, ...plan.unscored],
+    playerAboveDb: -3,
+  });
+  expect(plan.notes.some(({ durationMs }) => durationMs < 130)).toBe(true);
+  expect(verdicts.map(({ verdict }) => verdict)).toEqual(
+    plan.notes.map(() => 'inTune'),
+  );
+});
+
 test('a plucked note is heard as it fades under the accompaniment', () => {
   const plan = planOf('ensemble-ode-to-joy P1 guitar');
   const { verdicts } = simulateOrchestra(plan, {

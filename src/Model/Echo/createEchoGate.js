@@ -11,6 +11,10 @@ const TARGET_LINGERS_MS = 80;
 // distortion can be, or continues the last reading, as a fading pluck does.
 const LEFT_OVER_WHEN_SURE = 0.05;
 const SURE_CLARITY = 0.988;
+// Distortion fakes the root of a chord, far below its notes. From middle C up,
+// a less clear reading is therefore sure.
+const HIGH_MIDI = 59.5;
+const SURE_CLARITY_WHEN_HIGH = 0.9;
 const CARRIES_ON_MS = 70;
 const CARRIES_ON_SEMITONES = 0.35;
 
@@ -64,7 +68,8 @@ export function createEchoGate(notes, referenceHz) {
     const carriesOn =
       nowMs - lastPlayedMs < CARRIES_ON_MS &&
       Math.abs(midi - lastPlayedMidi) < CARRIES_ON_SEMITONES;
-    return carriesOn || clarity > SURE_CLARITY
+    const sure = midi > HIGH_MIDI ? SURE_CLARITY_WHEN_HIGH : SURE_CLARITY;
+    return carriesOn || clarity > sure
       ? LEFT_OVER_WHEN_SURE
       : LEFT_OVER_ON_TARGET;
   }

@@ -5,9 +5,9 @@ import { FREE_BEFORE_MS } from '../Sound/accompaniment.js';
 const BEFORE_MS = 20;
 const RINGING_MS = FREE_BEFORE_MS;
 
-// Wide enough to follow a note's attack, and narrow enough to spare the
-// semitone beside it.
-const WIDTH = 0.04;
+// Wide enough to follow the attack of a sixteenth, and narrow enough to leave
+// most of the semitone beside it.
+const WIDTH = 0.06;
 const NARROWEST_HZ = 12;
 
 function createNotch(hz, sampleRate) {
