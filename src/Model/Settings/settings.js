@@ -8,7 +8,7 @@ export function settingsForLevel(level) {
 
 /** The settings that all players share, as they start. */
 export function firstDevice(language) {
-  return { onboarded: false, language, audioDelayMs: null, audioDelays: {} };
+  return { onboarded: false, language, audioDelays: {} };
 }
 
 /** The settings that each profile has for itself, as they start. */

@@ -9,6 +9,7 @@ import { useLegalRows } from '../../Components/useLegalRows';
 import { LIMITS } from '../../Model/Settings/limits';
 import { useSetting, useUpdateSettings } from '../../State/settings';
 import { useFollowDefaultTempo } from '../../State/Setup/useChoices';
+import { useOutputDelay } from '../../State/Sound/useOutputDelay';
 import { useFormat } from '../../Translations/useFormat';
 import DataRows from './Components/DataRows';
 import SubscriptionRows from './Components/SubscriptionRows';
@@ -20,7 +21,7 @@ export default function Settings({ navigation }) {
   const legalRows = useLegalRows();
   const name = useSetting('name');
   const defaultBpm = useSetting('defaultBpm');
-  const audioDelayMs = useSetting('audioDelayMs');
+  const { keptMs } = useOutputDelay();
   const update = useUpdateSettings();
   const followDefaultTempo = useFollowDefaultTempo();
 
@@ -55,9 +56,9 @@ export default function Settings({ navigation }) {
             kind: 'link',
             label: t('common.screens.AudioDelay'),
             value:
-              audioDelayMs === null
+              keptMs === undefined
                 ? t('settings.notMeasured')
-                : `${format.number(audioDelayMs)} ${t('common.units.ms')}`,
+                : `${format.number(keptMs)} ${t('common.units.ms')}`,
             onPress: () => navigation.navigate('AudioDelay'),
           },
         ]}
