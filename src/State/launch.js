@@ -1,8 +1,9 @@
 import { openDatabase } from '../Device/database';
-import { deviceLanguage } from '../Device/locale';
+import { deviceLanguage, deviceRegion } from '../Device/locale';
 import { firstSettings } from '../Model/Settings/settings';
 import { openRepository } from '../Storage/openRepository';
 import i18next, { LANGUAGES } from '../Translations';
+import { setRegion } from '../Translations/formatsFor';
 
 async function readStored(database, language) {
   const repository = await openRepository(database);
@@ -24,6 +25,7 @@ async function readStored(database, language) {
 
 /** Opens the database and reads what the first screen needs. */
 export async function launch() {
+  setRegion(deviceRegion());
   // A failure is reported in the device's language.
   const language = deviceLanguage(Object.keys(LANGUAGES));
   await i18next.changeLanguage(language);
