@@ -11,7 +11,7 @@ export function scaleNotes(params, instrument) {
 /** How a scale or pattern moves, which decides how it is fingered. */
 export function runOf({ pattern = 'scale', mode }) {
   if (pattern !== 'scale') {
-    return 'leaps';
+    return pattern === 'thirds' ? 'thirds' : 'leaps';
   }
   return mode === 'chromatic' ? 'chromatic' : 'steps';
 }

@@ -39,6 +39,7 @@ const COMMON = {
   shiftByLowerFinger: [0, 0, 0, 0, 0, 0],
   shiftUpOntoOther: 0, // landing on any finger but the first
   loneNote: 0, // only one note follows it
+  loneFirstNote: 0, // only one note comes before it
   // For a run that comes back to its first note in a higher position:
   endingAway: 6,
 };

@@ -13,10 +13,11 @@ import { shiftsTo, staysTo } from './moves.js';
 /** Adds to `kept` what is hopeful of `moves`, and returns the new limit. */
 function keep(kept, limitSoFar, before, moves, index, search) {
   const { margin, width } = search;
-  const { loneNote } = search.weights;
+  const { loneNote, loneFirstNote } = search.weights;
   const isShift =
     moves.length > 0 && moves[0].option.base !== before.option.base;
-  const soFar = before.effort + (isShift && before.isFresh ? loneNote : 0);
+  const lone = before.before === null ? loneFirstNote : loneNote;
+  const soFar = before.effort + (isShift && before.isFresh ? lone : 0);
   // In a scale, an open string doesn't keep a lone note company.
   const staysFresh = search.isStepwise && before.isFresh;
   let limit = limitSoFar;

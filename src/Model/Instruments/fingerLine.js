@@ -86,14 +86,14 @@ function notesOf(
   return ids.map((id) => notes[id]);
 }
 
-function firstWays({ options }, index, position, { margin, isStepwise }) {
+function firstWays({ options }, index, position, { margin, weights }) {
   const ways = options
     .map((option) => ({
       option,
       effort: option.effort + startEffort(option.placement, position),
       before: null,
       index,
-      isFresh: isStepwise && option.placement.finger > 0,
+      isFresh: weights.loneFirstNote > 0 && option.placement.finger > 0,
     }))
     .sort(byEffort);
   return ways.filter(({ effort }) => effort <= ways[0].effort + margin);
@@ -124,8 +124,8 @@ function bestEnding(ways, weights, home) {
  *   comfortable.
  * @param {boolean} [options.avoidShifts] If the position, or else half
  *   position, reaches every note, never leaves it, even for an easier shift.
- * @param {'steps'|'chromatic'|'leaps'} [options.run] Fingers the line as scale
- *   books do a run of that sort.
+ * @param {import('./runWeights.js').Run} [options.run] Fingers the line as
+ *   scale books do a run of that sort.
  * @param {?{string?: number, finger?: number, position?: number}[]}
  *   [options.places] What is fixed for each note, if anything.
  * @returns {({string: number, finger: number, position: number,
@@ -149,7 +149,7 @@ export function fingerLine(
   });
   const search = {
     weights,
-    isStepwise: run === 'steps',
+    isStepwise: run === 'steps' || run === 'chromatic',
     ...(run
       ? RUN_SEARCH
       : SEARCHES.find(({ upToNotes }) => spellings.length <= upToNotes)),

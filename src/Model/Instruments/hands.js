@@ -14,7 +14,8 @@ import { HALF_POSITION } from './positions.js';
  * @typedef {object} Reach
  * @property {number} finger 1 to 4, or 5 for the thumb.
  * @property {number} stop
- * @property {boolean} [stretch] Outside the hand's resting shape.
+ * @property {boolean} [stretch] Outside the hand's resting shape, or a thumb
+ *   that has left the octave harmonic.
  * @property {number} [letter] Violin and viola: the letter steps above the
  *   open string that this finger is meant for.
  */
@@ -82,16 +83,17 @@ const THREE_FINGER_SPACINGS = [
   [0, 2, 3],
   [0, 2, 4],
 ];
-/** The position of every hand above the seventh, on a cello or bass. */
-export const ABOVE_THE_NECK = 8;
-// Thumb position, with the thumb on the octave harmonic.
-const THUMB_REACH = { finger: THUMB, stop: 12 };
+// The thumb comes onto the string at the octave harmonic, and from there up
+// lies a tone behind the first finger.
+const OCTAVE = 12;
 
 function threeFingerHands(position, base) {
+  const stop = base - 2;
+  const thumb = { finger: THUMB, stop, stretch: stop !== OCTAVE };
   return THREE_FINGER_SPACINGS.map((spacing) => {
     const hand = spacedHand(position, base, spacing);
-    return base === THUMB_REACH.stop + 2
-      ? { ...hand, reaches: [...hand.reaches, THUMB_REACH] }
+    return stop >= OCTAVE
+      ? { ...hand, reaches: [...hand.reaches, thumb] }
       : hand;
   });
 }
@@ -107,8 +109,14 @@ const FIRST_BASS_BASE_WITH_THIRD_FINGER = 10;
 const FORWARD_EXTENSION = [0, 2, 3, 4];
 const BACKWARD_EXTENSION = [-1, 1, 2, 3];
 
+/** Above the octave, positions count on by letter, as the violin's do. */
+function highPosition(base) {
+  const octaves = Math.floor((base - 1) / OCTAVE);
+  return 7 * octaves + Math.ceil(CELLO_POSITIONS[(base - 1) % OCTAVE]);
+}
+
 function celloHands(base) {
-  const position = CELLO_POSITIONS[base - 1] ?? ABOVE_THE_NECK;
+  const position = CELLO_POSITIONS[base - 1] ?? highPosition(base);
   if (base > LAST_FOUR_FINGER_CELLO_BASE) {
     return threeFingerHands(position, base);
   }
@@ -124,7 +132,7 @@ function celloHands(base) {
 function bassHands(base) {
   const position = BASS_POSITIONS[base - 1];
   if (position === undefined) {
-    return threeFingerHands(ABOVE_THE_NECK, base);
+    return threeFingerHands(highPosition(base), base);
   }
   const last = base < FIRST_BASS_BASE_WITH_THIRD_FINGER ? 4 : 3;
   return [spacedHand(position, base, [0, 1, 2], [1, 2, last])];

@@ -3,10 +3,17 @@ import { EFFORT_WEIGHTS } from './effortWeights.js';
 import { HANDS } from './hands.js';
 import { INSTRUMENTS } from './instruments.js';
 
+/** @typedef {'steps'|'chromatic'|'thirds'|'leaps'} Run How a line moves. */
+
 // What scale books do differently from a player who reads at sight. The weights
 // give the usual fingerings, which scaleFingering.test.js holds.
-const STEPS = { loneNote: 12, crossingAgainstTheLine: 8, skippedString: 4 };
-const CHROMATIC = { ...STEPS, pastNextString: 8 };
+const STEPS = {
+  loneNote: 12,
+  loneFirstNote: 3,
+  crossingAgainstTheLine: 8,
+  skippedString: 4,
+};
+const CHROMATIC = { ...STEPS, loneFirstNote: 0, pastNextString: 8 };
 const LEAPS = {
   loneNote: 1.5,
   crossingAgainstTheLine: 8,
@@ -19,6 +26,14 @@ const VIOLIN = {
   steps: STEPS,
   chromatic: { ...CHROMATIC, slideByFourth: 6 },
   leaps: { ...LEAPS, shiftUpOntoOther: 2, evenPosition: 0 },
+  // The hand moves along the string between the two notes of a third.
+  thirds: {
+    ...LEAPS,
+    shiftWithoutFirstFinger: 0,
+    slide: 1,
+    respelled: 3,
+    crossing: 0.6,
+  },
 };
 
 const RUN_WEIGHTS = {
@@ -41,7 +56,9 @@ const RUN_WEIGHTS = {
     },
     leaps: {
       ...WIDE_LEAPS,
-      loneNote: 3,
+      loneNote: 4,
+      thumb: 0,
+      shiftWithoutFirstFinger: 0.8,
       slide: 2,
       shiftUpOntoOther: 0.5,
       highBackwardExtension: 1,
@@ -91,13 +108,14 @@ function topStringFrom(instrument, spellings, home) {
 
 /**
  * The weights for a run that starts in the position `home`.
- * @param {'steps'|'chromatic'|'leaps'} run
+ * @param {Run} run
  */
 export function runWeights(instrument, run, spellings, home) {
   const shiftsEarly = run !== 'chromatic' && spansThreeOctaves(spellings);
+  const byRun = RUN_WEIGHTS[instrument];
   return {
     ...EFFORT_WEIGHTS[instrument],
-    ...RUN_WEIGHTS[instrument][run],
+    ...(byRun[run] ?? byRun.leaps),
     topStringFrom: shiftsEarly ? topStringFrom(instrument, spellings, home) : 0,
   };
 }

@@ -13,7 +13,7 @@ function written(notes) {
   return notes
     .map(({ finger, string, shifted }, index) => {
       const crosses = index > 0 && string !== notes[index - 1].string;
-      return (crosses ? ' ' : '') + (shifted ? '-' : '') + finger;
+      return (crosses ? ' ' : '') + (shifted ? '-' : '') + '01234T'[finger];
     })
     .join('');
 }
@@ -23,6 +23,7 @@ const IN_SECOND = { position: 2 };
 const MINOR = { mode: 'melodicMinor' };
 const CHROMATIC = { mode: 'chromatic' };
 const ARPEGGIO = { pattern: 'arpeggio' };
+const THIRDS = { pattern: 'thirds' };
 const DOMINANT = { pattern: 'dominantSeventh' };
 
 // Model-labelled, after common scale-book practice.
@@ -41,6 +42,7 @@ test.each([
   ['violin', 'G', 3, ARPEGGIO, 1, '02 03 1-14 2-14'],
   ['violin', 'D', 3, ARPEGGIO, 3, '24 2 13-14 2-14'],
   ['violin', 'C', 2, DOMINANT, 1, '02 023 13 12'],
+  ['violin', 'C', 2, THIRDS, 1, '3 10213243 10213243 102132-213243'],
   ['viola', 'C', 2, {}, 1, '0123 0123 0123 012'],
   ['viola', 'F', 3, {}, 2, '234 1234 123-1234 12-12-1234'],
   ['viola', 'G', 3, {}, 3, '234 1234 12-1234 12-123-1234'],
@@ -51,12 +53,18 @@ test.each([
   ['cello', 'A', 2, MINOR, 1, '134 0124 012-13-123'],
   ['cello', 'E', 2, {}, 2, '124 -124 -124-124 -134'],
   ['cello', 'C', 2, CHROMATIC, 0.5, '0123-123 0-123-123 0-123-123 0-123'],
+  ['cello', 'F#', 1, CHROMATIC, 2, '3 0-123-123 0-1234'],
   ['cello', 'F', 2, ARPEGGIO, 1, '4 14 2-14 2'],
+  ['cello', 'Bb', 2, ARPEGGIO, 1, '2 02 1-14-3'],
+  ['cello', 'F', 3, ARPEGGIO, 1, '4 14 2 02-13-T3'],
   ['doubleBass', 'F', 1, {}, 0.5, '14 014 024'],
   ['doubleBass', 'G', 1, {}, 1, '2 012 014 0'],
   ['doubleBass', 'C', 1, {}, 1, '2 012 01-24'],
   ['doubleBass', 'A', 1, {}, 1, '014 014 -12'],
   ['doubleBass', 'F', 2, {}, 0.5, '14 014 024 024-14-12'],
+  ['doubleBass', 'F#', 2, {}, 1, '1-14 -14 -14-14 -12-14-12'],
+  ['doubleBass', 'E', 1, CHROMATIC, 0.5, '012-12 0-12-12 0-12'],
+  ['doubleBass', 'G', 3, ARPEGGIO, 1, '2 1 0 04-1-T3-T3'],
   ['guitar', 'C', 1, {}, 1, '3 023 02 01'],
   ['guitar', 'G', 2, IN_SECOND, 2, '24 124 134 134 24 12'],
   ['guitar', 'D', 2, {}, 1, '024 02 023 0-124-134'],
@@ -82,19 +90,8 @@ function faultsOf(instrument, notes) {
   const isLarge = instrument === 'cello' || instrument === 'doubleBass';
   const shifts = notes.filter(({ shifted }) => shifted);
   const isUp = ({ index, midi }) => midi > notes[index - 1].midi;
-  // With no open string and no three notes under its hand, a bass plays in
-  // pairs, and an odd number of notes leaves the last one over.
-  const isInPairs =
-    instrument === 'doubleBass' &&
-    notes.length % 2 === 1 &&
-    notes.every(({ finger }) => finger > 0) &&
-    notes
-      .slice(0, -1)
-      .every(({ index, shifted }) => !shifted || index % 2 === 0);
   const faults = {
-    loneNote: shifts.some(
-      ({ index }) => notes[index + 1]?.shifted ?? !isInPairs,
-    ),
+    loneNote: shifts.some(({ index }) => notes[index + 1]?.shifted ?? true),
     missesFirstFinger:
       instrument === 'cello' &&
       shifts.some((note) => isUp(note) && note.finger !== 1),
@@ -127,3 +124,15 @@ test.each(Object.keys(INSTRUMENTS))(
     expect(faults).toEqual([]);
   },
 );
+
+test('no cello arpeggio shifts for two notes in a row', () => {
+  const faults = ['major', 'naturalMinor'].flatMap((mode) =>
+    keysOf(mode).filter((key) => {
+      const notes = notesOf('cello', { ...ARPEGGIO, key, mode, octaves: 3 });
+      return notes.some(
+        ({ shifted, index }) => shifted && notes[index + 1]?.shifted,
+      );
+    }),
+  );
+  expect(faults).toEqual([]);
+});

@@ -80,7 +80,7 @@ const STARTS = {
  * The position in which scale books start a run.
  *
  * @param {string[]} spellings
- * @param {'steps'|'chromatic'|'leaps'} run
+ * @param {import('./runWeights.js').Run} run
  */
 export function usualPosition(instrument, spellings, run) {
   return STARTS[instrument](instrument, spellings, run) ?? FIRST_POSITION;

@@ -1,16 +1,11 @@
-import { ABOVE_THE_NECK } from '../Instruments/hands.js';
 import { INSTRUMENTS } from '../Instruments/instruments.js';
 import { FIRST_POSITION } from '../Instruments/positions.js';
 import { midiOf } from '../Music/spelling.js';
 
 const ONES = ['', 'I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX'];
 
-/** "III", or "II½" between two of the bass's. The low strings count to VII. */
-function positionSign(instrument, position) {
-  const isLow = instrument === 'cello' || instrument === 'doubleBass';
-  if (isLow && position === ABOVE_THE_NECK) {
-    return 'VII+';
-  }
+/** "III", or "II½" between two of the bass's. */
+function positionSign(position) {
   const whole = Math.floor(position);
   const half = position > whole ? '½' : '';
   return (whole >= 10 ? 'X' : '') + ONES[whole % 10] + half;
@@ -39,7 +34,7 @@ export function markHandSigns(symbols, instrument) {
         !isOnUsualString(instrument, event);
       if (moves || needsString) {
         symbol.handSign = {
-          position: moves ? positionSign(instrument, event.position) : null,
+          position: moves ? positionSign(event.position) : null,
           string: needsString ? event.string : null,
         };
       }

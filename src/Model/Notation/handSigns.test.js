@@ -73,3 +73,12 @@ test("the bass's positions in between are halves", () => {
     undefined,
   ]);
 });
+
+test('the cello counts on above the seventh position', () => {
+  const signs = signsOf('cello', [
+    ['A4', 3, 1, 7],
+    ['C5', 3, 1, 9],
+    ['E5', 3, 5, 12],
+  ]);
+  expect(signs.map(({ position }) => position)).toEqual(['VII', 'IX', 'XII']);
+});
