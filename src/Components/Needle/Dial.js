@@ -54,7 +54,10 @@ const Ends = memo(function EndLabels({ scale }) {
       key={edge}
       color="secondaryText"
       allowFontScaling={false}
-      style={[styles.end, { [edge]: 10 * scale, fontSize: 14 * scale }]}
+      style={[
+        styles.end,
+        { [edge]: 10 * scale, fontSize: Math.max(11, 14 * scale) },
+      ]}
     >
       {format.signed(cents)}
     </Label>

@@ -13,15 +13,16 @@ function describeEntry({ plan, targetIndex }, t, format) {
 }
 
 /**
- * The verdict for the status line, if any. Praise goes once a later note is
- * out of tune, since it would be read as that note's.
+ * The verdict for the status line, if any. Once a later note is out of tune it
+ * would be read as that note's, so praise goes, and in Wait for me any verdict.
  */
 export function verdictToShow({ plan, phase, offIndex, results }) {
   const latest = results[results.length - 1];
   if (!latest || plan.exercise.params.byEar || phase === 'countIn') {
     return null;
   }
-  return latest.verdict === 'inTune' && offIndex > latest.index ? null : latest;
+  const mayMislead = latest.verdict === 'inTune' || plan.pacing === 'waiting';
+  return mayMislead && offIndex > latest.index ? null : latest;
 }
 
 /**

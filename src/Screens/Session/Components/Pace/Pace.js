@@ -13,6 +13,7 @@ const useStyles = themedStyles((colors) => ({
   track: { backgroundColor: colors.fill, height: 4 },
   done: { backgroundColor: colors.accent, height: '100%' },
   count: { flexShrink: 1 },
+  place: { marginTop: -4, paddingHorizontal: 12, textAlign: 'right' },
   row: {
     alignItems: 'center',
     flexDirection: 'row',
@@ -40,20 +41,13 @@ export default function Pace({ session: { plan, targetIndex, results } }) {
         <View style={[styles.done, done]} />
       </View>
       <View style={styles.row}>
-        <View style={styles.count}>
-          <Label
-            variant={tellsPlace ? 'caption' : 'body'}
-            color="secondaryText"
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          >
-            {t('session.progress', { number: targetIndex + 1, total })}
-          </Label>
-          {tellsPlace && (
-            <Label bold maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-              {describePlace(instrument, note, t, format.language)}
-            </Label>
-          )}
-        </View>
+        <Label
+          color="secondaryText"
+          style={styles.count}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
+          {t('session.progress', { number: targetIndex + 1, total })}
+        </Label>
         {isWaiting ? (
           <Label
             variant="title"
@@ -68,6 +62,11 @@ export default function Pace({ session: { plan, targetIndex, results } }) {
           <Beats restingCount={plan.beats[0].beatsInBar} />
         )}
       </View>
+      {tellsPlace && (
+        <Label bold style={styles.place} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          {describePlace(instrument, note, t, format.language)}
+        </Label>
+      )}
     </View>
   );
 }

@@ -27,9 +27,9 @@ const useStyles = themedStyles((colors) => ({
   tall: { flex: 1 },
 }));
 
-/** Upright, the needle gets a fifth of the screen, and the music the rest. */
-function meterHeightFor(screenHeight) {
-  return Math.max(120, Math.round(0.22 * screenHeight));
+/** Upright, the music has most of the room. A pause's reason needs more lines. */
+function meterHeightFor(screenHeight, trouble) {
+  return Math.max(trouble ? 160 : 120, Math.round(0.22 * screenHeight));
 }
 
 /** What the player sees from the music stand, upright or sideways. */
@@ -40,7 +40,7 @@ function SessionLayout({ session, caption }) {
   const isWaiting = plan.pacing === 'waiting';
   const meterSize = isSideways
     ? styles.tall
-    : { height: meterHeightFor(height) };
+    : { height: meterHeightFor(height, session.trouble) };
 
   return (
     <Page scrolls={false}>
