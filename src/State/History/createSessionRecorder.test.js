@@ -17,12 +17,13 @@ import {
 import { createSessionRecorder } from './createSessionRecorder';
 
 const exercise = exerciseOf('scale', 'violin', { key: 'D' });
-const settings = {
-  ...firstSettings('en'),
+const KEPT = {
+  profileId: 'violin',
   level: 'beginner',
   referenceHz: 442,
   toleranceCents: 12,
 };
+const settings = { ...firstSettings('en'), ...KEPT };
 const NOTES = simulatedPlayer(3, { slips: 0.1 })(D_MAJOR);
 const EVERYTHING = { profileId: 'violin' };
 
@@ -44,7 +45,7 @@ function recorderOn(repository, queryClient = { invalidateQueries() {} }) {
 
 async function wait(seconds) {
   clock += 1000 * seconds;
-  await new Promise(setImmediate);
+  await jest.advanceTimersByTimeAsync(0);
 }
 
 async function playOn(recorder, notes) {
@@ -98,7 +99,7 @@ test('a finished session is stored, without its paused time', async () => {
 
   expect(await recorder.finish('aborted')).toMatchObject({ sessionId });
   expect(await repository.getSession(sessionId)).toMatchObject({
-    ...settings,
+    ...KEPT,
     exercise,
     state: 'completed',
     durationSec: 8,
