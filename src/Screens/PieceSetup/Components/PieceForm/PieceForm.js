@@ -9,7 +9,7 @@ import Rows from '../../../../Components/Rows';
 import Separator from '../../../../Components/Rows/Separator';
 import TextRow from '../../../../Components/Rows/TextRow';
 import { Staff } from '../../../../Components/Staff';
-import StartButton from '../../../../Components/StartButton';
+import StartButton, { useRepeatRow } from '../../../../Components/StartButton';
 import { linesFor } from '../../../../Model/Pieces/lines';
 import { pieceExercise } from '../../../../Model/Pieces/pieceExercise';
 import { pieceMinutes } from '../../../../Model/Pieces/planPiece';
@@ -60,6 +60,7 @@ export default function PieceForm({ piece, type }) {
     unscored > 0 && t('pieces.unscored', { count: unscored }),
     !isWhole && t('pieces.noBest'),
   ];
+  const repeatRow = useRepeatRow();
   const rows = pieceRows({
     piece,
     lines,
@@ -111,6 +112,7 @@ export default function PieceForm({ piece, type }) {
         )}
       </Card>
       <Rows rows={rows} note={notes.filter(Boolean).join('\n')} />
+      <Rows rows={[repeatRow]} />
     </Page>
   );
 }
