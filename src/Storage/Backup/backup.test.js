@@ -9,6 +9,7 @@ import {
   newPhone,
   NOW,
   restore,
+  routineOf,
   screensOf,
   sortedContentsOf,
   storeHousehold,
@@ -16,6 +17,7 @@ import {
   ZOE,
 } from '../testing/household.js';
 import { storeHistory } from '../testing/practiceHistory.js';
+import { practiseDays } from '../testing/practiseDays.js';
 import { failingAt } from '../testing/strictDatabase.js';
 import { MAX_BACKUP_BYTES } from './format.js';
 
@@ -80,6 +82,31 @@ test('after Delete all, it brings back the same screens and settings', async () 
   );
   expect(await screensOf(repository)).toEqual(await screensOf(old.repository));
 });
+
+test.each([
+  ['violin', 'beginner', 'struggling'],
+  ['doubleBass', 'intermediate', 'average'],
+  ['guitar', 'advanced', 'quick'],
+])(
+  'all that the routine gives a %s %s comes back, with the path',
+  async (instrument, level, kind) => {
+    const first = await phoneOf({ ...firstSettings('en', instrument), level });
+    await practiseDays(
+      first.repository,
+      { kind, days: 6, seed: 1 },
+      { instrument, level, minutes: 10 },
+    );
+    const { repository } = await phoneOf();
+    const added = await restore(repository, await backupOf(first.repository));
+    expect(added.leftOut).toBe(0);
+    expect(added.sessions).toBeGreaterThan(10);
+    expect(
+      await routineOf(repository, await repository.loadSettings()),
+    ).toEqual(
+      await routineOf(first.repository, await first.repository.loadSettings()),
+    );
+  },
+);
 
 test('the history of release 1.0.0 goes out and comes back', async () => {
   const file = readFileSync(

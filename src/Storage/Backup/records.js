@@ -6,7 +6,7 @@ import {
   MAX_NAME_LENGTH,
 } from '../../Model/Settings/profiles.js';
 import { DAY_MS } from '../../Model/Statistics/days.js';
-import { hasItsExercise, place, SETTINGS } from './fieldRules.js';
+import { hasItsExercise, place } from './paramRules.js';
 import {
   accepts,
   id,
@@ -24,6 +24,7 @@ import {
   whole,
 } from './rules.js';
 import { isScore } from './scoreRules.js';
+import { SETTINGS } from './settingRules.js';
 
 const bit = oneOf([0, 1]);
 const instrument = oneOf(Object.keys(INSTRUMENTS));
@@ -176,7 +177,8 @@ function isWellFormed({ table, row, children }) {
   return (
     shaped(kind.columns)(row) &&
     areChildren(kind.children, children) &&
-    (table !== 'session' || isSession(row, children))
+    (table !== 'session' || isSession(row, children)) &&
+    (table !== 'piece' || children.position.every((at, index) => at === index))
   );
 }
 

@@ -7,9 +7,10 @@ import { readBundledPiece } from '../../Model/Pieces/readBundledPiece.js';
 import { firstProfile, firstSettings } from '../../Model/Settings/settings.js';
 import { newPhone, storeHousehold } from '../testing/household.js';
 import { contentsOf } from '../testing/strictDatabase.js';
-import { FIELDS, SETTINGS } from './fieldRules.js';
+import { FIELDS } from './paramRules.js';
 import { NOT_KEPT, RECORDS } from './records.js';
 import { isScore } from './scoreRules.js';
+import { SETTINGS } from './settingRules.js';
 
 const KEPT = Object.entries(RECORDS).flatMap(
   ([table, { columns, children }]) => [

@@ -4,9 +4,9 @@ import { firstProfile } from '../../Model/Settings/settings.js';
 import { addAllToTotals } from '../noteTotals.js';
 import { activate, profileStore, putProfile } from '../profileStore.js';
 import { marksFor } from '../sql.js';
-import { soundSettings } from './fieldRules.js';
 import { backupRefusal } from './format.js';
 import { isSound, RECORDS } from './records.js';
+import { soundSettings } from './settingRules.js';
 import {
   clearStaging,
   createStaging,
@@ -32,7 +32,7 @@ function profileFrom({ id, name }, { name: names = [], value: values } = {}) {
     name: name ?? '',
     instrument: instrumentOf(id),
     ...firstProfile(),
-    ...soundSettings(Object.fromEntries(settings)),
+    ...soundSettings(Object.fromEntries(settings), instrumentOf(id)),
   };
 }
 

@@ -17,6 +17,11 @@ const count = whole(0, 1e7);
 const quarters = number(0, 1e6);
 const fifths = Number.isSafeInteger;
 
+/** Seven fifths make a semitone, octaves aside. */
+function isSpelt(note) {
+  return (7 * note.fifths - note.midi) % 12 === 0;
+}
+
 function isPart(part) {
   const bar = whole(0, part.bars.length - 1);
   const isCounted = ({ staff, voice, duration, midi: pitch }) =>
@@ -67,6 +72,7 @@ function isPart(part) {
         Infinity,
       ),
     })(part) &&
+    part.notes.every(isSpelt) &&
     sounding.every(isCounted) &&
     counted === sounding.length
   );

@@ -7,11 +7,13 @@ import { importedEntry } from '../../Model/Pieces/importedEntry.js';
 import { packPiece } from '../../Model/Pieces/packPiece.js';
 import { pieceExercise } from '../../Model/Pieces/pieceExercise.js';
 import { planPiece } from '../../Model/Pieces/planPiece.js';
+import { routineChoices } from '../../Model/Routine/routineChoices.js';
 import { firstSettings } from '../../Model/Settings/settings.js';
 import { localDay } from '../../Model/Statistics/days.js';
 import { PERIOD_DAYS } from '../../Model/Statistics/periods.js';
 import { simulatedPlayer } from '../../Model/Statistics/testing/simulatedPlayer.js';
 import { openRepository } from '../openRepository.js';
+import { loadDay, loadDayOutcome, loadDayPlan } from '../routineData.js';
 import { loadCurrentAdvice, loadProgress, loadReview } from '../screenData.js';
 import { exerciseOf, resultOf, storeHistory } from './practiceHistory.js';
 import { contentsOf, strictDatabase } from './strictDatabase.js';
@@ -150,6 +152,21 @@ export async function sortedContentsOf(database) {
       rows.map((row) => JSON.stringify(row)).sort(),
     ]),
   );
+}
+
+/** Today's card and the path, as a profile's own settings make them. */
+export async function routineOf(repository, profile) {
+  const { choices, level } = profile;
+  const player = {
+    ...profile,
+    ...routineChoices(choices.routine, level, TODAY),
+  };
+  const day = await loadDay(
+    repository,
+    player,
+    await loadDayPlan(repository, player),
+  );
+  return [day, await loadDayOutcome(repository, player, day)];
 }
 
 /** All that the screens read of each profile's history. */

@@ -1,26 +1,15 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import Button from '../../../../Components/Button';
 import Card from '../../../../Components/Card';
 import Label from '../../../../Components/Label';
+import ProgressBar from '../../../../Components/ProgressBar';
 import Rows from '../../../../Components/Rows';
 import { useImport } from '../../../../State/Pieces/useImport';
 import { useIsPro } from '../../../../State/Pro';
 import { useToast } from '../../../../State/toast';
-import { themedStyles } from '../../../../Theme';
-
-const useStyles = themedStyles((colors) => ({
-  track: {
-    backgroundColor: colors.fill,
-    borderRadius: 4,
-    height: 8,
-    overflow: 'hidden',
-  },
-  done: { backgroundColor: colors.accent, height: '100%' },
-}));
 
 /**
  * The import action, then its progress or its failure. It starts by itself
@@ -28,7 +17,6 @@ const useStyles = themedStyles((colors) => ({
  */
 export default function ImportCard({ onImported }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const isRequested = useRoute().params?.startImport;
   const isPro = useIsPro();
@@ -68,17 +56,7 @@ export default function ImportCard({ onImported }) {
     return (
       <Card>
         <Label>{t('pieces.importing')}</Label>
-        <View
-          accessible
-          role="progressbar"
-          aria-label={t('pieces.importing')}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          style={styles.track}
-        >
-          <View style={[styles.done, { width: `${percent}%` }]} />
-        </View>
+        <ProgressBar label={t('pieces.importing')} percent={percent} />
         <Button kind="plain" label={t('common.cancel')} onPress={cancel} />
       </Card>
     );

@@ -7,6 +7,8 @@ import Figure from '../../../../Components/Figure';
 import Label from '../../../../Components/Label';
 import Section from '../../../../Components/Section';
 import { PERIOD_DAYS } from '../../../../Model/Statistics/periods';
+import { useActiveProfile } from '../../../../State/profiles';
+import { profileLabel } from '../../../../Translations/profileLabel';
 import { useFormat } from '../../../../Translations/useFormat';
 
 const HOURS_FROM_MINUTES = 600;
@@ -20,7 +22,8 @@ const styles = StyleSheet.create({
 function PeriodFigures({ statistics }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { instrument, period, figures, before, daysInARow } = statistics;
+  const profile = useActiveProfile();
+  const { period, figures, before, daysInARow } = statistics;
   const { sessions, minutes, accuracyPct, meanAbsCents } = figures;
   const isHours = minutes >= HOURS_FROM_MINUTES;
 
@@ -45,7 +48,7 @@ function PeriodFigures({ statistics }) {
   return (
     <Section
       title={[
-        t(`common.instruments.${instrument}`),
+        profileLabel(profile, t),
         t('progress.sessions', {
           count: sessions,
           number: format.number(sessions),

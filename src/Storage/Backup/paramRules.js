@@ -7,18 +7,16 @@ import {
 } from '../../Model/Exercises/randomSetup.js';
 import { SCALE_RHYTHMS } from '../../Model/Exercises/scaleRhythms.js';
 import { LEVELS } from '../../Model/Instruments/levels.js';
+import { positionsOf } from '../../Model/Instruments/positions.js';
 import { MODES } from '../../Model/Music/keys.js';
 import { PATTERNS } from '../../Model/Music/patterns.js';
 import { midiOf } from '../../Model/Music/spelling.js';
 import { TUNINGS } from '../../Model/Music/tunings.js';
-import { DAY_MINUTES } from '../../Model/Routine/routineChoices.js';
-import { isAllowed, LIMITS } from '../../Model/Settings/limits.js';
+import { isAllowed } from '../../Model/Settings/limits.js';
 import { instrumentOf } from '../../Model/Settings/profiles.js';
 import {
-  accepts,
   flag,
   id,
-  isObject,
   listOf,
   matching,
   midi,
@@ -28,11 +26,10 @@ import {
   shaped,
   spelling,
   text,
-  time,
   whole,
 } from './rules.js';
 
-const within = (limit) => (value) =>
+export const within = (limit) => (value) =>
   typeof value === 'number' && isAllowed(value, limit);
 
 export const place = {
@@ -41,7 +38,7 @@ export const place = {
   position: optional(number(0, 99)),
 };
 
-const level = oneOf(Object.keys(LEVELS));
+export const level = oneOf(Object.keys(LEVELS));
 const count = whole(0, 1e9);
 const orNull = (rule) => (value) => value === null || rule(value);
 
@@ -104,15 +101,21 @@ const NEEDS = {
 
 const FIELD_RULES = new Map(Object.entries(FIELDS));
 
-function isParams(type, params) {
+// These have a default where they are absent, which null would not get.
+const NEVER_NULL = ['pattern', 'rhythm', 'places'];
+
+/** Whether an exercise has the params that its kind needs, and only sound ones. */
+export function isParams({ type, instrument, params }) {
+  const isField = ([name, value]) =>
+    value === null
+      ? !NEVER_NULL.includes(name)
+      : (FIELD_RULES.get(name)?.(value) ?? true);
   return (
     ['bpm', 'pacing', ...NEEDS[type]].every(
-      (name) => params[name] !== undefined && params[name] !== null,
+      (name) => (params[name] ?? null) !== null,
     ) &&
-    Object.entries(params).every(
-      ([name, value]) =>
-        value === null || (FIELD_RULES.get(name)?.(value) ?? true),
-    ) &&
+    Object.entries(params).every(isField) &&
+    (type !== 'scale' || positionsOf(instrument).includes(params.position)) &&
     (params.focus ?? []).every((weak) =>
       params.notes.some((note) => midiOf(note) === weak),
     )
@@ -124,60 +127,5 @@ export function hasItsExercise(row) {
   const params = JSON.parse(row.params);
   const instrument = instrumentOf(row.profile_id);
   const exercise = filedExercise(row.type, instrument, params);
-  return (
-    isParams(exercise.type, params) &&
-    exerciseIdentity(exercise) === row.exercise_id
-  );
-}
-
-const stringReading = shaped({ cents: number(-1200, 1200), atMs: time });
-
-const CHOICE_RULES = new Map(
-  Object.entries({
-    ...FIELDS,
-    bpm: within(LIMITS.bpm),
-    beatsPerBar: whole(1, 12),
-    subdivision: whole(1, 4),
-    accent: flag,
-    minutes: oneOf(DAY_MINUTES),
-    homework: listOf((params) => isParams('scale', params), 9),
-    moved: shaped({ id: text(200), level, atMs: time }),
-    today: shaped({
-      day: whole(0, 3e6),
-      skipped: listOf(text(200), 999),
-      extraMinutes: number(0, 1e6),
-    }),
-    ...Array(6).fill(stringReading),
-  }),
-);
-
-export const SETTINGS = {
-  level,
-  toleranceCents: within(LIMITS.toleranceCents),
-  defaultBpm: within(LIMITS.bpm),
-  referenceHz: within(LIMITS.referenceHz),
-  tuning: oneOf(TUNINGS),
-  choices: isObject,
-};
-
-function entriesWhere(record, isKept) {
-  return Object.entries(record).filter(([name, value]) => isKept(value, name));
-}
-
-/** A profile's settings, without those and the choices that break a rule. */
-export function soundSettings(settings) {
-  const sound = Object.fromEntries(
-    Object.keys(SETTINGS)
-      .filter((name) => accepts(SETTINGS[name], settings[name]))
-      .map((name) => [name, settings[name]]),
-  );
-  const isSoundField = (value, name) =>
-    value !== null && accepts(CHOICE_RULES.get(name) ?? (() => true), value);
-  const forms = entriesWhere(sound.choices ?? {}, isObject).map(
-    ([form, fields]) => [
-      form,
-      Object.fromEntries(entriesWhere(fields, isSoundField)),
-    ],
-  );
-  return { ...sound, choices: Object.fromEntries(forms) };
+  return isParams(exercise) && exerciseIdentity(exercise) === row.exercise_id;
 }
