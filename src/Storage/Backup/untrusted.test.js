@@ -75,7 +75,7 @@ function expectWords(description) {
   expect(JSON.stringify(description)).not.toMatch(/undefined|NaN|\[object/);
 }
 
-async function useSession(repository, { id, startedAt }) {
+async function showSession(repository, { id, startedAt }) {
   const { result, advice } = await loadReview(
     repository,
     await repository.getSession(id),
@@ -94,7 +94,7 @@ async function useSession(repository, { id, startedAt }) {
 }
 
 /** Does with the stored data what the screens do. */
-async function useEverything(repository) {
+async function showEverything(repository) {
   await screensOf(repository);
   for (const profile of await repository.listProfiles()) {
     const { profileId, instrument, level, choices } = profile;
@@ -111,7 +111,7 @@ async function useEverything(repository) {
       planExercise({ type: 'scale', instrument, params });
     }
     for (const session of await repository.listSessions({ profileId })) {
-      await useSession(repository, session);
+      await showSession(repository, session);
     }
   }
   for (const entry of await repository.listPieces()) {
@@ -148,7 +148,7 @@ test('whatever value of a backup is changed, what is restored can be shown and p
       repository,
       lines.map((line) => JSON.stringify(line)).join('\n'),
     );
-    await useEverything(repository);
+    await showEverything(repository);
     await database.close();
   }
   await fc.assert(
