@@ -149,6 +149,12 @@ export function tourOf(page, language, { hasHistory = true } = {}) {
     { name: 'Paywall', tap: row('pro.get'), shows: text('pro.headline') },
     back(settings),
     {
+      name: 'Help',
+      tap: row('common.screens.Help'),
+      shows: text('help.cents.text'),
+    },
+    back(settings),
+    {
       name: 'Privacy',
       tap: row('common.screens.Privacy'),
       shows: text('legal.privacy.microphone.title'),

@@ -20,6 +20,9 @@ const Z = 1.96;
 const MIN_LEAN_CENTS = 5;
 const FALSE_LEAN_CHANCE = 0.05;
 
+/** A smaller lean, as a share of how far off a note is, doesn't explain it. */
+const LEAN_SHARE = 0.6;
+
 /** How far past another tuning a mean may lie and still be taken for it. */
 const TUNING_SLACK_CENTS = 2;
 
@@ -74,7 +77,8 @@ function weaknessOf({ tries, inTune, late, missed, lean }, tendency) {
   }
   const distance = Math.sqrt(lean.squares / lean.count);
   const cents = meanOf(lean);
-  const isLean = /sharp|flat/.test(tendency) && 2 * Math.abs(cents) >= distance;
+  const isLean =
+    /sharp|flat/.test(tendency) && Math.abs(cents) >= LEAN_SHARE * distance;
   return isLean
     ? { kind: tendency, cents }
     : { kind: 'unsteady', cents: distance };

@@ -68,6 +68,11 @@ export default function Settings({ navigation }) {
       <Rows
         title={t('settings.about')}
         rows={[
+          {
+            kind: 'link',
+            label: t('common.screens.Help'),
+            onPress: () => navigation.navigate('Help'),
+          },
           ...legalRows,
           {
             kind: 'link',

@@ -42,23 +42,35 @@ function pitchOf(note, result, t, format) {
   ];
 }
 
-function timingOf({ onsetErrorMs: ms }, t, format) {
+function timingOf({ onsetErrorMs: ms }, t, format, onTheBeatMs) {
   return (
-    Math.abs(ms ?? 0) >= ON_THE_BEAT_MS &&
+    Math.abs(ms ?? 0) > onTheBeatMs &&
     t(`session.verdict.${ms < 0 ? 'earlyBy' : 'lateBy'}`, {
       ms: format.number(Math.abs(ms)),
     })
   );
 }
 
-/** "Sharp, +20 cents, 60 ms late" */
-export function describeVerdict(note, result, t, format) {
+/**
+ * "Sharp, +20 cents, 60 ms late"
+ * @param {number} [onTheBeatMs] An onset error up to this goes unsaid.
+ */
+export function describeVerdict(
+  note,
+  result,
+  t,
+  format,
+  onTheBeatMs = ON_THE_BEAT_MS,
+) {
   if (note.verdict === 'missed') {
     return t('common.verdicts.missed');
   }
   const parts = note.isAdrift
     ? [t(`common.verdicts.${note.verdict}`), t('result.note.adrift')]
-    : [...pitchOf(note, result, t, format), timingOf(note, t, format)];
+    : [
+        ...pitchOf(note, result, t, format),
+        timingOf(note, t, format, onTheBeatMs),
+      ];
   return parts.filter(Boolean).join(', ');
 }
 

@@ -15,7 +15,7 @@ const HOURS_FROM_MINUTES = 600;
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 16 },
-  figure: { flexBasis: 130, flexGrow: 1, flexShrink: 1 },
+  figure: { flexBasis: 120, flexGrow: 1, flexShrink: 1 },
 });
 
 /** A period's figures, each with its change against the period before. */

@@ -6,6 +6,7 @@ import Icon from '../../../../Components/Icon';
 import Label from '../../../../Components/Label';
 import Touchable from '../../../../Components/Touchable';
 import VerdictMark from '../../../../Components/VerdictMark';
+import { IN_TIME_MS } from '../../../../Model/Scoring/verdict';
 import { GUTTER } from '../../../../Theme';
 import { useFormat } from '../../../../Translations/useFormat';
 import {
@@ -27,11 +28,18 @@ const styles = StyleSheet.create({
 
 /**
  * One note of a result; a tap plays it.
- * @param {boolean} [props.inFull] Adds its frequencies, and shows that it plays.
+ * @param {boolean} [props.inFull] Adds its frequencies, and a small onset error.
  */
 function NoteRow({ note, result, inFull, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const verdict = describeVerdict(
+    note,
+    result,
+    t,
+    format,
+    inFull ? undefined : IN_TIME_MS,
+  );
   const place = describePlace(note, result, t, format);
   return (
     <Touchable
@@ -41,9 +49,7 @@ function NoteRow({ note, result, inFull, onPress }) {
     >
       <VerdictMark verdict={note.verdict} />
       <View style={styles.words}>
-        <Label>
-          {`${format.note(note.spelling)} · ${describeVerdict(note, result, t, format)}`}
-        </Label>
+        <Label>{`${format.note(note.spelling)} · ${verdict}`}</Label>
         <Label variant="caption" color="secondaryText">
           {inFull
             ? `${place}\n${describeFrequencies(note, result, t, format)}`
