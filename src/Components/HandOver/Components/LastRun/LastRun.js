@@ -35,7 +35,11 @@ function Score({ result }) {
       <Label variant="display" color="accent">
         {format.percent(accuracyPct)}
       </Label>
-      {rhythm && <Label color="secondaryText">{rhythm}</Label>}
+      {rhythm && (
+        <Label variant="heading" color="accent">
+          {rhythm}
+        </Label>
+      )}
       {advice && (
         <Sentence>{describeAdvice(advice, t, format).headline}</Sentence>
       )}
