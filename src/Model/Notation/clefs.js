@@ -53,7 +53,12 @@ function nextRung(ladder, rung, run, isSettled) {
   const forHighest = rungFor(ladder, Math.max(...midis));
   if (isSettled && run.length === RUN) {
     if (forLowest > rung) {
-      return forLowest;
+      // A clef that the run would soon outgrow is passed over.
+      const isOutgrown = run.some(
+        ({ heads }) =>
+          yOf(heads[0].degree, ladder[forLowest].clef) <= TOO_HIGH_Y,
+      );
+      return isOutgrown ? forHighest : forLowest;
     }
     if (forHighest < rung && lowest <= ladder[rung].above - STAY_SEMITONES) {
       return forHighest;

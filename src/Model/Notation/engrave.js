@@ -1,13 +1,11 @@
 import { createPen } from './createPen.js';
 import { engraveGroup } from './engraveNotes.js';
-import { HAND_SIGN_HEIGHT, NUMBER_GAP } from './heights.js';
+import { NUMBER_GAP } from './heights.js';
 import { drawFinger, drawGlyphs, drawTie, drawTuplet } from './marks.js';
 import { openingSign } from './signs.js';
 import { headWidth } from './spacing.js';
 import { DOT_WIDTH, STAFF_HEIGHT } from './units.js';
 
-// The longest sign, such as "VII+ (Sol)".
-const HAND_SIGN_WIDTH = 5 * HAND_SIGN_HEIGHT;
 const BARLINE = { thin: 1.4, thick: 5, gap: 4 };
 
 function drawBarline(pen, right, thickness) {
@@ -48,7 +46,12 @@ function placeHandSigns({ symbols }, inks) {
   const y = Math.min(0, ...inks.map(({ top }) => top)) - NUMBER_GAP;
   return symbols
     .filter(({ handSign }) => handSign)
-    .map(({ handSign, x }) => ({ ...handSign, x, y }));
+    .map(({ handSign, x, signWidth }) => ({
+      ...handSign,
+      x,
+      y,
+      right: x + signWidth,
+    }));
 }
 
 /**
@@ -58,7 +61,8 @@ function placeHandSigns({ symbols }, inks) {
  * @returns {{frame: object, notes: object[], handSigns: object[],
  *   width: number}} `frame` is the ink (see createPen) of barlines, signs, beams and tuplets. A note is
  *   `{ink, x, noteIndex, isAttack, isMuted}`, with `x` at its head's centre.
- *   A hand sign (see handSigns.js) has the `x` and `y` where its text starts.
+ *   A hand sign (see handSigns.js) has the `x` and `y` where its text starts,
+ *   and the `right` that it stays within.
  *   `width` includes a tie or sign that reaches into the next bar.
  */
 export function engraveBar({ bars }, index) {
@@ -103,8 +107,7 @@ export function engraveBar({ bars }, index) {
     handSigns,
     width: Math.max(
       bar.width,
-      ...inks.map(({ right }) => right),
-      ...handSigns.map(({ x }) => x + HAND_SIGN_WIDTH),
+      ...[...inks, ...handSigns].map(({ right }) => right),
     ),
   };
 }

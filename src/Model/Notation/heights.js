@@ -10,7 +10,7 @@ import {
 // A beam rises by at most this much from end to end.
 export const MAX_BEAM_RISE = SPACE;
 export const FINGER_HEIGHT = 13;
-export const HAND_SIGN_HEIGHT = 12;
+export const HAND_SIGN_HEIGHT = 13;
 export const TUPLET_HEIGHT = 12;
 // Between a finger or tuplet number and the notes or the staff.
 export const NUMBER_GAP = 5;

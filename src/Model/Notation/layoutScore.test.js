@@ -93,6 +93,10 @@ describe('clefs', () => {
     expect(clefs('E5 F5 G5 A5 E5', 'viola')).toBe('al al al al al');
   });
 
+  test('go straight to treble for an arpeggio that climbs past tenor', () => {
+    expect(clefs('E4 A4 C#5 E5 A5', 'cello')).toBe('ba tr tr tr tr');
+  });
+
   test('never change for a beginner', () => {
     expect(clefs('F4 G4 A4 B4', 'cello', 'beginner')).toBe('ba ba ba ba');
   });

@@ -20,6 +20,7 @@ const MIN_ROOM = 21;
 const AFTER_BARLINE = 12;
 const DOUBLE_BARLINE_WIDTH = 10;
 const CLEARANCE = 6;
+const SIGN_GAP = 3;
 const FLAG_WIDTH = 9;
 const MIN_TIE_LENGTH = 16;
 const ACCIDENTAL_WIDTHS = { '-2': 20, '-1': 12, 0: 10, 1: 13, 2: 13 };
@@ -100,9 +101,14 @@ export function spaceBar(bar, before, after, unit) {
   // `free` is where the ink so far ends; `due` where rhythm puts the next head.
   let free = changes.width ? changes.width + 1.5 * CLEARANCE : 0;
   let due = free + AFTER_BARLINE;
+  let signsEnd = -Infinity;
   const opening = free;
   bar.symbols.forEach((symbol, index) => {
     symbol.x = Math.max(due, free + CLEARANCE + inkBefore(symbol));
+    if (symbol.handSign) {
+      symbol.x = Math.max(symbol.x, signsEnd + SIGN_GAP);
+      signsEnd = symbol.x + symbol.signWidth;
+    }
     free = symbol.x + inkAfter(symbol);
     due = symbol.x + roomFor(symbol, unit);
     // A clef for the next bar stands before the barline.
@@ -114,8 +120,10 @@ export function spaceBar(bar, before, after, unit) {
       free = x + sign.width;
     }
   });
+  // A hand sign may hang over the barline, but not over the note behind it.
+  const nextNote = Math.max(due, signsEnd + SIGN_GAP);
   const width =
-    Math.max(free + CLEARANCE, due - AFTER_BARLINE) +
+    Math.max(free + CLEARANCE, nextNote - AFTER_BARLINE) +
     (after?.fifths === bar.fifths ? 0 : DOUBLE_BARLINE_WIDTH);
   const [first] = bar.symbols;
   if (first.fillsBar) {

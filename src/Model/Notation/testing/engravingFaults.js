@@ -16,9 +16,14 @@ export function engravingFaults(score) {
       check(ink.bottom <= layout.bottom, 'clipped at the bottom');
       check(ink.left >= 0 && ink.right <= width, 'clipped at the side');
     }
-    handSigns.forEach(({ y }) =>
-      check(y - HAND_SIGN_HEIGHT >= layout.top, 'clipped sign'),
-    );
+    const nextNote = bar.width + layout.bars[index + 1]?.symbols[0].x;
+    handSigns.forEach(({ y, right }, i) => {
+      check(y - HAND_SIGN_HEIGHT >= layout.top, 'clipped sign');
+      check(
+        right <= (handSigns[i + 1]?.x ?? (nextNote || width)),
+        'crowded sign',
+      );
+    });
     notes.forEach(({ ink }, i) => {
       // Ties and muted beams are meant to reach the next note.
       const { heads, isBeamed, isMuted } = bar.symbols[i];
