@@ -55,7 +55,7 @@ export default function Settings({ navigation }) {
           {
             kind: 'link',
             label: t('common.screens.AudioDelay'),
-            value:
+            detail:
               keptMs === undefined
                 ? t('settings.notMeasured')
                 : `${format.number(keptMs)} ${t('common.units.ms')}`,
