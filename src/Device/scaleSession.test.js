@@ -6,6 +6,7 @@ import { playNotes } from '../Model/Pitch/testing/player.js';
 import { firstSettings } from '../Model/Settings/settings.js';
 import { backingFor } from '../Model/Sound/backingFor.js';
 import { openRepository } from '../Storage/openRepository.js';
+import { backupOf, newPhone, restore } from '../Storage/testing/household.js';
 import { settle } from './testing/Native/bridge';
 import { PLATFORMS, startPhone } from './testing/Native/startPhone';
 
@@ -120,6 +121,10 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     });
     expect(recorder.isRecording).toBe(false);
     expect([players.all.length, disk.files.size]).toEqual([0, 0]);
+
+    const other = (await newPhone()).repository;
+    await restore(other, await backupOf(repository));
+    expect(await other.getSession(saved.id)).toEqual(saved);
   });
 
   test.each([

@@ -60,6 +60,16 @@ test('another violinist changes nothing on a player’s screens, and leaves no r
   });
 });
 
+test('once every profile and piece is deleted, only the device has rows', async () => {
+  await storeHousehold(repository, 1);
+  await repository.deleteProfiles(await repository.playedProfiles());
+  await repository.deletePiece('import-duo');
+  const { migration, setting, ...rest } = await sortedContentsOf(database);
+  expect(migration).not.toEqual([]);
+  expect(setting.filter((row) => !row.includes('"device"'))).toEqual([]);
+  expect(Object.values(rest).flat()).toEqual([]);
+});
+
 test('Delete all leaves a small file with the profiles, and nothing that was played', async () => {
   const emptySize = database.toBytes().length;
   await storeHousehold(repository);

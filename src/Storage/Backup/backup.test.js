@@ -108,6 +108,21 @@ test.each([
   },
 );
 
+// The file is never written again: it stands for those that players keep.
+test('a backup of release 1.1.0 restores whole', async () => {
+  const file = readFileSync(join(__dirname, '../testing/releases/1.1.0.jsonl'));
+  const { repository } = await phoneOf();
+  expect(await restore(repository, String(file))).toEqual({
+    ...ALL,
+    sessions: 6,
+  });
+  expect(await repository.loadSettings()).toMatchObject({
+    name: 'Zoë "🎻"',
+    referenceHz: 442.5,
+    choices: { routine: { minutes: 15, homework: [{ pattern: 'arpeggio' }] } },
+  });
+});
+
 test('the history of release 1.0.0 goes out and comes back', async () => {
   const file = readFileSync(
     join(__dirname, '../testing/releases/1.0.0.sqlite'),

@@ -62,7 +62,7 @@ export const ZOE = {
 
 /** Options for work that nobody watches or cancels. */
 export function unwatched() {
-  return { pace: createPacer(), onProgress() {} };
+  return { pace() {}, onProgress() {} };
 }
 
 /** A new database, or one from the bytes of a file, with its repository. */
