@@ -6,14 +6,15 @@ import Dialog from '../Dialog';
 import Label from '../Label';
 import ProgressBar from '../ProgressBar';
 
+const RESTORING = {
+  busy: 'restoring',
+  done: 'restored',
+  failed: 'notRestored',
+};
 const TEXTS = {
-  save: { busy: 'saving', done: 'saved', counts: 'holds', failed: 'notSaved' },
-  restore: {
-    busy: 'restoring',
-    done: 'restored',
-    counts: 'added',
-    failed: 'notRestored',
-  },
+  save: { busy: 'saving', done: 'saved', failed: 'notSaved', counts: 'holds' },
+  restore: { ...RESTORING, counts: 'added' },
+  repair: { ...RESTORING, counts: 'holds' },
 };
 
 /** The `status` of `useTransfer`: its progress, then how it ended. */

@@ -20,7 +20,7 @@ export default function Repair({ onLaunch }) {
 
   function startAfresh() {
     setIsAsking(false);
-    start('restore', () => REPAIRS.afresh().then(onLaunch));
+    start('repair', () => REPAIRS.afresh().then(onLaunch));
   }
 
   return (
@@ -33,11 +33,11 @@ export default function Repair({ onLaunch }) {
         <Button
           kind="main"
           label={t('repair.keep')}
-          onPress={() => start('restore', REPAIRS.keep)}
+          onPress={() => start('repair', REPAIRS.keep)}
         />
         <Button
           label={t('backup.restore')}
-          onPress={() => start('restore', REPAIRS.restore)}
+          onPress={() => start('repair', REPAIRS.restore)}
         />
         <Button label={t('repair.afresh')} onPress={() => setIsAsking(true)} />
         <Button kind="plain" label={t('common.retry')} onPress={onLaunch} />

@@ -30,7 +30,7 @@ async function launchWithout(name) {
 }
 
 async function expectHousehold(damaged) {
-  expect(await screen.findByRole('alert')).toHaveTextContent(/added: 6/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Sessions: 6/);
   await tap('Close');
   expect(await screen.findByText(`${ZOE.name} · Violin`)).toBeOnTheScreen();
   expect(fakeDatabase.setAside).toBe(damaged);

@@ -33,7 +33,7 @@ export default function Settings({ navigation }) {
             kind: 'link',
             icon: 'people-outline',
             label: t('common.screens.Profiles'),
-            value: name,
+            detail: name,
             onPress: () => navigation.navigate('Profiles'),
           },
         ]}

@@ -11,8 +11,9 @@ function causeOf(error) {
  * Runs one saving or restoring at a time.
  *
  * @returns `start(kind, work)` calls `work({pace, onProgress})`. `status` is
- *   null, or `kind` ('save' or 'restore') with a `percent`, an `outcome` or the
- *   `cause` of a failure. `dismiss()` cancels the work or clears the status.
+ *   null, or `kind` ('save', 'restore' or 'repair') with a `percent`, an
+ *   `outcome` or the `cause` of a failure. `dismiss()` cancels the work or
+ *   clears the status.
  */
 export function useTransfer() {
   const running = useRef(null);
