@@ -148,6 +148,8 @@ test('a best score comes from completed runs of a whole part on the instrument',
     { notes: clean },
     { ...piece, params: { pieceId: '7', isWhole: false } },
   );
+  const silent = play(D_MAJOR).map((note) => ({ ...note, verdict: 'missed' }));
+  await store(5, { notes: silent }, { ...piece, params: { pieceId: '8' } });
   expect(await repository.bestScores('violin')).toEqual({ 7: 50 });
 });
 

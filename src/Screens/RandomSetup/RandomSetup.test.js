@@ -68,5 +68,7 @@ test('refuses a count outside 8 to 64', async () => {
   await enter('Number of notes', '65');
   expect(screen.getByRole('alert')).toHaveTextContent(/from 8 to 64/);
   await tap('Start');
+  expect(screen.getByRole('alert')).toHaveTextContent(/is still 16/);
+  await tap('Start');
   expect(route().params.exercise.params.count).toBe(16);
 });

@@ -148,6 +148,22 @@ test('a session without a beat says so, and counts no late notes', async () => {
   expect(screen.queryByLabelText('Late: 0')).toBeNull();
 });
 
+test('a piece that has been deleted has no Repeat', async () => {
+  const params = {
+    pieceId: 'import-gone',
+    title: 'Duo',
+    barFrom: 1,
+    barTo: 2,
+    bpm: 60,
+    pacing: 'timed',
+  };
+  const exercise = { type: 'piece', instrument: 'violin', params };
+  await showLast([resultOf(exercise, play(D_MAJOR), START)]);
+  await settle();
+  expect(screen.getByRole('button', { name: 'Done' })).toBeTruthy();
+  expect(screen.queryByRole('button', { name: 'Repeat' })).toBeNull();
+});
+
 test('Repeat replays the exercise', async () => {
   const { route } = await showLast([scale(0)]);
   await tap('Repeat');
