@@ -1,11 +1,16 @@
 import { historyFile } from '../bench/historyFile.mjs';
-import { accessibilityFaults, cutOffTexts } from './harness/inspect.mjs';
+import {
+  accessibilityFaults,
+  brokenWords,
+  cutOffTexts,
+} from './harness/inspect.mjs';
 import { installDatabase } from './harness/installDatabase.mjs';
 import { expect, test } from './harness/test.mjs';
 import { tourOf } from './harness/tour.mjs';
 
 const HISTORY = { sessions: 40, days: 20 };
 const UPRIGHT = { width: 360, height: 640 };
+const SMALL = { width: 320, height: 568 };
 const SIDEWAYS = { width: 640, height: 360 };
 
 /** What `inspect` finds, from the first launch through every screen. */
@@ -57,3 +62,8 @@ for (const [language, size] of [
     expect(await faultsOnTour(app, language, cutOffTexts)).toEqual([]);
   });
 }
+
+test('no German word is broken on a small phone', async ({ app, page }) => {
+  await page.setViewportSize(SMALL);
+  expect(await faultsOnTour(app, 'de', brokenWords)).toEqual([]);
+});

@@ -95,3 +95,26 @@ export async function cutOffTexts(page) {
   const large = await page.evaluate(findCutOff, LARGEST);
   return [...usual, ...large.map((text) => `when large: ${text}`)];
 }
+
+/** The words that are too long for their line, and so break in the middle. */
+export function brokenWords(page) {
+  return page.evaluate(() => {
+    const walker = document.createTreeWalker(
+      document.body,
+      NodeFilter.SHOW_TEXT,
+    );
+    const range = document.createRange();
+    const broken = [];
+    while (walker.nextNode()) {
+      const text = walker.currentNode;
+      for (const { 0: word, index } of text.data.matchAll(/\p{L}+/gu)) {
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        if (range.getClientRects().length > 1) {
+          broken.push(word);
+        }
+      }
+    }
+    return broken;
+  });
+}
