@@ -75,3 +75,26 @@ test('check 10: on the loudspeaker, the orchestra is not taken for the player', 
     40,
   );
 });
+
+test('on the loudspeaker, a drone does not play its own first note', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(feedSpeakerToMicrophone, DELAY_MS);
+  await page.addInitScript(countSoundingSeconds);
+  await app.onboard();
+  await app.tap(/^Scales/);
+  await app.tap('More choices');
+  await page.getByRole('switch', { name: /^Drone/ }).click();
+  await app.tap('Start');
+
+  await app.button('Skip').waitFor();
+  await page.waitForFunction(() => window.soundingSeconds > 60);
+  // Ten times as long as a note has to be held.
+  await page.waitForTimeout(4000);
+  for (let note = 0; note < 8; note++) {
+    await app.tap('Skip');
+  }
+  const notes = page.getByRole('group', { name: 'Chart of cents by note' });
+  await expect(notes.getByRole('button', { name: /missed/i })).toHaveCount(8);
+});

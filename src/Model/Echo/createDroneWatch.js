@@ -90,7 +90,8 @@ export function createDroneWatch(isOnSpeaker) {
 
   function isNewDrone({ heard, unexplained }) {
     const isExpected =
-      elapsedMs < OPENING_MS || steadyMs > STEADY_MS || (isOnSpeaker && !noted);
+      steadyMs > STEADY_MS ||
+      (!noted && (isOnSpeaker || elapsedMs < OPENING_MS));
     return isExpected && hasDroneShares(noted ? unexplained : heard);
   }
 

@@ -4,6 +4,9 @@ import { createDroneWatch } from './createDroneWatch.js';
 
 const FULL_SCALE = 32767;
 const BLOCK_MS = 12;
+// An overdriven speaker adds this harmonic of the root, which misleads the
+// detector on low notes.
+const DISTORTION_HARMONIC = 5;
 // Steady partials move by less than this share of their power.
 const STEADY = 0.02;
 // A reading looks back over a window, which may still hold the drone's remains.
@@ -27,9 +30,10 @@ export function withoutDrone(createAnyScorer, { drone, output, ...options }) {
   const periods = Math.round((BLOCK_MS * rootHz) / 1000);
   const blockLength = Math.round((periods * sampleRate) / rootHz);
   const lengthMs = (1000 * blockLength) / sampleRate;
-  const cancellers = partials.map(({ hz }) =>
-    createCanceller(hz, sampleRate, blockLength),
-  );
+  const cancellers = [
+    DISTORTION_HARMONIC * rootHz,
+    ...partials.map(({ hz }) => hz),
+  ].map((hz) => createCanceller(hz, sampleRate, blockLength));
   const isDroneAlone = createDroneWatch(output.kind === 'speaker');
   const work = new Float64Array(blockLength);
   const cleaned = new Int16Array(blockLength);
@@ -46,7 +50,7 @@ export function withoutDrone(createAnyScorer, { drone, output, ...options }) {
   function endBlock() {
     power += smoothingOf(lengthMs) * (energy / blockLength - power);
     energy = 0;
-    const powers = cancellers.map((canceller) => canceller.endBlock());
+    const [, ...powers] = cancellers.map((canceller) => canceller.endBlock());
     const totalOf = (name) => powers.reduce((sum, p) => sum + p[name], 0);
     const isAlone = isDroneAlone({
       lengthMs,

@@ -3,9 +3,10 @@ import { usePlan } from './usePlan';
 
 /**
  * For a screen that may start an exercise in one tap: renders its orchestra
- * ahead. A track of clicks is quick enough without.
+ * or drone ahead. A track of clicks is quick enough without.
  */
 export function usePreparedRepeat(exercise) {
-  const { plan } = usePlan(exercise?.type === 'orchestra' ? exercise : null);
+  const isSlow = exercise?.type === 'orchestra' || exercise?.params.drone;
+  const { plan } = usePlan(isSlow ? exercise : null);
   usePreparedBacking(plan);
 }
