@@ -96,13 +96,9 @@ export default function SessionResult({ navigation, route }) {
       {!isSaved && <NotSaved result={result} save={save} />}
       <Summary result={result} />
       {advice && <Advice advice={advice} isPieceGone={isGone} onPlay={play} />}
+      {hasNotes && <NoteByNote result={result} />}
       <BelowFold>
-        {hasNotes && (
-          <>
-            <NoteByNote result={result} />
-            <Trend result={result} earlier={trend} />
-          </>
-        )}
+        {hasNotes && <Trend result={result} earlier={trend} />}
         {isSaved && (
           <DeleteSession id={result.id} onDeleted={() => navigation.goBack()} />
         )}

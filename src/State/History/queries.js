@@ -58,7 +58,8 @@ export function useProgress({ period, type }, isShown) {
     getNextPageParam: (page) => page[PAGE_SIZE - 1],
     select: flatten,
     placeholderData: keepForProfile,
-    enabled: isShown,
+    // The list lies far down the screen, and must not hold up what is above it.
+    enabled: isShown && statistics.isSuccess,
   });
 
   // Both usually fail together, so one Try again reads both.

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import BelowFold from '../../../../Components/BelowFold';
 import Card from '../../../../Components/Card';
 import Label from '../../../../Components/Label';
 import Section from '../../../../Components/Section';
@@ -72,9 +73,11 @@ function Charts({ statistics: { points, span, figures } }) {
         ) : (
           chart('accuracyPct', { kind: 'line', isPercent: true })
         )}
-        {figures.meanAbsCents !== null &&
-          chart('meanAbsCents', { kind: 'line', height: 64 })}
-        {chart('minutesADay', { kind: 'bars', height: 64 })}
+        <BelowFold>
+          {figures.meanAbsCents !== null &&
+            chart('meanAbsCents', { kind: 'line', height: 64 })}
+          {chart('minutesADay', { kind: 'bars', height: 64 })}
+        </BelowFold>
       </Card>
     </Section>
   );

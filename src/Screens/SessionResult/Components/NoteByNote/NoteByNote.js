@@ -1,6 +1,8 @@
 import { Fragment, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import BelowFold from '../../../../Components/BelowFold';
 import Card from '../../../../Components/Card';
 import Separator from '../../../../Components/Rows/Separator';
 import Section from '../../../../Components/Section';
@@ -13,6 +15,9 @@ import Contour from '../Contour';
 import NoteRow from '../NoteRow';
 
 const TONE_MS = 900;
+
+// The card has its room before the chart is drawn, so that nothing jumps.
+const styles = StyleSheet.create({ chart: { minHeight: 340 } });
 
 /** The chart of all notes and the list of the worst. A tap on one plays it. */
 export default function NoteByNote({ result }) {
@@ -33,29 +38,35 @@ export default function NoteByNote({ result }) {
   return (
     <>
       <Section title={t('result.chart.title')} note={t('result.chart.hint')}>
-        <Card flush>
-          <CentsChart result={result} chosen={chosen} onChoose={choose} />
-          <Separator />
-          <NoteRow inFull note={chosen} result={result} onPress={choose} />
-          {chosen.contour?.length > 1 && (
-            <Contour
-              contour={chosen.contour}
-              toleranceCents={result.toleranceCents}
-            />
-          )}
+        <Card flush style={styles.chart}>
+          <BelowFold>
+            {' '}
+            <CentsChart result={result} chosen={chosen} onChoose={choose} />
+            <Separator />
+            <NoteRow inFull note={chosen} result={result} onPress={choose} />
+            {chosen.contour?.length > 1 && (
+              <Contour
+                contour={chosen.contour}
+                toleranceCents={result.toleranceCents}
+              />
+            )}
+          </BelowFold>{' '}
         </Card>
       </Section>
       {worst.length > 0 && (
-        <Section title={t('result.worst')}>
-          <Card flush>
-            {worst.map((note, place) => (
-              <Fragment key={note.index}>
-                {place > 0 && <Separator />}
-                <NoteRow note={note} result={result} onPress={choose} />
-              </Fragment>
-            ))}
-          </Card>
-        </Section>
+        <BelowFold>
+          {' '}
+          <Section title={t('result.worst')}>
+            <Card flush>
+              {worst.map((note, place) => (
+                <Fragment key={note.index}>
+                  {place > 0 && <Separator />}
+                  <NoteRow note={note} result={result} onPress={choose} />
+                </Fragment>
+              ))}
+            </Card>
+          </Section>
+        </BelowFold>
       )}
     </>
   );
