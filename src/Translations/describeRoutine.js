@@ -1,4 +1,5 @@
 import { FIRST_POSITION } from '../Model/Instruments/positions';
+import { HALF_NOTES } from '../Model/Routine/dayExercises';
 import { describeExercise } from './describeExercise';
 import { positionName } from './musicWords';
 
@@ -40,7 +41,7 @@ export function reasonForNext({ items, next, place }, t) {
   if (role !== 'step') {
     return t(`routine.roles.${role}`);
   }
-  if (exercise.params.direction === 'up') {
+  if (exercise.params.noteValue === HALF_NOTES) {
     return t('routine.longNotes');
   }
   const before = items[items.findIndex((item) => item.key === key) - 1];

@@ -6,7 +6,7 @@ import { midiOf } from '../Music/spelling.js';
 // is one that a player could set up by hand.
 
 const LEVEL_ORDER = Object.keys(LEVELS);
-const HALF_NOTES = 2;
+export const HALF_NOTES = 2;
 const EASY_COUNT = 8;
 const MAJOR_THIRD = 4;
 
@@ -45,10 +45,14 @@ export function stepScale(step, settings, choices) {
   });
 }
 
-/** The step upwards in half notes, with time to listen to each. */
-export function longNotes(step, settings) {
-  const choices = { direction: 'up', rhythm: 'even', noteValue: HALF_NOTES };
-  return stepScale(step, settings, choices);
+/** Two other ways through a step, upwards: in half notes, and with a long tonic. */
+export function variationsOf(step, settings, bpm) {
+  return [
+    { rhythm: 'even', noteValue: HALF_NOTES },
+    { rhythm: 'longTonic', bpm },
+  ].map((choices) =>
+    stepScale(step, settings, { direction: 'up', ...choices }),
+  );
 }
 
 function randomIn(step, settings, [from, to], choices) {

@@ -1,5 +1,5 @@
 import { defaultExercise } from '../Exercises/defaultExercise.js';
-import { longNotes, randomNotes, stepScale } from './dayExercises.js';
+import { randomNotes, stepScale, variationsOf } from './dayExercises.js';
 import { exerciseItem, fitsIn, secondsOf, stringsItem } from './dayItems.js';
 import { reviewsDue } from './reviewsDue.js';
 import { LONG_BREAK_DAYS, stepTempo } from './stepTempo.js';
@@ -34,14 +34,17 @@ function materialOf({ place, settings, homework, minutes, day }) {
   }
 
   const scale = exerciseItem(role, inTime(step));
-  const slow = exerciseItem(role, longNotes(step, settings));
+  // What is made of the scale is never quicker than it is.
+  const bpm = Math.min(scale.exercise.params.bpm, settings.defaultBpm);
+  const turns = variationsOf(step, settings, bpm)
+    .map((exercise) => exerciseItem(role, exercise))
+    .concat(scale);
   const reviews = due
     .slice(0, Math.ceil(minutes / MINUTES_A_REVIEW))
     .map((some) => exerciseItem('review', inTime(some)));
   const reading = {
     day,
-    // Reading is never quicker than the scale that it is taken from.
-    bpm: Math.min(scale.exercise.params.bpm, settings.defaultBpm),
+    bpm,
     knowsRhythm: place.steps
       .slice(0, step.index + 1)
       .some(({ exercise }) => exercise.params.rhythm),
@@ -62,7 +65,7 @@ function materialOf({ place, settings, homework, minutes, day }) {
     round: (turn) => [
       reviews[turn % reviews.length],
       exerciseItem('random', randomNotes(step, settings, { ...reading, turn })),
-      turn % 2 === 0 ? slow : scale,
+      turns[turn % turns.length],
     ],
   };
 }

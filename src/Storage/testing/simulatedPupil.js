@@ -59,7 +59,14 @@ export function simulatedPupil(kind, { toleranceCents, defaultBpm }, seed) {
   const random = seededRandom(seed);
   const play = simulatedPlayer(seed + 1, { toleranceCents });
   const learned = new Map();
+  const plans = new Map();
   let { lean } = traits;
+
+  function planOf(exercise) {
+    const key = JSON.stringify(exercise);
+    plans.set(key, plans.get(key) ?? planExercise(exercise));
+    return plans.get(key);
+  }
 
   /** Counts a run of these pitches, and says how strange they were, up to 1. */
   function practise(pitches, day) {
@@ -76,7 +83,7 @@ export function simulatedPupil(kind, { toleranceCents, defaultBpm }, seed) {
 
     /** @returns `{plan, notes, durationSec, spread}` */
     play(exercise, day) {
-      const plan = planExercise(exercise);
+      const plan = planOf(exercise);
       const { pacing, bpm, noteValue = 1 } = exercise.params;
       const isWaiting = pacing === 'waiting';
       const pitches = [...new Set(plan.notes.map(({ midi }) => midi))].sort();
