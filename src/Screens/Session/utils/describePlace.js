@@ -1,8 +1,8 @@
+import { THUMB } from '../../../Model/Instruments/hands';
 import { INSTRUMENTS } from '../../../Model/Instruments/instruments';
 import { FIRST_POSITION } from '../../../Model/Instruments/positions';
 import { placeName, stringName } from '../../../Translations/musicWords';
 
-const THUMB = 5;
 // A violinist's fingers in first position, in semitones above the open string.
 // The second finger has no home: it is always called low or high.
 const HOME_STOPS = { 1: 2, 2: 3.5, 3: 5, 4: 7 };
