@@ -64,17 +64,18 @@ export function tourOf(page, language, { hasHistory = true } = {}) {
       shows: text('result.notSaved'),
     },
     { name: 'Practice home', tap: button('common.done'), shows: home },
+    // A later tour on the same day finds the open strings skipped already.
     {
-      name: 'Open strings',
+      name: 'Routine',
       tap: button('routine.start'),
-      shows: text('routine.checkStrings'),
+      shows: button('routine.end'),
     },
+    { tap: button('session.skip'), shows: button('session.pause') },
     {
       name: 'Between exercises',
-      tap: button('session.skip'),
-      shows: button('session.pause'),
+      tap: button('session.pause'),
+      shows: button('routine.goOn'),
     },
-    { tap: button('session.pause'), shows: button('routine.goOn') },
     { tap: button('routine.end'), shows: home },
     {
       name: 'Your path',
