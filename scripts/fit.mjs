@@ -1,11 +1,11 @@
 // Fits the scorer's weights to takes with known truth: see docs/scoring.md.
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { voiceExamples } from './fit/examples.mjs';
+import { repeatExamples, voiceExamples } from './fit/examples.mjs';
 import { fitLogistic } from './fit/logistic.mjs';
 import { readTake } from './score/readTake.mjs';
 
-const MODELS = { voices: voiceExamples };
+const MODELS = { voices: voiceExamples, repeats: repeatExamples };
 const USAGE = `Usage: npm run -s fit -- ${Object.keys(MODELS).join('|')} FOLDER...
 
 Each folder holds takes as the score command reads them, and beside each a

@@ -1,13 +1,20 @@
 // Labels what the listener hears in a take, from the take's known truth.
 import { foldCents } from '../../src/Model/Music/frequency.js';
+import { continues } from '../../src/Model/Scoring/candidates.js';
 import { createListener } from '../../src/Model/Scoring/createListener.js';
 import { slot } from '../../src/Model/Scoring/createTrace.js';
+import { repeatCues } from '../../src/Model/Scoring/repeats.js';
 
 const SAME_CENTS = 60;
 // A note may ring on for this long, and is then neither string nor voice.
 const RINGING_MS = 400;
 // Every sound counts alike, so its later frames count less.
 const FIRST_FRAMES = 6;
+// True onsets are this exact. A dip is weighed once this much has followed it.
+const ONSET_MS = 75;
+const HEARD_MS = 500;
+// Repeats are rare among dips, and count this much more.
+const REPEAT_SHARE = 5;
 
 /** The notes as they were really played. */
 function playedIn({ exercise, truth }) {
@@ -52,6 +59,40 @@ export function voiceExamples(take) {
       const share = Math.min(1, FIRST_FRAMES / sound.frames);
       examples.push({ cues: { ...voiceCues }, isTrue, share });
     }
+  });
+  return examples;
+}
+
+/** Dips in level within one pitch: those where a note began, against the rest. */
+export function repeatExamples(take) {
+  const played = playedIn(take);
+  const examples = [];
+  // A bow that stops within a note and starts again is a new stroke as well.
+  if (take.truth.condition === 'bowStops') {
+    return examples;
+  }
+  const seen = new Set();
+  listenTo(take, ({ atMs }, { trace, tones }) => {
+    tones.forEach((tone, i) => {
+      if (seen.has(tone) || atMs < tone.onsetMs + HEARD_MS) {
+        return;
+      }
+      seen.add(tone);
+      const note = noteAt(played, tone.onsetMs + ONSET_MS, tone.cents);
+      if (!note || i === 0 || !continues(tones[i - 1], tone)) {
+        return;
+      }
+      const sinceMs = tone.onsetMs - note.onsetMs;
+      const isTrue =
+        sinceMs < ONSET_MS &&
+        Boolean(noteAt(played, note.onsetMs - ONSET_MS, tone.cents));
+      const isWithin =
+        sinceMs > 2 * ONSET_MS && sinceMs < note.durationMs - 2 * ONSET_MS;
+      if (isTrue || isWithin) {
+        const cues = repeatCues(trace, tones[i - 1], tone, note.durationMs);
+        examples.push({ cues, isTrue, share: isTrue ? REPEAT_SHARE : 1 });
+      }
+    });
   });
   return examples;
 }

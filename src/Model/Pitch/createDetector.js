@@ -1,4 +1,6 @@
 import { createComb } from './createComb.js';
+import { createDueFinder } from './createDueFinder.js';
+import { createHeldRefiner } from './createHeldRefiner.js';
 import {
   createPeriodFinder,
   isSamePeriod,
@@ -26,14 +28,17 @@ const PLUCK_DB = 0.5;
 /**
  * Reads the pitch of a band, once a hop.
  *
- * @returns {function(object)} Takes a frame with its level, `db`, and sets its
- *   `clarity`, and its `hz` or null.
+ * @returns {function(object, number)} Takes a frame with its level, `db`, and the due
+ *   note's Hz or NaN. Sets its `clarity`, `dueShare`, and its `hz` or null.
  */
-export function createDetector(band, { lowHz, highHz, isPlucked }) {
-  const { measure, search, refine } = createPeriodFinder({
+export function createDetector(band, { lowHz, highHz, isPlucked, isStiff }) {
+  const finder = createPeriodFinder({
     shortest: band.rate / highHz,
     longest: band.rate / lowHz,
   });
+  const { measure, search, refine } = finder;
+  const dueFinder = createDueFinder(band, finder);
+  const refineHeld = createHeldRefiner(band, isStiff);
   const residue = createComb(WINDOW + MARGIN);
   const best = createPeak();
   const other = createPeak();
@@ -41,6 +46,7 @@ export function createDetector(band, { lowHz, highHz, isPlucked }) {
   let lastDb = 0;
   let mayFollow = false;
   let fadingFor = 0;
+  let lastedFor = 0;
   let heldPeriod = NaN;
   let sinceHeld = Infinity;
 
@@ -82,7 +88,7 @@ export function createDetector(band, { lowHz, highHz, isPlucked }) {
     return true;
   }
 
-  return function detect(frame) {
+  return function detect(frame, dueHz) {
     const followed = mayFollow && follow();
     if (frame.db > lastDb + PLUCK_DB) {
       fadingFor = 0;
@@ -91,9 +97,14 @@ export function createDetector(band, { lowHz, highHz, isPlucked }) {
       search(band, lastPeriod, best);
       keepOctave();
     }
-    const sound = uncover() ? residue : band;
+    const uncovered = uncover() ? residue : band;
+    const sound = dueFinder.find(band.rate / dueHz, best) ?? uncovered;
     const isPitched = best.height >= MIN_CLARITY;
-    const period = isPitched ? refine(sound, best.lag) : NaN;
+    let period = isPitched ? refine(sound, best.lag) : NaN;
+    lastedFor = isSamePeriod(period, lastPeriod) ? lastedFor + 1 : 0;
+    if (lastedFor > 0 && sound === band) {
+      period = refineHeld(period, lastedFor * band.hop, best.height);
+    }
     const isHeld =
       sound === band &&
       best.height >= HELD_CLARITY &&
@@ -105,6 +116,7 @@ export function createDetector(band, { lowHz, highHz, isPlucked }) {
     mayFollow = !followed && sound === band && best.height >= FOLLOW_CLARITY;
     lastPeriod = period;
     lastDb = frame.db;
+    frame.dueShare = dueFinder.share;
     frame.clarity = best.height;
     frame.hz = isPitched ? band.rate / period : null;
   };

@@ -10,12 +10,13 @@ import { createSoundFinder } from './createSoundFinder.js';
 const HOP_MS = 20;
 // The rate is as high as lets the window hold two periods of the lowest note.
 // The gentle high-pass favours harmonics over rumble and the body's thump.
+// Thick strings that may be plucked are stiff: their upper partials are sharp.
 const BANDS = {
   violin: { bandRate: 14700, highPassHz: 600 },
   viola: { bandRate: 11025, highPassHz: 500 },
   cello: { bandRate: 7350, highPassHz: 200 },
-  doubleBass: { bandRate: 4900, highPassHz: 100 },
-  guitar: { bandRate: 6300, highPassHz: 400 },
+  doubleBass: { bandRate: 4900, highPassHz: 100, isStiff: true },
+  guitar: { bandRate: 6300, highPassHz: 400, isStiff: true },
 };
 // Semitones of room for a slack string or a wrong note, at any reference pitch.
 const BEYOND_RANGE = 4;
@@ -31,6 +32,7 @@ const AUDIBLE_DB = -70;
  * @property {number} centreMs That of its centre.
  * @property {?number} hz Null when there is no pitch.
  * @property {number} clarity From 0 to 1.
+ * @property {number} dueShare How much of an unclear sound is the due note.
  * @property {'silent'|'quiet'|'ok'|'loud'} level
  * @property {number} db The window's level in dBFS, in the instrument's band.
  * @property {number} rms The same as a share of full scale.
@@ -47,9 +49,16 @@ const AUDIBLE_DB = -70;
  * Cuts a stream of 16-bit samples into frames, about 20 ms apart.
  *
  * @param {object} options `onFrame` gets one reused Frame. Before that, `screen`
- *   may take away a pitch that it knows to be the app's own.
+ *   may take away a pitch that it knows to be the app's own. `dueHz`
+ *   gives the note to be played now, or NaN.
  */
-export function createFrameSource({ sampleRate, instrument, screen, onFrame }) {
+export function createFrameSource({
+  sampleRate,
+  instrument,
+  screen,
+  dueHz,
+  onFrame,
+}) {
   const { low, high, fretted } = INSTRUMENTS[instrument];
   const band = createBand({
     ...BANDS[instrument],
@@ -61,6 +70,7 @@ export function createFrameSource({ sampleRate, instrument, screen, onFrame }) {
     lowHz: midiToHz(low - BEYOND_RANGE, STANDARD_HZ),
     highHz: midiToHz(high + BEYOND_RANGE, STANDARD_HZ),
     isPlucked: fretted,
+    isStiff: BANDS[instrument].isStiff,
   });
   const watchRoom = createRoomWatch(band, BANDS[instrument].highPassHz);
   const findSound = createSoundFinder();
@@ -83,8 +93,9 @@ export function createFrameSource({ sampleRate, instrument, screen, onFrame }) {
     frame.rms = 10 ** (frame.db / 20);
     frame.hz = null;
     frame.clarity = 0;
+    frame.dueShare = 0;
     if (frame.db > AUDIBLE_DB) {
-      detect(frame);
+      detect(frame, dueHz?.());
     }
     watchRoom(frame, frame.sound);
     if (frame.hz !== null) {

@@ -23,6 +23,8 @@ const MAX_TIMING = 1.3;
 const CATCH_UP = 0.3;
 // A doubtful start is more doubtful still on the wrong pitch.
 const WRONG_DOUBT = 0.4;
+// A faint sign of a new stroke is believed on the beat, and hardly off it.
+const OFF_BEAT_DOUBT = 1.5;
 // Below these log odds of being the player's, a sound of the right pitch has a
 // cost. A wrong pitch needs this much more, and a wrong octave a share of that.
 const RIGHT_ODDS = 1.5;
@@ -77,12 +79,15 @@ function gainOf(target, candidate, lagMs) {
   }
   const isOwed = owed && wrongness(owed, candidate) < 1;
   const outMs = min(abs(errorMs - lagMs), abs(errorMs) + CATCH_UP * abs(lagMs));
+  const offBeat = candidate.goesOn
+    ? OFF_BEAT_DOUBT * min(1, outMs / TIMING_SCALE_MS)
+    : 0;
   return (
     PAIR_GAIN +
     COVER_GAIN * min(1, max(0, overlapMs) / durationMs) -
     wrong * (isOwed ? OWED_COST : 1) -
     TIMING_COST * min(MAX_TIMING, outMs / max(durationMs, TIMING_SCALE_MS)) -
-    doubt * (1 + WRONG_DOUBT * wrong) -
+    doubt * (1 + WRONG_DOUBT * wrong + offBeat) -
     strangerCost(target, candidate, wrong)
   );
 }

@@ -11,6 +11,11 @@ const MIN_ATTACK_DB = 2.5;
 // A fresh bow or pluck is noisy, which counts like a dip of up to 6 dB.
 const MAX_ROUGHNESS = 0.24;
 const ROUGHNESS_DB = 25;
+// A smooth bow change only blurs a clean note slightly: 1 - clarity grows by
+// this ratio, from a floor that the detector's own noise sets.
+const SLIGHT_BLUR = 0.03;
+const BLUR_RATIO = 2.5;
+const LEAST_BLUR = 0.001;
 // The fall into a dip weighs less than the rise: every note ends in a fall.
 const FALL_WEIGHT = 0.3;
 // The search for a note's start goes back to this far below it, by clear steps.
@@ -26,12 +31,17 @@ const SWELL_FRAMES = 25;
 // A smaller rise is a slur, whose start only the change of pitch tells.
 const DETACHED_DB = 5.5;
 // After a longer gap, the last tone's end says nothing about this one's start.
-const SLUR_FRAMES = 10;
+const SLUR_FRAMES = 15;
 // Players aim at the click, so a start that it hides lies early in that time.
 const HIDDEN_SHARE = 0.4;
 // The dip before a tone is looked for at least, and at most, this far back.
 const BRIDGE_FRAMES = 3;
 const ATTACK_FRAMES = 8;
+// A note that is covered shows in this many frames as this share of the sound,
+// at a level near its own.
+const COVERED_FRAMES = 2;
+const COVERED_SHARE = 0.45;
+const COVERED_DB = 9;
 
 function roughnessDb(trace, n) {
   const at = slot(n);
@@ -79,6 +89,26 @@ function footOf(trace, from, earliest, topDb) {
 
 function timeOfFoot(trace, foot) {
   return trace.timeOf(foot) - trace.hopMs / 2;
+}
+
+/** Whether a clean note blurs at frame `n`, as in a smooth bow change. */
+export function blursAt(trace, n) {
+  const blurOf = (k) => 1 - trace.clarity[slot(k)] + LEAST_BLUR;
+  const blur = blurOf(n);
+  let before = Infinity;
+  let after = Infinity;
+  for (let k = 1; k <= ATTACK_REACH; k++) {
+    if (blurOf(n - k) >= blur || blurOf(n + k) > blur) {
+      return false;
+    }
+    before = min(before, blurOf(n - k));
+    after = min(after, blurOf(n + k));
+  }
+  return (
+    !trace.clicked[slot(n)] &&
+    blur < SLIGHT_BLUR &&
+    blur > BLUR_RATIO * max(before, after)
+  );
 }
 
 /** The stream time at which the attack that `attackAt` found began. */
@@ -132,4 +162,26 @@ export function audibleOnset(trace, { first, last, onsetMs }) {
     n += 1;
   }
   return n > start + 1 ? trace.centreOf(n) : onsetMs;
+}
+
+/**
+ * The onset of the note that was due at `dueMs`, if it was there before its
+ * pitch came through: under a word or a scratch, or before a bow stop.
+ */
+export function coveredOnset(trace, note, dueMs) {
+  const leastDb = trace.loudest(note.first, note.last) - COVERED_DB;
+  const until = trace.frameAt(note.onsetMs);
+  let first = -1;
+  let count = 0;
+  for (let n = trace.kept(trace.frameAt(dueMs)); n < until; n++) {
+    const at = slot(n);
+    const isThere =
+      trace.dueShare[at] > COVERED_SHARE && trace.db[at] > leastDb;
+    count = isThere ? count + 1 : max(0, count - 0.5);
+    first = isThere && count === 1 ? n : first;
+    if (count >= COVERED_FRAMES) {
+      return min(note.onsetMs, trace.centreOf(first - 1));
+    }
+  }
+  return note.onsetMs;
 }

@@ -15,8 +15,8 @@ const SHORTEST_NOTE_MS = 105;
 const SAME_PITCH_CENTS = 58;
 const SAME_NOTE_FRAMES = 20;
 // From these log odds on, a tone surely plays the last pitch again.
-const SURE_ODDS = 4;
-const DOUBT_PER_ODDS = 0.5;
+const SURE_ODDS = 3;
+const DOUBT_PER_ODDS = 0.65;
 // The most doubt for a change of octave, written or not, and after a slide.
 const LEAP_DOUBT = 0.5;
 const OCTAVE_DOUBT = 1.3;

@@ -1,6 +1,6 @@
 import { foldCents } from '../Music/frequency.js';
 import { align, MAX_LAG_MS } from './align.js';
-import { audibleOnset } from './attacks.js';
+import { audibleOnset, coveredOnset } from './attacks.js';
 import { candidatesOf, joinNote } from './candidates.js';
 import { judge, missed } from './judge.js';
 import { sustainOf } from './sustain.js';
@@ -95,9 +95,15 @@ export function createNoteReader({ trace, tones }, targets, options) {
       dueMs + RESUMED_SHARE * target.durationMs,
     );
     note.onsetMs = audibleOnset(trace, note);
-    const lateMs = note.onsetMs - dueMs;
-    const usualMs = Math.max(-MAX_LEAD_MS, Math.min(MAX_LAG_MS, lateMs));
     const isWrong = isWrongNote(foldCents(note.cents - target.targetCents));
+    const isNew =
+      !isWrong &&
+      !candidates[chosen].wasRinging &&
+      !candidates[chosen].goesOn &&
+      !candidates[chosen].isRepeat;
+    const lateMs =
+      (isNew ? coveredOnset(trace, note, dueMs) : note.onsetMs) - dueMs;
+    const usualMs = Math.max(-MAX_LEAD_MS, Math.min(MAX_LAG_MS, lateMs));
     const sustain = sustainOf(trace, note, candidates[following]?.onsetMs);
     const errorMs = Math.round(lateMs + shiftMs) || 0;
     return {

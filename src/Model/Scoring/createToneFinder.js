@@ -2,6 +2,7 @@ import { foldCents } from '../Music/frequency.js';
 import {
   ATTACK_REACH,
   attackAt,
+  blursAt,
   onsetOfAttack,
   traceOnset,
 } from './attacks.js';
@@ -145,7 +146,7 @@ export function createToneFinder(trace) {
       return;
     }
     const attack = attackAt(trace, n);
-    if (attack > 0) {
+    if (attack > 0 || (n - tone.first > ATTACK_REACH && blursAt(trace, n))) {
       const before = partOf(tone, tone.first, n);
       const after = partOf(tone, n + 1, tone.last);
       if (before.count > 0 && after.count > 0) {

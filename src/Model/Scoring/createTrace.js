@@ -14,7 +14,7 @@ export function slot(n) {
  * The recent frames, numbered from 0, as one array for each field.
  *
  * - `cents`: the pitch as 100 times its MIDI number, or NaN.
- * - `clarity`, `db`, `dipDb` and `sound`: as in the frame.
+ * - `clarity`, `db`, `dipDb`, `dueShare` and `sound`: as in the frame.
  * - `shown`: 1 where the needle showed the pitch.
  * - `clicked`: 1 where a click disturbs the frame. If it hides the pitch,
  *   `dipDb` is estimated from below its frequencies,
@@ -29,6 +29,7 @@ export function createTrace({ hopMs, windowMs }) {
     clarity: new Float32Array(CAPACITY),
     db: new Float32Array(CAPACITY).fill(SILENCE_DB),
     dipDb: new Float32Array(CAPACITY).fill(SILENCE_DB),
+    dueShare: new Float32Array(CAPACITY),
     sound: new Array(CAPACITY).fill(null),
     shown: new Uint8Array(CAPACITY),
     clicked: new Uint8Array(CAPACITY),
@@ -63,6 +64,7 @@ export function createTrace({ hopMs, windowMs }) {
     trace.clarity[at] = frame.clarity;
     trace.db[at] = frame.db;
     trace.dipDb[at] = frame.dipDb;
+    trace.dueShare[at] = frame.dueShare;
     trace.sound[at] = frame.sound;
     trace.shown[at] = shown ? 1 : 0;
     trace.clicked[at] = clicked ? 1 : 0;

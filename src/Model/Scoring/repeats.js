@@ -1,93 +1,120 @@
 // Tells a note that is played again from one that goes on. Vibrato alone can
-// swing a violin's level by 10 dB, so a dip is not enough. The weights come
-// from a logistic regression on recorded takes: see docs/scoring.md.
+// swing a violin's level by 10 dB, and a smooth bow change hardly dips at all,
+// so each sign of a new stroke is set against the same sign around it.
 import { foldCents } from '../Music/frequency.js';
+import { weigh } from '../Pitch/weigh.js';
 import { framesOf } from './createToneFinder.js';
 import { slot } from './createTrace.js';
 
 const { abs, floor, log, max, min } = Math;
 
-const BIAS = 0.3;
-// For: a firm attack, a fall into it, a break in clarity, a step in pitch.
-const PER_LOG_ATTACK = 3.8;
-const MAX_ATTACK_DB = 30;
-const PER_FALL_DB = 0.4;
-const MAX_FALL_DB = 20;
-const PER_ROUGHNESS = 10;
-const MAX_ROUGHNESS = 0.3;
-const PER_STEP_CENT = 0.24;
+/** For the odds of a new stroke. `npm run fit` prints them. */
+export const REPEAT_WEIGHTS = {
+  bias: -6.62,
+  rise: 2.45,
+  swing: -0.87,
+  roughness: 1.38,
+  roughnessAround: -0.92,
+  wobble: 0.49,
+  wobbleBefore: -0.29,
+  step: 5.3,
+};
+
+// A stroke takes this many frames on either side of its onset, and is compared
+// with the frames from there to the second figure.
+const QUICK = { half: 4, reach: 13 };
+const SLOW = { half: 10, reach: 22 };
 const STEADY_FRAMES = 10;
-// Against: a level that swings before and after as well, and vibrato.
-const PER_LOG_SWING = 4.3;
-const MAX_SWING_DB = 15;
-const PER_LOG_VIBRATO = 1.4;
-const LEAST_VIBRATO_CENTS = 5;
-const MAX_VIBRATO_CENTS = 60;
-// The attack itself takes this many frames on either side of its onset.
-const ATTACK_FRAMES = 5;
-const SWING_BEFORE_FRAMES = 14;
-const SWING_AFTER_FRAMES = 11;
+// Beyond these limits, a cue says no more.
+const MAX_DB = 25;
+const MAX_CENTS = 60;
+const MAX_STEP_CENTS = 30;
+const MAX_ROUGHNESS = 0.3;
+// Below these, a cue is only the detector's own noise.
+const LEAST_CENTS = 2;
+const LEAST_ROUGHNESS = 0.001;
+// A smooth bow change shows in three ways at once: the level sags by this much,
+// and the roughness and the pitch's wobble grow by these factors.
+const SAG_DB = 2.5;
+const ROUGHER = 3.2;
+const WOBBLIER = 2;
+const SMOOTH_ODDS = -1.5;
 
-function levelsOf(trace, from, to) {
+function logDb(db) {
+  return log(1 + max(0, min(MAX_DB, db)));
+}
+
+/** The level, roughness and wobble of a tone's frames from `first` to `last`. */
+function measure(trace, { cents }, first, until) {
+  const last = min(until, trace.count - 1);
   const levels = [];
-  for (let n = from; n <= min(to, trace.count - 1); n++) {
+  const roughs = [];
+  for (let n = first; n <= last; n++) {
     levels.push(trace.dipDb[slot(n)]);
+    if (!trace.clicked[slot(n)]) {
+      const roughness = min(MAX_ROUGHNESS, 1 - trace.clarity[slot(n)]);
+      roughs.push(log(1 + roughness / LEAST_ROUGHNESS));
+    }
   }
-  return levels;
+  const offsets = framesOf(trace, { first, last, cents }).map((n) =>
+    foldCents(trace.cents[slot(n)] - cents),
+  );
+  const spread = max(0, max(...offsets) - min(...offsets));
+  return {
+    highDb: max(...levels),
+    lowDb: min(...levels),
+    roughest: max(0, ...roughs),
+    roughness: roughs.reduce((sum, each) => sum + each, 0) / roughs.length || 0,
+    wobble: log(LEAST_CENTS + min(MAX_CENTS, spread)),
+  };
 }
 
-function spanOf(values, most) {
-  return values.length ? min(most, max(...values) - min(...values)) : 0;
+/** A tone's start, and what lies before and after it within its notes. */
+function around(trace, tone, { half, reach }, noteMs) {
+  const n = trace.frameAt(tone.onsetMs);
+  const far = min(reach, floor(noteMs / trace.hopMs) - QUICK.half - 1);
+  return [
+    measure(trace, tone, n - far, n - half - 1),
+    measure(trace, tone, n - half, n + half),
+    measure(trace, tone, n + half + 1, n + far),
+  ];
 }
 
-function swingOf(trace, from, to) {
-  return spanOf(levelsOf(trace, from, to), MAX_SWING_DB);
+/** The cues that REPEAT_WEIGHTS weigh. See `repeatOdds`. */
+export function repeatCues(trace, earlier, tone, noteMs) {
+  const [before, stroke, after] = around(trace, tone, QUICK, noteMs);
+  const steadiness = min(1, min(tone.count, earlier.count) / STEADY_FRAMES);
+  const stepCents = abs(foldCents(tone.cents - earlier.cents));
+  return {
+    rise: logDb(max(stroke.highDb, after.highDb) - stroke.lowDb),
+    swing:
+      logDb(before.highDb - before.lowDb) + logDb(after.highDb - after.lowDb),
+    roughness: stroke.roughest,
+    roughnessAround: max(before.roughest, after.roughest),
+    wobble: stroke.wobble,
+    wobbleBefore: before.wobble,
+    step: (steadiness * min(MAX_STEP_CENTS, stepCents)) / MAX_STEP_CENTS,
+  };
 }
 
-function vibratoOf(trace, first, last, { cents }) {
-  const frames = framesOf(trace, { first, last, cents });
-  const offsets = frames.map((n) => foldCents(trace.cents[slot(n)] - cents));
-  return spanOf(offsets, MAX_VIBRATO_CENTS);
-}
-
-function fallAt(trace, n) {
-  const high = max(...levelsOf(trace, n - ATTACK_FRAMES - 1, n));
-  return min(MAX_FALL_DB, high - min(...levelsOf(trace, n - 1, n + 3)));
-}
-
-function roughnessAt(trace, n) {
-  let most = 0;
-  for (let k = n - 1; k < min(n + ATTACK_FRAMES, trace.count); k++) {
-    most = trace.clicked[slot(k)]
-      ? most
-      : max(most, 1 - trace.clarity[slot(k)]);
-  }
-  return min(MAX_ROUGHNESS, most);
+function isSmoothChange(trace, tone, noteMs) {
+  const [before, stroke, after] = around(trace, tone, SLOW, noteMs);
+  return (
+    min(before.highDb, after.highDb) - stroke.lowDb > SAG_DB &&
+    stroke.roughest - max(before.roughness, after.roughness) > log(ROUGHER) &&
+    stroke.wobble - max(before.wobble, after.wobble) > log(WOBBLIER)
+  );
 }
 
 /**
  * The log odds that a tone is a new note, though it has the last one's pitch.
  *
- * @param {number} noteMs The length of the written notes here. The swing is not
- *   looked for so far away that it would be their own attacks.
+ * @param {number} noteMs The length of the written notes here. What lies around
+ *   the stroke is not looked at so far away that it would be their own strokes.
  */
-export function repeatOdds(trace, before, tone, noteMs) {
-  const n = trace.frameAt(tone.onsetMs);
-  const reach = floor(noteMs / trace.hopMs) - ATTACK_FRAMES;
-  const from = n - min(reach, SWING_BEFORE_FRAMES);
-  const to = n + min(reach, SWING_AFTER_FRAMES);
-  const swingDb =
-    swingOf(trace, from, n - ATTACK_FRAMES) +
-    swingOf(trace, n + ATTACK_FRAMES, to);
-  const vibratoCents = vibratoOf(trace, from, n - 3, tone);
-  const steadiness = min(1, min(tone.count, before.count) / STEADY_FRAMES);
-  return (
-    BIAS +
-    PER_LOG_ATTACK * log(max(1, min(MAX_ATTACK_DB, tone.attack))) +
-    PER_FALL_DB * fallAt(trace, n) +
-    PER_ROUGHNESS * roughnessAt(trace, n) +
-    PER_STEP_CENT * steadiness * abs(foldCents(tone.cents - before.cents)) -
-    PER_LOG_SWING * log(1 + swingDb) -
-    PER_LOG_VIBRATO * log(LEAST_VIBRATO_CENTS + vibratoCents)
-  );
+export function repeatOdds(trace, earlier, tone, noteMs) {
+  const odds = weigh(REPEAT_WEIGHTS, repeatCues(trace, earlier, tone, noteMs));
+  return odds < SMOOTH_ODDS && isSmoothChange(trace, tone, noteMs)
+    ? SMOOTH_ODDS
+    : odds;
 }

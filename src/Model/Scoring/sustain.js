@@ -2,13 +2,16 @@ import { foldCents } from '../Music/frequency.js';
 import { framesOf } from './createToneFinder.js';
 import { slot } from './createTrace.js';
 
-const { abs, max, min, round } = Math;
+const { abs, floor, max, min, round } = Math;
 
 // The attack is the first third of a note, or this long at most.
 const ATTACK_MS = 120;
 // The release is what falls this far below a level that fades as a string does.
 const RELEASE_DB = 4.4;
 const FADE_DB = 0.9;
+// The glide to the next note takes at most this share of a note.
+const EXIT_SHARE = 0.35;
+const EXIT_CENTS = 10;
 const FEWEST_FRAMES = 3;
 // A frame of clarity 0.8 weighs half as much as a perfect one.
 const UNCLARITY = 0.2;
@@ -26,6 +29,24 @@ function withoutRelease(trace, frames, untilMs) {
     }
   });
   return frames.slice(0, max(count, FEWEST_FRAMES));
+}
+
+/** Drops a glide at the end: frames further out than the note went before. */
+function withoutExit(trace, frames) {
+  const kept = frames.length - floor(EXIT_SHARE * frames.length);
+  const base = trace.cents[slot(frames[kept - 1])];
+  const offsets = frames.map((n) => foldCents(trace.cents[slot(n)] - base));
+  const body = offsets.slice(floor(kept / 4), kept);
+  const low = min(...body) - EXIT_CENTS;
+  const high = max(...body) + EXIT_CENTS;
+  let count = frames.length;
+  while (
+    count > kept &&
+    (offsets[count - 1] < low || offsets[count - 1] > high)
+  ) {
+    count -= 1;
+  }
+  return frames.slice(0, count);
 }
 
 /** The mean offsets from `cents` over equal shares of these frames. */
@@ -57,7 +78,7 @@ export function sustainOf(trace, note, untilMs = Infinity) {
   if (frames.length === 0) {
     return null;
   }
-  const held = withoutRelease(trace, frames, untilMs);
+  const held = withoutExit(trace, withoutRelease(trace, frames, untilMs));
   const lengthMs = trace.centreOf(held[held.length - 1] + 1) - note.onsetMs;
   const startMs = note.onsetMs + min(ATTACK_MS, lengthMs / 3);
   const octaves = new Map();
