@@ -38,10 +38,12 @@ function noteAt(played, ms, cents, tailMs = 0) {
 }
 
 function listenTo({ exercise, samples, sampleRate }, onHeard) {
+  const dueAt = (ms) => exercise.notes.findLast(({ onsetMs }) => onsetMs < ms);
   const listener = createListener(
     { ...exercise, sampleRate },
     () => false,
     (frame) => onHeard(frame, listener),
+    () => dueAt(listener.trace.nowMs())?.targetCents,
   );
   listener.push(samples);
 }
@@ -78,7 +80,12 @@ export function repeatExamples(take) {
         return;
       }
       seen.add(tone);
-      const note = noteAt(played, tone.onsetMs + ONSET_MS, tone.cents);
+      const note = noteAt(
+        played,
+        tone.onsetMs + ONSET_MS,
+        tone.cents,
+        RINGING_MS,
+      );
       if (!note || i === 0 || !continues(tones[i - 1], tone)) {
         return;
       }
@@ -86,8 +93,9 @@ export function repeatExamples(take) {
       const isTrue =
         sinceMs < ONSET_MS &&
         Boolean(noteAt(played, note.onsetMs - ONSET_MS, tone.cents));
-      const isWithin =
-        sinceMs > 2 * ONSET_MS && sinceMs < note.durationMs - 2 * ONSET_MS;
+      const isNear = (other) =>
+        other !== note && Math.abs(other.onsetMs - tone.onsetMs) < 2 * ONSET_MS;
+      const isWithin = sinceMs > 2 * ONSET_MS && !played.some(isNear);
       if (isTrue || isWithin) {
         const cues = repeatCues(trace, tones[i - 1], tone, note.durationMs);
         examples.push({ cues, isTrue, share: isTrue ? REPEAT_SHARE : 1 });

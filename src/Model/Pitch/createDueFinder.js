@@ -8,15 +8,19 @@ const { round } = Math;
 
 // A reading this clear is one pitch, unless it is a multiple of the due period.
 const ALONE = 0.9;
+const MOST_PERIODS = 8;
 // The due note is looked for within about a quarter tone.
 const REACH = 0.03;
 // It must be this much of the sound by itself. A note that is really played an
-// octave too low repeats partly at the due period too, so that takes more.
+// octave or two too low repeats partly at the due period, so that takes more.
 const LEAST_SHARE = 0.45;
 const OCTAVE_SHARE = 0.75;
-const MOST_PERIODS = 8;
 // What is left without the due note must have a period this clear.
 const OTHER_CLARITY = 0.5;
+// A note that fades under the other pitch is kept while this much is left, and
+// through so many readings that fail.
+const LEAST_LEFT = 0.04;
+const KEPT_READINGS = 5;
 const MARGIN = 16;
 
 /**
@@ -26,66 +30,95 @@ const MARGIN = 16;
  *   returns the sound in which it can be measured. `share` is how well an
  *   unclear sound repeated at the due period, or else 0.
  */
-export function createDueFinder(band, { measure, search }) {
+export function createDueFinder(band, { search }) {
+  const dueFinder = { find, share: 0 };
   const without = createComb(WINDOW + MARGIN);
   const due = createPeak();
   const other = createPeak();
   const alone = createPeak();
-  const dueFinder = { find, share: 0 };
   let otherPeriod = NaN;
+  let foundPeriod = NaN;
+  let sinceFound = Infinity;
 
-  function measureDue(sound, period, peak) {
+  function heightAt(sound, period, peak) {
     findPeak(sound, period, 0.5 + REACH * period, WINDOW - round(period), peak);
     return isSamePeriod(peak.lag, period) ? peak.height : 0;
   }
 
-  function isClearWithoutOther() {
-    if (!(otherPeriod > 0) || isSamePeriod(otherPeriod, due.lag)) {
-      return false;
-    }
-    without.apply(band, otherPeriod, -1);
-    return measureDue(without, due.lag, alone) >= MIN_CLARITY;
+  function isClearWithoutOther(period) {
+    return (
+      otherPeriod > 0 &&
+      !isSamePeriod(otherPeriod, period) &&
+      without.apply(band, otherPeriod, -1) > LEAST_LEFT &&
+      heightAt(without, period, alone) >= MIN_CLARITY
+    );
   }
 
-  /** Cancels the due note to find the other pitch, and then cancels that. */
-  function separate() {
-    if (isClearWithoutOther()) {
-      return true;
-    }
-    without.apply(band, due.lag, -1);
+  /** Cancels the note to find the other pitch, so that that can be cancelled. */
+  function separate(period) {
+    without.apply(band, period, -1);
     search(without, otherPeriod, other);
     otherPeriod = other.height >= OTHER_CLARITY ? other.lag : NaN;
-    return isClearWithoutOther();
+    return isClearWithoutOther(period);
   }
 
-  function find(period, best) {
-    dueFinder.share = 0;
-    const isPitched = best.height >= MIN_CLARITY;
+  function lookFor(period, best, isKept) {
     const times = round(best.lag / period);
     const isCommon =
-      isPitched &&
+      best.height >= MIN_CLARITY &&
       times <= MOST_PERIODS &&
       isSamePeriod(best.lag, times * period);
-    if (!(period > 0) || (isCommon ? times === 1 : best.height >= ALONE)) {
+    const isAlone = !isCommon && best.height >= ALONE;
+    if (isAlone && !isKept) {
       return null;
     }
-    const share = measureDue(band, period, due);
-    dueFinder.share = share;
+    due.height = isAlone ? 0 : heightAt(band, period, due);
+    const isOctaves = isCommon && (times === 2 || times === 4);
+    const isThere = due.height >= (isOctaves ? OCTAVE_SHARE : LEAST_SHARE);
     if (
-      share <
-      (isCommon && times % 2 === 0 && times < 6 ? OCTAVE_SHARE : LEAST_SHARE)
+      ((isThere || isKept) && isClearWithoutOther(period)) ||
+      (isThere && separate(due.lag))
     ) {
-      return null;
+      copyPeak(alone, best);
+      return without;
     }
-    if (isCommon) {
+    if (isThere && isCommon) {
       best.lag = due.lag;
       return band;
     }
-    if (!separate()) {
-      return null;
+    return null;
+  }
+
+  function isRead(period, { lag, height }) {
+    return height >= MIN_CLARITY && isSamePeriod(lag, period);
+  }
+
+  function find(period, best) {
+    sinceFound += 1;
+    due.height = 0;
+    const isKept = sinceFound <= KEPT_READINGS;
+    const isSameNote = isSamePeriod(period, foundPeriod);
+    const isSettled = isRead(period, best);
+    let sound =
+      period > 0 && !isSettled
+        ? lookFor(period, best, isKept && isSameNote)
+        : null;
+    dueFinder.share = due.height;
+    // The note before may still be held when the next falls due.
+    if (
+      !sound &&
+      !isSettled &&
+      isKept &&
+      !isSameNote &&
+      !isRead(foundPeriod, best)
+    ) {
+      sound = lookFor(foundPeriod, best, false);
     }
-    copyPeak(alone, best);
-    return without;
+    if (sound || isSettled) {
+      foundPeriod = best.lag;
+      sinceFound = sound ? 0 : sinceFound;
+    }
+    return sound;
   }
 
   return dueFinder;

@@ -1,4 +1,4 @@
-const QUIET_DB = -50;
+const QUIET_DB = -58;
 // The level's name stays for half a second, long enough to be read.
 const HOLD_FRAMES = 25;
 const PEAK_FALL_DB = 0.1;

@@ -142,7 +142,8 @@ test('keeps reading a soft note that is held for long', () => {
 
 test.each([
   ['silent', -90],
-  ['quiet', -54],
+  ['quiet', -63],
+  ['ok', -56],
   ['ok', -25],
   ['loud', 3],
 ])('calls the level %s at %i dBFS', (level, levelDb) => {

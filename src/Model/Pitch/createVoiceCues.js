@@ -4,15 +4,15 @@ const { abs, log, log2, max, min } = Math;
 
 /** For the odds of a string against a voice. `npm run fit` prints them. */
 export const VOICE_WEIGHTS = {
-  bias: -0.03,
-  length: 2.72,
-  wander: -2.94,
-  height: 2.5,
-  glideIn: -1.36,
-  faintness: -4.54,
-  heldLately: 0.59,
-  heldBefore: 0.94,
-  glidedBefore: -1.61,
+  bias: -0.38,
+  length: 1.71,
+  wander: -3.01,
+  height: 2.74,
+  glideIn: -1.27,
+  faintness: -4.68,
+  heldLately: 0.88,
+  heldBefore: 0.84,
+  glidedBefore: -1.71,
 };
 
 // The step in pitch from one frame to the next: held, gliding, or a leap.

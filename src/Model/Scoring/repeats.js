@@ -10,14 +10,15 @@ const { abs, floor, log, max, min } = Math;
 
 /** For the odds of a new stroke. `npm run fit` prints them. */
 export const REPEAT_WEIGHTS = {
-  bias: -6.62,
-  rise: 2.45,
-  swing: -0.87,
-  roughness: 1.38,
-  roughnessAround: -0.92,
-  wobble: 0.49,
-  wobbleBefore: -0.29,
-  step: 5.3,
+  bias: -6.56,
+  rise: 1.97,
+  fade: -0.64,
+  swing: -0.72,
+  roughness: 1.62,
+  roughnessAround: -1.12,
+  wobble: 1.1,
+  wobbleBefore: -0.75,
+  step: 4.78,
 };
 
 // A stroke takes this many frames on either side of its onset, and is compared
@@ -87,6 +88,7 @@ export function repeatCues(trace, earlier, tone, noteMs) {
   const stepCents = abs(foldCents(tone.cents - earlier.cents));
   return {
     rise: logDb(max(stroke.highDb, after.highDb) - stroke.lowDb),
+    fade: logDb(before.highDb - max(after.highDb, stroke.lowDb)),
     swing:
       logDb(before.highDb - before.lowDb) + logDb(after.highDb - after.lowDb),
     roughness: stroke.roughest,
