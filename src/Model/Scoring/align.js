@@ -34,6 +34,8 @@ const COST_PER_ODDS = 0.7;
 // A sound must lie in the note's window. Only a sure one may just miss it.
 const MIN_OVERLAP_MS = 50;
 const MAX_MISS_MS = 60;
+// A wrong pitch that began this share of the note early is not a try at it.
+const EARLY_SHARE = 0.6;
 /** How far behind a player may be, however short the notes. */
 export const MAX_LAG_MS = 260;
 
@@ -73,7 +75,7 @@ function gainOf(target, candidate, lagMs) {
   if (
     overlapMs < (isSure ? -MAX_MISS_MS : MIN_OVERLAP_MS) ||
     errorMs > max(durationMs + max(0, lagMs), MAX_LAG_MS) ||
-    (wrong === 1 && errorMs < -max(durationMs, MAX_LAG_MS))
+    (wrong === 1 && -errorMs > max(EARLY_SHARE * durationMs, MAX_LAG_MS))
   ) {
     return 0;
   }

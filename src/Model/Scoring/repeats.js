@@ -10,15 +10,15 @@ const { abs, floor, log, max, min } = Math;
 
 /** For the odds of a new stroke. `npm run fit` prints them. */
 export const REPEAT_WEIGHTS = {
-  bias: -6.56,
-  rise: 1.97,
-  fade: -0.64,
-  swing: -0.72,
-  roughness: 1.62,
-  roughnessAround: -1.12,
-  wobble: 1.1,
-  wobbleBefore: -0.75,
-  step: 4.78,
+  bias: -6.4,
+  rise: 2.01,
+  fade: -0.2,
+  swing: -0.86,
+  roughness: 1.56,
+  roughnessAround: -1.02,
+  wobble: 1.21,
+  wobbleBefore: -0.85,
+  step: 4.72,
 };
 
 // A stroke takes this many frames on either side of its onset, and is compared
@@ -64,6 +64,7 @@ function measure(trace, { cents }, first, until) {
   return {
     highDb: max(...levels),
     lowDb: min(...levels),
+    endDb: levels[levels.length - 1],
     roughest: max(0, ...roughs),
     roughness: roughs.reduce((sum, each) => sum + each, 0) / roughs.length || 0,
     wobble: log(LEAST_CENTS + min(MAX_CENTS, spread)),
@@ -87,7 +88,7 @@ export function repeatCues(trace, earlier, tone, noteMs) {
   const steadiness = min(1, min(tone.count, earlier.count) / STEADY_FRAMES);
   const stepCents = abs(foldCents(tone.cents - earlier.cents));
   return {
-    rise: logDb(max(stroke.highDb, after.highDb) - stroke.lowDb),
+    rise: logDb(max(stroke.endDb, after.highDb) - stroke.lowDb),
     fade: logDb(before.highDb - max(after.highDb, stroke.lowDb)),
     swing:
       logDb(before.highDb - before.lowDb) + logDb(after.highDb - after.lowDb),

@@ -11,7 +11,11 @@ const RELEASE_DB = 4.4;
 const FADE_DB = 0.9;
 // The glide to the next note takes at most this share of a note.
 const EXIT_SHARE = 0.35;
+// It lies this far beyond the rest, and further if that is too short to show a
+// whole cycle of vibrato.
 const EXIT_CENTS = 10;
+const SHORT_EXIT_CENTS = 30;
+const VIBRATO_FRAMES = 9;
 const FEWEST_FRAMES = 3;
 // A frame of clarity 0.8 weighs half as much as a perfect one.
 const UNCLARITY = 0.2;
@@ -37,8 +41,9 @@ function withoutExit(trace, frames) {
   const base = trace.cents[slot(frames[kept - 1])];
   const offsets = frames.map((n) => foldCents(trace.cents[slot(n)] - base));
   const body = offsets.slice(floor(kept / 4), kept);
-  const low = min(...body) - EXIT_CENTS;
-  const high = max(...body) + EXIT_CENTS;
+  const margin = body.length < VIBRATO_FRAMES ? SHORT_EXIT_CENTS : EXIT_CENTS;
+  const low = min(...body) - margin;
+  const high = max(...body) + margin;
   let count = frames.length;
   while (
     count > kept &&
