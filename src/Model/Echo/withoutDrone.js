@@ -21,7 +21,7 @@ const LINGERS_MS = 40;
  *   `output` that plays it.
  */
 export function withoutDrone(createAnyScorer, { drone, output, ...options }) {
-  if (!drone || output.kind === 'wired') {
+  if (!drone) {
     return createAnyScorer(options);
   }
   const { sampleRate, referenceHz } = options;
