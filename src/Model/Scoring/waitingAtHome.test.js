@@ -62,6 +62,18 @@ test('a drone passes neither the tonic nor its octave, and the player does', () 
   expect(verdicts[0].firstPitchAtMs).toBeGreaterThan(2000);
 });
 
+test('a note that rings on with the fifth below is not a wrong next note', () => {
+  const { scorer, verdicts } = startWaiting([57, 59], { instrument: 'cello' });
+  scorer.push(
+    playNotes([
+      { midi: 57, onsetMs: 500, durationMs: 1600 },
+      { midi: 50, onsetMs: 1000, durationMs: 1100, levelDb: -26 },
+      { midi: 59, onsetMs: 2400, durationMs: 700 },
+    ]),
+  );
+  expect(namesOf(verdicts)).toEqual(['inTune', 'inTune']);
+});
+
 test('a player who already sounds as the microphone opens is heard', () => {
   const { play, advances } = startWaiting([69]);
   play(69, 700, { onsetMs: 0 });

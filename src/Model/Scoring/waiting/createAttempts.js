@@ -11,7 +11,7 @@ const MEAN_FRAMES = 10;
 const GAP_FRAMES = 20;
 // What falls this far below a level that fades as a string does is the room.
 const RELEASE_DB = 10;
-const FADE_DB = 0.4;
+const FADE_DB = 0.7;
 // An attempt keeps four seconds of frames.
 const KEPT_FRAMES = 200;
 

@@ -1,3 +1,4 @@
+import { isPlayed } from '../../Pitch/createSoundFinder.js';
 import { slot } from '../createTrace.js';
 import { createAttempts } from './createAttempts.js';
 import { createPreviousWatch } from './createPreviousWatch.js';
@@ -5,7 +6,7 @@ import { meanDb, soundsIn } from './frames.js';
 import { holdOf } from './holdOf.js';
 import {
   firstLanding,
-  isPlayers,
+  isPlayedLanding,
   LANDING_FRAMES,
   landingOf,
 } from './landings.js';
@@ -14,9 +15,13 @@ import {
 const EARLY_FRAMES = 10;
 // What came this far below the present level, on its pitch, was a false start.
 const FALSE_START_DB = 14;
+// So was a sound that ended with these log odds of being a string.
+const TALK_ODDS = -1;
 // A sound this far below the player's notes must last 700 ms to pass.
 const SOFT_DB = 15;
 const SOFT_FRAMES = 35;
+// A drone lies further below them than this.
+const DRONE_DB = 6;
 // No bow stroke is shorter.
 const SHORTEST_STROKE_MS = 250;
 
@@ -49,7 +54,23 @@ export function createAwaitedNote(hearing, target, previous, toleranceCents) {
     }
   }
 
+  function isBackground(n) {
+    return background.explains(trace.cents[slot(n)], trace.db[slot(n)]);
+  }
+
+  /** Forgets what had the attempt's pitch before the player really began. */
   function dropFalseStart(attempt, n) {
+    const before = attempt.frames[attempt.frames.length - 2] ?? n;
+    const sound = trace.sound[slot(before)];
+    const wasTalk = sound !== trace.sound[slot(n)] && sound.odds < TALK_ODDS;
+    if (wasTalk && attempt.landing && !isPlayedLanding(attempt.landing))
+      attempt.landing = null;
+    if (
+      !attempt.landing &&
+      (wasTalk || (isBackground(before) && !isBackground(n)))
+    ) {
+      attempt.frames = [n];
+    }
     const floorDb = trace.db[slot(n)] - FALSE_START_DB;
     if (attempt.landing?.db < floorDb) {
       attempt.landing = null;
@@ -61,11 +82,15 @@ export function createAwaitedNote(hearing, target, previous, toleranceCents) {
 
   function isHeld(attempt) {
     const frames = holdOf(trace, attempt, target, toleranceCents);
-    if (!frames || !soundsIn(trace, frames).some(isPlayers)) {
+    if (!frames) {
       return false;
     }
     const db = meanDb(trace, frames);
-    if (db < playerDb - SOFT_DB && attempt.frames.length < SOFT_FRAMES) {
+    const isPlayers = (sound) =>
+      isPlayed(sound) && !(sound.isDrone && db < playerDb - DRONE_DB);
+    const isTooSoft =
+      db < playerDb - SOFT_DB && attempt.frames.length < SOFT_FRAMES;
+    if (isTooSoft || !soundsIn(trace, frames).some(isPlayers)) {
       return false;
     }
     land(attempt);
@@ -78,9 +103,7 @@ export function createAwaitedNote(hearing, target, previous, toleranceCents) {
    * @returns {?('previous'|'trying'|'held')} Null if it is nobody's note.
    */
   function hear(n) {
-    const at = slot(n);
-    const mayBegin = !background.explains(trace.cents[at], trace.db[at]);
-    const attempt = attempts.add(n, mayBegin);
+    const attempt = attempts.add(n, !isBackground(n));
     if (!attempt) {
       return null;
     }
@@ -93,7 +116,7 @@ export function createAwaitedNote(hearing, target, previous, toleranceCents) {
       land(attempt);
     }
     const isPassed = isHeld(attempt);
-    if (isPassed || attempt.landing?.sounds.some(isPlayers)) {
+    if (isPassed || (attempt.landing && isPlayedLanding(attempt.landing))) {
       latest = attempt;
     }
     return isPassed ? 'held' : 'trying';

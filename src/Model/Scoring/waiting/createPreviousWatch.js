@@ -1,8 +1,10 @@
 import { foldCents } from '../../Music/frequency.js';
 import { candidatesOf, doubtAs } from '../candidates.js';
+import { slot } from '../createTrace.js';
 import { isWrongNote } from '../verdict.js';
+import { isUndertone } from './frames.js';
 
-const { abs } = Math;
+const { abs, max, min } = Math;
 
 // A finger that has moved this far toward the next semitone is trying for it.
 const STEP_CENTS = 20;
@@ -10,11 +12,16 @@ const SEMITONE_CENTS = 100;
 // The note before may drift, more slowly than a finger steps.
 const DRIFT_FRAMES = 40;
 // A new stroke is weighed between these ages, on every third frame.
-const YOUNGEST_STROKE_FRAMES = 10;
+const YOUNGEST_STROKE_FRAMES = 13;
 const OLDEST_STROKE_FRAMES = 25;
 const WEIGH_EVERY = 3;
-// With more doubt than this, a repeated note is the last one still sounding.
-const MAX_DOUBT = 2;
+// No beat says when a repeated note is due. So a stroke must be nearly beyond
+// doubt in a tone that dips all the time, as with vibrato, and less so the
+// longer the tone had been even.
+const UNEVEN_DOUBT = 1;
+const EVEN_DOUBT = 3;
+const UNEVEN_FRAMES = 12;
+const EVEN_FRAMES = 50;
 
 /**
  * The note before the awaited one.
@@ -32,6 +39,17 @@ function distance(a, b) {
 
 function isSameNote(a, b) {
   return !isWrongNote(distance(a, b));
+}
+
+/** @param {object} [before] The tone before the candidate. */
+function isStroke(candidate, before, target) {
+  const share =
+    ((before?.count ?? 0) - UNEVEN_FRAMES) / (EVEN_FRAMES - UNEVEN_FRAMES);
+  const allowed =
+    UNEVEN_DOUBT + (EVEN_DOUBT - UNEVEN_DOUBT) * max(0, min(1, share));
+  // A change of octave that is not written is a slip of the detector.
+  const isOctave = candidate.isOctave && target.leapsOctave;
+  return doubtAs(target, { ...candidate, isOctave }) <= allowed;
 }
 
 /**
@@ -64,10 +82,10 @@ export function createPreviousWatch({ trace, tones }, previous, target) {
         onsetMs > previous.untilMs && n - first < OLDEST_STROKE_FRAMES,
     );
     return (from < 0 ? [] : candidatesOf(trace, tones, from)).find(
-      (candidate) =>
+      (candidate, i) =>
         n - candidate.first >= YOUNGEST_STROKE_FRAMES &&
         isSameNote(candidate.cents, lastCents) &&
-        doubtAs(target, candidate) <= MAX_DOUBT,
+        isStroke(candidate, tones[from + i - 1], target),
     );
   }
 
@@ -80,7 +98,8 @@ export function createPreviousWatch({ trace, tones }, previous, target) {
       }
       return needsStroke;
     }
-    if (!hasPreviousPitch(attempt.cents)) {
+    const isMixed = isUndertone(trace.cents[slot(n)], previous.targetCents);
+    if (!isMixed && !hasPreviousPitch(attempt.cents)) {
       return false;
     }
     if (isSameNote(attempt.cents, lastCents)) {

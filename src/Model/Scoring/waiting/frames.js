@@ -2,6 +2,18 @@
 import { foldCents } from '../../Music/frequency.js';
 import { slot } from '../createTrace.js';
 
+// Two notes at once can read as their common fundamental: a third or a fifth of
+// one's frequency, or an octave under that.
+const UNDERTONES_CENTS = [1902, 2786, 3102];
+const UNDERTONE_SPREAD_CENTS = 50;
+
+/** Whether a reading may be the note at `noteCents`, mixed with another. */
+export function isUndertone(cents, noteCents) {
+  return UNDERTONES_CENTS.some(
+    (below) => Math.abs(noteCents - below - cents) < UNDERTONE_SPREAD_CENTS,
+  );
+}
+
 function offsetOf(trace, n, cents) {
   return foldCents(trace.cents[slot(n)] - cents);
 }

@@ -4,13 +4,14 @@ import { foldCents } from '../../Music/frequency.js';
 import { isPlayed } from '../../Pitch/createSoundFinder.js';
 import { slot } from '../createTrace.js';
 import { sustainOf } from '../sustain.js';
-import { halvesOf, meanDb, soundsIn } from './frames.js';
+import { halvesOf, isUndertone, meanDb, soundsIn } from './frames.js';
 
 const { abs, max } = Math;
 
 /** A landing is measured over the first 400 ms. */
 export const LANDING_FRAMES = 19;
-// A shorter sound is a finger on its way. Another note must last longer.
+// A shorter sound is a finger on its way. Another note, or one that is
+// interrupted, must last longer.
 const FEWEST_FRAMES = 9;
 const FEWEST_FAR_FRAMES = 14;
 const NEAR_CENTS = 80;
@@ -18,17 +19,33 @@ const NEAR_CENTS = 80;
 const DRIFT_CENTS = 30;
 // A sound this far below the player's level is a brushed string, or the room.
 const FAINT_DB = 12;
-// A brief one must be nearer, since it may be the last note dying away.
-const BRIEF_FAINT_DB = 6;
+// A doubtful one must be nearer: it may be the last note dying away, or a sound
+// that this uncovers.
+const DOUBTFUL_FAINT_DB = 4;
+const BREAK_FRAMES = 3;
+// And it must be surer to be a string, in log odds.
+const DOUBTFUL_ODDS = 3.5;
+// An attack rises this much, within this many frames of the first.
+const ATTACK_DB = 4;
+const ATTACK_FRAMES = 5;
 
 /**
  * @typedef {object} Landing
  * @property {number} first Its first frame.
- * @property {boolean} isBrief
+ * @property {boolean} isDoubtful Brief, interrupted, or another note with no
+ *   attack.
  * @property {number} db Its level.
  * @property {object[]} sounds The Sounds in it.
  * @property {object} sustain Its pitch, from `sustainOf`.
  */
+
+function hasAttack(trace, first) {
+  let lowestDb = 0;
+  for (let n = first - 2 * ATTACK_FRAMES; n <= first; n++) {
+    lowestDb = Math.min(lowestDb, trace.db[slot(n)]);
+  }
+  return trace.loudest(first, first + ATTACK_FRAMES) > lowestDb + ATTACK_DB;
+}
 
 /** @returns {?Landing} Null if the frames are too few, or still glide. */
 export function landingOf(trace, frames, { targetCents }) {
@@ -36,30 +53,35 @@ export function landingOf(trace, frames, { targetCents }) {
     return null;
   }
   const [first] = frames;
+  const last = frames[frames.length - 1];
   const near = trace.cents[slot(frames[frames.length >> 1])];
   const [early, late] = halvesOf(trace, frames, near);
   const cents = near + (early + late) / 2;
   const isFar = abs(foldCents(cents - targetCents)) > NEAR_CENTS;
+  const isBroken = last - first >= frames.length + BREAK_FRAMES;
+  const isBrief = frames.length < FEWEST_FAR_FRAMES;
   if (
     abs(early - late) > DRIFT_CENTS ||
-    (isFar && frames.length < FEWEST_FAR_FRAMES)
+    (isBrief && (isFar || isBroken)) ||
+    isUndertone(cents, targetCents)
   ) {
     return null;
   }
-  const last = frames[frames.length - 1];
   const onsetMs = trace.centreOf(first - 1);
   return {
     first,
-    isBrief: frames.length < FEWEST_FAR_FRAMES,
+    isDoubtful: isBrief || isBroken || (isFar && !hasAttack(trace, first)),
     db: meanDb(trace, frames),
     sounds: soundsIn(trace, frames),
     sustain: sustainOf(trace, { first, last, cents, onsetMs }),
   };
 }
 
-/** Whether a Sound is neither talk, an appliance nor a drone. */
-export function isPlayers(sound) {
-  return isPlayed(sound) && !sound.isDrone;
+/** Whether a landing is neither talk nor an appliance. */
+export function isPlayedLanding({ sounds, isDoubtful }) {
+  return sounds.some(
+    (sound) => isPlayed(sound) && (!isDoubtful || sound.odds >= DOUBTFUL_ODDS),
+  );
 }
 
 /**
@@ -67,11 +89,12 @@ export function isPlayers(sound) {
  * @param {number} playerDb The level of their notes, or -Infinity.
  */
 export function firstLanding(landings, playerDb) {
-  const played = landings.filter(({ sounds }) => sounds.some(isPlayers));
+  const played = landings.filter(isPlayedLanding);
   const topDb = max(playerDb, ...played.map(({ db }) => db));
   return played
     .filter(
-      ({ db, isBrief }) => db > topDb - (isBrief ? BRIEF_FAINT_DB : FAINT_DB),
+      ({ db, isDoubtful }) =>
+        db > topDb - (isDoubtful ? DOUBTFUL_FAINT_DB : FAINT_DB),
     )
     .sort((a, b) => a.first - b.first)[0];
 }
