@@ -3,6 +3,8 @@ import { foldCents } from '../Music/frequency.js';
 const IN_TUNE_CENTS = 3;
 // Longer than a turning peg takes to pass through the right pitch.
 const HOLD_MS = 600;
+// A bow's wobble or a pluck's sharp start moves a held pitch by up to this.
+const WOBBLE_CENTS = 7;
 // A bow change or a new pluck leaves a shorter gap than this.
 const GAP_MS = 300;
 // From here a string is warned of, well before a steel E would snap.
@@ -30,6 +32,27 @@ function offsetsOf(pitchCents, targets) {
 }
 
 /**
+ * True if readings end within the limit, lie there on average and are steady.
+ * False if none is within it, and otherwise null.
+ */
+function heldInTune(heard, limit) {
+  const offsets = heard.map(({ cents }) => cents);
+  const isInside = (cents) => Math.abs(cents) <= limit;
+  if (!offsets.some(isInside)) {
+    return false;
+  }
+  const mean = offsets.reduce((sum, cents) => sum + cents) / offsets.length;
+  const isSteady = Math.max(...offsets) - Math.min(...offsets) <= WOBBLE_CENTS;
+  const endsInside = isInside(offsets[offsets.length - 1]);
+  return endsInside && isInside(mean) && isSteady ? true : null;
+}
+
+/** How near to its pitch a string must be to be called in tune. */
+export function inTuneLimit(toleranceCents) {
+  return Math.min(IN_TUNE_CENTS, toleranceCents);
+}
+
+/**
  * Leads each open string to its pitch, and ticks it once it is held there.
  *
  * @param {number[]} options.targets Each string's pitch; 6900 is the reference A.
@@ -42,7 +65,7 @@ function offsetsOf(pitchCents, targets) {
  *   or 'inTune'. `soundsLike` is another string that has this pitch, or null.
  */
 export function createStringCheck({ targets, toleranceCents, onHeld }) {
-  const limit = Math.min(IN_TUNE_CENTS, toleranceCents);
+  const limit = inTuneLimit(toleranceCents);
   let chosen = null;
   // The string last heard near its pitch. It keeps its name as it is wound on,
   // or an A wound too high would become an E that is "too low".
@@ -65,33 +88,36 @@ export function createStringCheck({ targets, toleranceCents, onHeld }) {
     };
   }
 
-  /** Whether the string has been inside the limit, or outside it, for long. */
+  /** Reports a string once it is held, and returns whether it has its tick. */
   function hold(atMs, string, cents) {
-    const isInside = Math.abs(cents) <= limit;
-    if (
-      atMs - last.atMs > GAP_MS ||
-      string !== stretch.string ||
-      isInside !== stretch.isInside
-    ) {
-      stretch = { string, isInside, isHeld: false, dueMs: atMs + HOLD_MS };
+    if (atMs - last.atMs > GAP_MS || string !== stretch.string) {
+      stretch = { string, heard: [], dueMs: atMs + HOLD_MS };
     }
+    stretch.heard = [...stretch.heard, { atMs, cents }].filter(
+      (each) => atMs - each.atMs <= HOLD_MS,
+    );
+    const isTicked = heldInTune(stretch.heard, limit);
     const rounded =
       Math.abs(cents) <= SURE_CENTS ? Math.round(cents) || 0 : null;
-    if (atMs >= stretch.dueMs && rounded !== stretch.cents) {
+    const isNews = isTicked !== stretch.isTicked || rounded !== stretch.cents;
+    // A tick that is earned doesn't wait for the next report.
+    const isDue =
+      atMs >= stretch.dueMs || (isTicked && stretch.isTicked === false);
+    if (isTicked !== null && isNews && isDue) {
       Object.assign(stretch, {
-        isHeld: true,
+        isTicked,
         cents: rounded,
         dueMs: atMs + HOLD_MS,
       });
-      chosen = isInside ? null : chosen;
-      onHeld({ string, cents: rounded, isTicked: isInside });
+      chosen = isTicked ? null : chosen;
+      onHeld({ string, cents: rounded, isTicked });
     }
-    return stretch.isHeld;
+    return stretch.isTicked;
   }
 
-  function stateOf(cents, isHeld) {
+  function stateOf(cents, isTicked) {
     if (Math.abs(cents) <= limit) {
-      return isHeld ? 'inTune' : 'close';
+      return isTicked ? 'inTune' : 'close';
     }
     if (cents >= FAR_HIGH_CENTS) {
       return 'farHigh';
@@ -109,9 +135,9 @@ export function createStringCheck({ targets, toleranceCents, onHeld }) {
       const { string, soundsLike } = stringFor(pitchCents, offsets);
       const cents = offsets[string];
       // Playing a neighbour says nothing about the chosen string.
-      const isHeld = soundsLike === null && hold(atMs, string, cents);
+      const isTicked = soundsLike === null && hold(atMs, string, cents);
       last = { atMs, pitchCents };
-      return { string, cents, state: stateOf(cents, isHeld), soundsLike };
+      return { string, cents, state: stateOf(cents, isTicked), soundsLike };
     },
   };
 }

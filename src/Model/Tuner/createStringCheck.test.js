@@ -97,3 +97,28 @@ test('a harmonic above the strings counts as its string', () => {
   // This one could be a slack A string, so it is not the G's octave.
   expect(start().play(VIOLIN[G] + 1200)).toMatchObject({ string: A });
 });
+
+test('a bow that wobbles just over the limit now and then earns its tick', () => {
+  const { play, held } = start();
+  for (let wobble = 0; wobble < 3; wobble++) {
+    play(6900, 300);
+    play(6904, 60);
+  }
+  expect(play(6900, 20).state).toBe('inTune');
+  expect(held).toEqual([{ string: A, cents: 0, isTicked: true }]);
+});
+
+test('a plucked string, which starts sharp, is ticked as it settles', () => {
+  const { glide, held } = start();
+  glide(6909, 6901, 1500);
+  expect(held.pop().isTicked).toBe(true);
+});
+
+test('a string that only wobbles into the limit earns no tick', () => {
+  const { play, held } = start();
+  for (let wobble = 0; wobble < 6; wobble++) {
+    play(6895, 300);
+    play(6898, 100);
+  }
+  expect(held.filter(({ isTicked }) => isTicked)).toEqual([]);
+});
