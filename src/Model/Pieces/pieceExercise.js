@@ -16,46 +16,49 @@ const FIRST_BARS_OFFERED = 200;
 // Of the notes that can be scored at the slowest tempo.
 const SHARE_FOR_A_BEST_SCORE = 0.9;
 
-/** A line's part with only the line's notes. */
-function ownPart(piece, line) {
-  const part = piece.parts.find(({ partId }) => partId === line.partId);
-  return { ...part, notes: part.notes.filter((note) => isInLine(note, line)) };
+function partOf(piece, line) {
+  return piece.parts.find(({ partId }) => partId === line.partId);
 }
 
 /** Whether a run has all of a line's bars, and few notes too fast to score. */
-function isWhole(piece, line, range, tempoPct) {
-  const { first, bars } = range;
-  const part = ownPart(piece, line);
-  const isInside = ({ bar }) => bar >= first && bar < first + bars.length;
-  if (!part.notes.every(isInside)) {
+function isWhole(piece, line, { first, bars }, tempos, tempoPct) {
+  const notes = partOf(piece, line).notes.filter((note) =>
+    isInLine(note, line),
+  );
+  if (notes.some(({ bar }) => bar < first || bar >= first + bars.length)) {
     return false;
   }
   const starts = barStarts(bars);
-  function audibleAt(pct) {
-    const msAt = tempoMap(scaledTempos(piece, range, pct));
-    return part.notes.filter(({ midi, bar, at, duration, tie, tieStop }) => {
-      const start = starts[bar - first] + at;
-      const ms = msAt(start + duration) - msAt(start);
-      return tie || tieStop || isLongEnough(midi + line.shift, ms);
-    }).length;
+  const msAt = tempoMap(tempos);
+  let scored = 0;
+  let scoredIfSlower = 0;
+  for (const { midi, bar, at, duration, tie, tieStop } of notes) {
+    const start = starts[bar - first] + at;
+    const ms = msAt(start + duration) - msAt(start);
+    if (tie || tieStop || isLongEnough(midi + line.shift, ms)) {
+      scored += 1;
+    } else if (
+      isLongEnough(midi + line.shift, (ms * tempoPct) / TEMPO_PCT.min)
+    ) {
+      scoredIfSlower += 1;
+    }
   }
-  return (
-    audibleAt(tempoPct) >= SHARE_FOR_A_BEST_SCORE * audibleAt(TEMPO_PCT.min)
-  );
+  return scored >= SHARE_FOR_A_BEST_SCORE * (scored + scoredIfSlower);
 }
 
 /**
  * An exercise with the params that follow from the piece brought up to date:
  * `title`, `part` (see `partOfLine`), `shift` in semitones, `bpm` of the first
  * clicks, and `isWhole`, which lets a run set the best score.
+ * @param {object[]} lines From `linesFor`.
  */
-export function withPieceFacts(piece, exercise) {
-  const { instrument, params } = exercise;
-  const lines = linesFor(piece, instrument);
+export function withPieceFacts(piece, lines, exercise) {
+  const { params } = exercise;
   const line = findLine(lines, params);
   const range = barRange(piece, params.barFrom, params.barTo);
-  const [{ bpm }] = scaledTempos(piece, range, params.tempoPct);
-  const { bars } = piece.parts.find(({ partId }) => partId === line.partId);
+  const tempos = scaledTempos(piece, range, params.tempoPct);
+  const [{ bpm }] = tempos;
+  const { bars } = partOf(piece, line);
   const { time } = bars[Math.min(range.first, bars.length - 1)];
   return {
     ...exercise,
@@ -65,7 +68,7 @@ export function withPieceFacts(piece, exercise) {
       part: partOfLine(piece, line, lines),
       shift: line.shift,
       bpm: Math.round(bpm / clickLength(time, bpm)),
-      isWhole: isWhole(piece, line, range, params.tempoPct),
+      isWhole: isWhole(piece, line, range, tempos, params.tempoPct),
     },
   };
 }
@@ -89,13 +92,18 @@ export function pieceExercise(piece, type, instrument, choices = {}) {
   if (!line) {
     return null;
   }
-  const numbers = sharedBars(piece).map(({ number }) => number);
-  const limit = { min: numbers[0], max: numbers[numbers.length - 1], step: 1 };
+  const bars = sharedBars(piece);
+  const limit = {
+    min: bars[0].number,
+    max: bars[bars.length - 1].number,
+    step: 1,
+  };
+  const entry = partOf(piece, line).notes.find((note) => isInLine(note, line));
   // Nobody wants to count rests alone.
-  const first = type === 'piece' ? ownPart(piece, line).notes[0].bar : 0;
-  const lastOffered = numbers[first + FIRST_BARS_OFFERED - 1] ?? limit.max;
-  const barFrom = allowedOr(choices.barFrom, limit, numbers[first]);
-  return withPieceFacts(piece, {
+  const first = type === 'piece' ? entry.bar : 0;
+  const lastOffered = bars[first + FIRST_BARS_OFFERED - 1]?.number ?? limit.max;
+  const barFrom = allowedOr(choices.barFrom, limit, bars[first].number);
+  return withPieceFacts(piece, lines, {
     type,
     instrument,
     params: {

@@ -40,9 +40,10 @@ export function pieceMinutes(piece, { barFrom, barTo, tempoPct }) {
 
 /** The plan of an exercise from `pieceExercise`. */
 export function planPiece(piece, asked, level) {
-  const exercise = withPieceFacts(piece, asked);
+  const lines = linesFor(piece, asked.instrument);
+  const exercise = withPieceFacts(piece, lines, asked);
   const { type, instrument, params } = exercise;
-  const line = findLine(linesFor(piece, instrument), params);
+  const line = findLine(lines, params);
   const range = barRange(piece, params.barFrom, params.barTo);
   const tempos = scaledTempos(piece, range, params.tempoPct);
   const bars = withClicks(writtenBars(piece, line, range), tempos);

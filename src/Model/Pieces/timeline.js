@@ -25,12 +25,7 @@ function pickupLength(parts) {
   return Math.max(0, ...playing.map(({ bars }) => bars[0].length));
 }
 
-/**
- * The bars that all parts share. Each is as long as in the part where it is
- * longest; one that is empty in every part is a bar of rest.
- * @returns {{number: number, length: number}[]}
- */
-export function sharedBars({ parts }) {
+function alignBars(parts) {
   const bars = [];
   parts.forEach((part) =>
     part.bars.forEach(({ number, length, time }, index) => {
@@ -50,6 +45,21 @@ export function sharedBars({ parts }) {
       length: ticksOf(length) > 0 ? length : (4 * time[0]) / time[1],
     };
   });
+}
+
+// Each change in a setup asks several times, and a parsed piece never changes.
+const aligned = new WeakMap();
+
+/**
+ * The bars that all parts share. Each is as long as in the part where it is
+ * longest; one that is empty in every part is a bar of rest.
+ * @returns {{number: number, length: number}[]}
+ */
+export function sharedBars({ parts }) {
+  if (!aligned.has(parts)) {
+    aligned.set(parts, alignBars(parts));
+  }
+  return aligned.get(parts);
 }
 
 /** The tempo changes of all parts in order, no two at once: {bar, at, bpm}. */
