@@ -1,17 +1,38 @@
+import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
+import CardSlice from '../../Components/CardSlice';
 import Dialog from '../../Components/Dialog';
 import Label from '../../Components/Label';
 import Page from '../../Components/Page';
-import Rows from '../../Components/Rows';
+import LinkRow from '../../Components/Rows/LinkRow';
 import Segments from '../../Components/Segments';
 import { PIECE_CREDITS } from '../../Model/Pieces/credits.generated';
+import { GUTTER, MAX_CONTENT_WIDTH } from '../../Theme';
 import software from './licences.generated.json';
 
 // Of the screen's height, which leaves the title and Close in view.
 const NOTICE_SHARE = 0.45;
+// About one row beyond the screen, in points.
+const DRAW_DISTANCE = 80;
+
+const styles = StyleSheet.create({
+  column: {
+    alignSelf: 'center',
+    flex: 1,
+    maxWidth: MAX_CONTENT_WIDTH,
+    width: '100%',
+  },
+  groups: { padding: GUTTER },
+  rows: { paddingBottom: GUTTER, paddingHorizontal: GUTTER },
+});
 
 const GROUPS = {
   music: PIECE_CREDITS.map(({ title, composer, source, licence, changes }) => ({
@@ -28,26 +49,43 @@ export default function Licences() {
   const [group, setGroup] = useState('music');
   const [opened, setOpened] = useState(null);
   const { height } = useWindowDimensions();
+  const entries = GROUPS[group];
+
+  function renderItem({ item, index }) {
+    return (
+      <CardSlice isFirst={index === 0} isLast={index === entries.length - 1}>
+        <LinkRow
+          label={item.name}
+          detail={item.licence}
+          hint={t('settings.licences.hint')}
+          onPress={() => setOpened(item)}
+        />
+      </CardSlice>
+    );
+  }
+
   return (
-    <Page>
-      <Segments
-        label={t('common.screens.Licences')}
-        options={Object.keys(GROUPS).map((value) => ({
-          value,
-          label: t(`settings.licences.${value}`),
-        }))}
-        value={group}
-        onChange={setGroup}
-      />
-      <Rows
-        rows={GROUPS[group].map((entry) => ({
-          kind: 'link',
-          label: entry.name,
-          detail: entry.licence,
-          hint: t('settings.licences.hint'),
-          onPress: () => setOpened(entry),
-        }))}
-      />
+    <Page scrolls={false}>
+      <View style={styles.column}>
+        <View style={styles.groups}>
+          <Segments
+            label={t('common.screens.Licences')}
+            options={Object.keys(GROUPS).map((value) => ({
+              value,
+              label: t(`settings.licences.${value}`),
+            }))}
+            value={group}
+            onChange={setGroup}
+          />
+        </View>
+        <FlashList
+          key={group}
+          data={entries}
+          contentContainerStyle={styles.rows}
+          drawDistance={DRAW_DISTANCE}
+          renderItem={renderItem}
+        />
+      </View>
       {opened && (
         <Dialog
           title={opened.name}

@@ -1,19 +1,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import CardSlice from '../../../../Components/CardSlice';
 import Icon from '../../../../Components/Icon';
-import Separator from '../../../../Components/Rows/Separator';
 import TextRow from '../../../../Components/Rows/TextRow';
 import Touchable from '../../../../Components/Touchable';
-import { RADIUS, themedStyles } from '../../../../Theme';
 import { useFormat } from '../../../../Translations/useFormat';
-
-const useStyles = themedStyles((colors) => ({
-  row: { backgroundColor: colors.surface, overflow: 'hidden' },
-  first: { borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
-  last: { borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
-}));
 
 /**
  * One piece of the library, drawn as part of its group's card.
@@ -30,7 +22,6 @@ function PieceRow({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
   const facts = [
     t('pieces.difficulty', { level: piece.difficulty }),
     bestScore >= 0 && t('pieces.best', { score: format.percent(bestScore) }),
@@ -44,8 +35,7 @@ function PieceRow({
   };
 
   return (
-    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <Separator />}
+    <CardSlice isFirst={isFirst} isLast={isLast}>
       <Touchable
         accessibilityHint={t(isLocked ? 'pieces.proHint' : 'pieces.openHint')}
         onPress={() => onOpen(piece)}
@@ -59,7 +49,7 @@ function PieceRow({
           />
         </TextRow>
       </Touchable>
-    </View>
+    </CardSlice>
   );
 }
 
