@@ -10,6 +10,20 @@ test('check 1: onboarding leads to the tuner', async ({ app }) => {
   await expect(app.text('Listening…')).toBeVisible();
 });
 
+test('the needle has its dial on screen', async ({ app, page }) => {
+  await app.onboard();
+  await app.tab('Tuner');
+  const needle = page.getByRole('img', { name: /^Pitch needle/ });
+  const dial = needle.locator('svg').first();
+  await expect(dial).toBeInViewport({ ratio: 0.99 });
+  await expect(needle.getByTestId('needle')).toBeInViewport({ ratio: 0.99 });
+
+  // A dial that is covered or transparent still has its box.
+  const drawn = await needle.screenshot();
+  await dial.evaluate((svg) => (svg.style.visibility = 'hidden'));
+  expect(drawn.equals(await needle.screenshot())).toBe(false);
+});
+
 test('check 2: reference and tolerance are saved', async ({ app, page }) => {
   const needle = page.getByRole('img', { name: /^Pitch needle/ });
   app.hear(playTone(442, 60000));
