@@ -31,12 +31,12 @@ function ticks(stepCents, length) {
 const SHORT_TICKS = ticks(5, 6);
 const LONG_TICKS = ticks(25, 12);
 
-function bandsFor(tolerance) {
+function bandsFor(tolerance, inTune) {
   return [
     { zone: 'off', side: -1, from: -RANGE, to: -2 * tolerance },
-    { zone: 'near', side: -1, from: -2 * tolerance, to: -tolerance },
-    { zone: 'inTune', side: 0, from: -tolerance, to: tolerance },
-    { zone: 'near', side: 1, from: tolerance, to: 2 * tolerance },
+    { zone: 'near', side: -1, from: -2 * tolerance, to: -inTune },
+    { zone: 'inTune', side: 0, from: -inTune, to: inTune },
+    { zone: 'near', side: 1, from: inTune, to: 2 * tolerance },
     { zone: 'off', side: 1, from: 2 * tolerance, to: RANGE },
   ];
 }
@@ -65,7 +65,7 @@ const Ends = memo(function EndLabels({ scale }) {
 });
 
 /** The scale behind the needle. The band that the needle is in lights up. */
-function Dial({ toleranceCents, zone, side, scale }) {
+function Dial({ toleranceCents, inTuneCents, zone, side, scale }) {
   const { colors } = useTheme();
   return (
     <View style={styles.dial}>
@@ -74,7 +74,7 @@ function Dial({ toleranceCents, zone, side, scale }) {
         height={DIAL_HEIGHT * scale}
         viewBox={`0 0 ${WIDTH} ${DIAL_HEIGHT}`}
       >
-        {bandsFor(toleranceCents).map((band) => (
+        {bandsFor(toleranceCents, inTuneCents).map((band) => (
           <Path
             key={band.from}
             d={arc(band.from, band.to)}

@@ -32,16 +32,23 @@ const styles = StyleSheet.create({
  * The cents needle with the note's name and Hz. It fills its parent, which
  * should be a card.
  * @param {Object} props.meter From `useMeter`.
+ * @param {number} [props.inTuneCents] Narrows the green band, and leaves the
+ *   red one where the tolerance puts it.
  */
-function Needle({ meter, toleranceCents }) {
+function Needle({ meter, toleranceCents, inTuneCents = toleranceCents }) {
   const { t } = useTranslation();
   const format = useFormat();
   const readout = useRecoilValue(meter.readoutState);
   const { size, ref, onLayout } = useSize();
   const { pitch } = readout;
-  const zone = pitch && needleZone(pitch.cents, toleranceCents);
+  const zone = pitch && needleZone(pitch.cents, toleranceCents, inTuneCents);
   const side = pitch && zone !== 'inTune' ? Math.sign(pitch.cents) : 0;
-  const words = describeReadout(readout, { zone, toleranceCents }, t, format);
+  const words = describeReadout(
+    readout,
+    { zone, toleranceCents, inTuneCents },
+    t,
+    format,
+  );
   const { scale, noteScale, textScale, top } = fitFace(size ?? UNMEASURED);
 
   return (
@@ -57,6 +64,7 @@ function Needle({ meter, toleranceCents }) {
         <View style={[styles.dial, { width: WIDTH * scale }]}>
           <Dial
             toleranceCents={toleranceCents}
+            inTuneCents={inTuneCents}
             zone={zone}
             side={side}
             scale={scale}

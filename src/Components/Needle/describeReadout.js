@@ -33,18 +33,20 @@ function adviceFor({ pitch, level }, zone, t, format) {
  * @returns `{note, cents, hz, advice}` with a pitch, or else `listening` and
  *   either `advice` or a `hint`
  */
-export function describeReadout(readout, { zone, toleranceCents }, t, format) {
+export function describeReadout(readout, bands, t, format) {
+  const { zone, toleranceCents, inTuneCents } = bands;
   const { pitch } = readout;
   const label = t('tuner.needle.label');
   const advice = adviceFor(readout, zone, t, format);
   if (!pitch) {
     const listening = t('tuner.needle.listening');
+    const band = inTuneCents < toleranceCents ? 'within' : 'tolerance';
     return {
       listening,
       advice,
       hint: advice
         ? undefined
-        : t('tuner.needle.tolerance', { cents: toleranceCents }),
+        : t(`tuner.needle.${band}`, { cents: inTuneCents }),
       spoken: `${label}, ${advice ?? listening}`,
     };
   }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import KeepAwake from '../../Device/KeepAwake';
+import { inTuneLimit } from '../../Model/Tuner/createStringCheck';
 import { useMicrophonePermission } from '../../State/Microphone/useMicrophonePermission';
 import { useSetting } from '../../State/settings';
 import { useTuner } from '../../State/Tuner/useTuner';
@@ -60,7 +61,11 @@ export default function StringCheck({ isChromatic, children }) {
   ) : (
     <>
       {!isChromatic && <Guidance tuner={tuner} instrument={instrument} />}
-      <Needle meter={tuner.meter} toleranceCents={toleranceCents} />
+      <Needle
+        meter={tuner.meter}
+        toleranceCents={toleranceCents}
+        inTuneCents={isChromatic ? undefined : inTuneLimit(toleranceCents)}
+      />
     </>
   );
 

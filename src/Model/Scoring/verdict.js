@@ -20,8 +20,12 @@ export function pitchVerdict(cents, toleranceCents) {
 }
 
 /** @returns {'inTune'|'near'|'off'} Near reaches to twice the tolerance. */
-export function needleZone(cents, toleranceCents) {
-  if (Math.abs(cents) <= toleranceCents) {
+export function needleZone(
+  cents,
+  toleranceCents,
+  inTuneCents = toleranceCents,
+) {
+  if (Math.abs(cents) <= inTuneCents) {
     return 'inTune';
   }
   return Math.abs(cents) <= 2 * toleranceCents ? 'near' : 'off';

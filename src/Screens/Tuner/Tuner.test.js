@@ -85,13 +85,19 @@ test('measures the tapped string, and never its own tone or echo', async () => {
   expect(screen.getByText('A string: too low')).toBeTruthy();
 });
 
+// The guide's needle is green only where its words would say "in tune".
 test.each([
-  [441, 'inTune'],
-  [438, 'nearMark'],
-  [446, 'off'],
-])('at a tolerance of 5, %d Hz colours the needle %s', async (hz, color) => {
-  await open({ toleranceCents: 5 });
-  await hear(playTone(hz, 600));
+  ['guide', 20, 2, 'inTune'],
+  ['guide', 20, -18, 'nearMark'],
+  ['guide', 20, 45, 'off'],
+  ['guide', 5, 14, 'off'],
+  ['chromatic', 20, -18, 'inTune'],
+  ['chromatic', 5, -8, 'nearMark'],
+  ['chromatic', 5, 23, 'off'],
+])('%s needle at ±%d: %d cents is %s', async (mode, limit, cents, color) => {
+  const tuner = { isChromatic: mode === 'chromatic' };
+  await open({ toleranceCents: limit, choices: { tuner } });
+  await hear(aString(cents, 600));
   expect(screen.getByTestId('needle')).toHaveStyle({
     backgroundColor: LIGHT.colors[color],
   });
