@@ -1,22 +1,26 @@
 import { INSTRUMENTS } from '../Model/Instruments/instruments';
+import { FIRST_POSITION } from '../Model/Instruments/positions';
 import { spellInKey } from '../Model/Music/scales';
 import { pitchClassOf } from '../Model/Music/spelling';
 import { LEAN_WORDS } from './leanWords';
-import { keyName, placeName } from './musicWords';
+import { keyName, placeName, positionName } from './musicWords';
 
 // Each kind of advice gives `[headline, ...sentences]`, from the advice and from
 // `words`: `{t, format, instrument, list}`. A falsy sentence is left out.
 
-/** Which finger on which string plays a note, and at which fret. */
+/** Which finger on which string plays a note, and at which fret or position. */
 function whereIs(note, { t, format, instrument }) {
-  const { spelling, string, finger, targetMidi } = note;
+  const { spelling, string, finger, position, targetMidi } = note;
   if (string === null || finger === null) {
     return null;
   }
   const { fretted, strings } = INSTRUMENTS[instrument];
+  const isAway =
+    !fretted && finger > 0 && (position ?? FIRST_POSITION) !== FIRST_POSITION;
+  const where = placeName({ instrument, string, finger }, t, format.language);
   return t(fretted && finger > 0 ? 'advice.wrongNote.fret' : 'advice.where', {
     note: format.note(spelling),
-    place: placeName({ instrument, string, finger }, t, format.language),
+    place: isAway ? `${where} (${positionName(position, t)})` : where,
     fret: targetMidi - strings[string],
   });
 }
@@ -118,7 +122,10 @@ function drill(advice, { t, format, list }) {
   ];
 }
 
-function clean({ isTimed, toleranceCents: cents }, { t }) {
+function clean({ isTimed, isStopped, toleranceCents: cents }, { t }) {
+  if (isStopped) {
+    return [t('advice.clean.soFar'), t('advice.clean.finish')];
+  }
   return isTimed
     ? [t('advice.clean.timed'), t('advice.clean.message', { cents })]
     : [t('advice.clean.title'), t('advice.clean.untimed', { cents })];

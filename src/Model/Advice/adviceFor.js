@@ -46,12 +46,15 @@ function glaringAdvice(run) {
   if (lean?.kind === 'tuning') {
     return lean;
   }
-  // A slide pulls a note's pitch with it, so it comes before the hand. What a
-  // drill's own notes did is told by its outcome.
+  const slide = slideAdvice(run);
+  // A slow slide pulls a note's pitch with it, and then looks like a lean.
+  const isLeanSlid =
+    slide && lean && 2 * Math.abs(slide.settledCents) < Math.abs(lean.cents);
+  // What a drill's own notes did is told by its outcome.
   const isDrill = run.result.exercise.type === 'drill';
   return (
-    slideAdvice(run) ??
-    (isDrill ? null : lean) ??
+    (isDrill || isLeanSlid ? null : lean) ??
+    slide ??
     glaringTimingAdvice(run) ??
     (isDrill ? drillAdvice(run) : null)
   );

@@ -329,3 +329,42 @@ test('sound pupils are seldom told of a fault', () => {
     0.06,
   );
 });
+
+test('a run that was stopped is told to go on, not to go quicker', () => {
+  expect(advise(scale('violin', 'D'), {}, { state: 'aborted' })).toMatchObject({
+    isStopped: true,
+    action: 'again',
+  });
+});
+
+test('a flat hand comes before a slide that ends just as flat', () => {
+  expect(
+    advise(scale('violin', 'D'), { ...stopped(-35), slideCents: -70 }).kind,
+  ).toBe('hand');
+});
+
+test('many missed notes of a rhythm lead to Wait for me, in even notes', () => {
+  const { exercise } = advise(scale('violin', 'D', { rhythm: 'dotted' }), {
+    slips: 0.6,
+  });
+  expect(exercise.params).toMatchObject({
+    key: 'D',
+    pacing: 'waiting',
+    rhythm: 'even',
+  });
+});
+
+test.each(NAMES)('a %s tuned a semitone low is told to tune', (instrument) => {
+  expect(
+    advise(scale(instrument, 'G', { octaves: 2 }), { lean: () => -100 }).kind,
+  ).toBe('tuning');
+});
+
+test('wild playing has no one note blamed', () => {
+  expect(
+    advise(scale('violin', 'A', { octaves: 3 }), {
+      spread: 150,
+      openSpread: 150,
+    }).kind,
+  ).toBe('manyWrong');
+});

@@ -56,7 +56,13 @@ export function closingAdvice(run) {
   const most = Math.max(sour.length, offBeat.length, missed.length);
   if (most === 0) {
     const isTimed = tries.some(({ note }) => note.onsetErrorMs !== null);
-    return { kind: 'clean', isTimed, toleranceCents: result.toleranceCents };
+    const { state, toleranceCents } = result;
+    return {
+      kind: 'clean',
+      isTimed,
+      isStopped: state === 'aborted',
+      toleranceCents,
+    };
   }
   if (sour.length === most) {
     return strayAdvice(sour, run);

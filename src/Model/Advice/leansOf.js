@@ -6,6 +6,9 @@ import {
   OTHER_NOTE_CENTS,
 } from './wrongNoteAdvice.js';
 
+/** A try this far off can show that a wrong note beside it was no accident. */
+const FAR_CENTS = 30;
+
 /**
  * The tries that say where the player puts a note. A wrong note says nothing
  * of that, unless its finger or string is about as far off again and again.
@@ -13,7 +16,7 @@ import {
 export function leansOf(tries) {
   const heard = tries.filter(hasPitch);
   const slipped = onSlippedStrings(heard.filter(isNow));
-  const far = heard.filter(({ cents }) => Math.abs(cents) > 30);
+  const far = heard.filter(({ cents }) => Math.abs(cents) > FAR_CENTS);
 
   function recurs(one) {
     return far.some(
@@ -27,7 +30,7 @@ export function leansOf(tries) {
   }
 
   return heard.filter(
-    (one) => !isWrongNote(one.cents) || slipped.includes(one) || recurs(one),
+    (one) => !isWrongNote(one.cents) || slipped.has(one) || recurs(one),
   );
 }
 

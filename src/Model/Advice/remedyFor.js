@@ -2,6 +2,7 @@ import { drillFor } from '../Exercises/drillFor.js';
 import { kindOf } from '../Exercises/kinds.js';
 import { INSTRUMENTS } from '../Instruments/instruments.js';
 import { LEVELS } from '../Instruments/levels.js';
+import { tuningInEffect } from '../Instruments/targetPitch.js';
 import { TEMPO_PCT } from '../Pieces/pieceExercise.js';
 import { LIMITS } from '../Settings/limits.js';
 import { isPraise } from './adviceFor.js';
@@ -57,14 +58,22 @@ function slower(advice) {
 
 /** Wait for me where the exercise has it, so that there is time to find each note. */
 function withTime(advice) {
-  const { source } = advice;
-  return kindOf(source).isPiece || source.params.pacing === 'waiting'
-    ? slower(advice)
-    : { action: 'waiting', exercise: changed(source, { pacing: 'waiting' }) };
+  const { source, level } = advice;
+  const { isPiece, setup } = kindOf(source);
+  if (isPiece || source.params.pacing === 'waiting') {
+    return slower(advice);
+  }
+  const waiting = changed(source, { pacing: 'waiting' });
+  // Setup takes away what needs a beat, such as a rhythm.
+  const settled = setup?.(
+    { instrument: source.instrument, level },
+    waiting.params,
+  );
+  return { action: 'waiting', exercise: settled?.exercise ?? waiting };
 }
 
 function drill({ source, level, focus, before }) {
-  const { key, mode, bpm, pacing, tuning, drone } = source.params;
+  const { key, mode, bpm, pacing, drone } = source.params;
   const exercise = drillFor({
     instrument: source.instrument,
     focus,
@@ -74,7 +83,7 @@ function drill({ source, level, focus, before }) {
     level,
     bpm: Math.min(bpm, LEVELS[level].bpm),
     pacing,
-    tuning,
+    tuning: tuningInEffect(source.instrument, source.params),
     drone,
   });
   return { action: 'drill', exercise };
@@ -119,7 +128,7 @@ const REMEDIES = {
   stray: (advice) => (advice.focus ? drill(advice) : again(advice)),
   strayBeat: again,
   strayMissed: again,
-  clean: () => NOTHING,
+  clean: (advice) => (advice.isStopped ? again(advice) : NOTHING),
 };
 
 /** @returns {Remedy} What works on a piece of advice from `adviceFor`. */

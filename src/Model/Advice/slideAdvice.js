@@ -3,16 +3,20 @@ import { focusOn } from './focusOn.js';
 import { hasPitch } from './triesOf.js';
 
 /** Every bowed or plucked note takes a moment to settle, but by less than this. */
-const MIN_CENTS = 25;
+const MIN_CENTS = 30;
 const BEYOND_VIBRATO_CENTS = 10;
 const FEWEST_NOTES = 3;
 const SHARE = 0.5;
 const FEWEST_POINTS = 4;
 
+function settledPart({ note: { contour } }) {
+  return contour.slice(Math.floor(contour.length / 2));
+}
+
 /** How far from its own later course a note began; 0 within its vibrato. */
-function slideOf({ note: { contour } }) {
-  const settled = contour.slice(contour.length >> 1);
-  const [start] = contour;
+function slideOf(one) {
+  const settled = settledPart(one);
+  const [start] = one.note.contour;
   const slide = start - medianOf(settled);
   const isOutside = settled.every(
     (cents) => Math.sign(slide) * (start - cents) >= BEYOND_VIBRATO_CENTS,
@@ -34,7 +38,7 @@ export function slideAdvice(run) {
     kind: 'slide',
     count: slid.length,
     cents: meanBy(slid, (one) => Math.abs(slideOf(one))),
-    note: slid[0].note,
+    settledCents: meanBy(slid, (one) => medianOf(settledPart(one))),
     ...focusOn(slid, run),
   };
 }

@@ -7,7 +7,7 @@ import { fairOffsets } from './fairTunings.js';
  * One note of a run, as advice sees it.
  *
  * @typedef {object} Try
- * @property {import('../Scoring/judge.js').NoteResult} note
+ * @property {import('../Scoring/noteResultOf.js').NoteResult} note
  * @property {?number} cents Null if it was missed, or the place was lost.
  * @property {boolean} isLost It was played out of step with the music.
  * @property {boolean} isOpen
@@ -21,7 +21,9 @@ import { fairOffsets } from './fairTunings.js';
 
 /** So many wrong notes in a row, each another note of the line, are no chance. */
 const LOST_RUN = 3;
-const LOOK_AROUND = 32;
+
+/** How many notes from its own place a lost player is looked for. */
+const OFFSETS = Array.from({ length: 65 }, (_, index) => index - 32);
 
 function isPitchOf(played, other) {
   const semitones = played.targetMidi + Math.round(played.centsOffset / 100);
@@ -33,23 +35,21 @@ function isPitchOf(played, other) {
  * scorer flags these, but sessions stored by 1.0 have no flags.
  */
 function displacedNotes(notes) {
-  const heard = notes.filter(({ centsOffset }) => centsOffset !== null);
+  const heard = notes.flatMap(({ centsOffset }, place) =>
+    centsOffset === null ? [] : place,
+  );
   const displaced = new Set();
-  heard.forEach((first, start) => {
+  for (let start = 0; start + LOST_RUN <= heard.length; start++) {
     const run = heard.slice(start, start + LOST_RUN);
+    const fitsAt = (by) =>
+      run.every((at) => isPitchOf(notes[at], notes[at + by]));
     if (
-      run.length < LOST_RUN ||
-      !run.every(({ centsOffset }) => isWrongNote(centsOffset))
+      run.every((at) => isWrongNote(notes[at].centsOffset)) &&
+      OFFSETS.some(fitsAt)
     ) {
-      return;
+      run.forEach((at) => displaced.add(notes[at]));
     }
-    const places = run.map((note) => notes.indexOf(note));
-    for (let by = -LOOK_AROUND; by <= LOOK_AROUND; by++) {
-      if (run.every((note, i) => isPitchOf(note, notes[places[i] + by]))) {
-        run.forEach((note) => displaced.add(note));
-      }
-    }
-  });
+  }
   return displaced;
 }
 

@@ -10,13 +10,17 @@ export const OTHER_NOTE_CENTS = 80;
 
 /** A peg that has slipped takes its string this far at most. */
 const SLIPPED_CENTS = 250;
+const SLIPPED_SHARE = 0.85;
 const SAME_MISTAKE_CENTS = 35;
 
 const RECENT_RUNS = 4;
 const FEWEST_NOTES = 3;
 const OCTAVE_SHARE = 1 / 3;
 const MANY_SHARE = 1 / 3;
+
+// Many wrong notes are still taken one by one if a few mistakes make most of them.
 const MOST_NAMED = 3;
+const NAMED_SHARE = 2 / 3;
 
 /** Much of the run was played in another octave, which the score forgives. */
 export function octaveAdvice({ result, tries }) {
@@ -37,19 +41,29 @@ export function isSameMistake(a, b) {
   return Math.abs(a.cents - b.cents) <= SAME_MISTAKE_CENTS;
 }
 
-/** The tries on each string whose every note is as far off as the open string. */
+/** Whether nearly all of some tries are as far off as an open string among them. */
+function followOpenString(some) {
+  const open = some.find(({ isOpen }) => isOpen);
+  return (
+    some.length > 1 &&
+    isWrongNote(open?.cents) &&
+    Math.abs(open.cents) <= SLIPPED_CENTS &&
+    some.filter((one) => isSameMistake(open, one)).length >=
+      SLIPPED_SHARE * some.length
+  );
+}
+
+/** The Set of tries on strings that are a quarter tone or more out of tune. */
 export function onSlippedStrings(heard) {
-  return splitBy(heard, 'string')
-    .filter((onString) => {
-      const open = onString.find(({ isOpen }) => isOpen);
-      return (
-        onString.length > 1 &&
-        isWrongNote(open?.cents) &&
-        Math.abs(open.cents) <= SLIPPED_CENTS &&
-        onString.every((other) => isSameMistake(open, other))
-      );
-    })
-    .flat();
+  return new Set(
+    [heard, ...splitBy(heard, 'string')].filter(followOpenString).flat(),
+  );
+}
+
+/** The wrong notes among some tries that no string's tuning explains. */
+function wrongAmong(heard) {
+  const slipped = onSlippedStrings(heard.filter(isNow));
+  return heard.filter((one) => isWrongNote(one.cents) && !slipped.has(one));
 }
 
 function stepOf({ cents }) {
@@ -87,10 +101,7 @@ function recurs(wrong, heard) {
 
 /** The mistakes of this run that recur among some tries, the commonest first. */
 function recurringMistakes(heard) {
-  const slipped = onSlippedStrings(heard.filter(isNow));
-  const wrong = heard.filter(
-    (one) => isWrongNote(one.cents) && !slipped.includes(one),
-  );
+  const wrong = wrongAmong(heard);
   const fingers = groupsOf(heard, ({ note }) => note.finger);
   // A finger that is 60 cents flat lands beyond 80 now and then.
   const isFingerShort = (one) => {
@@ -114,37 +125,43 @@ function isInKey({ note }, { key, mode = 'chromatic' }) {
   );
 }
 
+function describeMistake(same, run) {
+  const firsts = [...groupsOf(same, classOf).values()].map(([one]) => one);
+  const { params } = run.result.exercise;
+  return {
+    kind: 'wrongNote',
+    isKeySignature: firsts.every(
+      (one) => isNatural(one) && isInKey(one, params),
+    ),
+    notes: firsts.map((one) => ({
+      ...one.note,
+      step: stepOf(one),
+      isNatural: isNatural(one),
+    })),
+    ...focusOn(same, run),
+  };
+}
+
 /** A wrong note that recurs, or so many that none stands out. */
 export function wrongNoteAdvice(run) {
-  const { result, tries, recent } = run;
+  const { tries, recent } = run;
   const heard = tries.filter(hasPitch);
-  const mistakes = recurringMistakes(heard);
-  const [same] =
-    mistakes.length > 0
-      ? mistakes
-      : recurringMistakes(
-          recent.filter((one) => hasPitch(one) && one.age < RECENT_RUNS),
-        );
-  if (same && mistakes.length <= MOST_NAMED) {
-    const firsts = [...groupsOf(same, classOf).values()].map(([one]) => one);
-    const { params } = result.exercise;
-    return {
-      kind: 'wrongNote',
-      isKeySignature: firsts.every((t) => isNatural(t) && isInKey(t, params)),
-      notes: firsts.map((one) => ({
-        ...one.note,
-        step: stepOf(one),
-        isNatural: isNatural(one),
-      })),
-      ...focusOn(same, run),
-    };
+  const wrong = wrongAmong(heard);
+  if (wrong.length === 0) {
+    return null;
   }
-  const slipped = onSlippedStrings(heard);
-  const wrong = heard.filter(
-    (one) => isWrongNote(one.cents) && !slipped.includes(one),
-  );
-  return wrong.length >= Math.max(FEWEST_NOTES, MANY_SHARE * tries.length) &&
-    areOtherNotes(wrong)
-    ? { kind: 'manyWrong', count: wrong.length, total: tries.length }
-    : null;
+  const mistakes = recurringMistakes(heard);
+  const same =
+    mistakes[0] ??
+    recurringMistakes(
+      recent.filter((one) => hasPitch(one) && one.age < RECENT_RUNS),
+    )[0];
+  const named = mistakes.slice(0, MOST_NAMED).flat();
+  const areMany =
+    wrong.length >= Math.max(FEWEST_NOTES, MANY_SHARE * tries.length) &&
+    areOtherNotes(wrong);
+  if (areMany && named.length < NAMED_SHARE * wrong.length) {
+    return { kind: 'manyWrong', count: wrong.length, total: tries.length };
+  }
+  return same ? describeMistake(same, run) : null;
 }

@@ -1,5 +1,5 @@
 import { sampleOf } from './samples.js';
-import { tendencyMap, weakest } from './weakSpots.js';
+import { tendencyMap, weakest, weakestNotes } from './weakSpots.js';
 
 test('many poor tries rank above a few worse ones', () => {
   const ranked = weakest([
@@ -23,4 +23,46 @@ test.each([
   expect(tendencyMap([{ ...total, lean: sampleOf(leans) }])).toMatchObject([
     { tendency },
   ]);
+});
+
+const VIOLIN = { instrument: 'violin' };
+
+function totalOf(leans, counts, spelling = 'F#4') {
+  const place = { midi: 66, spelling, string: 1 };
+  return {
+    ...place,
+    tries: 6,
+    inTune: 0,
+    late: 0,
+    missed: 0,
+    lean: sampleOf(leans),
+    ...counts,
+  };
+}
+
+test.each([
+  [{ kind: 'flat', cents: -20 }, [-20, -22, -18, -20, -19, -21], {}, 'flat'],
+  [{ kind: 'unsteady', cents: 20 }, [-20, 20, -20, 20, -20, 20], {}, 'weak'],
+  [
+    { kind: 'late', count: 5 },
+    [1, 0, -1, 0, 1, 0],
+    { late: 5, inTune: 1 },
+    'weak',
+  ],
+  [{ kind: 'missed', count: 3 }, [1, 0, -1], { missed: 3, inTune: 3 }, 'weak'],
+  [{ kind: 'wrong', count: 3 }, [1, 0, -1], { inTune: 3 }, 'weak'],
+])(
+  'a weak note is %j, and the map never ticks it',
+  (weakness, leans, counts, tendency) => {
+    const totals = [totalOf(leans, counts)];
+    const weak = weakestNotes(totals, VIOLIN);
+    expect(weak).toMatchObject([{ weakness }]);
+    expect(tendencyMap(totals, weak)).toMatchObject([{ tendency }]);
+  },
+);
+
+test('a Pythagorean leading note is weak only on frets', () => {
+  const totals = [totalOf([11, 12, 11, 12, 11, 12], {}, 'D#5')];
+  expect(weakestNotes(totals, VIOLIN)).toEqual([]);
+  expect(weakestNotes(totals, { instrument: 'guitar' })).toHaveLength(1);
 });

@@ -103,3 +103,29 @@ test('a failed read offers a retry', async () => {
   expect(await screen.findByText('Violin · 4 sessions')).toBeTruthy();
   expect(screen.queryByText('Try again')).toBeNull();
 });
+
+async function showOnly(habits, more) {
+  const repository = await testRepository();
+  for (const minute of [0, 1, 2]) {
+    const startedAt = noonOf(localDay(Date.now())) + 60000 * minute;
+    await repository.finishSession(
+      resultOf(SCALE, play(D_MAJOR, habits), startedAt, more),
+    );
+  }
+  const shown = await renderScreen(Progress, { leadsTo });
+  await settle();
+  return shown;
+}
+
+test('a note that was only late says so, and is drilled in time', async () => {
+  const { route } = await showOnly({ lateMs: 300 });
+  expect(await screen.findAllByText('late in 3 of 3 tries')).toHaveLength(5);
+  await tap('B4');
+  expect(route().params.exercise.params.pacing).toBe('timed');
+});
+
+test('with only stopped sessions, says why there is no chart of accuracy', async () => {
+  await showOnly({}, { state: 'aborted' });
+  await screen.findByText(/^Accuracy counts only sessions played to the end/);
+  expect(await screen.findAllByRole('img')).toHaveLength(1);
+});

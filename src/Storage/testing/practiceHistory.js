@@ -61,7 +61,11 @@ export function* practiceHistory({
   now = Date.now(),
 }) {
   const random = seededRandom(seed);
-  const play = simulatedPlayer(seed, { lean: habit, slips: 0.015 });
+  const play = simulatedPlayer(seed, {
+    lean: habit,
+    slips: 0.015,
+    vibratoCents: 20,
+  });
   const repertoire = repertoireOf(instrument);
   const practiceDays = Array.from(
     { length: days },

@@ -17,8 +17,8 @@ const TICKS = [1, 0.5, 0, -0.5, -1].map((share) => share * RANGE_CENTS);
 /** Fits a name like "Sol♯4", and eight notes on a phone. */
 const MIN_COLUMN_WIDTH = 34;
 
-/** Notes are drawn in blocks, and only the blocks in view or a note short of it. */
-const BLOCK = 4;
+/** Notes are drawn in blocks, and only the blocks in view or next to it. */
+const BLOCK = 8;
 
 const styles = StyleSheet.create({
   chart: {
@@ -49,15 +49,10 @@ export default function CentsChart({ result, chosen, onChoose }) {
     chosenPlace,
   );
 
-  const blocks = [];
-  const end = Math.min(notes.length, first + inView + 1);
-  for (
-    let from = BLOCK * Math.floor(Math.max(0, first - 1) / BLOCK);
-    from < end;
-    from += BLOCK
-  ) {
-    blocks.push(from);
-  }
+  const blocks = Array.from(
+    { length: Math.ceil(notes.length / BLOCK) },
+    (_, block) => block * BLOCK,
+  ).filter((from) => from + 2 * BLOCK > first && from < first + inView + BLOCK);
   const isTimed = notes.some(({ onsetErrorMs }) => onsetErrorMs !== null);
 
   return (
