@@ -1,7 +1,7 @@
 import { isPlayed } from '../../Pitch/createSoundFinder.js';
-import { slot } from '../createTrace.js';
 import { createAttempts } from './createAttempts.js';
 import { createPreviousWatch } from './createPreviousWatch.js';
+import { dropFalseStart } from './dropFalseStart.js';
 import { meanDb, soundsIn } from './frames.js';
 import { holdOf } from './holdOf.js';
 import {
@@ -13,10 +13,6 @@ import {
 
 // A player may begin a note 200 ms before it is asked for.
 const EARLY_FRAMES = 10;
-// What came this far below the present level, on its pitch, was a false start.
-const FALSE_START_DB = 14;
-// So was a sound that ended with these log odds of being a string.
-const TALK_ODDS = -1;
 // A sound this far below the player's notes must last 700 ms to pass.
 const SOFT_DB = 15;
 const SOFT_FRAMES = 35;
@@ -54,32 +50,6 @@ export function createAwaitedNote(hearing, target, previous, toleranceCents) {
     }
   }
 
-  function isBackground(n) {
-    return background.explains(trace.cents[slot(n)], trace.db[slot(n)]);
-  }
-
-  /** Forgets what had the attempt's pitch before the player really began. */
-  function dropFalseStart(attempt, n) {
-    const before = attempt.frames[attempt.frames.length - 2] ?? n;
-    const sound = trace.sound[slot(before)];
-    const wasTalk = sound !== trace.sound[slot(n)] && sound.odds < TALK_ODDS;
-    if (wasTalk && attempt.landing && !isPlayedLanding(attempt.landing))
-      attempt.landing = null;
-    if (
-      !attempt.landing &&
-      (wasTalk || (isBackground(before) && !isBackground(n)))
-    ) {
-      attempt.frames = [n];
-    }
-    const floorDb = trace.db[slot(n)] - FALSE_START_DB;
-    if (attempt.landing?.db < floorDb) {
-      attempt.landing = null;
-    }
-    while (!attempt.landing && trace.db[slot(attempt.frames[0])] < floorDb) {
-      attempt.frames.shift();
-    }
-  }
-
   function isHeld(attempt) {
     const frames = holdOf(trace, attempt, target, toleranceCents);
     if (!frames) {
@@ -103,7 +73,7 @@ export function createAwaitedNote(hearing, target, previous, toleranceCents) {
    * @returns {?('previous'|'trying'|'held')} Null if it is nobody's note.
    */
   function hear(n) {
-    const attempt = attempts.add(n, !isBackground(n));
+    const attempt = attempts.add(n, !background.has(n));
     if (!attempt) {
       return null;
     }
@@ -111,7 +81,7 @@ export function createAwaitedNote(hearing, target, previous, toleranceCents) {
     if (attempt.isPrevious) {
       return 'previous';
     }
-    dropFalseStart(attempt, n);
+    dropFalseStart(hearing, attempt, n);
     if (n - attempt.frames[0] + 1 >= LANDING_FRAMES) {
       land(attempt);
     }

@@ -59,5 +59,10 @@ export function createBackground(trace) {
     }
   }
 
-  return { update, explains };
+  /** Whether frame `n` holds no more than the background. */
+  function has(n) {
+    return explains(trace.cents[slot(n)], trace.db[slot(n)]);
+  }
+
+  return { update, explains, has };
 }

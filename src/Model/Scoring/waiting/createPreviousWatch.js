@@ -13,7 +13,7 @@ const SEMITONE_CENTS = 100;
 const DRIFT_FRAMES = 40;
 // A new stroke is weighed between these ages, on every third frame.
 const YOUNGEST_STROKE_FRAMES = 13;
-const OLDEST_STROKE_FRAMES = 25;
+const OLDEST_STROKE_FRAMES = 30;
 const WEIGH_EVERY = 3;
 // No beat says when a repeated note is due. So a stroke must be nearly beyond
 // doubt in a tone that dips all the time, as with vibrato, and less so the

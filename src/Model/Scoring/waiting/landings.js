@@ -6,7 +6,7 @@ import { slot } from '../createTrace.js';
 import { sustainOf } from '../sustain.js';
 import { halvesOf, isUndertone, meanDb, soundsIn } from './frames.js';
 
-const { abs, max } = Math;
+const { abs, max, min } = Math;
 
 /** A landing is measured over the first 400 ms. */
 export const LANDING_FRAMES = 19;
@@ -19,12 +19,12 @@ const NEAR_CENTS = 80;
 const DRIFT_CENTS = 30;
 // A sound this far below the player's level is a brushed string, or the room.
 const FAINT_DB = 12;
-// A doubtful one must be nearer: it may be the last note dying away, or a sound
-// that this uncovers.
+// One that may be the last note dying away, or a sound that this uncovers, must
+// be nearer.
 const DOUBTFUL_FAINT_DB = 4;
-const BREAK_FRAMES = 3;
-// And it must be surer to be a string, in log odds.
+// One that could well be a word needs these log odds of being a string.
 const DOUBTFUL_ODDS = 3.5;
+const BREAK_FRAMES = 3;
 // An attack rises this much, within this many frames of the first.
 const ATTACK_DB = 4;
 const ATTACK_FRAMES = 5;
@@ -32,8 +32,8 @@ const ATTACK_FRAMES = 5;
 /**
  * @typedef {object} Landing
  * @property {number} first Its first frame.
- * @property {boolean} isDoubtful Brief, interrupted, or another note with no
- *   attack.
+ * @property {boolean} mayBeWord It is brief, interrupted or another note.
+ * @property {boolean} mayBeEcho It is brief, or another note with no clean start.
  * @property {number} db Its level.
  * @property {object[]} sounds The Sounds in it.
  * @property {object} sustain Its pitch, from `sustainOf`.
@@ -42,7 +42,7 @@ const ATTACK_FRAMES = 5;
 function hasAttack(trace, first) {
   let lowestDb = 0;
   for (let n = first - 2 * ATTACK_FRAMES; n <= first; n++) {
-    lowestDb = Math.min(lowestDb, trace.db[slot(n)]);
+    lowestDb = min(lowestDb, trace.db[slot(n)]);
   }
   return trace.loudest(first, first + ATTACK_FRAMES) > lowestDb + ATTACK_DB;
 }
@@ -70,7 +70,8 @@ export function landingOf(trace, frames, { targetCents }) {
   const onsetMs = trace.centreOf(first - 1);
   return {
     first,
-    isDoubtful: isBrief || isBroken || (isFar && !hasAttack(trace, first)),
+    mayBeWord: isBrief || isBroken || isFar,
+    mayBeEcho: isBrief || (isFar && (isBroken || !hasAttack(trace, first))),
     db: meanDb(trace, frames),
     sounds: soundsIn(trace, frames),
     sustain: sustainOf(trace, { first, last, cents, onsetMs }),
@@ -78,9 +79,9 @@ export function landingOf(trace, frames, { targetCents }) {
 }
 
 /** Whether a landing is neither talk nor an appliance. */
-export function isPlayedLanding({ sounds, isDoubtful }) {
+export function isPlayedLanding({ sounds, mayBeWord }) {
   return sounds.some(
-    (sound) => isPlayed(sound) && (!isDoubtful || sound.odds >= DOUBTFUL_ODDS),
+    (sound) => isPlayed(sound) && (!mayBeWord || sound.odds >= DOUBTFUL_ODDS),
   );
 }
 
@@ -93,8 +94,8 @@ export function firstLanding(landings, playerDb) {
   const topDb = max(playerDb, ...played.map(({ db }) => db));
   return played
     .filter(
-      ({ db, isDoubtful }) =>
-        db > topDb - (isDoubtful ? DOUBTFUL_FAINT_DB : FAINT_DB),
+      ({ db, mayBeEcho }) =>
+        db > topDb - (mayBeEcho ? DOUBTFUL_FAINT_DB : FAINT_DB),
     )
     .sort((a, b) => a.first - b.first)[0];
 }
