@@ -3,7 +3,7 @@ import Icon from '../Icon';
 import Label from '../Label';
 import { useCheckFields } from '../Page/fieldChecks';
 import Spinner from '../Spinner';
-import { shieldTaps } from '../TapShield';
+import { usePressOnce } from '../TapShield';
 import Touchable from '../Touchable';
 
 const useStyles = themedStyles((colors) => ({
@@ -53,12 +53,11 @@ export default function Button({
   const checkFields = useCheckFields();
   const color = kind === 'destructive' ? 'off' : 'accent';
 
-  function pressOnce(event) {
-    shieldTaps();
+  const pressOnce = usePressOnce((event) => {
     if (!submits || checkFields()) {
       onPress(event);
     }
-  }
+  });
 
   return (
     <Touchable

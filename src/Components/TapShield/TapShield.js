@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 // The taps of a double tap are up to this far apart, as on Android.
@@ -9,6 +9,23 @@ const shields = new Set();
 /** Call it when something new may have come to lie under the finger. */
 export function shieldTaps() {
   shields.forEach((raise) => raise());
+}
+
+/**
+ * An `onPress` that raises the shield. A busy phone may aim the second tap
+ * before the shield is drawn, so that one is told by its touch's own time.
+ */
+export function usePressOnce(onPress) {
+  const pressedAtMs = useRef(-Infinity);
+  return function pressOnce(event) {
+    const atMs = event?.nativeEvent?.timestamp;
+    if (atMs - pressedAtMs.current < DOUBLE_TAP_MS) {
+      return;
+    }
+    pressedAtMs.current = atMs;
+    shieldTaps();
+    onPress(event);
+  };
 }
 
 /**

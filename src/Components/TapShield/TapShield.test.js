@@ -33,6 +33,16 @@ test('a button covers the screen for a moment, and a stepper does not', () => {
   expect(shields()).toBe(0);
 });
 
+test('a second tap that outruns the shield is dropped, a later one is not', () => {
+  const onPress = jest.fn();
+  render(<Button label="Start" onPress={onPress} />);
+  const counts = [1000, 1180, 1400].map((timestamp) => {
+    fireEvent.press(screen.getByText('Start'), { nativeEvent: { timestamp } });
+    return onPress.mock.calls.length;
+  });
+  expect(counts).toEqual([1, 1, 2]);
+});
+
 test.each([true, false])('so does a dialog (opening: %s)', (isAsking) => {
   screen.rerender(<Subject isAsking={!isAsking} />);
   wait(300);

@@ -1,1 +1,1 @@
-export { default, shieldTaps } from './TapShield';
+export { default, shieldTaps, usePressOnce } from './TapShield';
