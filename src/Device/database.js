@@ -1,15 +1,8 @@
 import SQLite from 'react-native-sqlite-storage';
 
 import { deviceError } from './deviceError';
-import {
-  deleteDatabase,
-  deleteSetAside,
-  moveDatabase,
-  setAside,
-} from './Files/databaseFiles';
-
-const CURRENT = 'practice.db';
-const REPLACEMENT = 'replacement.db';
+import * as databaseFiles from './Files/databaseFiles';
+import { replaceableDatabase } from './Files/replaceableDatabase';
 
 // The library's own promises resolve even when opening fails, and it reports
 // errors as strings, plain objects or nothing at all.
@@ -63,43 +56,7 @@ async function connect(name) {
   return { query, batch, close };
 }
 
-/**
- * Opens the app's SQLite database. Rejects with the code 'cannotOpen'.
- *
- * `query(sql, params)` resolves to the rows as objects, and
- * `batch([[sql, params]])` applies all its statements or none. Android may
- * have SQLite 3.9, and binds the parameters of a SELECT as text. `erase()`
- * deletes the file and those set aside, and goes on with an empty one.
- *
- * @returns {Promise<{query, batch, erase, close}>}
- */
-export async function openDatabase() {
-  let connection = await connect(CURRENT);
-  return {
-    query: (sql, params) => connection.query(sql, params),
-    batch: (statements) => connection.batch(statements),
-    close: () => connection.close(),
-    async erase() {
-      await connection.close();
-      try {
-        await deleteSetAside();
-        await deleteDatabase(REPLACEMENT);
-        await deleteDatabase(CURRENT);
-      } finally {
-        connection = await connect(CURRENT);
-      }
-    },
-  };
-}
-
-/** Opens a new, empty database beside the app's own. */
-export async function openReplacement() {
-  await deleteDatabase(REPLACEMENT);
-  return connect(REPLACEMENT);
-}
-
-/** Sets the app's database aside for the replacement. Both must be closed. */
-export async function adoptReplacement() {
-  await setAside(CURRENT);
-  await moveDatabase(REPLACEMENT, CURRENT);
-}
+export const { openDatabase, replaceDatabase } = replaceableDatabase({
+  ...databaseFiles,
+  connect,
+});

@@ -5,7 +5,7 @@ import initSqlJs from 'sql.js';
  *
  * @param {Uint8Array} [bytes] A database file to start from.
  * @param {object} [engine] Another release of sql.js.
- * @returns The interface of database.js, and `toBytes()` for the file.
+ * @returns The interface of a phone's database, and `toBytes()` for the file.
  */
 export async function openDatabase(bytes, engine) {
   const { Database } = engine ?? (await initSqlJs());
@@ -39,9 +39,12 @@ export async function openDatabase(bytes, engine) {
         throw error;
       }
     },
-    async erase() {
+    async erase(fill) {
+      const replacement = await openDatabase(undefined, engine);
+      await fill(replacement);
       database.close();
-      database = new Database();
+      database = new Database(replacement.toBytes());
+      await replacement.close();
     },
     async close() {
       database.close();

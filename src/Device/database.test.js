@@ -59,32 +59,77 @@ describe.each([...PLATFORMS, 'node'])('on %s', (platform) => {
   });
 });
 
-test.each(PLATFORMS)(
-  'on %s a replaced database is set aside, until all is erased',
-  async (platform) => {
-    const { disk } = startPhone(platform);
-    const device = require('./database');
-    const old = await device.openDatabase();
-    await old.batch([...SCHEMA, [ADD_PARENT, [1, 0, 'old']]]);
-    const fresh = await device.openReplacement();
-    await fresh.batch([...SCHEMA, [ADD_PARENT, [1, 0, 'new']]]);
-    await old.close();
-    await fresh.close();
-    await device.adoptReplacement();
+describe.each(PLATFORMS)('the files on %s', (platform) => {
+  const NAMES = 'SELECT name FROM parent';
+  const naming = (name) => (database) =>
+    database.batch([...SCHEMA, [ADD_PARENT, [1, 0, name]]]);
+  let disk;
+  let device;
+  let database;
 
-    const database = await device.openDatabase();
-    const names = 'SELECT name FROM parent';
-    expect(await database.query(names)).toEqual([{ name: 'new' }]);
-    const [aside] = [...disk.databases].filter(([path]) =>
+  beforeEach(async () => {
+    ({ disk } = startPhone(platform));
+    device = require('./database');
+    database = await device.openDatabase();
+    await naming('old')(database);
+  });
+
+  test('a replaced database is set aside, until all is erased', async () => {
+    await database.close();
+    await device.replaceDatabase(naming('new'));
+
+    database = await device.openDatabase();
+    expect(await database.query(NAMES)).toEqual([{ name: 'new' }]);
+    const [[, aside]] = [...disk.databases].filter(([path]) =>
       /damaged/.test(path),
     );
-    expect(await (await aside[1]).query(names)).toEqual([{ name: 'old' }]);
+    expect(await (await aside).query(NAMES)).toEqual([{ name: 'old' }]);
 
-    await database.erase();
-    expect(await database.query('SELECT * FROM sqlite_master')).toEqual([]);
+    await database.erase(naming('kept'));
+    expect(await database.query(NAMES)).toEqual([{ name: 'kept' }]);
     expect(disk.databases.size).toBe(1);
-  },
-);
+  });
+
+  test('a failed replacement leaves the old database, and no copy', async () => {
+    await database.close();
+    const fail = () => Promise.reject(new Error('Cancelled'));
+    await expect(device.replaceDatabase(fail)).rejects.toThrow('Cancelled');
+    expect(disk.databases.size).toBe(1);
+    database = await device.openDatabase();
+    expect(await database.query(NAMES)).toEqual([{ name: 'old' }]);
+  });
+
+  test('erasing works on a disk with no room for a second file', async () => {
+    await database.erase((fresh) =>
+      disk.databases.size > 1
+        ? Promise.reject(new Error('database or disk is full'))
+        : naming('kept')(fresh),
+    );
+    expect(await database.query(NAMES)).toEqual([{ name: 'kept' }]);
+  });
+
+  test('wherever erasing is cut short, the old file or the new one opens', async () => {
+    const moments = [];
+    for (const change of ['set', 'delete']) {
+      disk.databases[change] = (...args) => {
+        const result = Map.prototype[change].apply(disk.databases, args);
+        moments.push(new Map(disk.databases));
+        return result;
+      };
+    }
+    await database.erase(naming('kept'));
+
+    const found = [];
+    for (const files of moments) {
+      const phone = startPhone(platform);
+      files.forEach((file, path) => phone.disk.databases.set(path, file));
+      const reopened = await require('./database').openDatabase();
+      found.push((await reopened.query(NAMES))[0].name);
+      expect(phone.disk.databases.size).toBe(1);
+    }
+    expect([...new Set(found)]).toEqual(['old', 'kept']);
+  });
+});
 
 describe('when the native side fails', () => {
   test('opening rejects, and can be tried again', async () => {

@@ -1,7 +1,5 @@
 import { deviceError } from './deviceError';
-
-const CURRENT = '/practice.db';
-const REPLACEMENT = '/replacement.db';
+import { replaceableDatabase } from './Files/replaceableDatabase';
 
 // One worker holds all the files, for as long as the page is open.
 let started = null;
@@ -58,31 +56,28 @@ async function inWorker(command, ...args) {
   return call(command, ...args);
 }
 
-async function connect(file) {
+/** A command for the worker that takes files, which its pool has under '/'. */
+function onFiles(command) {
+  return (...names) => inWorker(command, ...names.map((name) => `/${name}`));
+}
+
+async function connect(name) {
+  const file = `/${name}`;
   await inWorker('open', file);
   return {
     query: (sql, params) => inWorker('query', file, sql, params),
     batch: (statements) => inWorker('batch', file, statements),
-    erase: () => inWorker('erase', file),
     close: () => inWorker('close', file),
   };
 }
 
-/**
- * See database.js. The file is in the origin's private file system, which one
- * page holds at a time: a second is rejected with the code 'inUse'.
- */
-export function openDatabase() {
-  return connect(CURRENT);
-}
-
-/** See database.js. */
-export async function openReplacement() {
-  await inWorker('remove', REPLACEMENT);
-  return connect(REPLACEMENT);
-}
-
-/** See database.js. */
-export function adoptReplacement() {
-  return inWorker('replace', CURRENT, REPLACEMENT);
-}
+// The files are in the origin's private file system, which one page holds at a
+// time: a second is rejected with the code 'inUse'.
+export const { openDatabase, replaceDatabase } = replaceableDatabase({
+  connect,
+  exists: onFiles('exists'),
+  remove: onFiles('remove'),
+  move: onFiles('move'),
+  setAside: onFiles('setAside'),
+  deleteSetAside: onFiles('deleteSetAside'),
+});

@@ -24,23 +24,23 @@ function unlessDamaged(reading, fallback) {
  * rows would leave the file its size, need room for a journal, and stop at a
  * damaged page.
  *
- * @param {() => Promise} createSchema
+ * @param {(database) => Promise} createSchema
  */
 export async function eraseHistory(database, createSchema) {
-  const pro = entitlementStore(database);
   const [profiles, device, entitlement] = await Promise.all([
     unlessDamaged(profileStore(database).listProfiles(), []),
     unlessDamaged(settingsOf(database, DEVICE), {}),
-    unlessDamaged(pro.loadEntitlement(), null),
+    unlessDamaged(entitlementStore(database).loadEntitlement(), null),
   ]);
-  await database.erase();
-  await createSchema();
-  await database.batch([
-    ...profiles.map(withoutPractice).flatMap(putProfile),
-    ...profiles.slice(-1).map(({ profileId }) => activate(profileId)),
-    ...putSettings(DEVICE, device),
-  ]);
-  if (entitlement) {
-    await pro.saveEntitlement(entitlement);
-  }
+  await database.erase(async (fresh) => {
+    await createSchema(fresh);
+    await fresh.batch([
+      ...profiles.map(withoutPractice).flatMap(putProfile),
+      ...profiles.slice(-1).map(({ profileId }) => activate(profileId)),
+      ...putSettings(DEVICE, device),
+    ]);
+    if (entitlement) {
+      await entitlementStore(fresh).saveEntitlement(entitlement);
+    }
+  });
 }

@@ -69,7 +69,7 @@ export async function openRepository(database) {
     ...pathReader(database),
 
     /** Removes sessions and imported pieces; profiles, settings and PRO stay. */
-    deletePracticeData: () => eraseHistory(database, () => migrate(database)),
+    deletePracticeData: () => eraseHistory(database, migrate),
 
     saveBackup: (append, options) => writeBackup(database, append, options),
 

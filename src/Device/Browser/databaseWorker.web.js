@@ -87,7 +87,7 @@ function query(file, sql, params = []) {
 }
 
 /** The pool can't rename, so this copies a file out of it. */
-async function copyAside(file) {
+async function setAside(file) {
   const root = await navigator.storage.getDirectory();
   const folder = await root.getDirectoryHandle(ASIDE, { create: true });
   const copy = await folder.getFileHandle(`${Date.now()}.db`, { create: true });
@@ -98,6 +98,7 @@ async function copyAside(file) {
   } finally {
     handle.close();
   }
+  remove(file);
 }
 
 async function deleteSetAside() {
@@ -120,17 +121,14 @@ const COMMANDS = {
       statements.forEach(([sql, params]) => query(file, sql, params));
     });
   },
-  async erase(file) {
-    pool.getFileNames().forEach(remove);
-    open(file);
-    await deleteSetAside();
+  exists: (file) => pool.getFileNames().includes(file),
+  // The copy gets its name only once it is whole.
+  move(from, to) {
+    pool.importDb(to, pool.exportFile(from));
+    remove(from);
   },
-  async replace(file, replacement) {
-    await copyAside(file);
-    remove(file);
-    pool.importDb(file, pool.exportFile(replacement));
-    remove(replacement);
-  },
+  setAside,
+  deleteSetAside,
 };
 
 self.onmessage = async function answer({ data: { id, command, args } }) {

@@ -1,13 +1,13 @@
 import {
   DocumentDirectoryPath,
-  exists,
+  exists as isOnDisk,
   LibraryDirectoryPath,
   mkdir,
   moveFile,
 } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 
-import { remove } from './onDisk';
+import { remove as removeFromDisk } from './onDisk';
 
 // SQLite keeps unfinished writes beside a database, under these endings.
 const ENDINGS = ['', '-journal', '-wal', '-shm'];
@@ -20,15 +20,19 @@ function pathOf(name) {
     : DocumentDirectoryPath.replace(/files$/, `databases/${name}`);
 }
 
-export async function deleteDatabase(name) {
+export function exists(name) {
+  return isOnDisk(pathOf(name));
+}
+
+export async function remove(name) {
   for (const ending of ENDINGS) {
-    await remove(pathOf(name + ending));
+    await removeFromDisk(pathOf(name + ending));
   }
 }
 
-export async function moveDatabase(from, to) {
+export async function move(from, to) {
   for (const ending of ENDINGS) {
-    if (await exists(pathOf(from + ending))) {
+    if (await isOnDisk(pathOf(from + ending))) {
       await moveFile(pathOf(from + ending), pathOf(to + ending));
     }
   }
@@ -36,9 +40,9 @@ export async function moveDatabase(from, to) {
 
 export async function setAside(name) {
   await mkdir(pathOf(ASIDE));
-  await moveDatabase(name, `${ASIDE}/${Date.now()}.db`);
+  await move(name, `${ASIDE}/${Date.now()}.db`);
 }
 
 export function deleteSetAside() {
-  return remove(pathOf(ASIDE));
+  return removeFromDisk(pathOf(ASIDE));
 }

@@ -1,5 +1,1 @@
-export {
-  adoptReplacement,
-  openDatabase,
-  openReplacement,
-} from '../testing/fakeDatabase';
+export { openDatabase, replaceDatabase } from '../testing/fakeDatabase';

@@ -12,7 +12,6 @@ const FRESH = {
 };
 
 let stored = null;
-let replacement = null;
 
 /** Real SQLite that keeps its rows across an app restart, until `reset`. */
 export const fakeDatabase = {
@@ -54,20 +53,18 @@ export async function openDatabase() {
       failWith(fakeDatabase.writeFailure);
       return database.batch(statements);
     },
-    async erase() {
+    async erase(fill) {
       fakeDatabase.setAside = null;
-      await database.erase();
+      await database.erase(fill);
     },
     async close() {},
   };
 }
 
-export async function openReplacement() {
-  replacement = openInMemory();
-  return { ...(await replacement), async close() {} };
-}
-
-export async function adoptReplacement() {
-  fakeDatabase.setAside = await fakeDatabase.open();
+export async function replaceDatabase(fill) {
+  const [replacement, damaged] = [openInMemory(), await fakeDatabase.open()];
+  const outcome = await fill(await replacement, damaged);
+  fakeDatabase.setAside = damaged;
   stored = replacement;
+  return outcome;
 }
