@@ -1,3 +1,26 @@
+/** Queries that read release 1.0's one row of `settings` as rows of `setting`. */
+export const SETTINGS_OF_RELEASE_1 = [
+  `SELECT 'device' AS owner, 'onboarded' AS name,
+     CASE WHEN onboarded THEN 'true' ELSE 'false' END AS value FROM settings
+   UNION ALL SELECT 'device', 'language', '"' || language || '"' FROM settings`,
+  // There was one delay for all outputs. Only Bluetooth has a long one.
+  `SELECT 'device' AS owner, 'audioDelays' AS name,
+     CASE WHEN ms > 150 THEN '{"bluetooth":' || ms
+       ELSE '{"speaker":' || ms || ',"wired":' || ms
+     END || ',"other":' || ms || '}' AS value
+   FROM (SELECT CAST(audio_delay_ms AS INTEGER) AS ms FROM settings)
+   WHERE ms IS NOT NULL`,
+  `SELECT profile.id AS owner, shared.name AS name,
+     CAST(shared.value AS TEXT) AS value
+   FROM instrument_profile profile, (
+     SELECT 'level' AS name, '"' || level || '"' AS value FROM settings
+     UNION ALL SELECT 'referenceHz', reference_hz FROM settings
+     UNION ALL SELECT 'toleranceCents', tolerance_cents FROM settings
+     UNION ALL SELECT 'defaultBpm', default_bpm FROM settings
+     UNION ALL SELECT 'choices', choices FROM settings
+   ) shared`,
+];
+
 /**
  * The schema, as numbered steps: step n is at index n − 1. A released step is
  * never edited. All SQL keeps to SQLite 3.9, which Android 7 has.
@@ -122,27 +145,7 @@ export const MIGRATIONS = [
       value TEXT NOT NULL,
       PRIMARY KEY (owner, name)
     )`,
-    `INSERT INTO setting
-      SELECT 'device', 'onboarded',
-        CASE WHEN onboarded THEN 'true' ELSE 'false' END FROM settings
-      UNION ALL SELECT 'device', 'language', '"' || language || '"' FROM settings`,
-    // There was one delay for all outputs. Only Bluetooth has a long one.
-    `INSERT INTO setting
-      SELECT 'device', 'audioDelays',
-        CASE WHEN ms > 150 THEN '{"bluetooth":' || ms
-          ELSE '{"speaker":' || ms || ',"wired":' || ms
-        END || ',"other":' || ms || '}'
-      FROM (SELECT CAST(audio_delay_ms AS INTEGER) AS ms FROM settings)
-      WHERE ms IS NOT NULL`,
-    `INSERT INTO setting
-      SELECT profile.id, shared.name, shared.value
-      FROM instrument_profile profile, (
-        SELECT 'level' AS name, '"' || level || '"' AS value FROM settings
-        UNION ALL SELECT 'referenceHz', reference_hz FROM settings
-        UNION ALL SELECT 'toleranceCents', tolerance_cents FROM settings
-        UNION ALL SELECT 'defaultBpm', default_bpm FROM settings
-        UNION ALL SELECT 'choices', choices FROM settings
-      ) shared`,
+    ...SETTINGS_OF_RELEASE_1.map((select) => `INSERT INTO setting ${select}`),
     'DROP TABLE settings',
     `CREATE INDEX session_by_step ON session
       (profile_id, exercise_id, state, day, started_at, accuracy_pct, rhythm_pct)`,
