@@ -17,9 +17,9 @@ const GUESS_WEIGHT = 4;
 
 // Standard errors that a lean must reach, in all and beyond every fair tuning.
 // Then variances by which its cause must beat no cause, and a rival cause.
-const SURE = 3.8;
+const SURE = 4;
 const SURE_BEYOND_FAIR = 2.2;
-const OVER_NONE = 12;
+const OVER_NONE = 13;
 const OVER_RIVAL = 6;
 
 /** An open string scatters far less than a finger, and so says less of it. */
