@@ -368,3 +368,12 @@ test('wild playing has no one note blamed', () => {
     }).kind,
   ).toBe('manyWrong');
 });
+
+test('without an open string, today’s tuning tells the strings from the hand', () => {
+  const plan = scale('violin', 'Db');
+  const flat = { lean: () => -45, spread: 1 };
+  expect(advise(plan, flat).kind).toBe('hand');
+  expect(advise(plan, flat, { stringCents: [-40, -40, -40, -40] }).kind).toBe(
+    'tuning',
+  );
+});

@@ -71,7 +71,10 @@ const ADVISERS = {
   strings: (now, run) => tuningAdvice(now, run) ?? handAdvice(now, run),
   string: (now, run) => tuningAdvice(now, run) ?? oneStringAdvice(now, run),
   open: openNoteAdvice,
-  hand: handAdvice,
+  // With no open string in the run, only the Tuner or the frets can tell.
+  hand: (now, run) =>
+    (run.tries.some(({ isOpen }) => isOpen) ? null : tuningAdvice(now, run)) ??
+    handAdvice(now, run),
   drift: driftAdvice,
   shift: shiftAdvice,
   finger: fingerAdvice,
