@@ -4,11 +4,12 @@ import { instrumentOf } from '../Model/Settings/profiles.js';
 import { latestDay } from '../Model/Statistics/periods.js';
 import { allOf, HEARD, INTEGER, ofProfile } from './sql.js';
 
+// How often the statement of `stepRecords` goes through a step's runs.
+const SEARCHES = 5;
+
 function reaches(grade) {
   return `MIN(accuracy_pct, rhythm_pct) >= ${GRADE_PCT[grade]}`;
 }
-
-const GOOD_DAY = `CASE WHEN ${reaches('good')} THEN day END`;
 
 function toRecord({ firstGoodDay, lastGoodDay, hasFlawless, days, ...last }) {
   const { day, params, accuracyPct, rhythmPct } = last;
@@ -32,27 +33,36 @@ export function pathReader(database) {
     async stepRecords(identities, { profileId, toDay, fromMs }) {
       const [where, params] = allOf([
         ofProfile(profileId),
-        [`exercise_id IN (${identities.map(() => '?')})`, ...identities],
         // A run in which nothing was heard has no rhythm.
         ["state = 'completed' AND rhythm_pct IS NOT NULL"],
         [`day <= ${INTEGER}`, toDay],
         [`started_at >= ${INTEGER}`, fromMs],
       ]);
-      const rows = await database.query(
-        `SELECT step.*, day, params,
-           accuracy_pct AS accuracyPct, rhythm_pct AS rhythmPct
-         FROM (
-           SELECT exercise_id AS identity, MAX(started_at) AS lastAt,
-             MIN(${GOOD_DAY}) AS firstGoodDay, MAX(${GOOD_DAY}) AS lastGoodDay,
-             MAX(${reaches('flawless')}) AS hasFlawless, 
-             COUNT(DISTINCT day) AS days
-           FROM session INDEXED BY session_by_step
-           WHERE ${where} GROUP BY exercise_id
-         ) step
-         JOIN session INDEXED BY session_by_exercise
-           ON exercise_id = identity AND started_at = lastAt AND profile_id = ?`,
-        [...params, profileId],
-      );
+      const runs = `FROM session INDEXED BY session_by_step
+        WHERE exercise_id = identity AND ${where}`;
+      const goodDay = `SELECT day ${runs} AND ${reaches('good')} ORDER BY day`;
+      // Each search stops at its first hit, and a step with two good days needs
+      // no more. So years of reviews are never read.
+      const untilPassed = (figure) =>
+        `CASE WHEN firstGoodDay < lastGoodDay THEN 0
+           ELSE (SELECT ${figure} ${runs}) END`;
+      const sql = `
+        SELECT step.*, day, params,
+          accuracy_pct AS accuracyPct, rhythm_pct AS rhythmPct,
+          ${untilPassed(`MAX(${reaches('flawless')})`)} AS hasFlawless,
+          ${untilPassed('COUNT(DISTINCT day)')} AS days
+        FROM (
+          SELECT identity, (${goodDay} LIMIT 1) AS firstGoodDay,
+            (${goodDay} DESC LIMIT 1) AS lastGoodDay,
+            (SELECT rowid ${runs}
+              ORDER BY day DESC, started_at DESC LIMIT 1) AS lastRow
+          FROM (${identities.map(() => 'SELECT ? AS identity').join(' UNION ')})
+        ) step
+        CROSS JOIN session ON session.rowid = lastRow`;
+      const rows = await database.query(sql, [
+        ...Array(SEARCHES).fill(params).flat(),
+        ...identities,
+      ]);
       return Object.fromEntries(
         rows.map((row) => [row.identity, toRecord(row)]),
       );

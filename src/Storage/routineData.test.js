@@ -1,4 +1,3 @@
-import { openDatabase } from '../Device/database.node.js';
 import { defaultExercise } from '../Model/Exercises/defaultExercise.js';
 import { planExercise } from '../Model/Exercises/planExercise.js';
 import { secondsOf } from '../Model/Routine/dayItems.js';
@@ -15,6 +14,7 @@ import {
 import { diaryFaults } from './testing/diaryFaults.js';
 import { resultOf } from './testing/practiceHistory.js';
 import { FIRST_DAY, playerOn, practiseDays } from './testing/practiseDays.js';
+import { strictDatabase } from './testing/strictDatabase.js';
 
 const BEGINNER = { instrument: 'violin', level: 'beginner', minutes: 10 };
 const D_MAJOR = { key: 'D', startOctave: 4, direction: 'upDown' };
@@ -34,7 +34,7 @@ const WRONG = { lean: ({ spelling }) => (spelling === 'F#4' ? -100 : 0) };
 let repository;
 let minute;
 beforeEach(async () => {
-  repository = await openRepository(await openDatabase());
+  repository = await openRepository(await strictDatabase());
   minute = 0;
 });
 

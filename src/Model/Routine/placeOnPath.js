@@ -3,8 +3,8 @@
  *
  * @typedef {object} StepRecord
  * @property {0|1|2} goodDays Days with a good run; two stands for any more.
- * @property {boolean} hasFlawless
- * @property {number} days Days with any run.
+ * @property {boolean} hasFlawless Only known below two good days.
+ * @property {number} days Days with any run; likewise.
  * @property {{day, bpm, accuracyPct, rhythmPct}} last
  */
 

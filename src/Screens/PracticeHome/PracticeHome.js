@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,7 +29,7 @@ const styles = StyleSheet.create({
 });
 
 /** Today's practice, the last session, and the ways to practise. */
-export default function PracticeHome({ navigation }) {
+function PracticeHome({ navigation }) {
   const { t } = useTranslation();
   const today = useToday();
   const { data: last } = useLastSession(today);
@@ -92,3 +93,6 @@ export default function PracticeHome({ navigation }) {
     </Page>
   );
 }
+
+// Coming back here makes a new `route`, which this screen doesn't read.
+export default memo(PracticeHome, (a, b) => a.navigation === b.navigation);

@@ -106,8 +106,11 @@ export function createSessionRecorder({
     } catch {
       return { sessionId: null, result };
     }
+    if (!isWorthSaving(result)) {
+      return { sessionId: null, result };
+    }
     refreshHistory(queryClient);
-    return { sessionId: isWorthSaving(result) ? id : null, result };
+    return { sessionId: id, result };
   }
 
   return {
