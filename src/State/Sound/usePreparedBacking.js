@@ -8,6 +8,9 @@ import { prepareBacking } from './backingCache';
 export function usePreparedBacking(plan) {
   const referenceHz = useSetting('referenceHz');
   useFocusEffect(
-    useCallback(() => prepareBacking(plan, referenceHz), [plan, referenceHz]),
+    useCallback(
+      () => (plan ? prepareBacking(plan, referenceHz) : undefined),
+      [plan, referenceHz],
+    ),
   );
 }
