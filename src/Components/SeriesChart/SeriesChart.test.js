@@ -8,7 +8,6 @@ import { ticksFor } from './ticks';
 test('labels both axes, and each value where there is room', () => {
   render(
     <SafeAreaInsetsContext value={{ left: 0, right: 0 }}>
-      {' '}
       <SeriesChart
         kind="bars"
         description="Minutes"

@@ -40,7 +40,6 @@ export default function NoteByNote({ result }) {
       <Section title={t('result.chart.title')} note={t('result.chart.hint')}>
         <Card flush style={styles.chart}>
           <BelowFold>
-            {' '}
             <CentsChart result={result} chosen={chosen} onChoose={choose} />
             <Separator />
             <NoteRow inFull note={chosen} result={result} onPress={choose} />
@@ -50,12 +49,11 @@ export default function NoteByNote({ result }) {
                 toleranceCents={result.toleranceCents}
               />
             )}
-          </BelowFold>{' '}
+          </BelowFold>
         </Card>
       </Section>
       {worst.length > 0 && (
         <BelowFold>
-          {' '}
           <Section title={t('result.worst')}>
             <Card flush>
               {worst.map((note, place) => (
