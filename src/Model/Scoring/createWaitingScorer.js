@@ -1,3 +1,4 @@
+import { INSTRUMENTS } from '../Instruments/instruments.js';
 import { createListener } from './createListener.js';
 import { judge, missed } from './judge.js';
 import { targetsOf } from './targets.js';
@@ -19,9 +20,11 @@ const KEPT_TONES = 16;
  * @param {object} [options.previousNote] The one before the first, on resuming.
  */
 export function createWaitingScorer(options) {
-  const { notes, previousNote, toleranceCents, isOwnSound } = options;
+  const { notes, previousNote, instrument, toleranceCents, isOwnSound } =
+    options;
   const { onReading, onVerdict, onAdvance } = options;
   const targets = targetsOf(notes);
+  const rules = { toleranceCents, isPlucked: INSTRUMENTS[instrument].fretted };
   let next = 0;
   let deafUntilMs = 0;
   let isPrevious = false;
@@ -44,9 +47,7 @@ export function createWaitingScorer(options) {
   function awaitNext(previous) {
     const target = targets[next];
     const hearing = { trace, tones, background };
-    return (
-      target && createAwaitedNote(hearing, target, previous, toleranceCents)
-    );
+    return target && createAwaitedNote(hearing, target, previous, rules);
   }
 
   function screen(frame) {

@@ -74,6 +74,12 @@ test('a note that rings on with the fifth below is not a wrong next note', () =>
   expect(namesOf(verdicts)).toEqual(['inTune', 'inTune']);
 });
 
+test('a guitar note passes before it has faded', () => {
+  const { play, verdicts } = startWaiting([52], { instrument: 'guitar' });
+  play(52, 280, { decayMs: 300 });
+  expect(namesOf(verdicts)).toEqual(['inTune']);
+});
+
 test('a player who already sounds as the microphone opens is heard', () => {
   const { play, advances } = startWaiting([69]);
   play(69, 700, { onsetMs: 0 });

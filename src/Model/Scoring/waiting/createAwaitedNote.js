@@ -27,16 +27,17 @@ const SHORTEST_STROKE_MS = 250;
  * @param {object} hearing The listener's `trace` and `tones`, and the
  *   `background`.
  * @param {import('./createPreviousWatch.js').Previous} [previous]
+ * @param {{toleranceCents: number, isPlucked: boolean}} rules
  */
-export function createAwaitedNote(hearing, target, previous, toleranceCents) {
+export function createAwaitedNote(hearing, target, previous, rules) {
   const { trace, background } = hearing;
   const attempts = createAttempts(trace, land);
   const isPrevious = createPreviousWatch(hearing, previous, target);
   const playerDb = previous?.playerDb ?? -Infinity;
   const landings = [];
-  // The player's last attempt, and its level if it was held in tune.
+  // The player's last attempt, and the frames in which it was held in tune.
   let latest = null;
-  let heldDb = null;
+  let held = null;
 
   function land(attempt) {
     if (attempt.landing || attempt.isPrevious) {
@@ -51,7 +52,7 @@ export function createAwaitedNote(hearing, target, previous, toleranceCents) {
   }
 
   function isHeld(attempt) {
-    const frames = holdOf(trace, attempt, target, toleranceCents);
+    const frames = holdOf(trace, attempt, target, rules);
     if (!frames) {
       return false;
     }
@@ -64,8 +65,8 @@ export function createAwaitedNote(hearing, target, previous, toleranceCents) {
       return false;
     }
     land(attempt);
-    heldDb = attempt.landing ? db : null;
-    return heldDb !== null;
+    held = attempt.landing ? frames : null;
+    return held !== null;
   }
 
   /**
@@ -96,9 +97,10 @@ export function createAwaitedNote(hearing, target, previous, toleranceCents) {
   function close() {
     attempts.closeAll();
     const landing =
-      firstLanding(landings, heldDb ?? playerDb) ??
-      (heldDb === null ? null : latest.landing);
-    const strokeMs = latest ? trace.centreOf(latest.frames[0]) : -Infinity;
+      firstLanding(landings, held ? meanDb(trace, held) : playerDb) ??
+      (held && latest.landing);
+    const stroke = held ?? latest?.frames;
+    const strokeMs = stroke ? trace.centreOf(stroke[0]) : -Infinity;
     const db = landing?.db ?? playerDb;
     return {
       landing,
