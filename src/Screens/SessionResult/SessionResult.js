@@ -15,6 +15,7 @@ import NoteByNote from './Components/NoteByNote';
 import NotSaved from './Components/NotSaved';
 import Summary from './Components/Summary';
 import Trend from './Components/Trend';
+import { goHome } from './utils/goHome';
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
@@ -37,13 +38,6 @@ export default function SessionResult({ navigation, route }) {
     navigation.replace('Session', { exercise });
   }
 
-  function goHome() {
-    navigation.popTo('Tabs', {
-      screen: 'PracticeTab',
-      params: { screen: 'PracticeHome', pop: true },
-    });
-  }
-
   if (isSaved && review.data?.result.notes.length === 0) {
     return (
       <Page>
@@ -61,7 +55,10 @@ export default function SessionResult({ navigation, route }) {
       <Page>
         {review.data === null ? (
           <Notice icon="trash-outline" title={t('result.gone')}>
-            <Button label={t('common.done')} onPress={goHome} />
+            <Button
+              label={t('common.done')}
+              onPress={() => goHome(navigation)}
+            />
           </Notice>
         ) : (
           <LoadingState query={review} />
@@ -86,7 +83,7 @@ export default function SessionResult({ navigation, route }) {
         kind="main"
         label={t('common.done')}
         style={styles.action}
-        onPress={goHome}
+        onPress={() => goHome(navigation)}
       />
     </View>
   );
