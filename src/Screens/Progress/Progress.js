@@ -116,12 +116,15 @@ export default function Progress({ navigation }) {
     <View style={[styles.column, styles.header]}>
       <Filters filter={filter} onChange={setFilter} />
       {data.figures.sessions === 0 ? (
-        <Notice icon="calendar-outline" title={t('progress.noneMatch')}>
-          <Button
-            label={t('progress.showAll')}
-            onPress={() => setFilter(NO_FILTER)}
-          />
-        </Notice>
+        <>
+          <Notice icon="calendar-outline" title={t('progress.noneMatch')}>
+            <Button
+              label={t('progress.showAll')}
+              onPress={() => setFilter(NO_FILTER)}
+            />
+          </Notice>
+          <PathSoFar today={data.today} />
+        </>
       ) : (
         <>
           <PeriodFigures statistics={data} />

@@ -8,6 +8,7 @@ import {
   testRepository,
 } from '../../../jest/render';
 import { fakeDatabase } from '../../Device/testing/fakeDevice';
+import { planExercise } from '../../Model/Exercises/planExercise';
 import { localDay, noonOf } from '../../Model/Statistics/days';
 import {
   D_MAJOR,
@@ -45,6 +46,22 @@ test('shows the week against the week before', async () => {
   for (const text of ['+25 pts', '−4.0 cents', '+2.0 min', '3']) {
     expect(screen.getByText(text)).toBeTruthy();
   }
+});
+
+test('shows the path: what is passed, what is current and what is next', async () => {
+  const step = exerciseOf('scale', 'violin', { direction: 'upDown' });
+  const notes = play(planExercise(step).notes);
+  const lastMonth = noonOf(localDay(Date.now()) - 30);
+  const repository = await testRepository();
+  await repository.finishSession(resultOf(step, notes, lastMonth));
+  await renderScreen(Progress, { leadsTo });
+  await screen.findByText('Step 1: D major');
+  const texts = screen.getAllByText(/^(Step \d.*|Passed|100%|Now|Next)$/);
+  expect(texts.map(({ props }) => props.children)).toEqual([
+    ...['Step 1: D major', 'Passed', '100%'],
+    ...['Step 2: A major', 'Now'],
+    ...['Step 3: D major, long tonic', 'Next'],
+  ]);
 });
 
 test('each chart has its values as text', async () => {

@@ -77,6 +77,17 @@ test('a string that has slipped brings the check of the strings back', async () 
   await screen.findByText('Starts in 7');
 });
 
+test('the check of the strings stops listening when nobody comes', async () => {
+  await renderApp({ settings });
+  await tap('Start today’s practice');
+  expect(fakeMicrophone.isOpen).toBe(true);
+  await wait(120);
+  expect(fakeMicrophone.isOpen).toBe(false);
+  expect(fakeSystem.keepAwakeCount).toBe(0);
+  await tap('Go on');
+  expect(fakeMicrophone.isOpen).toBe(true);
+});
+
 test('pauses when nobody plays, and saves nothing', async () => {
   const { repository } = await begin();
   await wait(7);

@@ -1,10 +1,16 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
 import Label from '../../../../Components/Label';
+import Notice from '../../../../Components/Notice';
 import Page from '../../../../Components/Page';
 import StringCheck from '../../../../Components/StringCheck';
+import { useSetting } from '../../../../State/settings';
+
+// Long enough to fetch the instrument, or somebody to tune it.
+const IDLE_MS = 2 * 60 * 1000;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
@@ -14,6 +20,18 @@ const styles = StyleSheet.create({
 /** The check of the open strings that begins a day. The ticks move it on. */
 export default function StringsFirst({ onSkip, onEnd }) {
   const { t } = useTranslation();
+  const [isIdle, setIsIdle] = useState(false);
+  // Each string that is held is noted among the choices.
+  const choices = useSetting('choices');
+
+  useEffect(
+    function pauseWhenIdle() {
+      const timer = setTimeout(setIsIdle, IDLE_MS, true);
+      return () => clearTimeout(timer);
+    },
+    [choices, isIdle],
+  );
+
   const style = styles.button;
   const footer = (
     <View style={styles.row}>
@@ -26,7 +44,18 @@ export default function StringsFirst({ onSkip, onEnd }) {
       <Label role="heading" aria-level={1} variant="heading" centered>
         {t('routine.checkStrings')}
       </Label>
-      <StringCheck />
+      {isIdle ? (
+        <Notice icon="pause-circle-outline" title={t('routine.nobody')}>
+          <Button
+            kind="main"
+            icon="play"
+            label={t('routine.goOn')}
+            onPress={() => setIsIdle(false)}
+          />
+        </Notice>
+      ) : (
+        <StringCheck />
+      )}
     </Page>
   );
 }
