@@ -86,7 +86,7 @@ export function repeatExamples(take) {
         tone.cents,
         RINGING_MS,
       );
-      if (!note || i === 0 || !continues(tones[i - 1], tone)) {
+      if (!note || !tone.attack || i === 0 || !continues(tones[i - 1], tone)) {
         return;
       }
       const sinceMs = tone.onsetMs - note.onsetMs;

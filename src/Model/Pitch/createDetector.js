@@ -31,14 +31,14 @@ const PLUCK_DB = 0.5;
  * @returns {function(object, number)} Takes a frame with its level, `db`, and the due
  *   note's Hz or NaN. Sets its `clarity`, `dueShare`, and its `hz` or null.
  */
-export function createDetector(band, { lowHz, highHz, isPlucked, isStiff }) {
+export function createDetector(band, { lowHz, highHz, isPlucked }) {
   const finder = createPeriodFinder({
     shortest: band.rate / highHz,
     longest: band.rate / lowHz,
   });
   const { measure, search, refine } = finder;
   const dueFinder = createDueFinder(band, finder);
-  const refineHeld = createHeldRefiner(band, isStiff);
+  const refineHeld = createHeldRefiner(band, isPlucked);
   const residue = createComb(WINDOW + MARGIN);
   const best = createPeak();
   const other = createPeak();

@@ -10,13 +10,12 @@ import { createSoundFinder } from './createSoundFinder.js';
 const HOP_MS = 20;
 // The rate is as high as lets the window hold two periods of the lowest note.
 // The gentle high-pass favours harmonics over rumble and the body's thump.
-// Thick strings that may be plucked are stiff: their upper partials are sharp.
 const BANDS = {
   violin: { bandRate: 14700, highPassHz: 600 },
   viola: { bandRate: 11025, highPassHz: 500 },
   cello: { bandRate: 7350, highPassHz: 200 },
-  doubleBass: { bandRate: 4900, highPassHz: 100, isStiff: true },
-  guitar: { bandRate: 6300, highPassHz: 400, isStiff: true },
+  doubleBass: { bandRate: 4900, highPassHz: 100 },
+  guitar: { bandRate: 6300, highPassHz: 400 },
 };
 // Semitones of room for a slack string or a wrong note, at any reference pitch.
 const BEYOND_RANGE = 4;
@@ -36,6 +35,7 @@ const AUDIBLE_DB = -70;
  * @property {'silent'|'quiet'|'ok'|'loud'} level
  * @property {number} db The window's level in dBFS, in the instrument's band.
  * @property {number} rms The same as a share of full scale.
+ * @property {boolean} isClicked Whether a click disturbs it.
  * @property {number} fullDb A note's level without the band's high-pass.
  * @property {boolean} isSoft Whether a note is soft enough for an appliance.
  * @property {number} flatFrames For how many frames the level has not moved.
@@ -49,8 +49,8 @@ const AUDIBLE_DB = -70;
  * Cuts a stream of 16-bit samples into frames, about 20 ms apart.
  *
  * @param {object} options `onFrame` gets one reused Frame. Before that, `screen`
- *   may take away a pitch that it knows to be the app's own. `dueHz`
- *   gives the note to be played now, or NaN.
+ *   may take away a pitch that it knows to be the app's own, and returns whether
+ *   a click disturbs the frame. `dueHz` gives the note to be played now, or NaN.
  */
 export function createFrameSource({
   sampleRate,
@@ -70,7 +70,6 @@ export function createFrameSource({
     lowHz: midiToHz(low - BEYOND_RANGE, STANDARD_HZ),
     highHz: midiToHz(high + BEYOND_RANGE, STANDARD_HZ),
     isPlucked: fretted,
-    isStiff: BANDS[instrument].isStiff,
   });
   const watchRoom = createRoomWatch(band, BANDS[instrument].highPassHz);
   const findSound = createSoundFinder();
@@ -97,6 +96,7 @@ export function createFrameSource({
     if (frame.db > AUDIBLE_DB) {
       detect(frame, dueHz?.());
     }
+    frame.isClicked = screen?.(frame) ?? false;
     watchRoom(frame, frame.sound);
     if (frame.hz !== null) {
       // Only whole periods of a steady note have a steady level.
@@ -105,7 +105,6 @@ export function createFrameSource({
     }
     frame.dipDb = dipOf(band.energy);
     frame.muffledDipDb = dipOf(band.muffledEnergy);
-    screen?.(frame);
     findSound(frame);
     meter(frame, band.clipped);
     onFrame(frame);

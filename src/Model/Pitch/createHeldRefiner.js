@@ -10,7 +10,7 @@ const PERIODS = 4;
 const LEAST_SHARE = 0.8;
 const REACH = 8;
 const SIZE = 1000;
-// A stiff string's upper partials are sharp. A moving mean over this share of
+// A plucked string is stiff, so its upper partials are sharp. A moving mean over this share of
 // the period leaves the lowest few, which are not.
 const SMOOTHING = 0.08;
 
@@ -21,7 +21,7 @@ const SMOOTHING = 0.08;
  * @returns {function(number, number, number): number} Takes the period, how
  *   many samples the note has lasted and its clarity. Returns the exact period.
  */
-export function createHeldRefiner(band, isStiff) {
+export function createHeldRefiner(band, isPlucked) {
   const peak = createPeak();
   const smoothed = {
     samples: new Float32Array(SIZE),
@@ -53,7 +53,7 @@ export function createHeldRefiner(band, isStiff) {
   }
 
   return function refineHeld(period, lasted, clarity) {
-    const width = isStiff ? round(SMOOTHING * period) : 0;
+    const width = isPlucked ? round(SMOOTHING * period) : 0;
     const margin = WINDOW + 2 * (REACH + width);
     const periods = min(PERIODS, floor(min(lasted, SIZE - margin) / period));
     const lag = periods * period;

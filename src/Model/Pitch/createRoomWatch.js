@@ -23,6 +23,8 @@ const PURE = 1.6;
 // An appliance's level stays within this, plus what noise adds to a reading.
 const FLAT_DB = 0.25;
 const NOISY_DB = 3.5;
+// For this long after a click, a higher level is only the click ringing.
+const CLICK_FRAMES = 20;
 const FLAT_MEAN_FRAMES = 32;
 // A soft sound that has been flat for this long is an appliance. So is any
 // other below WHINE_DB, once it has been flat for longer than a bow lasts.
@@ -50,6 +52,7 @@ export function createRoomWatch(band, highPassHz) {
   let applianceDb = -Infinity;
   let flatDb = 0;
   let flatFrames = 0;
+  let sinceClick = Infinity;
 
   /** Tells by how fast the wave changes, over an eighth of its period. */
   function isPure({ hz, clarity }) {
@@ -71,7 +74,16 @@ export function createRoomWatch(band, highPassHz) {
     );
   }
 
-  function followLevel({ db, clarity }) {
+  function followLevel({ db, clarity, isClicked }) {
+    sinceClick = isClicked ? 0 : sinceClick + 1;
+    if (
+      sinceClick < CLICK_FRAMES &&
+      db > flatDb &&
+      flatFrames > CLICK_FRAMES / 2
+    ) {
+      flatFrames += 1;
+      return;
+    }
     const noiseDb = NOISY_DB * sqrt(min(1 - MURKY, 1 - clarity));
     flatFrames = abs(db - flatDb) < FLAT_DB + noiseDb ? flatFrames + 1 : 0;
     flatDb += (db - flatDb) / min(flatFrames + 1, FLAT_MEAN_FRAMES);

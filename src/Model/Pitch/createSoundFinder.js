@@ -8,8 +8,10 @@ const { abs, log2, max, min } = Math;
 const SAME_SOUND_CENTS = 60;
 const MEAN_FRAMES = 25;
 const MAX_GAP_FRAMES = 3;
-/** From these log odds on, a sound is taken for a string. */
-export const STRING_ODDS = 1.5;
+// From these log odds on, a sound is taken for a string. It takes more when
+// nobody has played for a while.
+const STRING_ODDS = 1.5;
+const FIRST_ODDS = 2.7;
 // Odds that a sound has reached at this age no longer fall.
 const SETTLED_FRAMES = 10;
 // No syllable keeps its pitch for so long, whatever the other cues say.
@@ -40,7 +42,8 @@ const DRONE_SWING_DB = 8;
  * @property {number} frames How many have had its pitch.
  * @property {number} cents Its mean pitch, in any octave, above 1 Hz.
  * @property {number} db Its highest level.
- * @property {number} faintDb How far that lies below the player's level.
+ * @property {number} meanDb Its level over the last half second.
+ * @property {number} faintDb How far its highest lies below the player's level.
  * @property {number} odds The log odds of a string against a voice.
  * @property {boolean} isString Whether those odds are high enough.
  * @property {boolean} mayBeMachine It is soft, and so far as even as a fridge.
@@ -77,6 +80,7 @@ export function createSoundFinder() {
       frames: 0,
       cents,
       db,
+      meanDb: db,
       faintDb: 0,
       odds: 0,
       isString: false,
@@ -90,6 +94,7 @@ export function createSoundFinder() {
     sound.cents +=
       foldCents(cents - sound.cents) / min(sound.frames, MEAN_FRAMES);
     sound.db = max(sound.db, db);
+    sound.meanDb += (db - sound.meanDb) / min(sound.frames, MEAN_FRAMES);
     sound.faintDb = max(0, playerDb - sound.db);
   }
 
@@ -101,7 +106,8 @@ export function createSoundFinder() {
       isSettled ? sound.odds : -Infinity,
       sound.frames >= SURE_FRAMES ? SURE_ODDS : -Infinity,
     );
-    sound.isString = sound.odds >= STRING_ODDS;
+    const isFirst = sincePlayed > REST_FRAMES;
+    sound.isString = sound.odds >= (isFirst ? FIRST_ODDS : STRING_ODDS);
   }
 
   /** A machine is soft, keeps its level, and plays no melody. */
@@ -121,14 +127,14 @@ export function createSoundFinder() {
     }
   }
 
-  function weighDrone({ db }) {
+  function weighDrone() {
     sound.isDrone =
       drone !== null &&
       abs(foldCents(sound.cents - drone.cents)) < DRONE_CENTS &&
-      sound.db < drone.db + DRONE_SWING_DB &&
-      sound.faintDb > UNDER_PLAYER_DB;
+      sound.meanDb < drone.db + DRONE_SWING_DB &&
+      sound.meanDb < playerDb - UNDER_PLAYER_DB;
     if (sound.frames === DRONE_FRAMES && drone === null) {
-      drone = { cents: sound.cents, db };
+      drone = { cents: sound.cents, db: sound.meanDb };
     }
   }
 
@@ -162,7 +168,7 @@ export function createSoundFinder() {
     frame.voiceCues = voice.read(frame, sound, step, gap === 1);
     weighVoice(frame.voiceCues);
     weighMachine(frame);
-    weighDrone(frame);
+    weighDrone();
     if (sound.frames > SETTLED_FRAMES && isPlayed(sound)) {
       playerDb = max(playerDb, frame.db);
       sincePlayed = 0;

@@ -1,5 +1,6 @@
 // Finds where a note begins, and how firmly. An attack's strength is in dB.
 import { HIDDEN_FRAMES, slot } from './createTrace.js';
+import { isSamePitch } from './samePitch.js';
 
 const { max, min } = Math;
 
@@ -37,9 +38,8 @@ const HIDDEN_SHARE = 0.4;
 // The dip before a tone is looked for at least, and at most, this far back.
 const BRIDGE_FRAMES = 3;
 const ATTACK_FRAMES = 8;
-// A note that is covered shows in this many frames as this share of the sound,
+// A note that is covered shows in two frames as this share of the sound,
 // at a level near its own.
-const COVERED_FRAMES = 2;
 const COVERED_SHARE = 0.45;
 const COVERED_DB = 9;
 
@@ -166,22 +166,20 @@ export function audibleOnset(trace, { first, last, onsetMs }) {
 
 /**
  * The onset of the note that was due at `dueMs`, if it was there before its
- * pitch came through: under a word or a scratch, or before a bow stop.
+ * pitch came through: under a word or a scratch, or before a bow stop. It was
+ * not while the note before, at `lastCents`, was still heard.
  */
-export function coveredOnset(trace, note, dueMs) {
+export function coveredOnset(trace, note, dueMs, lastCents) {
   const leastDb = trace.loudest(note.first, note.last) - COVERED_DB;
-  const until = trace.frameAt(note.onsetMs);
-  let first = -1;
-  let count = 0;
-  for (let n = trace.kept(trace.frameAt(dueMs)); n < until; n++) {
-    const at = slot(n);
-    const isThere =
-      trace.dueShare[at] > COVERED_SHARE && trace.db[at] > leastDb;
-    count = isThere ? count + 1 : max(0, count - 0.5);
-    first = isThere && count === 1 ? n : first;
-    if (count >= COVERED_FRAMES) {
-      return min(note.onsetMs, trace.centreOf(first - 1));
+  const isThere = (n) =>
+    trace.dueShare[slot(n)] > COVERED_SHARE && trace.db[slot(n)] > leastDb;
+  const isLast = (n) => isSamePitch(trace.cents[slot(n)], lastCents);
+  const earliest = trace.kept(trace.frameAt(dueMs));
+  let { onsetMs } = note;
+  for (let n = trace.frameAt(onsetMs) - 2; n >= earliest && !isLast(n); n--) {
+    if (isThere(n) && (isThere(n + 1) || isThere(n + 2))) {
+      onsetMs = trace.centreOf(n - 1);
     }
   }
-  return note.onsetMs;
+  return onsetMs;
 }

@@ -1,9 +1,10 @@
-// Weighs each tone as the start of a note. Doubt is in the units of align.js,
+// Weighs each tone as the start of a note. Doubt is in the units of gain.js,
 // where 1 is as bad as a wrong pitch.
 import { foldCents } from '../Music/frequency.js';
 import { soundsOf } from './createToneFinder.js';
 import { slot } from './createTrace.js';
 import { repeatOdds } from './repeats.js';
+import { isSamePitch } from './samePitch.js';
 
 const { abs, max, min } = Math;
 
@@ -11,12 +12,11 @@ const { abs, max, min } = Math;
 const STABLE_MS = 80;
 // A little under the shortest note that is ever scored.
 const SHORTEST_NOTE_MS = 105;
-// Two tones this close in pitch and time may be one note.
-const SAME_PITCH_CENTS = 58;
+// Two tones of one pitch this close in time may be one note.
 const SAME_NOTE_FRAMES = 20;
 // From these log odds on, a tone surely plays the last pitch again.
 const SURE_ODDS = 3;
-const DOUBT_PER_ODDS = 0.65;
+const DOUBT_PER_ODDS = 0.62;
 // The most doubt for a change of octave, written or not, and after a slide.
 const LEAP_DOUBT = 0.5;
 const OCTAVE_DOUBT = 1.3;
@@ -38,7 +38,7 @@ const FALSE_START_DB = 12;
 export function continues(earlier, tone) {
   return (
     tone.first - earlier.last < SAME_NOTE_FRAMES &&
-    abs(foldCents(tone.cents - earlier.cents)) < SAME_PITCH_CENTS
+    isSamePitch(tone.cents, earlier.cents)
   );
 }
 
@@ -79,7 +79,7 @@ function wasRinging(trace, tones, i) {
     (tone, k) =>
       k < i &&
       first - tone.last < ECHO_FRAMES &&
-      abs(foldCents(tone.cents - cents)) < SAME_PITCH_CENTS &&
+      isSamePitch(tone.cents, cents) &&
       trace.loudest(tone.first, tone.last) > trace.loudest(first, last),
   );
 }
@@ -128,8 +128,8 @@ function resumptionOf(trace, tone, later) {
  * @property {number} echoDoubt That it is more than a louder sound dying away.
  * @property {boolean} wasRinging Whether its pitch had sounded louder just before.
  * @property {number} odds The log odds that the player made it.
+ * @property {boolean} isJoined Whether it has the last tone's pitch.
  * @property {boolean} isRepeat Whether it surely plays the last pitch again.
- * @property {boolean} goesOn Whether it may only carry on the last tone.
  * @property {boolean} isOctave Whether it has that pitch in another octave.
  */
 
@@ -166,7 +166,7 @@ export function candidatesOf(trace, tones, from, noteMs = Infinity) {
       wasRinging: wasRinging(trace, tones, i),
       odds: max(sourceOf(trace, tone), next?.odds ?? -Infinity),
       isRepeat,
-      goesOn: isJoined && !isRepeat,
+      isJoined,
       isOctave: isJoined && abs(tone.cents - tones[i - 1].cents) > 600,
     });
     rest = isJoined && !isRepeat ? note : null;
@@ -181,12 +181,12 @@ export function candidatesOf(trace, tones, from, noteMs = Infinity) {
  */
 export function doubtAs({ leapsOctave, targetCents }, candidate) {
   const { doubt, echoDoubt, cents, isOctave } = candidate;
-  const isRight = abs(foldCents(cents - targetCents)) < SAME_PITCH_CENTS;
-  const sum = doubt + (isRight && !candidate.wasRinging ? 0 : echoDoubt);
-  if (!isOctave || sum === Infinity) {
-    return sum;
+  const isRight = isSamePitch(cents, targetCents);
+  const most = max(doubt, isRight && !candidate.wasRinging ? 0 : echoDoubt);
+  if (!isOctave || most === Infinity) {
+    return most;
   }
-  return min(sum, leapsOctave ? LEAP_DOUBT : OCTAVE_DOUBT);
+  return min(most, leapsOctave ? LEAP_DOUBT : OCTAVE_DOUBT);
 }
 
 /**

@@ -22,11 +22,10 @@ const DUE_CENTS = 60;
  */
 export function createListener(options, screen, onHeard, dueCents) {
   const { sampleRate, instrument, referenceHz, onReading } = options;
-  let isClicked = false;
   const source = createFrameSource({
     sampleRate,
     instrument,
-    screen: (frame) => (isClicked = screen(frame)),
+    screen,
     dueHz: () => midiToHz((dueCents?.() ?? NaN) / 100, referenceHz),
     onFrame,
   });
@@ -46,7 +45,7 @@ export function createListener(options, screen, onHeard, dueCents) {
     const { hz, sound } = frame;
     const cents = hz === null ? NaN : 100 * hzToMidi(hz, referenceHz);
     const shown = isShown(sound, cents);
-    trace.add(frame, cents, isClicked, shown);
+    trace.add(frame, cents, shown);
     finder.update();
     frame.hz = shown ? hz : null;
     onReading?.(frame);

@@ -1,13 +1,16 @@
 import { foldCents } from '../Music/frequency.js';
-import { align, MAX_LAG_MS } from './align.js';
+import { align } from './align.js';
 import { audibleOnset, coveredOnset } from './attacks.js';
 import { candidatesOf, joinNote } from './candidates.js';
+import { MAX_LAG_MS } from './gain.js';
 import { judge, missed } from './judge.js';
 import { sustainOf } from './sustain.js';
 import { isWrongNote } from './verdict.js';
 
 /** With a hop and a chunk on top, a verdict comes within 300 ms of the end. */
 export const LOOK_AHEAD_MS = 230;
+/** Tones that ended this long before a note no longer matter to it. */
+export const MEMORY_MS = 1500;
 // Notes this far ahead may already be sounding, played early.
 const EARLY_MS = 500;
 // The player's lag follows the onset errors of the last few notes.
@@ -25,9 +28,10 @@ const RESUMED_SHARE = 0.7;
  *
  * @typedef {object} Progress
  * @property {number} usedFrame Where the last tone given to a note began.
+ * @property {number} lastCents That tone's pitch.
  * @property {number} lagMs How far behind the beat the player has been.
  * @property {number} wrongRun How many wrong notes came last.
- * @property {?object} owed The last note, unless its pitch was heard.
+ * @property {?object} owed The last note, or null if its pitch was heard.
  * @property {number} slip How many notes behind (+) or ahead (-) they are.
  * @property {number} shiftMs The same in time.
  */
@@ -35,9 +39,10 @@ const RESUMED_SHARE = 0.7;
 /** @type {Progress} */
 export const START = {
   usedFrame: -1,
+  lastCents: NaN,
   lagMs: 0,
   wrongRun: 0,
-  owed: null,
+  owed: undefined,
   slip: 0,
   shiftMs: 0,
 };
@@ -53,8 +58,9 @@ function lagCostOf({ usedFrame, wrongRun }) {
  * Finds a written note among the tones, and judges it. It keeps no state, so a
  * note can be read again on another assumption.
  *
- * @returns {function(number, Progress, number): {verdict, progress}} Takes the
- *   target's position, the progress before it, and the origin in stream time.
+ * @returns {function(number, Progress, number): object} Takes the target's
+ *   position, the progress before it, and the origin in stream time.
+ *   Returns a mark: the `target`, its `verdict` and the `progress` after it.
  */
 export function createNoteReader({ trace, tones }, targets, options) {
   /** The note and those that compete with it, in stream time. */
@@ -68,14 +74,24 @@ export function createNoteReader({ trace, tones }, targets, options) {
     return ahead;
   }
 
+  /** The tones that no note has yet, from shortly before these notes on. */
+  function candidatesFor([{ onsetMs, durationMs }], usedFrame) {
+    const untilMs = onsetMs + durationMs + LOOK_AHEAD_MS + EARLY_MS;
+    const heard = tones.filter((tone) => tone.onsetMs < untilMs);
+    const past = heard.filter(
+      ({ first, last }) =>
+        first <= usedFrame || trace.timeOf(last) < onsetMs - MEMORY_MS,
+    );
+    return candidatesOf(trace, heard, past.length, durationMs);
+  }
+
   return function readNote(position, progress, originMs) {
     const { usedFrame, owed, slip, shiftMs } = progress;
     const target = targets[position];
     const ahead = targetsFrom(position, originMs + shiftMs);
     ahead[0].owed = owed;
     const dueMs = ahead[0].onsetMs;
-    const used = tones.filter(({ first }) => first <= usedFrame).length;
-    const candidates = candidatesOf(trace, tones, used, target.durationMs);
+    const candidates = candidatesFor(ahead, usedFrame);
     const { pairs, lagMs } = align(
       ahead,
       candidates,
@@ -85,6 +101,7 @@ export function createNoteReader({ trace, tones }, targets, options) {
     const [chosen, ...later] = pairs;
     if (chosen < 0) {
       return {
+        target,
         verdict: missed(target),
         progress: { ...progress, owed: target },
       };
@@ -96,23 +113,24 @@ export function createNoteReader({ trace, tones }, targets, options) {
     );
     note.onsetMs = audibleOnset(trace, note);
     const isWrong = isWrongNote(foldCents(note.cents - target.targetCents));
-    const isNew =
-      !isWrong &&
-      !candidates[chosen].wasRinging &&
-      !candidates[chosen].goesOn &&
-      !candidates[chosen].isRepeat;
+    const { wasRinging, isJoined } = candidates[chosen];
+    const isNew = !isWrong && !wasRinging && !isJoined;
     const lateMs =
-      (isNew ? coveredOnset(trace, note, dueMs) : note.onsetMs) - dueMs;
+      (isNew
+        ? coveredOnset(trace, note, dueMs, progress.lastCents)
+        : note.onsetMs) - dueMs;
     const usualMs = Math.max(-MAX_LEAD_MS, Math.min(MAX_LAG_MS, lateMs));
     const sustain = sustainOf(trace, note, candidates[following]?.onsetMs);
     const errorMs = Math.round(lateMs + shiftMs) || 0;
     return {
+      target,
       verdict: sustain
         ? { ...judge(target, sustain, errorMs, options), slip }
         : missed(target),
       progress: {
         ...progress,
         usedFrame: note.first,
+        lastCents: note.cents,
         lagMs: lagMs + LAG_RATE * (usualMs - lagMs),
         wrongRun: isWrong ? progress.wrongRun + 1 : 0,
         owed: isWrong ? target : null,

@@ -1,16 +1,16 @@
-import { markAdrift } from './adrift.js';
 import { createClickMask } from './createClickMask.js';
 import { createListener } from './createListener.js';
-import { createNoteReader, LOOK_AHEAD_MS, START } from './createNoteReader.js';
-import { createSlipFinder, isFault, SLIP_MEMORY } from './findSlip.js';
+import {
+  createNoteReader,
+  LOOK_AHEAD_MS,
+  MEMORY_MS,
+  START,
+} from './createNoteReader.js';
+import { createReporter } from './createReporter.js';
+import { createSlipFinder, isFault, SLIP_MEMORY } from './createSlipFinder.js';
 import { missed } from './judge.js';
 import { targetsOf } from './targets.js';
 import { isWrongNote } from './verdict.js';
-
-// Tones that ended this long before any note that may be read no longer matter.
-const MEMORY_MS = 1500;
-// A note's pitch is expected from this long before it is due.
-const DUE_EARLY_MS = 0;
 
 /**
  * Scores a stream of 16-bit samples against written notes. Chunks of any size
@@ -36,10 +36,9 @@ export function createScorer(options) {
   const listener = createListener(options, screen, onHeard, dueCents);
   const { trace, tones } = listener;
   const mask = createClickMask(trace, clicksMs, targets[0]?.onsetMs);
-  // For each note judged so far, its verdict and the progress after it.
+  // One for each note judged so far, as `readNote` returns them.
   const marks = [];
-  // The verdicts as they were last reported.
-  const reported = [];
+  const reporter = createReporter(onVerdict);
   const readNote = createNoteReader(listener, targets, options);
   const findSlip = createSlipFinder(listener, targets, marks);
   let progress = START;
@@ -64,38 +63,12 @@ export function createScorer(options) {
   }
 
   function dueCents() {
-    const untilMs = nowMs() + DUE_EARLY_MS;
+    const untilMs = nowMs();
     let t = marks.length;
     while (targets[t + 1]?.onsetMs < untilMs) {
       t += 1;
     }
     return targets[t]?.onsetMs < untilMs ? targets[t].targetCents : undefined;
-  }
-
-  function report(position, verdict) {
-    const before = reported[position];
-    const isNews = ['verdict', 'centsOffset', 'slip', 'isAdrift'].some(
-      (field) => verdict[field] !== before?.[field],
-    );
-    reported[position] = verdict;
-    if (isNews && targets[position].isScored) {
-      onVerdict(verdict);
-    }
-  }
-
-  function reportMarks() {
-    const from = Math.max(0, marks.length - SLIP_MEMORY);
-    const verdicts = marks.slice(from).map(({ verdict }) => verdict);
-    markAdrift(verdicts).forEach((verdict, i) => {
-      marks[from + i].verdict = verdict;
-      report(from + i, verdict);
-    });
-  }
-
-  function markNext() {
-    const mark = readNote(marks.length, progress, originMs);
-    marks.push(mark);
-    progress = mark.progress;
   }
 
   /** Takes back the marks since a slip, so that those notes are read again. */
@@ -107,7 +80,7 @@ export function createScorer(options) {
       progress = { ...START, usedFrame, slip, shiftMs };
       marks.length = from;
       for (const target of targets.slice(from, resumesAt)) {
-        marks.push({ verdict: missed(target), progress });
+        marks.push({ target, verdict: missed(target), progress });
       }
       onShift?.(shiftMs);
     }
@@ -116,19 +89,18 @@ export function createScorer(options) {
 
   function markWhile(isReady) {
     while (marks.length < targets.length && isReady(targets[marks.length])) {
-      markNext();
+      const mark = readNote(marks.length, progress, originMs);
+      marks.push(mark);
+      progress = mark.progress;
     }
   }
 
   function judgeWhile(isReady) {
     markWhile(isReady);
-    if (
-      marks.slice(-2).some(({ verdict }) => isFault(verdict)) &&
-      followSlip()
-    ) {
+    if (marks.slice(-2).some(isFault) && followSlip()) {
       markWhile(isReady);
     }
-    reportMarks();
+    reporter.report(marks);
   }
 
   function forgetOldTones() {
@@ -174,18 +146,15 @@ export function createScorer(options) {
       return;
     }
     isDone = true;
-    const hasBegun = ({ onsetMs }) => onsetMs <= nowMs();
-    markWhile(hasBegun);
+    judgeWhile(isPast);
+    markWhile(({ onsetMs }) => onsetMs <= nowMs());
     const isCutOff = (t) =>
       marks[t]?.verdict.verdict === 'missed' && !isOver(targets[t], 0);
     while (isCutOff(marks.length - 1)) {
       marks.pop();
     }
-    reportMarks();
-    // A mark that a slip took back was on a note that is still to be played.
-    for (let t = marks.length; t < reported.length; t++) {
-      report(t, missed(targets[t]));
-    }
+    reporter.report(marks);
+    reporter.withdraw(targets.slice(marks.length));
   }
 
   /** Says at which stream time the notes' 0 reaches the microphone. */

@@ -57,7 +57,7 @@ export function createTrace({ hopMs, windowMs }) {
     }
   }
 
-  function add(frame, cents, clicked, shown) {
+  function add(frame, cents, shown) {
     const n = trace.count++;
     const at = slot(n);
     trace.cents[at] = cents;
@@ -67,7 +67,7 @@ export function createTrace({ hopMs, windowMs }) {
     trace.dueShare[at] = frame.dueShare;
     trace.sound[at] = frame.sound;
     trace.shown[at] = shown ? 1 : 0;
-    trace.clicked[at] = clicked ? 1 : 0;
+    trace.clicked[at] = frame.isClicked ? 1 : 0;
     heardDipDb[at] = frame.dipDb;
     muffledDipDb[at] = frame.muffledDipDb;
     if (frame.hz === null) {

@@ -1,28 +1,18 @@
 import { INSTRUMENTS } from '../Instruments/instruments.js';
 import {
-  amplitudeOf,
   highPass,
   mix,
   playNotes,
   playTone,
   toPcm,
 } from '../Pitch/testing/player.js';
-import { renderClick, sessionClick } from '../Sound/click.js';
 import { reverberate } from '../Timing/testing/room.js';
-import { lineOf, namesOf, scoreTake } from './testing/takes.js';
+import { appClicks, lineOf, namesOf, scoreTake } from './testing/takes.js';
 
 const all = (verdict, notes) => notes.map(() => verdict);
 
 function inRoom(samples, rt60Ms = 500) {
   return toPcm(reverberate(samples, { rt60Ms }));
-}
-
-function appClicks(clicksMs, peakDb) {
-  const click = renderClick(sessionClick(0, true), 44100);
-  const track = new Float32Array(44.1 * (clicksMs.at(-1) + 1000));
-  const scaled = click.map((value) => value * amplitudeOf(peakDb));
-  clicksMs.forEach((ms) => track.set(scaled, Math.round(44.1 * ms)));
-  return track;
 }
 
 function pitchedClicks(clicksMs, levelDb) {

@@ -10,15 +10,15 @@ const { abs, floor, log, max, min } = Math;
 
 /** For the odds of a new stroke. `npm run fit` prints them. */
 export const REPEAT_WEIGHTS = {
-  bias: -6.4,
-  rise: 2.01,
-  fade: -0.2,
-  swing: -0.86,
-  roughness: 1.56,
-  roughnessAround: -1.02,
-  wobble: 1.21,
-  wobbleBefore: -0.85,
-  step: 4.72,
+  bias: -5.28,
+  rise: 1.89,
+  gap: 3.28,
+  swing: -1.32,
+  roughness: 1.45,
+  roughnessAround: -0.88,
+  wobble: 1.19,
+  wobbleBefore: -0.69,
+  step: 4.69,
 };
 
 // A stroke takes this many frames on either side of its onset, and is compared
@@ -26,6 +26,8 @@ export const REPEAT_WEIGHTS = {
 const QUICK = { half: 4, reach: 13 };
 const SLOW = { half: 10, reach: 22 };
 const STEADY_FRAMES = 10;
+// A deeper dip than this is a gap, which no vibrato makes.
+const VIBRATO_DB = 12;
 // Beyond these limits, a cue says no more.
 const MAX_DB = 25;
 const MAX_CENTS = 60;
@@ -40,6 +42,7 @@ const SAG_DB = 2.5;
 const ROUGHER = 3.2;
 const WOBBLIER = 2;
 const SMOOTH_ODDS = -1.5;
+const NO_ATTACK_ODDS = -8;
 
 function logDb(db) {
   return log(1 + max(0, min(MAX_DB, db)));
@@ -86,10 +89,11 @@ function around(trace, tone, { half, reach }, noteMs) {
 export function repeatCues(trace, earlier, tone, noteMs) {
   const [before, stroke, after] = around(trace, tone, QUICK, noteMs);
   const steadiness = min(1, min(tone.count, earlier.count) / STEADY_FRAMES);
+  const riseDb = max(stroke.endDb, after.highDb) - stroke.lowDb;
   const stepCents = abs(foldCents(tone.cents - earlier.cents));
   return {
-    rise: logDb(max(stroke.endDb, after.highDb) - stroke.lowDb),
-    fade: logDb(before.highDb - max(after.highDb, stroke.lowDb)),
+    rise: logDb(riseDb),
+    gap: max(0, min(1, (riseDb - VIBRATO_DB) / MAX_DB)),
     swing:
       logDb(before.highDb - before.lowDb) + logDb(after.highDb - after.lowDb),
     roughness: stroke.roughest,
@@ -116,7 +120,10 @@ function isSmoothChange(trace, tone, noteMs) {
  *   the stroke is not looked at so far away that it would be their own strokes.
  */
 export function repeatOdds(trace, earlier, tone, noteMs) {
-  const odds = weigh(REPEAT_WEIGHTS, repeatCues(trace, earlier, tone, noteMs));
+  const odds =
+    tone.attack > 0
+      ? weigh(REPEAT_WEIGHTS, repeatCues(trace, earlier, tone, noteMs))
+      : NO_ATTACK_ODDS;
   return odds < SMOOTH_ODDS && isSmoothChange(trace, tone, noteMs)
     ? SMOOTH_ODDS
     : odds;

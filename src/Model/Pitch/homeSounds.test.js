@@ -1,0 +1,68 @@
+import { INSTRUMENTS } from '../Instruments/instruments.js';
+import { centsBetween, midiToHz } from '../Music/frequency.js';
+import { createPitchTracker } from './createPitchTracker.js';
+import { stiffString, talk, whine } from './testing/home.js';
+import { playNotes } from './testing/player.js';
+
+const sampleRate = 22050;
+
+/** The readings that have a pitch. */
+function shownIn(notes, lengthMs, instrument) {
+  const shown = [];
+  const onReading = ({ atMs, hz }) => hz !== null && shown.push({ atMs, hz });
+  const samples = playNotes(notes, { sampleRate, lengthMs });
+  createPitchTracker({ sampleRate, instrument, onReading }).push(samples);
+  return shown;
+}
+
+describe.each(Object.values(INSTRUMENTS))('$kind', ({ kind, low }) => {
+  const midi = Math.max(50, low + 3);
+
+  test('the needle stays blank for talk, however loud', () => {
+    expect(shownIn(talk(midi, 3000, -22), 3000, kind)).toEqual([]);
+  });
+
+  test.each([
+    [0, -45],
+    [500, -45],
+    [500, -60],
+  ])('and for a whine from %i ms at %i dBFS', (onsetMs, levelDb) => {
+    expect(shownIn([whine(midi, onsetMs, levelDb)], 2500, kind)).toEqual([]);
+  });
+
+  test('a note after talk is shown within 400 ms', () => {
+    const note = { midi, onsetMs: 2300, durationMs: 600 };
+    const [first] = shownIn([...talk(midi, 2000, -30), note], 2900, kind);
+    expect(first.atMs).toBeGreaterThan(2300);
+    expect(first.atMs).toBeLessThan(2700);
+  });
+
+  test('a note is shown over a whine, and the whine not after it', () => {
+    const note = { midi: midi + 5, onsetMs: 1500, durationMs: 600 };
+    const shown = shownIn([whine(midi, 300, -48), note], 3000, kind);
+    expect(shown.length).toBeGreaterThan(20);
+    for (const { hz } of shown) {
+      expect(Math.abs(centsBetween(hz, midiToHz(note.midi, 440)))).toBeLessThan(
+        30,
+      );
+    }
+  });
+});
+
+test('a soft buzz is shown only until it has outlasted a bow', () => {
+  const buzz = { midi: 60, onsetMs: 200, durationMs: 5000, levelDb: -43 };
+  expect(shownIn([buzz], 5000, 'violin').pop().atMs).toBeLessThan(3000);
+});
+
+test.each([40, 45, 50])(
+  'stiff guitar string %i reads as its first partial',
+  (midi) => {
+    const hz = midiToHz(midi, 440);
+    const shown = shownIn(stiffString(hz, 100, 800, 0.00012), 800, 'guitar');
+    const held = shown.filter(({ atMs }) => atMs > 220);
+    expect(held.length).toBeGreaterThan(20);
+    held.forEach((each) =>
+      expect(Math.abs(centsBetween(each.hz, hz))).toBeLessThan(5),
+    );
+  },
+);

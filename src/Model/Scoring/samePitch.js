@@ -1,0 +1,9 @@
+import { foldCents } from '../Music/frequency.js';
+
+// A little over a quarter tone.
+const SAME_PITCH_CENTS = 58;
+
+/** Whether two pitches in cents may be one note, in any octave. NaN is none. */
+export function isSamePitch(a, b) {
+  return Math.abs(foldCents(a - b)) < SAME_PITCH_CENTS;
+}
