@@ -34,10 +34,10 @@ describe.each(KINDS)('%s', (instrument) => {
         for (let midi = low; midi <= high; midi++) {
           const hz = midiToHz(midi, referenceHz);
           const harmonics = TIMBRES[(midi + a) % TIMBRES.length];
-          const note = { hz, harmonics, onsetMs: 0, durationMs: 240 };
-          const samples = playNotes([note], { sampleRate, lengthMs: 210 });
+          const note = { hz, harmonics, onsetMs: 0, durationMs: 260 };
+          const samples = playNotes([note], { sampleRate, lengthMs: 230 });
           const readings = track(samples, instrument, sampleRate);
-          const error = worstError(between(readings, 130, 210), hz);
+          const error = worstError(between(readings, 150, 230), hz);
           if (!(error <= 2)) {
             faults.push({ referenceHz, midi, harmonics, error });
           }

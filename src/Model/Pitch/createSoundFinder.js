@@ -132,7 +132,7 @@ export function createSoundFinder() {
       drone !== null &&
       abs(foldCents(sound.cents - drone.cents)) < DRONE_CENTS &&
       sound.meanDb < drone.db + DRONE_SWING_DB &&
-      sound.meanDb < playerDb - UNDER_PLAYER_DB;
+      max(drone.db, sound.meanDb) < playerDb - UNDER_PLAYER_DB;
     if (sound.frames === DRONE_FRAMES && drone === null) {
       drone = { cents: sound.cents, db: sound.meanDb };
     }

@@ -99,12 +99,9 @@ function isStable(trace, { onsetMs, count }, endMs) {
   return min(endMs - onsetMs, readMs) >= STABLE_MS;
 }
 
-/** What the sounds in a stretch say of who made it. */
-function sourceOf(trace, stretch) {
-  const sounds = soundsOf(trace, stretch);
-  const strings = sounds.filter(
-    ({ mayBeMachine, isDrone }) => !mayBeMachine && !isDrone,
-  );
+/** The best odds that any of these sounds is the player's. */
+function oddsOf(sounds) {
+  const strings = sounds.filter(({ mayBeMachine }) => !mayBeMachine);
   return max(...strings.map(({ odds }) => odds));
 }
 
@@ -128,6 +125,8 @@ function resumptionOf(trace, tone, later) {
  * @property {number} echoDoubt That it is more than a louder sound dying away.
  * @property {boolean} wasRinging Whether its pitch had sounded louder just before.
  * @property {number} odds The log odds that the player made it.
+ * @property {boolean} isDrone Whether it sounded for long before, more softly
+ *   than the player.
  * @property {boolean} isJoined Whether it has the last tone's pitch.
  * @property {boolean} isRepeat Whether it surely plays the last pitch again.
  * @property {boolean} isOctave Whether it has that pitch in another octave.
@@ -152,6 +151,7 @@ export function candidatesOf(trace, tones, from, noteMs = Infinity) {
     const endMs = releaseOf(trace, note);
     const isHeard = isStable(trace, note, endMs);
     const next = rest ? candidates[0] : resumptionOf(trace, tone, candidates);
+    const sounds = soundsOf(trace, tone);
     const laterSpans = next?.spans.slice(rest ? 1 : 0) ?? [];
     const isRepeat =
       isJoined &&
@@ -164,7 +164,8 @@ export function candidatesOf(trace, tones, from, noteMs = Infinity) {
       doubt: isHeard || (!rest && next?.doubt < Infinity) ? doubt : Infinity,
       echoDoubt,
       wasRinging: wasRinging(trace, tones, i),
-      odds: max(sourceOf(trace, tone), next?.odds ?? -Infinity),
+      odds: max(oddsOf(sounds), next?.odds ?? -Infinity),
+      isDrone: sounds.every(({ isDrone }) => isDrone),
       isRepeat,
       isJoined,
       isOctave: isJoined && abs(tone.cents - tones[i - 1].cents) > 600,

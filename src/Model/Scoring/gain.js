@@ -32,6 +32,7 @@ const WRONG_ODDS = 1.8;
 const UNHEARD_WRONG_ODDS = 3.5;
 const OCTAVE_SURPRISE = 0.7;
 const COST_PER_ODDS = 0.7;
+const DRONE_COST = 5;
 // A sound must lie in the note's window. Only a sure one may just miss it.
 const MIN_OVERLAP_MS = 50;
 const MAX_MISS_MS = 60;
@@ -58,11 +59,14 @@ function overlapOf({ spans, isJoined, isRepeat }, fromMs, toMs) {
 }
 
 /** The cost of a sound that may be talk, an appliance or a drone. */
-function strangerCost({ targetCents, owed }, { cents, odds }, wrong) {
+function strangerCost({ targetCents, owed }, { cents, odds, isDrone }, wrong) {
   const isOtherOctave = abs(cents - targetCents) > 600;
   const surprise = max(wrong, isOtherOctave ? OCTAVE_SURPRISE : 0);
   const moreOdds = surprise * (owed === null ? WRONG_ODDS : UNHEARD_WRONG_ODDS);
-  return COST_PER_ODDS * max(0, RIGHT_ODDS + moreOdds - odds);
+  return (
+    COST_PER_ODDS * max(0, RIGHT_ODDS + moreOdds - odds) +
+    (isDrone ? DRONE_COST * surprise : 0)
+  );
 }
 
 function doubtCost(doubt, wrong, outMs) {
