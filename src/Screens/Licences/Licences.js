@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  FlatList,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -20,8 +20,8 @@ import software from './licences.generated.json';
 
 // Of the screen's height, which leaves the title and Close in view.
 const NOTICE_SHARE = 0.45;
-// About one row beyond the screen, in points.
-const DRAW_DISTANCE = 80;
+// The rows within half a screen of those in view are drawn.
+const SCREENS_DRAWN = 2;
 
 const styles = StyleSheet.create({
   column: {
@@ -78,11 +78,11 @@ export default function Licences() {
             onChange={setGroup}
           />
         </View>
-        <FlashList
+        <FlatList
           key={group}
           data={entries}
           contentContainerStyle={styles.rows}
-          drawDistance={DRAW_DISTANCE}
+          windowSize={SCREENS_DRAWN}
           renderItem={renderItem}
         />
       </View>
