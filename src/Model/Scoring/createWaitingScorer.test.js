@@ -53,6 +53,13 @@ test('a repeated note needs a new stroke', () => {
   expect(advances).toEqual([1, 2, 3]);
 });
 
+test('a repeated note that lands far off passes once it is corrected', () => {
+  const { play, verdicts } = start([60, 60]);
+  play(60, 600, { cents: -8 });
+  play(60, 4000, { slideCents: 60, slideMs: 3000 });
+  expect(namesOf(verdicts)).toEqual(['inTune', 'sharp']);
+});
+
 test('bowing the last note again is not a try at the next', () => {
   const { scorer, verdicts } = start([60, 62]);
   scorer.push(playNotes(lineOf([60, 60, 62], 700)));

@@ -16,7 +16,7 @@ const EARLY_FRAMES = 10;
 // A sound this far below the player's notes must last 700 ms to pass.
 const SOFT_DB = 15;
 const SOFT_FRAMES = 35;
-// A drone lies further below them than this.
+// A drone begins further below them than this. A plucked note only fades there.
 const DRONE_DB = 6;
 // No bow stroke is shorter.
 const SHORTEST_STROKE_MS = 250;
@@ -57,8 +57,9 @@ export function createAwaitedNote(hearing, target, previous, rules) {
       return false;
     }
     const db = meanDb(trace, frames);
+    const isUnderPlayer = (attempt.landing?.db ?? db) < playerDb - DRONE_DB;
     const isPlayers = (sound) =>
-      isPlayed(sound) && !(sound.isDrone && db < playerDb - DRONE_DB);
+      isPlayed(sound) && !(sound.isDrone && isUnderPlayer);
     const isTooSoft =
       db < playerDb - SOFT_DB && attempt.frames.length < SOFT_FRAMES;
     if (isTooSoft || !soundsIn(trace, frames).some(isPlayers)) {

@@ -90,7 +90,11 @@ export function createPreviousWatch({ trace, tones }, previous, target) {
   }
 
   return function isPrevious(attempt, n) {
-    if (needsStroke && isSameNote(attempt.cents, lastCents)) {
+    if (
+      needsStroke &&
+      !attempt.landing &&
+      isSameNote(attempt.cents, lastCents)
+    ) {
       const stroke = n % WEIGH_EVERY === 0 && newStrokeAt(n);
       if (stroke) {
         needsStroke = false;
