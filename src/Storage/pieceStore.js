@@ -1,3 +1,4 @@
+import { deleteForGood } from './deleteForGood.js';
 import { putRows } from './sql.js';
 
 const SELECT_PIECE = `
@@ -82,7 +83,7 @@ export function pieceStore(database) {
 
     /** Its sessions stay in the history. */
     deletePiece(id) {
-      return database.batch([
+      return deleteForGood(database, [
         deleteScore(id),
         ['DELETE FROM piece WHERE id = ?', [id]],
       ]);

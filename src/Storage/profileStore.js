@@ -1,6 +1,7 @@
 import { INSTRUMENTS } from '../Model/Instruments/instruments.js';
 import { instrumentOf, profileOf } from '../Model/Settings/profiles.js';
 import { firstDevice, firstProfile } from '../Model/Settings/settings.js';
+import { deleteForGood } from './deleteForGood.js';
 import { putRows } from './sql.js';
 
 /** The owner of the settings that no profile owns. */
@@ -53,7 +54,7 @@ export function activate(profileId) {
   return ['UPDATE instrument_profile SET is_active = (id = ?)', [profileId]];
 }
 
-function removeProfile(id) {
+export function removeProfile(id) {
   return [
     'DELETE FROM note_result WHERE session_id IN (SELECT id FROM session WHERE profile_id = ?)',
     'DELETE FROM session WHERE profile_id = ?',
@@ -110,8 +111,11 @@ export function profileStore(database) {
     },
 
     /** With their settings and their whole history. */
-    deleteProfiles(ids) {
-      return database.batch([
+    async deleteProfiles(ids) {
+      if (ids.length === 0) {
+        return;
+      }
+      await deleteForGood(database, [
         ...ids.flatMap(removeProfile),
         [
           'DELETE FROM exercise WHERE id NOT IN (SELECT exercise_id FROM session)',

@@ -70,6 +70,22 @@ test('once every profile and piece is deleted, only the device has rows', async 
   expect(Object.values(rest).flat()).toEqual([]);
 });
 
+test('nothing of a deleted session, piece or profile can be read in the file', async () => {
+  await storeHousehold(repository, 40);
+  const sessions = await repository.listSessions({ profileId: 'cello' });
+  const ids = sessions.map(({ id }) => id).filter((_, index) => index % 2);
+  for (const id of ids) {
+    await repository.deleteSession(id);
+  }
+  expect(ids.filter(holds)).toEqual([]);
+
+  expect(['clashCount', 'Ben', BEN.profileId].every(holds)).toBe(true);
+  await repository.deletePiece('import-duo');
+  expect(holds('clashCount')).toBe(false);
+  await repository.deleteProfiles([BEN.profileId]);
+  expect(['Ben', BEN.profileId].filter(holds)).toEqual([]);
+});
+
 test('Delete all leaves a small file with the profiles, and nothing that was played', async () => {
   const emptySize = database.toBytes().length;
   await storeHousehold(repository);

@@ -6,6 +6,7 @@ import {
   keyOf,
   leanOf,
 } from '../Model/Statistics/sessionRules.js';
+import { deleteForGood } from './deleteForGood.js';
 import { addToTotals, takeFromTotals } from './noteTotals.js';
 import { readSession } from './sessionReader.js';
 import { putRows } from './sql.js';
@@ -146,7 +147,7 @@ export function sessionWriter(database) {
     },
 
     deleteSession(id) {
-      return database.batch(removeSession(id));
+      return deleteForGood(database, removeSession(id));
     },
   };
 }
