@@ -1,8 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from '../Components/Icon';
+import {
+  COVERED_TAB,
+  DETACHES_COVERED_SCREENS,
+} from '../Device/coveredScreens';
 import { useTheme } from '../Theme';
 import FingerboardStack from './FingerboardStack';
 import PracticeStack from './PracticeStack';
@@ -34,6 +40,19 @@ function tabIcon(name) {
     );
 }
 
+function Scene({ route, children }) {
+  const isShown = useNavigationState(
+    ({ routes, index }) => routes[index].key === route.key,
+  );
+  return (
+    <View style={[StyleSheet.absoluteFill, !isShown && COVERED_TAB]}>
+      {children}
+    </View>
+  );
+}
+
+const asScene = (props) => <Scene {...props} />;
+
 /** The five tabs. */
 export default function Tabs() {
   const { t } = useTranslation();
@@ -42,6 +61,8 @@ export default function Tabs() {
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      detachInactiveScreens={DETACHES_COVERED_SCREENS}
+      screenLayout={asScene}
       screenOptions={{
         headerShown: false,
         tabBarAllowFontScaling: false,
