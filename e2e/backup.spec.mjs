@@ -63,9 +63,26 @@ test('a backup is downloaded, outlives a wipe, and mends a damaged file', async 
   expect(await page.evaluate(storedBytes)).toBeGreaterThan(1.5 * bytes.length);
 });
 
+test('Delete all works on a full disk', async ({ app, page, baseURL }) => {
+  await installDatabase(page, await historyFile(HISTORY, { name: 'Ida' }));
+  const tools = await page.context().newCDPSession(page);
+  await tools.send('Storage.overrideQuotaForOrigin', {
+    origin: new URL(baseURL).origin,
+    quotaSize: await page.evaluate(storedBytes),
+  });
+  await app.restart();
+  await app.tab('Settings');
+  await app.tap('Delete all practice data');
+  await app.tap('Delete');
+  await expect(app.text('Your practice data has been deleted.')).toBeVisible();
+  await app.restart();
+  await app.tab('Settings');
+  await expect(page.getByText(/^Ida/)).toBeVisible();
+});
+
 test('what a damaged file still gives is kept', async ({ app, page }) => {
   const bytes = await historyFile(HISTORY);
-  await installDatabase(page, bytes.fill(0, PAGE_BYTES, 2 * PAGE_BYTES));
+  await installDatabase(page, bytes.fill(0, 0, PAGE_BYTES));
   await app.tap('Keep what can be read');
   await expect(page.getByRole('alert')).toHaveText(/^Sessions( added)?: 300/);
   await app.tap('Close');
@@ -74,7 +91,7 @@ test('what a damaged file still gives is kept', async ({ app, page }) => {
   await figuresOf(app, page);
 });
 
-test('Progress keeps its place in the list while a session is open', async ({
+test('Progress keeps its place in the list while a session or another tab is open', async ({
   app,
   page,
 }) => {
@@ -103,5 +120,10 @@ test('Progress keeps its place in the list while a session is open', async ({
     .getByLabel('Back', { exact: true })
     .filter({ visible: true })
     .click();
+  await expect.poll(nameAtMiddle).toBe(before);
+
+  await app.tab('Settings');
+  await expect(rows).toHaveCount(0);
+  await app.tab('Progress');
   await expect.poll(nameAtMiddle).toBe(before);
 });

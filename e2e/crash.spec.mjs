@@ -9,9 +9,22 @@ const SESSIONS = 100;
 /** Runs in the worker. From a chosen write on, nothing reaches the disk. */
 function countWrites() {
   let left = Infinity;
+  const handles = new Set();
   self.addEventListener('message', ({ data }) => {
     left = data.stopAt ?? left;
+    // The browser takes its time to free the files of a worker that it ends.
+    if (data.isOver) {
+      handles.forEach((handle) => handle.close());
+      self.close();
+    }
   });
+  const { createSyncAccessHandle } = globalThis.FileSystemFileHandle.prototype;
+  globalThis.FileSystemFileHandle.prototype.createSyncAccessHandle =
+    async function remember() {
+      const handle = await createSyncAccessHandle.call(this);
+      handles.add(handle);
+      return handle;
+    };
   const { prototype } = globalThis.FileSystemSyncAccessHandle;
   for (const name of ['write', 'truncate']) {
     const real = prototype[name];
@@ -26,8 +39,8 @@ function countWrites() {
 }
 
 /** Runs in the page: what a new worker finds, and whether its batch was cut. */
-async function openThenWrite({ statements, stopAt }) {
-  const worker = new Worker('stoppingWorker.js', { type: 'module' });
+async function openThenWrite({ script, statements, stopAt }) {
+  const worker = new Worker(script, { type: 'module' });
   let hasStopped = false;
   function call(command, args, more) {
     worker.postMessage({ command, args: ['/practice.db', ...args], ...more });
@@ -44,7 +57,7 @@ async function openThenWrite({ statements, stopAt }) {
   ].map(({ result, error }) => error?.message ?? Object.values(result[0])[0]);
   await call('query', ['SELECT 1'], { stopAt });
   await call('batch', [statements]);
-  worker.terminate();
+  worker.postMessage({ isOver: true });
   return { found, hasStopped };
 }
 
@@ -68,16 +81,21 @@ test('a crash at any write of a commit leaves all of it or none', async ({
   await installDatabase(page, bytes);
   const worker = page.workers().at(-1).url();
   await leaveApp(page);
-  await page.context().route('**/stoppingWorker.js', (route) =>
-    route.fulfill({
-      contentType: 'text/javascript',
-      body: `import '${worker}'; (${countWrites})();`,
-    }),
+  // A route would turn the browser's cache off.
+  await page.unrouteAll();
+  const script = await page.evaluate(
+    (code) =>
+      URL.createObjectURL(new Blob([code], { type: 'text/javascript' })),
+    `import '${worker}'; (${countWrites})();`,
   );
 
   let stopAt = 0;
   for (let hasStopped = true; hasStopped; stopAt++) {
-    const run = await page.evaluate(openThenWrite, { statements, stopAt });
+    const run = await page.evaluate(openThenWrite, {
+      script,
+      statements,
+      stopAt,
+    });
     expect(run.found, `after a stop at write ${stopAt - 1}`).toEqual([
       'ok',
       expect.any(Number),

@@ -1,11 +1,14 @@
 import initSqlJs from 'sql.js';
 
+import { sourceOf } from '../Model/MusicXml/readMusicXml.js';
+
 /**
  * Opens an in-memory SQLite database, for tests and scripts.
  *
  * @param {Uint8Array} [bytes] A database file to start from.
  * @param {object} [engine] Another release of sql.js.
- * @returns The interface of a phone's database, and `toBytes()` for the file.
+ * @returns A phone's database, with `openFile()` for the file that it started
+ *   from, and `toBytes()` for the file as it is.
  */
 export async function openDatabase(bytes, engine) {
   const { Database } = engine ?? (await initSqlJs());
@@ -49,6 +52,7 @@ export async function openDatabase(bytes, engine) {
     async close() {
       database.close();
     },
+    openFile: async () => sourceOf(bytes),
     toBytes: () => database.export(),
   };
 }

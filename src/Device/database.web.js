@@ -1,3 +1,4 @@
+import { sourceOf } from '../Model/MusicXml/readMusicXml';
 import { deviceError } from './deviceError';
 import { replaceableDatabase } from './Files/replaceableDatabase';
 
@@ -75,6 +76,7 @@ async function connect(name) {
 // time: a second is rejected with the code 'inUse'.
 export const { openDatabase, replaceDatabase } = replaceableDatabase({
   connect,
+  openFile: (name) => onFiles('bytes')(name).then(sourceOf),
   exists: onFiles('exists'),
   remove: onFiles('remove'),
   move: onFiles('move'),

@@ -4,8 +4,6 @@ import {
   DocumentDirectoryPath,
   mkdir,
   moveFile,
-  read,
-  stat,
 } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
@@ -14,13 +12,12 @@ import {
   saveDocuments,
   types,
 } from '@react-native-documents/picker';
-import { toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import { listContents, unzip } from 'react-native-zip-archive';
 
 import { MAX_FILE_BYTES } from '../Model/MusicXml/refusal';
 import { deviceError } from './deviceError';
-import { remove } from './Files/onDisk';
+import { remove, sourceAt } from './Files/onDisk';
 
 // Only names are stored, because iOS moves the app's folder with each update.
 const IMPORTS = `${DocumentDirectoryPath}/imports`;
@@ -29,15 +26,6 @@ const WORK = `${CachesDirectoryPath}/importing`;
 
 function pathOf(uri) {
   return decodeURIComponent(uri.replace(/^file:\/\//, ''));
-}
-
-async function sourceAt(path) {
-  const { size } = await stat(path);
-  return {
-    size: Number(size),
-    read: async (from, length) =>
-      toByteArray(await read(path, length, from, 'base64')),
-  };
 }
 
 /** Copies a picked file to `picked` in a new folder, which it returns. */

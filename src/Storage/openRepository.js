@@ -85,8 +85,8 @@ export async function openRepository(database) {
     salvage: (damaged, options) =>
       restoreRecords(
         database,
-        (take) => salvageRecords(damaged, take, options),
-        options,
+        (take) => salvageRecords(damaged, database, take, options),
+        { pace: options.pace },
       ),
 
     /** At launch: removes what is left of a restore that the app was killed in. */

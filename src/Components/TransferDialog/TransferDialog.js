@@ -21,9 +21,22 @@ const TEXTS = {
 export default function TransferDialog({ status, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { kind, percent, outcome, cause } = status;
+  const { kind, percent, outcome, cause, leftOut, goOn } = status;
   const text = (name, values) => t(`backup.${TEXTS[kind][name]}`, values);
 
+  if (goOn) {
+    return (
+      <Dialog
+        title={t('backup.damaged')}
+        actions={[{ label: t('repair.keep'), onPress: goOn }]}
+        onClose={onClose}
+      >
+        <Label role="alert">
+          {t('backup.damagedNote', { leftOut: format.number(leftOut) })}
+        </Label>
+      </Dialog>
+    );
+  }
   if (percent !== undefined) {
     return (
       <Dialog title={text('busy')} onClose={onClose}>

@@ -2,6 +2,7 @@ import initSqlite from '@sqlite.org/sqlite-wasm';
 
 import { deviceError } from '../deviceError';
 import { honourJournals } from './honourJournals.web';
+import { runStatement } from './runStatement.web';
 
 const POOL = 'intonation-trainer';
 const ASIDE = 'intonation-trainer-damaged';
@@ -37,8 +38,7 @@ async function touchFiles(folder) {
   }
 }
 
-// The pool deletes its files when it fails to open one, and a dying worker's
-// files can stay open for a little longer than its lock.
+// A dying worker's files can stay open for a little longer than its lock.
 async function waitForFiles() {
   const root = await navigator.storage.getDirectory();
   const folder = await root.getDirectoryHandle(POOL, { create: true });
@@ -78,12 +78,7 @@ function connectionTo(file) {
 }
 
 function query(file, sql, params = []) {
-  return connectionTo(file).exec({
-    sql,
-    bind: params.length > 0 ? params : undefined,
-    rowMode: 'object',
-    returnValue: 'resultRows',
-  });
+  return runStatement(sqlite, connectionTo(file), sql, params);
 }
 
 /** The pool can't rename, so this copies a file out of it. */
@@ -103,14 +98,21 @@ async function setAside(file) {
 
 async function deleteSetAside() {
   const root = await navigator.storage.getDirectory();
-  await root.getDirectoryHandle(ASIDE, { create: true });
-  await root.removeEntry(ASIDE, { recursive: true });
+  await root.removeEntry(ASIDE, { recursive: true }).catch((error) => {
+    if (error.name !== 'NotFoundError') {
+      throw error;
+    }
+  });
 }
 
 const COMMANDS = {
   async start() {
     [sqlite] = await Promise.all([initSqlite(), takeLock().then(waitForFiles)]);
-    pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL });
+    // Its errors reach the caller, so it need not log them too.
+    pool = await sqlite.installOpfsSAHPoolVfs({
+      directory: POOL,
+      verbosity: 0,
+    });
   },
   open,
   close,
@@ -121,6 +123,7 @@ const COMMANDS = {
       statements.forEach(([sql, params]) => query(file, sql, params));
     });
   },
+  bytes: (file) => pool.exportFile(file),
   exists: (file) => pool.getFileNames().includes(file),
   // The copy gets its name only once it is whole.
   move(from, to) {

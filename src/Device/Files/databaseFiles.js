@@ -7,7 +7,7 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 
-import { remove as removeFromDisk } from './onDisk';
+import { remove as removeFromDisk, sourceAt } from './onDisk';
 
 // SQLite keeps unfinished writes beside a database, under these endings.
 const ENDINGS = ['', '-journal', '-wal', '-shm'];
@@ -22,6 +22,10 @@ function pathOf(name) {
 
 export function exists(name) {
   return isOnDisk(pathOf(name));
+}
+
+export function openFile(name) {
+  return sourceAt(pathOf(name));
 }
 
 export async function remove(name) {

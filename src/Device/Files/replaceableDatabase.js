@@ -5,8 +5,8 @@ const REPLACEMENT = 'replacement.db';
  * The app's database, on one platform's files. It is only ever removed once its
  * replacement is whole, so a replacement that is found alone takes its place.
  *
- * @param files `connect`, `exists`, `remove` and `setAside` take a name, and
- *   `move` two. `deleteSetAside` takes none.
+ * @param files `connect`, `openFile`, `exists`, `remove` and `setAside` take a
+ *   name, and `move` two. `deleteSetAside` takes none.
  */
 export function replaceableDatabase(files) {
   /** Finishes a replacement, or removes what is left of a failed one. */
@@ -78,6 +78,7 @@ export function replaceableDatabase(files) {
   /**
    * Has `fill(database, damaged)` write a new database, and only then sets the
    * app's own aside for it. That must be closed. Resolves to what `fill` does.
+   * `damaged` has `query`, and `openFile()` for its bytes as `{size, read}`.
    */
   async function replaceDatabase(fill) {
     const damaged = await files.connect(CURRENT).catch((error) => ({
@@ -85,7 +86,7 @@ export function replaceableDatabase(files) {
       async close() {},
     }));
     const outcome = await writeReplacement((database) =>
-      fill(database, damaged),
+      fill(database, { ...damaged, openFile: () => files.openFile(CURRENT) }),
     ).finally(damaged.close);
     await files.setAside(CURRENT);
     await settle();

@@ -81,3 +81,14 @@ export function mergeProfiles(local, restored, facts) {
 
   return new Map(restored.map((other) => [other.profileId, merge(other)]));
 }
+
+/**
+ * The profiles that only onboarding made, on a device where nobody has played.
+ * A backup's profiles take their place.
+ */
+export function blankProfiles(local, played) {
+  return local.filter(
+    ({ name, choices }) =>
+      played.length === 0 && name === '' && Object.keys(choices).length === 0,
+  );
+}

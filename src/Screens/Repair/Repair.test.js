@@ -13,7 +13,7 @@ import {
 const TITLE = 'Your practice data is damaged';
 const PAGE_BYTES = 4096;
 
-/** Launches on a household's file, without the first page of a table or index. */
+/** Launches on a household's file, without a table's or index's first page, or any. */
 async function launchWithout(name) {
   const { database, repository } = await newPhone();
   await storeHousehold(repository, 1);
@@ -22,8 +22,8 @@ async function launchWithout(name) {
     'SELECT rootpage FROM sqlite_master WHERE name = ?',
     [name],
   );
-  const end = rootpage * PAGE_BYTES;
-  const bytes = database.toBytes().fill(0, end - PAGE_BYTES, end);
+  const end = name ? rootpage * PAGE_BYTES : Infinity;
+  const bytes = database.toBytes().fill(0, (rootpage - 1) * PAGE_BYTES, end);
   fakeDatabase.install(bytes);
   await launchApp();
   return { damaged: await fakeDatabase.open(), backup };
@@ -52,7 +52,7 @@ test('damage that a screen meets offers the same', async () => {
 });
 
 test('where nothing can be read, the file stays until a backup is accepted', async () => {
-  const { damaged, backup } = await launchWithout('sqlite_master');
+  const { damaged, backup } = await launchWithout(null);
   await tap('Keep what can be read');
   expect(await screen.findByRole('alert')).toHaveTextContent(/could be read/);
   await tap('Close');

@@ -10,10 +10,11 @@ function causeOf(error) {
 /**
  * Runs one saving or restoring at a time.
  *
- * @returns `start(kind, work)` calls `work({pace, onProgress})`. `status` is
- *   null, or `kind` ('save', 'restore' or 'repair') with a `percent`, an
- *   `outcome` or the `cause` of a failure. `dismiss()` cancels the work or
- *   clears the status.
+ * @returns `start(kind, work)` calls `work({pace, onProgress, onDamage})`.
+ *   `status` is null, or `kind` ('save', 'restore' or 'repair') with a
+ *   `percent`, an `outcome`, the `cause` of a failure, or a count `leftOut` and
+ *   `goOn()`, which the work waits for. `dismiss()` cancels the work or clears
+ *   the status.
  */
 export function useTransfer() {
   const running = useRef(null);
@@ -34,9 +35,21 @@ export function useTransfer() {
       }
     }
 
+    const { signal } = running.current;
+    const pace = createPacer(signal);
+
+    async function onDamage(leftOut) {
+      await pace();
+      await new Promise((goOn) => {
+        signal.addEventListener('abort', goOn);
+        setStatus({ kind, leftOut, goOn });
+      });
+      await pace();
+      setStatus({ kind, percent: shown });
+    }
+
     try {
-      const pace = createPacer(running.current.signal);
-      const outcome = await work({ pace, onProgress });
+      const outcome = await work({ pace, onProgress, onDamage });
       setStatus(outcome ? { kind, outcome } : null);
     } catch (error) {
       setStatus(error.isCancelled ? null : { kind, cause: causeOf(error) });

@@ -73,6 +73,26 @@ test('a new phone gets every row but PRO, and the same screens', async () => {
   expect(await screensOf(repository)).toEqual(await screensOf(old.repository));
 });
 
+test.each([0, 2])(
+  'the profiles that onboarding made give way to a backup with %i sessions',
+  async (sessions) => {
+    const first = await phoneOf({ ...BEN, toleranceCents: 9 });
+    await storeHistory(first.repository, {
+      sessions,
+      days: 1,
+      profileId: BEN.profileId,
+    });
+    const { repository } = await phoneOf({ level: 'advanced' });
+    await repository.saveSettings(firstSettings('fr', 'viola'));
+
+    await restore(repository, await backupOf(first.repository));
+    expect(await repository.listProfiles()).toEqual(
+      await first.repository.listProfiles(),
+    );
+    expect((await repository.loadSettings()).language).toBe('fr');
+  },
+);
+
 test('after Delete all, it brings back the same screens and settings', async () => {
   const { repository } = await newPhone(old.database.toBytes());
   await repository.deletePracticeData();

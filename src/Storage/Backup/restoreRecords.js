@@ -1,12 +1,8 @@
-import { mergeProfiles } from '../../Model/Settings/mergeProfiles.js';
-import { instrumentOf } from '../../Model/Settings/profiles.js';
-import { firstProfile } from '../../Model/Settings/settings.js';
 import { addAllToTotals } from '../noteTotals.js';
-import { activate, profileStore, putProfile } from '../profileStore.js';
 import { marksFor } from '../sql.js';
 import { backupRefusal } from './format.js';
 import { isSound, RECORDS } from './records.js';
-import { soundSettings } from './settingRules.js';
+import { placeProfiles, profileFrom } from './restoreProfiles.js';
 import {
   clearStaging,
   createStaging,
@@ -21,20 +17,6 @@ const MAX_PROFILES = 1000;
 
 // SQLite sorts the notes of this many sessions in memory, to sum them.
 const SUMMED_AT_ONCE = 500;
-
-function profileFrom({ id, name }, { name: names = [], value: values } = {}) {
-  const settings = names.map((setting, index) => [
-    setting,
-    JSON.parse(values[index]),
-  ]);
-  return {
-    profileId: id,
-    name: name ?? '',
-    instrument: instrumentOf(id),
-    ...firstProfile(),
-    ...soundSettings(Object.fromEntries(settings), instrumentOf(id)),
-  };
-}
 
 /** By id, those of some records that are stored or staged already. */
 async function knownAmong(database, table, records) {
@@ -62,52 +44,17 @@ function addSessionsToTotals(count) {
   );
 }
 
-/** Statements that store the restored profiles, and give them their sessions. */
-async function placeProfiles(
-  database,
-  { profiles, activeId, homes, bringing },
-) {
-  const store = profileStore(database);
-  const local = await store.listProfiles();
-  const played = await store.playedProfiles();
-  const facts = { played, homes, bringing: [...bringing] };
-  const merged = mergeProfiles(local, [...profiles.values()], facts);
-  const stored = new Set(local.map((profile) => JSON.stringify(profile)));
-  const moved = [...merged].filter(([id, { profileId }]) => id !== profileId);
-
-  // A newcomer's empty profile gives way to the one that they left off with.
-  const own = local[local.length - 1];
-  const staysActive =
-    own && (played.includes(own.profileId) || bringing.size === 0);
-  const active = staysActive
-    ? own
-    : (merged.get(activeId) ?? [...merged.values()].pop());
-  return [
-    ...[...merged.values()]
-      .filter((profile) => !stored.has(JSON.stringify(profile)))
-      .flatMap(putProfile),
-    ...(active ? [activate(active.profileId)] : []),
-    // In two steps, since one profile may move to the id that another leaves.
-    ...moved.map(([id, { profileId }]) => [
-      'UPDATE incoming_session SET profile_id = ? WHERE profile_id = ?',
-      [`>${profileId}`, id],
-    ]),
-    [
-      "UPDATE incoming_session SET profile_id = SUBSTR(profile_id, 2) WHERE profile_id LIKE '>%'",
-      [],
-    ],
-  ];
-}
-
 /**
  * Adds the records that the database lacks: all of them or, if anything fails,
  * none. A record that breaks a rule is left out, and counted.
  *
  * @param {(take) => Promise<number>} supply Hands lists of records to `take`,
  *   and resolves to how many it could not read.
+ * @param [options.onDamage] Is given that count before anything changes, if it
+ *   is not 0, and may reject.
  * @returns How many `sessions` and `pieces` were added, and how many `leftOut`.
  */
-export async function restoreRecords(database, supply, { pace }) {
+export async function restoreRecords(database, supply, { pace, onDamage }) {
   const found = {
     profiles: new Map(),
     activeId: null,
@@ -187,11 +134,15 @@ export async function restoreRecords(database, supply, { pace }) {
     await clearStaging(database);
     await database.batch(createStaging());
     const unread = await supply(take);
+    leftOut += unread;
+    if (leftOut > 0) {
+      await onDamage?.(leftOut);
+    }
     await commit();
     return {
       sessions: added.session,
       pieces: added.piece,
-      leftOut: leftOut + unread,
+      leftOut,
     };
   } catch (error) {
     // Should this fail too, the next launch tries again.

@@ -11,6 +11,7 @@ import {
   unwatched,
 } from '../testing/household.js';
 import { strictDatabase } from '../testing/strictDatabase.js';
+import { salvageDevice } from './salvage.js';
 
 const PAGE_BYTES = 4096;
 const SESSIONS = 33;
@@ -33,6 +34,7 @@ async function salvaged(file) {
   const damaged = await strictDatabase(file);
   const phone = await newPhone();
   const added = await phone.repository.salvage(damaged, unwatched());
+  await salvageDevice(damaged, phone.database);
   await damaged.close();
   return { ...phone, added };
 }
@@ -59,11 +61,22 @@ test('whichever page is lost, the rest is kept, and a backup fills the gaps', as
     expect(await repository.noteTotals({ profileId: 'cello' })).toEqual(totals);
     await database.close();
   }
-  // Only the schema's pages and the root of the sessions take them all along.
-  expect(kept.filter((count) => count < SESSIONS / 2).length).toBeLessThan(6);
+  // No more are lost than the page itself held.
+  expect(Math.min(...kept)).toBeGreaterThan(SESSIONS / 2);
   expect(kept.filter((count) => count === SESSIONS).length).toBeGreaterThan(
     0.75 * kept.length,
   );
+});
+
+test('without its first page, a file still gives every session’s figures and player', async () => {
+  const [file] = withEachPageZeroed(bytes);
+  const { database } = await salvaged(file);
+  for (const sql of [
+    'SELECT * FROM session ORDER BY id',
+    'SELECT id, name, is_active FROM instrument_profile ORDER BY id',
+  ]) {
+    expect(await database.query(sql)).toEqual(await whole.database.query(sql));
+  }
 });
 
 test('whichever page is lost, a failure is known for damage, and Delete all works', async () => {
@@ -93,5 +106,7 @@ test('a file of release 1.0.0 that was never migrated keeps its settings', async
     profileId: 'violin',
     level: 'intermediate',
     referenceHz: 442.5,
+    language: 'de',
+    audioDelays: { speaker: 83, wired: 83, other: 83 },
   });
 });

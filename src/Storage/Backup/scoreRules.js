@@ -57,7 +57,7 @@ function isPart(part) {
           staff: count,
           voice: count,
           tuplet: optional(
-            shaped({ actual: whole(1, 1e9), normal: whole(1, 1e9) }),
+            shaped({ actual: whole(1, Infinity), normal: whole(1, Infinity) }),
           ),
         }),
         Infinity,

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { renderScreen, tap, testRepository } from '../../../../../jest/render';
 import { fakeDatabase, fakeFiles } from '../../../../Device/testing/fakeDevice';
@@ -56,4 +56,26 @@ test('on a new phone, a refusal names its cause and a restore shows at once', as
   await expectSaid(/Sessions added: 6/);
   expect(screen.getByText(ZOE.name)).toBeOnTheScreen();
   expect(screen.getByLabelText('Tolerance')).toHaveDisplayValue('7');
+});
+
+test('a backup that is damaged in the middle is restored only if the player says so', async () => {
+  const old = await newPhone();
+  await storeHousehold(old.repository, 1);
+  const bytes = Buffer.from(await backupOf(old.repository));
+  fakeFiles.choice = {
+    bytes: bytes.fill(0, bytes.length - 200, bytes.length - 100),
+  };
+  const { repository } = await renderScreen(Settings);
+
+  await tap('Restore a backup');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/be read: 1\./);
+  await tap('Cancel');
+  await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+  expect(await repository.playedProfiles()).toEqual([]);
+
+  await tap('Restore a backup');
+  await screen.findByText('This backup is damaged');
+  await tap('Keep what can be read');
+  await screen.findByText('Restored');
+  await expectSaid(/Sessions added: 5/);
 });
