@@ -52,6 +52,8 @@ export function tourOf(page, language, { hasHistory = true } = {}) {
       tap: button('setup.more'),
       shows: text('setup.drone'),
     },
+    // The fold is stored, and the next tour must find it closed.
+    { tap: button('setup.more'), shows: start },
     { name: 'Session', tap: start, shows: button('session.pause') },
     {
       name: 'Session, paused',
