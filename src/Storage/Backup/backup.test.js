@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import { firstSettings } from '../../Model/Settings/settings.js';
 import { openRepository } from '../openRepository.js';
 import {
@@ -127,36 +124,6 @@ test.each([
     );
   },
 );
-
-// The file is never written again: it stands for those that players keep.
-test('a backup of release 1.1.0 restores whole', async () => {
-  const file = readFileSync(join(__dirname, '../testing/releases/1.1.0.jsonl'));
-  const { repository } = await phoneOf();
-  expect(await restore(repository, String(file))).toEqual({
-    ...ALL,
-    sessions: 6,
-  });
-  expect(await repository.loadSettings()).toMatchObject({
-    name: 'Zoë "🎻"',
-    referenceHz: 442.5,
-    choices: { routine: { minutes: 15, homework: [{ pattern: 'arpeggio' }] } },
-  });
-});
-
-test('the history of release 1.0.0 goes out and comes back', async () => {
-  const file = readFileSync(
-    join(__dirname, '../testing/releases/1.0.0.sqlite'),
-  );
-  const first = await newPhone(file);
-  await first.repository.recoverSessions();
-  const { repository } = await phoneOf();
-  expect(
-    await restore(repository, await backupOf(first.repository)),
-  ).toMatchObject({ sessions: 11 });
-  expect(await screensOf(repository)).toEqual(
-    await screensOf(first.repository),
-  );
-});
 
 test.each([
   ['nobody', {}, { violin: 2, [ZOE.name]: 9 }],

@@ -2,7 +2,8 @@ import { TextDecoder } from '@exodus/bytes/encoding.js';
 
 import { backupRefusal, FORMAT, MAX_BACKUP_BYTES, VERSION } from './format.js';
 
-const READ_BYTES = 128 * 1024;
+// About a hundred sessions, which are written in one transaction.
+const READ_BYTES = 384 * 1024;
 const END_BYTES = 1024;
 
 // The largest score that can be imported makes a shorter line.

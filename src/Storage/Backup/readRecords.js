@@ -4,7 +4,7 @@ import { RECORDS } from './records.js';
 
 /** How many rows of a table to read at once. One piece can be megabytes. */
 export function pageSizeOf(table) {
-  return table === 'piece' ? 1 : 25;
+  return table === 'piece' ? 1 : 100;
 }
 
 /** The next rows of a table, each with its `place`, which counts up from 1. */
