@@ -88,6 +88,7 @@ test('Delete all empties the open tabs', async ({ app }) => {
   app.hear(playNotes(C_MAJOR, { startMs: 500 }));
   await app.onboard();
   await app.tap(/^Scales/);
+  await app.pick('Key', 'C');
   await app.tap('Start');
   await expect(app.button('Done')).toBeVisible({ timeout: 30000 });
   await openImport(app);
