@@ -12,16 +12,24 @@ Each folder holds takes as the score command reads them, and beside each a
 TAKE.truth.json.`;
 const TRUTH = '.truth.json';
 
+function readJson(path) {
+  return JSON.parse(readFileSync(path, 'utf8'));
+}
+
+/** A take with its truth. Its notes keep their times, even in Wait for me. */
+function readKnownTake(stem) {
+  const take = readTake(`${stem}.wav`);
+  const { notes } = readJson(`${stem}.json`);
+  take.exercise.notes.forEach((note, i) => Object.assign(note, notes[i]));
+  return { ...take, truth: readJson(stem + TRUTH) };
+}
+
 function examplesIn(folder, examplesOf) {
   const path = resolve(process.env.INIT_CWD ?? '', folder);
   return readdirSync(path)
     .filter((name) => name.endsWith(TRUTH))
-    .flatMap((name) =>
-      examplesOf({
-        ...readTake(join(path, name.replace(TRUTH, '.wav'))),
-        truth: JSON.parse(readFileSync(join(path, name), 'utf8')),
-      }),
-    );
+    .map((name) => join(path, name.replace(TRUTH, '')))
+    .flatMap((stem) => examplesOf(readKnownTake(stem)));
 }
 
 function fit(examplesOf, folders) {

@@ -45,7 +45,8 @@ function isMains(hz) {
  * appliance that switches on.
  *
  * @returns {function(object, ?object)} Takes a frame and the Sound of the one
- *   before. Takes away a pitch that is the room's. Sets its `fullDb`, `isSoft` and `flatFrames`.
+ *   before. Takes away a pitch that is the room's. Sets its `fullDb`, `isSoft`
+ *   and `flatFrames`.
  */
 export function createRoomWatch(band, highPassHz) {
   let roomDb = 0;

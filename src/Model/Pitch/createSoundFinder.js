@@ -25,7 +25,10 @@ const NEAR_PLAYER_DB = 10;
 const FILLING_FRAMES = 14;
 // A sound has stopped once the level is this far below it.
 const STOPPED_DB = 6;
+// A sound of fewer frames is no note.
 const NOTE_FRAMES = 4;
+// The player is still playing during a rest this long, and their next note
+// raises the level by this much.
 const REST_FRAMES = 100;
 const RISE_DB = 4;
 // A sound that lasts this long may be a drone, which shows again in every gap.
@@ -40,7 +43,7 @@ const DRONE_SWING_DB = 8;
  *
  * @typedef {object} Sound
  * @property {number} frames How many have had its pitch.
- * @property {number} cents Its mean pitch, in any octave, above 1 Hz.
+ * @property {number} cents Its mean pitch in any octave, counted from 1 Hz.
  * @property {number} db Its highest level.
  * @property {number} meanDb Its level over the last half second.
  * @property {number} faintDb How far its highest lies below the player's level.
@@ -138,6 +141,16 @@ export function createSoundFinder() {
     }
   }
 
+  /** Neither a machine nor a drone stops. */
+  function noticeStops({ db }) {
+    if (sound?.frames >= NOTE_FRAMES && db < sound.db - STOPPED_DB) {
+      sound.mayBeMachine = false;
+    }
+    if (db < drone?.db - DRONE_SWING_DB) {
+      drone = null;
+    }
+  }
+
   return function find(frame) {
     gap += 1;
     playerDb -= PLAYER_FALL_DB;
@@ -146,12 +159,7 @@ export function createSoundFinder() {
     voice.age();
     frame.sound = null;
     frame.voiceCues = null;
-    if (sound?.frames >= NOTE_FRAMES && frame.db < sound.db - STOPPED_DB) {
-      sound.mayBeMachine = false;
-    }
-    if (frame.db < drone?.db - DRONE_SWING_DB) {
-      drone = null;
-    }
+    noticeStops(frame);
     if (frame.hz === null) {
       return;
     }

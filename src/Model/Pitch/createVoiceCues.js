@@ -4,15 +4,15 @@ const { abs, log, log2, max, min } = Math;
 
 /** For the odds of a string against a voice. `npm run fit` prints them. */
 export const VOICE_WEIGHTS = {
-  bias: -0.38,
-  length: 1.71,
-  wander: -3.01,
-  height: 2.74,
-  glideIn: -1.27,
-  faintness: -4.68,
-  heldLately: 0.88,
-  heldBefore: 0.84,
-  glidedBefore: -1.71,
+  bias: -0.36,
+  length: 1.78,
+  wander: -3.12,
+  height: 2.81,
+  glideIn: -1.3,
+  faintness: -4.63,
+  heldLately: 0.92,
+  heldBefore: 0.8,
+  glidedBefore: -1.69,
 };
 
 // The step in pitch from one frame to the next: held, gliding, or a leap.

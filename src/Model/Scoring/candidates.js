@@ -3,6 +3,7 @@
 import { foldCents } from '../Music/frequency.js';
 import { soundsOf } from './createToneFinder.js';
 import { slot } from './createTrace.js';
+import { echoDoubtOf, wasRinging } from './echoes.js';
 import { repeatOdds } from './repeats.js';
 import { isSamePitch } from './samePitch.js';
 
@@ -22,13 +23,6 @@ const LEAP_DOUBT = 0.5;
 const OCTAVE_DOUBT = 1.3;
 const SLIDE_DOUBT = 0.5;
 const SLIDE_FRAMES = 5;
-// An echo is softer than what came just before, and goes on fading.
-const JUST_BEFORE_FRAMES = 15;
-const ECHO_FRAMES = 40;
-const ECHO_DB = 9;
-const FADE_FRAMES = 10;
-const FADE_DB = 3;
-const ECHO_DOUBT_PER_DB = 0.3;
 // This far below the note, its reverberation no longer counts as playing.
 const RELEASED_DB = 12;
 // A sound this far below what follows its break did not start that note.
@@ -57,31 +51,6 @@ function repeatDoubt(trace, tones, i, noteMs) {
   const odds = repeatOdds(trace, tones[i - 1], tones[i], noteMs);
   const doubt = DOUBT_PER_ODDS * max(0, SURE_ODDS - odds);
   return endsSlide(tones, i) ? min(doubt, SLIDE_DOUBT) : doubt;
-}
-
-/** The doubt that a tone is more than an earlier sound dying away. */
-function echoDoubtOf(trace, { first, last }) {
-  const early = min(last, first + FADE_FRAMES / 2);
-  const late = min(last, first + 2 * FADE_FRAMES);
-  const topDb = trace.loudest(first, early);
-  const rises = topDb > trace.loudest(first - JUST_BEFORE_FRAMES, first - 3);
-  const lasts = trace.loudest(first + FADE_FRAMES, late) > topDb - FADE_DB;
-  if (rises || lasts) {
-    return 0;
-  }
-  const dropDb = trace.loudest(first - ECHO_FRAMES, first - 1) - topDb;
-  return ECHO_DOUBT_PER_DB * max(0, dropDb - ECHO_DB);
-}
-
-function wasRinging(trace, tones, i) {
-  const { first, last, cents } = tones[i];
-  return tones.some(
-    (tone, k) =>
-      k < i &&
-      first - tone.last < ECHO_FRAMES &&
-      isSamePitch(tone.cents, cents) &&
-      trace.loudest(tone.first, tone.last) > trace.loudest(first, last),
-  );
 }
 
 function releaseOf(trace, { first, last }) {

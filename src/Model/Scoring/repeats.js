@@ -10,15 +10,15 @@ const { abs, floor, log, max, min } = Math;
 
 /** For the odds of a new stroke. `npm run fit` prints them. */
 export const REPEAT_WEIGHTS = {
-  bias: -5.28,
-  rise: 1.89,
-  gap: 3.28,
-  swing: -1.32,
-  roughness: 1.45,
-  roughnessAround: -0.88,
-  wobble: 1.19,
-  wobbleBefore: -0.69,
-  step: 4.69,
+  bias: -5.58,
+  rise: 1.99,
+  gap: 3.41,
+  swing: -1.46,
+  roughness: 1.44,
+  roughnessAround: -0.77,
+  wobble: 1.2,
+  wobbleBefore: -0.68,
+  step: 5,
 };
 
 // A stroke takes this many frames on either side of its onset, and is compared
