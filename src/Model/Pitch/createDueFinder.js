@@ -39,6 +39,7 @@ export function createDueFinder(band, { search }) {
   let otherPeriod = NaN;
   let foundPeriod = NaN;
   let sinceFound = Infinity;
+  let sinceFailed = Infinity;
 
   function heightAt(sound, period, peak) {
     findPeak(sound, period, 0.5 + REACH * period, WINDOW - round(period), peak);
@@ -56,10 +57,16 @@ export function createDueFinder(band, { search }) {
 
   /** Cancels the note to find the other pitch, so that that can be cancelled. */
   function separate(period) {
+    // This asks pitchy again, so after a failure it rests for a reading.
+    if (sinceFailed === 1) {
+      return false;
+    }
     without.apply(band, period, -1);
     search(without, otherPeriod, other);
     otherPeriod = other.height >= OTHER_CLARITY ? other.lag : NaN;
-    return isClearWithoutOther(period);
+    const isClear = isClearWithoutOther(period);
+    sinceFailed = isClear ? sinceFailed : 0;
+    return isClear;
   }
 
   function lookFor(period, best, isKept) {
@@ -95,6 +102,7 @@ export function createDueFinder(band, { search }) {
 
   function find(period, best) {
     sinceFound += 1;
+    sinceFailed += 1;
     due.height = 0;
     const isKept = sinceFound <= KEPT_READINGS;
     const isSameNote = isSamePeriod(period, foundPeriod);
