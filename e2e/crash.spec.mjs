@@ -6,59 +6,66 @@ import { expect, test } from './harness/test.mjs';
 
 const SESSIONS = 100;
 
-/** Runs in the worker. From a chosen write on, nothing reaches the disk. */
-function countWrites() {
+/**
+ * Runs in the worker. From write `stopAt` on, nothing reaches the disk. On
+ * `restart`, SQLite's pool forgets all that it knows and reads its files anew,
+ * as a new worker would in ten times as long.
+ */
+function addCrashes() {
   let left = Infinity;
-  const handles = new Set();
-  self.addEventListener('message', ({ data }) => {
-    left = data.stopAt ?? left;
-    // The browser takes its time to free the files of a worker that it ends.
-    if (data.isOver) {
-      handles.forEach((handle) => handle.close());
-      self.close();
-    }
-  });
-  const { createSyncAccessHandle } = globalThis.FileSystemFileHandle.prototype;
-  globalThis.FileSystemFileHandle.prototype.createSyncAccessHandle =
-    async function remember() {
-      const handle = await createSyncAccessHandle.call(this);
-      handles.add(handle);
-      return handle;
-    };
   const { prototype } = globalThis.FileSystemSyncAccessHandle;
   for (const name of ['write', 'truncate']) {
     const real = prototype[name];
     prototype[name] = function unlessStopped(...args) {
-      if (left-- > 0) {
-        return real.apply(this, args);
-      }
-      self.postMessage({ hasStopped: true });
-      return args[0].byteLength;
+      return left-- > 0 ? real.apply(this, args) : args[0].byteLength;
     };
   }
+
+  let pool;
+  // eslint-disable-next-line no-extend-native -- Only the pool gets this property.
+  Object.defineProperty(Object.prototype, 'OpfsSAHPoolDb', {
+    set(value) {
+      pool = Object.defineProperty(this, 'OpfsSAHPoolDb', { value });
+    },
+  });
+
+  const answer = self.onmessage;
+  self.onmessage = async ({ data }) => {
+    left = data.stopAt ?? left;
+    if (data.command !== 'restart') {
+      return answer({ data });
+    }
+    const hasStopped = left < 0;
+    left = Infinity;
+    await pool.pauseVfs().unpauseVfs();
+    self.postMessage({ result: hasStopped });
+  };
 }
 
-/** Runs in the page: what a new worker finds, and whether its batch was cut. */
-async function openThenWrite({ script, statements, stopAt }) {
-  const worker = new Worker(script, { type: 'module' });
-  let hasStopped = false;
-  function call(command, args, more) {
-    worker.postMessage({ command, args: ['/practice.db', ...args], ...more });
+/** Runs in the page: what is found after a stop at each write, and after none. */
+async function stopAtEachWrite(statements) {
+  const worker = new Worker('stoppingWorker.js', { type: 'module' });
+  function call(command, args = [], stopAt) {
+    worker.postMessage({ command, args: ['/practice.db', ...args], stopAt });
     return new Promise((resolve) => {
-      worker.onmessage = ({ data }) =>
-        data.hasStopped ? (hasStopped = true) : resolve(data);
+      worker.onmessage = ({ data }) => resolve(data.error ?? data.result);
     });
   }
-  await call('start', []);
-  await call('open', []);
-  const found = [
-    await call('query', ['PRAGMA integrity_check']),
-    await call('query', ['SELECT COUNT(*) FROM session']),
-  ].map(({ result, error }) => error?.message ?? Object.values(result[0])[0]);
-  await call('query', ['SELECT 1'], { stopAt });
-  await call('batch', [statements]);
-  worker.postMessage({ isOver: true });
-  return { found, hasStopped };
+  await call('start');
+  await call('open');
+  const found = [];
+  for (let hasStopped = true; hasStopped;) {
+    await call('batch', [statements], found.length);
+    await call('close');
+    hasStopped = await call('restart');
+    await call('open');
+    found.push([
+      await call('query', ['PRAGMA integrity_check']),
+      await call('query', ['SELECT COUNT(*) AS count FROM session']),
+    ]);
+  }
+  worker.terminate();
+  return found;
 }
 
 async function deletionOfASession(bytes) {
@@ -75,35 +82,25 @@ test('a crash at any write of a commit leaves all of it or none', async ({
   app,
   page,
 }) => {
-  test.slow();
   const bytes = await historyFile({ sessions: SESSIONS, days: 30 });
   const statements = await deletionOfASession(bytes);
   await installDatabase(page, bytes);
   const worker = page.workers().at(-1).url();
   await leaveApp(page);
-  // A route would turn the browser's cache off.
-  await page.unrouteAll();
-  const script = await page.evaluate(
-    (code) =>
-      URL.createObjectURL(new Blob([code], { type: 'text/javascript' })),
-    `import '${worker}'; (${countWrites})();`,
+  await page.context().route('**/stoppingWorker.js', (route) =>
+    route.fulfill({
+      contentType: 'text/javascript',
+      body: `import '${worker}'; (${addCrashes})();`,
+    }),
   );
 
-  let stopAt = 0;
-  for (let hasStopped = true; hasStopped; stopAt++) {
-    const run = await page.evaluate(openThenWrite, {
-      script,
-      statements,
-      stopAt,
-    });
-    expect(run.found, `after a stop at write ${stopAt - 1}`).toEqual([
-      'ok',
-      expect.any(Number),
-    ]);
-    expect([SESSIONS, SESSIONS - 1]).toContain(run.found[1]);
-    hasStopped = run.hasStopped;
+  const found = await page.evaluate(stopAtEachWrite, statements);
+  expect(found.length).toBeGreaterThan(39);
+  for (const [stopAt, [integrity, sessions]] of found.entries()) {
+    const moment = `after a stop at write ${stopAt}`;
+    expect(integrity, moment).toEqual([{ integrity_check: 'ok' }]);
+    expect([SESSIONS, SESSIONS - 1], moment).toContain(sessions[0].count);
   }
-  expect(stopAt).toBeGreaterThan(39);
 
   await page.goto('./');
   await app.tab('Progress');

@@ -1,3 +1,5 @@
+const encoder = new TextEncoder();
+
 /**
  * Runs one statement, and returns its rows as objects. The library's own `exec`
  * checks and converts each value through several wrappers, which took most of a
@@ -8,9 +10,26 @@ export function runStatement({ capi, wasm }, database, sql, params) {
   const statement = database.prepare(sql);
   const { pointer } = statement;
 
+  function bindText(text, index) {
+    const room = 3 * text.length + 1;
+    const at = wasm.alloc(room);
+    const memory = new Uint8Array(wasm.memory.buffer, at, room);
+    const { written } = encoder.encodeInto(text, memory);
+    sqlite.sqlite3_bind_text(
+      pointer,
+      index,
+      at,
+      written,
+      capi.SQLITE_TRANSIENT,
+    );
+    wasm.dealloc(at);
+  }
+
   // A parameter that is not bound is null.
   function bind(value, index) {
-    if (typeof value !== 'number') {
+    if (typeof value === 'string') {
+      bindText(value, index);
+    } else if (typeof value !== 'number') {
       statement.bind(index, value);
     } else if (Number.isSafeInteger(value)) {
       sqlite.sqlite3_bind_int64(pointer, index, BigInt(value));
