@@ -21,8 +21,10 @@ const useStyles = themedStyles((colors) => ({
  * its content scrolling above a pinned footer.
  * @param {React.ReactNode} [props.footer] The main action.
  * @param {boolean} [props.scrolls] False for content that lays itself out.
+ * @param {boolean} [props.isText] Has no control by which a keyboard could
+ *   scroll it, so takes the focus itself.
  */
-export default function Page({ children, footer, scrolls = true }) {
+export default function Page({ children, footer, scrolls = true, isText }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
@@ -48,6 +50,7 @@ export default function Page({ children, footer, scrolls = true }) {
               contentContainerStyle={[styles.column, styles.content]}
               keyboardDismissMode="interactive"
               keyboardShouldPersistTaps="handled"
+              tabIndex={isText ? 0 : undefined}
             >
               {children}
             </ScrollView>

@@ -33,7 +33,7 @@ function Entry({ name, meaning, children }) {
 export default function Help() {
   const { t } = useTranslation();
   return (
-    <Page>
+    <Page isText>
       <Section title={t('help.cents.title')}>
         <Card>
           <Label>{t('help.cents.text')}</Label>

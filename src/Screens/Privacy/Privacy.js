@@ -14,7 +14,7 @@ export default function Privacy() {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   return (
-    <Page>
+    <Page isText>
       {TOPICS.map((topic) => (
         <Card key={topic}>
           <Label role="heading" aria-level={2} variant="heading">
