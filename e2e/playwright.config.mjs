@@ -9,8 +9,13 @@ export default defineConfig({
   testDir: '.',
   outputDir: '../test-results',
   reporter: 'list',
-  // Sound plays in real time, so tests must not compete for the processor.
-  workers: 1,
+  // Sound plays in real time, so tests must leave each other the processor. The
+  // day's routine is five minutes of mostly waiting, and starts first.
+  workers: 2,
+  projects: [
+    { name: 'day', testMatch: 'routine.spec.mjs' },
+    { name: 'app', testIgnore: 'routine.spec.mjs' },
+  ],
   timeout: 120000,
   expect: { timeout: 20000 },
   use: {
