@@ -110,7 +110,7 @@ test('the metronome plays while a session is paused, and not after', async ({
   await app.tap('Start');
   await expectDevices(app, { microphones: 0, sounds: 1 });
 
-  await app.tap('Back', 'link');
+  await app.tap('Back');
   await expectDevices(app, SILENT);
   await app.tap('Resume');
   await expectDevices(app, PLAYING);

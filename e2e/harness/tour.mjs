@@ -38,10 +38,7 @@ export function tourOf(page, language, { hasHistory = true } = {}) {
   const settings = find('combobox', 'settings.instrument', true);
   const piece = page.getByRole('button', { name: /^Ode to Joy/ }).first();
   const back = (shows) => ({
-    tap: page
-      .getByLabel(t('common.back'), { exact: true })
-      .and(page.getByRole('link').or(page.getByRole('button')))
-      .first(),
+    tap: button('common.back'),
     shows,
   });
 

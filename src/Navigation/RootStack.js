@@ -3,7 +3,6 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { StatusBar } from 'react-native';
 
-import HelpButton from '../Components/HelpButton';
 import TapShield, { shieldTaps } from '../Components/TapShield';
 import { DETACHES_COVERED_SCREENS } from '../Device/coveredScreens';
 import AudioDelay from '../Screens/AudioDelay';
@@ -28,8 +27,6 @@ const Stack = createStackNavigator();
 const NO_HEADER = { headerShown: false };
 // A swipe with the bow hand must not end a session.
 const FULL_SCREEN = { ...NO_HEADER, gestureEnabled: false };
-
-const WITH_HELP = { headerRight: () => <HelpButton /> };
 
 const systemFont = (fontWeight) => ({ fontFamily: 'System', fontWeight });
 const FONTS = {
@@ -89,7 +86,6 @@ export default function RootStack() {
             <Stack.Screen
               name="SessionResult"
               getComponent={() => SessionResult}
-              options={WITH_HELP}
             />
             <Stack.Screen name="Help" getComponent={() => Help} />
             <Stack.Screen name="Metronome" getComponent={() => Metronome} />

@@ -14,6 +14,7 @@ import FingerboardStack from './FingerboardStack';
 import PracticeStack from './PracticeStack';
 import ProgressStack from './ProgressStack';
 import SettingsStack from './SettingsStack';
+import { tabBarFor } from './tabBarFor';
 import TunerStack from './TunerStack';
 import { useBars } from './useBars';
 
@@ -59,19 +60,21 @@ export default function Tabs() {
   const { colors } = useTheme();
   const { barHeight, isSlim } = useBars();
   const insets = useSafeAreaInsets();
+  const screenOptions = {
+    headerShown: false,
+    tabBarAllowFontScaling: false,
+    tabBarHideOnKeyboard: true,
+    tabBarInactiveTintColor: colors.secondaryText,
+    tabBarLabelPosition: isSlim ? 'beside-icon' : 'below-icon',
+    tabBarLabelStyle: isSlim ? LABEL_BESIDE : LABEL_BELOW,
+    tabBarStyle: { height: barHeight + insets.bottom },
+  };
   return (
     <Tab.Navigator
       detachInactiveScreens={DETACHES_COVERED_SCREENS}
       screenLayout={asScene}
-      screenOptions={{
-        headerShown: false,
-        tabBarAllowFontScaling: false,
-        tabBarHideOnKeyboard: true,
-        tabBarInactiveTintColor: colors.secondaryText,
-        tabBarLabelPosition: isSlim ? 'beside-icon' : 'below-icon',
-        tabBarLabelStyle: isSlim ? LABEL_BESIDE : LABEL_BELOW,
-        tabBarStyle: { height: barHeight + insets.bottom },
-      }}
+      screenOptions={screenOptions}
+      tabBar={tabBarFor(screenOptions)}
     >
       {TABS.map(({ name, icon, stack }) => (
         <Tab.Screen

@@ -1,33 +1,38 @@
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { TYPE, useTheme } from '../Theme';
+import Header from './Header';
 import { useBars } from './useBars';
 
-/** The header of every stack. A screen's title follows from its route name. */
+function header({ navigation, route, options, back }) {
+  return (
+    <Header
+      navigation={navigation}
+      title={options.title}
+      hasBack={Boolean(back)}
+      hasHelp={route.name === 'SessionResult'}
+    />
+  );
+}
+
+/** Orchestra mode uses the screens of Pieces, under its own name. */
+function titleOf({ name, params }) {
+  return params?.ensemble || params?.orchestra
+    ? 'pieces.orchestra'
+    : `common.screens.${name}`;
+}
+
+/** The header of every stack. A screen's title follows from its route. */
 export function useStackOptions() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const { barHeight } = useBars();
   return ({ route }) => ({
-    title: t(`common.screens.${route.name}`),
+    title: t(titleOf(route)),
     // In a browser a card would otherwise grow with its content.
     cardStyle: { flex: 1 },
-    headerBackAccessibilityLabel: t('common.back'),
-    headerBackButtonDisplayMode: 'minimal',
-    headerTintColor: colors.accent,
-    headerTitleAllowFontScaling: false,
-    headerTitleStyle: {
-      color: colors.text,
-      fontSize: TYPE.heading.fontSize,
-      fontWeight: TYPE.heading.fontWeight,
-    },
-    headerStyle: {
-      borderBottomColor: colors.separator,
-      borderBottomWidth: 1,
-      height: barHeight + top,
-    },
-    headerShadowVisible: true,
+    header,
+    // Tells the stack the header's height before that is measured.
+    headerStyle: { height: barHeight + top },
   });
 }

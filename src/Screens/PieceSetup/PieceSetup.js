@@ -1,4 +1,3 @@
-import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -23,15 +22,6 @@ export default function PieceSetup({ navigation, route }) {
   const instrument = useSetting('instrument');
   const isPro = useIsPro();
   const { data: piece, isPending, isError, refetch } = usePiece(pieceId);
-
-  useLayoutEffect(
-    function nameOrchestraMode() {
-      if (orchestra) {
-        navigation.setOptions({ title: t('pieces.orchestra') });
-      }
-    },
-    [navigation, orchestra, t],
-  );
 
   function notice(name, icon, label, onPress) {
     return (

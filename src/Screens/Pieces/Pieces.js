@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -57,15 +57,6 @@ function Library({ navigation, route, ownInstrument }) {
   const [filter, setFilter] = useState({});
   const [edited, setEdited] = useState(null);
   const { search = '', instrument = ownInstrument } = filter;
-
-  useLayoutEffect(
-    function nameOrchestraMode() {
-      if (ensembleOnly) {
-        navigation.setOptions({ title: t('pieces.orchestra') });
-      }
-    },
-    [ensembleOnly, navigation, t],
-  );
 
   const items = useMemo(
     () =>
