@@ -45,6 +45,8 @@ module.exports = {
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/no-restricted-paths': ['error', { zones: upwardImports }],
     'import/named': 'error',
+    // A phone throws on text outside a Text, even a space. A browser draws it.
+    'react-native/no-raw-text': ['error', { skip: ['Label', 'ChartText'] }],
   },
   overrides: [
     {
