@@ -71,8 +71,9 @@ for (const [hz, cents] of [
     await expect(page.getByTestId('needle')).toHaveCSS('background-color', RED);
     await expect(app.text('Sharp')).toBeVisible();
     await app.tap('Stop');
+    // The tone has sounded since before the count-in, so it began early.
     await expect(chartedNotes(page).first()).toHaveAccessibleName(
-      new RegExp(`^Note 1, A 4: Sharp, \\${cents}`),
+      new RegExp(`^Note 1, A 4: Sharp, \\${cents}, [\\d,]+\\sms early$`),
     );
   });
 }
