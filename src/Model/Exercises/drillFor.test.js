@@ -30,6 +30,13 @@ test('keeps a fourth finger, and checks it against the open string', () => {
   expect(notes.slice(1, 4)).toEqual(['A4/1/4/1', 'A4/2/0/1', 'A4/1/4/1']);
 });
 
+test('keeps a cellist’s hand extended around an extended note', () => {
+  const focus = [{ spelling: 'F#2', string: 0, finger: 4, position: 1 }];
+  expect(
+    new Set(fingered('cello', focus, { key: 'D', mode: 'major' })),
+  ).toEqual(new Set(['D2/0/1/1', 'E2/0/2/1', 'F#2/0/4/1']));
+});
+
 test('a shift is drilled from where it starts', () => {
   const from = { spelling: 'C#5', string: 2, finger: 2, position: 1 };
   const to = { spelling: 'F#5', string: 2, finger: 3, position: 3, from };

@@ -39,20 +39,20 @@ function plainest(instrument, spelling, isAllowed) {
   );
 }
 
-/** A place with whatever is not known of it filled in, in the plainest way. */
-export function completePlace(
-  instrument,
-  { spelling, string, finger, position },
-) {
+/** Whether a way to play a note agrees with what is known of a place. */
+function isWayOf({ string, finger, position }, way) {
   return (
-    plainest(
-      instrument,
-      spelling,
-      (way) =>
-        way.string === (string ?? way.string) &&
-        way.finger === (finger ?? way.finger) &&
-        way.hand.position === (position ?? way.hand.position),
-    ) ?? plainest(instrument, spelling, () => true)
+    way.string === (string ?? way.string) &&
+    way.finger === (finger ?? way.finger) &&
+    way.hand.position === (position ?? way.hand.position)
+  );
+}
+
+/** A place with whatever is not known of it filled in, in the plainest way. */
+export function completePlace(instrument, place) {
+  return (
+    plainest(instrument, place.spelling, (way) => isWayOf(place, way)) ??
+    plainest(instrument, place.spelling, () => true)
   );
 }
 
@@ -94,8 +94,12 @@ export function neighboursOf(instrument, place, notesOfKey) {
     .filter((other) => distance(other) > 0)
     .filter((other) => distance(other) <= NEIGHBOUR_SEMITONES)
     .sort((a, b) => distance(a) - distance(b));
+  // A cellist's extended hand has other fingers for the same notes.
+  const hands = placementsOf(instrument, spelling)
+    .filter((way) => isWayOf(place, way))
+    .map(({ hand }) => hand);
   const isInHand = (way) =>
-    way.hand.position === position &&
+    hands.includes(way.hand) &&
     !way.respelled &&
     (way.finger > 0 ? way.finger !== place.finger : position <= FIRST_POSITION);
   const isOnString = (way) => way.string === string;
