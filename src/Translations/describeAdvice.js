@@ -50,6 +50,19 @@ function wrongNote({ notes, isKeySignature, source }, words) {
   ];
 }
 
+function transposed({ note, step, source }, words) {
+  const { t, format } = words;
+  const { key = 'C', mode = 'major' } = source.params;
+  const played = pitchClassOf(spellInKey(note.targetMidi + step, key, mode));
+  return [
+    t('advice.transposed.headline', {
+      note: format.note(pitchClassOf(note.spelling)),
+    }),
+    t('advice.transposed.detail', { played: format.note(played) }),
+    whereIs(note, words),
+  ];
+}
+
 function octave({ octaves, count, note }, words) {
   const { t } = words;
   const side = octaves > 0 ? 'High' : 'Low';
@@ -96,13 +109,13 @@ function counted({ kind, count, total, cents, note }, { t }) {
   ];
 }
 
-function stray({ kind, count, total, focus }, { t, list }) {
+function stray({ kind, side, count, total, focus }, { t, list }) {
   const notes = focus && list(focus.map(({ spelling }) => spelling));
   return [
     kind === 'stray' && !focus
       ? t('advice.stray.again')
       : t(`advice.${kind}.headline`, { notes }),
-    t('advice.stray.detail', { some: count, total }),
+    t(`advice.stray.${side ?? 'detail'}`, { some: count, total }),
   ];
 }
 
@@ -137,6 +150,8 @@ const WORDS = {
     t('advice.unheard.message'),
   ],
   missed: counted,
+  brokeOff: counted,
+  transposed,
   octave,
   wrongNote,
   manyWrong: counted,
@@ -154,6 +169,7 @@ const WORDS = {
   drill,
   scattered: stray,
   stray,
+  strayNote: wrongNote,
   strayBeat: counted,
   strayMissed: counted,
   clean,

@@ -61,6 +61,21 @@ test.each([
   ],
   [
     'violin',
+    { lean: () => -500, octaves: 1 },
+    'Start on D: You played the right tune, but from A. D4: open D string.',
+  ],
+  [
+    'violin',
+    { lean: ({ index }) => -100 * (index === 6) },
+    'D major has C♯: You played C. C♯5: second finger on the A string. Put the finger a semitone nearer the bridge.',
+  ],
+  [
+    'violin',
+    { lean: ({ index }) => -20 * (index === 1) },
+    'Listen closely to E4: Too low: 1 of 8.',
+  ],
+  [
+    'violin',
     { lateMs: -220 },
     'You were ahead of the beat: Your notes began about 220 ms early. Count along, and wait for the click.',
   ],
@@ -75,13 +90,18 @@ function expectTrue(advice, { notes, toleranceCents }) {
   const some = (test) => notes.filter(test).length;
   const leaning = (by) => some((n) => n.centsOffset / by >= 0.95);
   const offBeat = some((n) => Math.abs(n.onsetErrorMs) > 150);
+  const sour = counts[advice.side] ?? counts.sharp + counts.flat;
   const claims = {
     clean: () => accuracyPct === 100 && (rhythmPct ?? 100) === 100,
     unheard: () => counts.missed === notes.length,
     missed: () => count === counts.missed,
     strayMissed: () => count === counts.missed,
-    stray: () => count === counts.sharp + counts.flat,
-    scattered: () => count === counts.sharp + counts.flat,
+    brokeOff: () =>
+      notes.slice(advice.note.index).every((n) => n.verdict === 'missed'),
+    stray: () => count === sour,
+    scattered: () => count === sour,
+    strayNote: () => Math.abs(advice.notes[0].centsOffset) > 50,
+    transposed: () => leaning(90 * advice.step) > notes.length / 2,
     strayBeat: () => count === offBeat,
     unsteady: () => count <= offBeat,
     cutShort: () => count <= offBeat,

@@ -1,4 +1,5 @@
 import { INSTRUMENTS } from '../Model/Instruments/instruments';
+import { FIRST_POSITION } from '../Model/Instruments/positions';
 import { fingerName, stringName } from './musicWords';
 
 // The words for a string, hand or finger that is off pitch; see describeAdvice.
@@ -72,10 +73,20 @@ export const LEAN_WORDS = {
     words.t('advice.open.either', { by: amountOf(cents, words) }),
   ],
 
-  fingeredOpen: lean(({ focus, cents }, { t }, values) => ({
-    headline: fingerHeadline(focus[0].finger, cents, t),
-    detail: t('advice.open.fingered', values),
-  })),
+  fingeredOpen: lean(({ focus: [twin], cents }, words, values) => {
+    const { t, format, instrument } = words;
+    return {
+      // Away from first position, any finger may have played it.
+      headline:
+        twin.position === FIRST_POSITION
+          ? fingerHeadline(twin.finger, cents, t)
+          : t(`advice.noteTitle.${values.side}`, values),
+      detail: t('advice.open.fingered', {
+        ...values,
+        string: stringName(instrument, twin.string, t, format.language),
+      }),
+    };
+  }),
 
   hand: lean(({ string }, { t, format, instrument }, { side, by }) => ({
     headline: t(`advice.hand.${side}`),

@@ -2,11 +2,13 @@ import { closingAdvice } from './closingAdvice.js';
 import { drillAdvice } from './drillAdvice.js';
 import { heardAdvice, placeAdvice } from './hearingAdvice.js';
 import { leanAdvice } from './leanAdvice.js';
+import { octaveAdvice, transposedAdvice } from './registerAdvice.js';
 import { slideAdvice } from './slideAdvice.js';
+import { openStringsAdvice } from './stringAdvice.js';
 import { temperamentAdvice } from './temperamentAdvice.js';
 import { glaringTimingAdvice, subtleTimingAdvice } from './timingAdvice.js';
 import { triesOf } from './triesOf.js';
-import { octaveAdvice, wrongNoteAdvice } from './wrongNoteAdvice.js';
+import { wrongNoteAdvice } from './wrongNoteAdvice.js';
 
 /**
  * What each step of the advice looks at.
@@ -29,6 +31,7 @@ const NO_FAULT = [
   'stray',
   'strayBeat',
   'strayMissed',
+  'strayNote',
   'clean',
 ];
 
@@ -36,6 +39,7 @@ const NO_FAULT = [
 function glaringAdvice(run) {
   const before =
     heardAdvice(run) ??
+    transposedAdvice(run) ??
     octaveAdvice(run) ??
     wrongNoteAdvice(run) ??
     placeAdvice(run);
@@ -43,8 +47,9 @@ function glaringAdvice(run) {
     return before;
   }
   const lean = leanAdvice(run, 1);
-  if (lean?.kind === 'tuning') {
-    return lean;
+  const tuning = lean?.kind === 'tuning' ? lean : openStringsAdvice(run);
+  if (tuning) {
+    return tuning;
   }
   const slide = slideAdvice(run);
   // A slow slide pulls a note's pitch with it, and then looks like a lean.
@@ -81,8 +86,8 @@ export function isPraise({ kind, outcome }) {
  *
  * @param result A session with at least one note.
  * @param [earlier] The sessions shortly before it, newest first, with notes.
- * @returns `{kind, isFault, source, level, day}` and the figures of its kind;
- *   `source` is the exercise that was played
+ * @returns `{kind, isFault, source, played, level, day}` and the figures of its
+ *   kind; `source` is the exercise, and `played` its note results
  */
 export function adviceFor(result, earlier = []) {
   const byRun = [result, ...earlier].map(triesOf);
@@ -94,6 +99,7 @@ export function adviceFor(result, earlier = []) {
     isFault: !NO_FAULT.includes(advice.kind),
     isAllInTune: result.notes.every(({ verdict }) => verdict === 'inTune'),
     source: result.exercise,
+    played: result.notes,
     level: result.level,
     day: result.day,
   };

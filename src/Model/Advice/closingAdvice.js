@@ -1,12 +1,17 @@
 import { isWrongNote } from '../Scoring/verdict.js';
+import { groupsOf } from '../Statistics/samples.js';
 import { beyondFair } from './fairTunings.js';
 import { focusOn } from './focusOn.js';
 import { openNoteAdvice } from './stringAdvice.js';
 import { isOffBeat } from './timingAdvice.js';
 import { hasPitch } from './triesOf.js';
+import { strayNoteAdvice } from './wrongNoteAdvice.js';
 
 /** From this share on, notes that are off both ways are the thing to work on. */
 const SCATTERED_SHARE = 0.6;
+
+/** From this share on, the sour notes are said to be sharp, or flat. */
+const ONE_SIDED_SHARE = 0.75;
 
 /** One open note this far off is more than a stray reading. */
 const OPEN_CENTS = 20;
@@ -22,8 +27,12 @@ function isUnfair(one, { toleranceCents }) {
   );
 }
 
-function strayAdvice(sour, run) {
-  const figures = { count: sour.length, total: run.tries.length };
+function strayAdvice(all, run) {
+  const [side = null, sour = all] =
+    [...groupsOf(all, ({ note }) => note.verdict)].find(
+      ([, some]) => some.length >= ONE_SIDED_SHARE * all.length,
+    ) ?? [];
+  const figures = { side, count: sour.length, total: run.tries.length };
   const unfair = sour.filter((one) => isUnfair(one, run.result));
   const stopped = unfair.filter(({ isOpen }) => !isOpen);
   const open = unfair.find(
@@ -40,8 +49,7 @@ function strayAdvice(sour, run) {
     return openNoteAdvice(alike, run);
   }
   return {
-    kind:
-      sour.length >= SCATTERED_SHARE * figures.total ? 'scattered' : 'stray',
+    kind: all.length >= SCATTERED_SHARE * figures.total ? 'scattered' : 'stray',
     ...figures,
     ...(stopped.length > 0 && focusOn(stopped, run)),
   };
@@ -65,7 +73,7 @@ export function closingAdvice(run) {
     };
   }
   if (sour.length === most) {
-    return strayAdvice(sour, run);
+    return strayNoteAdvice(run) ?? strayAdvice(sour, run);
   }
   const [kind, [{ note }]] =
     missed.length === most ? ['strayMissed', missed] : ['strayBeat', offBeat];

@@ -15,7 +15,8 @@ function shareOf({ inTune, tries }) {
 function hasGained(before, now) {
   const gain = shareOf(now) - shareOf(before);
   const isCloser =
-    before.cents !== null && before.cents - now.cents >= MIN_GAIN_CENTS;
+    before.cents !== null &&
+    before.cents - now.cents >= Math.max(MIN_GAIN_CENTS, before.cents / 3);
   return (
     gain >= MIN_GAIN_SHARE || (gain >= 0 && now.cents !== null && isCloser)
   );

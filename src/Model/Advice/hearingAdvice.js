@@ -5,21 +5,28 @@ const MISSED_SHARE = 1 / 3;
 const FEWEST_MISSED = 3;
 const FEWEST_LOST = 2;
 
+function isMissed({ note }) {
+  return note.verdict === 'missed';
+}
+
 function lostIn(tries) {
   const lost = tries.filter(({ isLost }) => isLost);
   return lost.length >= FEWEST_LOST ? lost : [];
 }
 
-/** Nothing was heard, or much was not, though the place was kept. */
+/** Nothing was heard, or nothing from some note on, or much was not. */
 export function heardAdvice({ tries }) {
-  const count = tries.filter(({ note }) => note.verdict === 'missed').length;
+  const count = tries.filter(isMissed).length;
   if (count === tries.length) {
     return { kind: 'unheard' };
   }
   const isMuch = count >= Math.max(FEWEST_MISSED, MISSED_SHARE * tries.length);
-  return isMuch && lostIn(tries).length === 0
-    ? { kind: 'missed', count, total: tries.length }
-    : null;
+  if (!isMuch || lostIn(tries).length > 0) {
+    return null;
+  }
+  const tail = tries.slice(-count);
+  const kind = tail.every(isMissed) ? 'brokeOff' : 'missed';
+  return { kind, count, total: tries.length, note: tail[0].note };
 }
 
 /** Where the player fell out of step, and whether the notes were the right ones. */

@@ -79,6 +79,12 @@ const FAULTS = [
     'slide',
     ifStopped(() => ({ slideCents: -70, slideMs: 150 })),
   ],
+  ['a fifth too high', 'transposed', each(({ midi }) => ({ midi: midi + 7 }))],
+  [
+    'only as far as note 8',
+    'brokeOff',
+    each(({ index }) => index >= 8 && { levelDb: -120 }),
+  ],
   ['an octave too high', 'octave', each(({ midi }) => ({ midi: midi + 12 }))],
 ];
 

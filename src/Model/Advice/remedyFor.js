@@ -72,7 +72,7 @@ function withTime(advice) {
   return { action: 'waiting', exercise: settled?.exercise ?? waiting };
 }
 
-function drill({ source, level, focus, before }) {
+function drill({ source, played, level, focus, before }) {
   const { key, mode, bpm, pacing, drone } = source.params;
   const exercise = drillFor({
     instrument: source.instrument,
@@ -80,6 +80,8 @@ function drill({ source, level, focus, before }) {
     before,
     key,
     mode,
+    // A piece's key is not stored, so its notes must tell it.
+    among: key ? [] : played.map(({ spelling }) => spelling),
     level,
     bpm: Math.min(bpm, LEVELS[level].bpm),
     pacing,
@@ -102,6 +104,8 @@ function onBeat(advice) {
 const REMEDIES = {
   unheard: () => TUNE,
   missed: withTime,
+  brokeOff: withTime,
+  transposed: again,
   octave: again,
   wrongNote: drill,
   manyWrong: withTime,
@@ -126,6 +130,7 @@ const REMEDIES = {
   drill: (advice) => (isPraise(advice) ? NOTHING : again(advice)),
   scattered: withTime,
   stray: (advice) => (advice.focus ? drill(advice) : again(advice)),
+  strayNote: drill,
   strayBeat: again,
   strayMissed: again,
   clean: (advice) => (advice.isStopped ? again(advice) : NOTHING),

@@ -1,10 +1,14 @@
 import { INSTRUMENTS } from '../Instruments/instruments.js';
 import { stoppedTwin } from '../Exercises/drillPlaces.js';
+import { isWrongNote } from '../Scoring/verdict.js';
 import { focusOn } from './focusOn.js';
 import { hasPitch, meanCents, splitBy } from './triesOf.js';
 
 /** Less than this is not worth stopping to tune for. */
 const MIN_CENTS = 6;
+
+/** An open string this far off needs no statistics. */
+const PLAIN_CENTS = 15;
 
 /** Whether a reading has at least half of a lean, on the same side. */
 function bearsOut(reading, cents) {
@@ -56,6 +60,49 @@ function isInTuneElsewhere(sour, run) {
   return [meanCents(others), tunedTo(run, string)].some(
     (reading) => reading !== null && !bearsOut(reading, meanCents(sour)),
   );
+}
+
+/**
+ * Open strings that are plainly out, however the fingers scatter. A note printed
+ * as open may have been fingered, except on the lowest string. So the others
+ * count only if all of them are out, and take their fingered notes with them.
+ */
+export function openStringsAdvice(run) {
+  const heard = run.tries.filter(
+    (one) => hasPitch(one) && (!one.isOpen || !isWrongNote(one.cents)),
+  );
+  const open = heard.filter(({ isOpen }) => isOpen);
+  const strings = splitBy(open, 'string');
+  const out = strings.filter((tries) =>
+    tries.every(
+      ({ cents }) => cents * Math.sign(tries[0].cents) >= PLAIN_CENTS,
+    ),
+  );
+  const takesFingers = (tries) => {
+    const stopped = heard.filter(
+      (one) => !one.isOpen && one.note.string === tries[0].note.string,
+    );
+    return (
+      bearsOut(meanCents(stopped), meanCents(tries)) &&
+      !isInTuneElsewhere(tries, run)
+    );
+  };
+  const isSure =
+    out.some(([{ note }]) => note.string === 0) ||
+    (out.length > 1 &&
+      out.length === strings.length &&
+      out.every(takesFingers));
+  return isSure
+    ? {
+        kind: 'tuning',
+        strings: out
+          .map((tries) => ({
+            string: tries[0].note.string,
+            cents: meanCents(tries),
+          }))
+          .sort((a, b) => a.string - b.string),
+      }
+    : null;
 }
 
 /**

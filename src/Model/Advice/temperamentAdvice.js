@@ -2,6 +2,7 @@ import { sumOf } from '../Statistics/samples.js';
 import { varianceOf } from './explainPitch.js';
 import { fairTunings } from './fairTunings.js';
 import { expectedSpread, leansOf } from './leansOf.js';
+import { meanCents } from './triesOf.js';
 
 const RECENT_RUNS = 4;
 
@@ -29,7 +30,10 @@ export function temperamentAdvice({ result, tries, recent }) {
   function isClearIn(some, tuning) {
     const squares = squaresIn(some, tuning);
     const variance = varianceOf(squares, some.length, expectedSpread(result));
-    return squaresIn(some, own) - squares >= OVER_OWN * variance;
+    const ownSquares = squaresIn(some, own);
+    // Playing flat or sharp throughout can look like a tuning of flats or sharps.
+    const leaning = some.length * meanCents(some) ** 2;
+    return ownSquares - squares >= Math.max(OVER_OWN * variance, leaning);
   }
 
   const lately = leansOf(recent.filter(({ age }) => age < RECENT_RUNS));

@@ -23,12 +23,17 @@ const NOTES_A_TRY = 2;
 
 const UNSTEADY_SHARE = 0.4;
 
+/** Such as a first note held through the count-in, which would swamp a mean. */
+const OUTLYING_MS = 1000;
+
 function msOf({ note }) {
   return note.onsetErrorMs;
 }
 
 function timedIn(tries) {
-  return tries.filter((one) => !one.isLost && msOf(one) !== null);
+  return tries.filter(
+    (one) => !one.isLost && Math.abs(msOf(one) ?? Infinity) < OUTLYING_MS,
+  );
 }
 
 /** Whether a note was too early or too late to count for rhythm. */

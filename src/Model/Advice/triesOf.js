@@ -55,7 +55,10 @@ function displacedNotes(notes) {
 
 /** The notes of a result as tries; `age` counts runs back from the newest. */
 export function triesOf({ exercise, notes, day }, age = 0) {
-  const displaced = displacedNotes(notes);
+  // Wait for me keeps the place itself.
+  const displaced = displacedNotes(
+    exercise.params.pacing === 'waiting' ? [] : notes,
+  );
   const { strings } = INSTRUMENTS[exercise.instrument];
   const home = notes.find(({ finger }) => finger > 0)?.position;
   const offsetsOf = fairOffsets(exercise);

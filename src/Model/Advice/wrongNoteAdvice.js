@@ -1,6 +1,6 @@
 import { notesOfKey } from '../Music/scales.js';
 import { midiOf, pitchClassOf } from '../Music/spelling.js';
-import { isWrongNote, octavesOut } from '../Scoring/verdict.js';
+import { isWrongNote } from '../Scoring/verdict.js';
 import { groupsOf, meanBy } from '../Statistics/samples.js';
 import { focusOn } from './focusOn.js';
 import { hasPitch, isNow, splitBy } from './triesOf.js';
@@ -9,32 +9,17 @@ import { hasPitch, isNow, splitBy } from './triesOf.js';
 export const OTHER_NOTE_CENTS = 80;
 
 /** A peg that has slipped takes its string this far at most. */
-const SLIPPED_CENTS = 250;
+export const SLIPPED_CENTS = 250;
 const SLIPPED_SHARE = 0.85;
 const SAME_MISTAKE_CENTS = 35;
 
 const RECENT_RUNS = 4;
 const FEWEST_NOTES = 3;
-const OCTAVE_SHARE = 1 / 3;
 const MANY_SHARE = 1 / 3;
 
 // Many wrong notes are still taken one by one if a few mistakes make most of them.
 const MOST_NAMED = 3;
 const NAMED_SHARE = 2 / 3;
-
-/** Much of the run was played in another octave, which the score forgives. */
-export function octaveAdvice({ result, tries }) {
-  const heard = tries.filter(hasPitch);
-  const byOctave = groupsOf(heard, ({ note }) =>
-    octavesOut(note.detectedHz, note.targetMidi, result.referenceHz),
-  );
-  const fewest = Math.max(FEWEST_NOTES, OCTAVE_SHARE * heard.length);
-  const [octaves, out] =
-    [...byOctave].find(([by, all]) => by !== 0 && all.length >= fewest) ?? [];
-  return out
-    ? { kind: 'octave', octaves, count: out.length, note: out[0].note }
-    : null;
-}
 
 /** Whether two tries are off by about as much, the same way. */
 export function isSameMistake(a, b) {
@@ -91,9 +76,11 @@ function areOtherNotes(wrong) {
 
 /** Twice in most of its tries, or more often in a quarter of them. */
 function recurs(wrong, heard) {
-  const classes = new Set(wrong.map(classOf));
+  // A note may be right in one octave and wrong in another, on another finger.
+  const midis = new Set(wrong.map(({ note }) => note.targetMidi));
   const share =
-    wrong.length / heard.filter((t) => classes.has(classOf(t))).length;
+    wrong.length /
+    heard.filter(({ note }) => midis.has(note.targetMidi)).length;
   return wrong.length >= FEWEST_NOTES
     ? share >= 1 / 4
     : wrong.length === 2 && share > 1 / 2;
@@ -125,21 +112,30 @@ function isInKey({ note }, { key, mode = 'chromatic' }) {
   );
 }
 
+/** Sharps and flats sort as a key signature writes them. */
+function signatureRank({ note: { spelling } }) {
+  return (spelling.includes('b') ? 'BEADGCF' : 'FCGDAEB').indexOf(spelling[0]);
+}
+
 function describeMistake(same, run) {
-  const firsts = [...groupsOf(same, classOf).values()].map(([one]) => one);
+  const firsts = [...groupsOf(same, classOf).values()]
+    .map(([one]) => one)
+    .sort((a, b) => signatureRank(a) - signatureRank(b));
   const { params } = run.result.exercise;
-  return {
-    kind: 'wrongNote',
-    isKeySignature: firsts.every(
-      (one) => isNatural(one) && isInKey(one, params),
-    ),
-    notes: firsts.map((one) => ({
+  const isKeySignature = firsts.every(
+    (one) => isNatural(one) && isInKey(one, params),
+  );
+  const { focus, before } = focusOn(same, run);
+  // A key is told whole. Otherwise only what the drill has room for is named.
+  const drilled = focus.map(({ spelling }) => pitchClassOf(spelling));
+  const notes = firsts
+    .filter((one) => isKeySignature || drilled.includes(classOf(one)))
+    .map((one) => ({
       ...one.note,
       step: stepOf(one),
       isNatural: isNatural(one),
-    })),
-    ...focusOn(same, run),
-  };
+    }));
+  return { kind: 'wrongNote', isKeySignature, notes, focus, before };
 }
 
 /** A wrong note that recurs, or so many that none stands out. */
@@ -164,4 +160,12 @@ export function wrongNoteAdvice(run) {
     return { kind: 'manyWrong', count: wrong.length, total: tries.length };
   }
   return same ? describeMistake(same, run) : null;
+}
+
+/** The first wrong note of a run in which none recurs. */
+export function strayNoteAdvice(run) {
+  const wrong = run.tries.find(
+    ({ cents }) => Math.abs(cents) >= OTHER_NOTE_CENTS,
+  );
+  return wrong ? { ...describeMistake([wrong], run), kind: 'strayNote' } : null;
 }

@@ -63,7 +63,7 @@ test('shows the figures and the worst notes, and names a wrong one', async () =>
   expect(
     screen.getByLabelText('Note 3, F sharp 4: F instead of F♯, −100 cents'),
   ).toBeTruthy();
-  expect(screen.getByText('Listen closely to F♯4 and E4')).toBeTruthy();
+  expect(screen.getByText('D major has F♯')).toBeTruthy();
 });
 
 test('a tap on a note shows it, and plays two tones', async () => {
