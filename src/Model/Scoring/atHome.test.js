@@ -87,6 +87,11 @@ describe.each(Object.values(INSTRUMENTS))('$kind', ({ kind, low }) => {
     expect(namesOf(score(played)).join(' ')).toBe('inTune inTune flat inTune');
   });
 
+  test('a soft, even note carries on a louder line', () => {
+    const muted = { ...notes[1], levelDb: -52, harmonics: [1, 0.3] };
+    expectPerfect([{ ...notes[0], levelDb: -36 }, muted, notes[2], notes[3]]);
+  });
+
   test('a short soft note after a loud one is no echo', () => {
     const line = lineOf([tonic + 2, tonic, tonic + 4], 200);
     const played = line.map((n, i) => ({ ...n, levelDb: i === 1 ? -34 : -14 }));

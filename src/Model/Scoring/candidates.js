@@ -68,12 +68,6 @@ function isStable(trace, { onsetMs, count }, endMs) {
   return min(endMs - onsetMs, readMs) >= STABLE_MS;
 }
 
-/** The best odds that any of these sounds is the player's. */
-function oddsOf(sounds) {
-  const strings = sounds.filter(({ mayBeMachine }) => !mayBeMachine);
-  return max(...strings.map(({ odds }) => odds));
-}
-
 /** The later candidate that takes a tone's pitch up again after a break. */
 function resumptionOf(trace, tone, later) {
   const next = later.find((candidate) => continues(tone, candidate));
@@ -93,7 +87,8 @@ function resumptionOf(trace, tone, later) {
  * @property {number} doubt That it starts a note at all.
  * @property {number} echoDoubt That it is more than a louder sound dying away.
  * @property {boolean} wasRinging Whether its pitch had sounded louder just before.
- * @property {number} odds The log odds that the player made it.
+ * @property {number} odds The log odds of a string against a voice.
+ * @property {boolean} mayBeMachine Whether it is soft and even throughout.
  * @property {boolean} isDrone Whether it sounded for long before, more softly
  *   than the player.
  * @property {boolean} isJoined Whether it has the last tone's pitch.
@@ -133,7 +128,10 @@ export function candidatesOf(trace, tones, from, noteMs = Infinity) {
       doubt: isHeard || (!rest && next?.doubt < Infinity) ? doubt : Infinity,
       echoDoubt,
       wasRinging: wasRinging(trace, tones, i),
-      odds: max(oddsOf(sounds), next?.odds ?? -Infinity),
+      odds: max(...sounds.map(({ odds }) => odds), next?.odds ?? -Infinity),
+      mayBeMachine:
+        sounds.every(({ mayBeMachine }) => mayBeMachine) &&
+        (next?.mayBeMachine ?? true),
       isDrone: sounds.every(({ isDrone }) => isDrone),
       isRepeat,
       isJoined,

@@ -89,7 +89,13 @@ export function gainOf(target, candidate, lagMs) {
   const doubt = doubtAs(target, candidate);
   const isSure = wrong < 1 && doubt === 0;
   const isEarly = -errorMs > max(EARLY_SHARE * durationMs, MAX_LAG_MS);
+  // A sound that began a whole note early fills this one only by chance.
+  const isStale = -errorMs > max(durationMs, 2 * MAX_LAG_MS);
+  // A soft, even sound is the player's only if it carries on their line.
+  const carriesOn = owed === null && wrong < 1 && !isEarly;
   if (
+    (candidate.mayBeMachine && !carriesOn) ||
+    (isStale && owed) ||
     doubt === Infinity ||
     overlapMs < (isSure ? -MAX_MISS_MS : MIN_OVERLAP_MS) ||
     errorMs > max(windowMs, MAX_LAG_MS) ||
@@ -99,8 +105,6 @@ export function gainOf(target, candidate, lagMs) {
   }
   const isOwed = owed && wrongness(owed, candidate) < 1;
   const outMs = min(abs(errorMs - lagMs), abs(errorMs) + CATCH_UP * abs(lagMs));
-  // A sound that began a whole note early fills this one only by chance.
-  const isStale = -errorMs > max(durationMs, 2 * MAX_LAG_MS);
   return (
     PAIR_GAIN +
     COVER_GAIN * (isStale ? 0 : min(1, max(0, overlapMs) / durationMs)) -
