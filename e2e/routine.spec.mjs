@@ -41,8 +41,8 @@ test('one tap plays a beginner’s first day, and the next has moved on', async 
   const plans = await firstDay();
   for (const plan of plans) {
     await learn(takeOf(plan));
-    await expect(app.button('Stop')).toBeVisible();
-    await expect(app.button('End')).toBeVisible(ONE_EXERCISE);
+    await expect(app.button('Skip exercise')).toBeVisible();
+    await expect(app.button('Skip exercise')).toBeHidden(ONE_EXERCISE);
     await expect(app.text('100%')).toBeVisible();
   }
 

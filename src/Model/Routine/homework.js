@@ -1,7 +1,20 @@
 import { exerciseIdentity } from '../Exercises/exerciseIdentity.js';
+import { secondsOf } from './dayItems.js';
 
 /** More would leave a short day no time for the path. */
 export const MOST_HOMEWORK = 3;
+
+// Up to this share of its chosen minutes, a day counts as keeping to them.
+const LONGEST_DAY = 1.25;
+
+/** The minutes of a day that its homework makes too long; else null. */
+export function overrunMinutes(items, chosenMinutes) {
+  const minutes = secondsOf(items) / 60;
+  const hasHomework = items.some(({ role }) => role === 'homework');
+  return hasHomework && minutes > LONGEST_DAY * chosenMinutes
+    ? Math.round(minutes)
+    : null;
+}
 
 /** A scale's params, less those that go on following the player's settings. */
 export function asHomework({ params }) {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../Components/Button';
@@ -6,6 +6,7 @@ import HandOver from '../../Components/HandOver';
 import LoadingState from '../../Components/LoadingState';
 import Page from '../../Components/Page';
 import { wasPlayedThrough } from '../../Model/Routine/grades';
+import { useToday } from '../../State/History/useToday';
 import { useDay } from '../../State/Routine/queries';
 import { useRoutineChoices } from '../../State/Routine/useRoutineChoices';
 import { reasonForNext } from '../../Translations/describeRoutine';
@@ -13,6 +14,9 @@ import ExerciseSession from '../Session/Components/ExerciseSession';
 import DoneForToday from './Components/DoneForToday';
 import StringsFirst from './Components/StringsFirst';
 import { useRetuning } from './utils/useRetuning';
+
+// A day that was begun before midnight can be finished this long after it.
+const PAST_MIDNIGHT_MS = 2 * 60 * 60 * 1000;
 
 /**
  * Plays what is left of `route.params.day`, hands-free. It keeps no place of
@@ -27,7 +31,17 @@ export default function Routine({ navigation, route }) {
   const [skips, setSkips] = useState(0);
   // Data from before the last run or choice would offer the same item again.
   const day = query.isFetching ? undefined : query.data;
+  const isOutdated = useToday(PAST_MIDNIGHT_MS) > route.params.day;
   useRetuning(result);
+
+  useEffect(
+    function leaveForNewDay() {
+      if (isOutdated) {
+        navigation.popToTop();
+      }
+    },
+    [isOutdated, navigation],
+  );
 
   function finish(outcome) {
     if (!outcome.sessionId && wasPlayedThrough(outcome.result)) {
@@ -47,8 +61,22 @@ export default function Routine({ navigation, route }) {
     }
   }
 
+  function skipPlaying() {
+    skip(playing.item);
+    setResult(null);
+    setSkips(skips + 1);
+    setPlaying(null);
+  }
+
   if (playing) {
-    return <ExerciseSession isHandsFree {...playing} onFinish={finish} />;
+    return (
+      <ExerciseSession
+        isHandsFree
+        exercise={playing.item.exercise}
+        inRoutine={{ caption: playing.reason, onSkip: skipPlaying }}
+        onFinish={finish}
+      />
+    );
   }
   if (query.isError || (!day && !result && skips === 0)) {
     const back = (
@@ -81,7 +109,7 @@ export default function Routine({ navigation, route }) {
       result={result}
       next={day && { exercise, reason }}
       onGo={() =>
-        exercise ? setPlaying({ exercise, caption: reason }) : setResult(null)
+        exercise ? setPlaying({ item: day.next, reason }) : setResult(null)
       }
       onSkip={day?.outcome ? undefined : skipNext}
       onEnd={day?.outcome ? () => setResult(null) : navigation.goBack}

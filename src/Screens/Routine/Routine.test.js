@@ -117,6 +117,39 @@ test.each([
   expect(screen.getByText('skipped')).toBeTruthy();
 });
 
+test.each([
+  ['Skip exercise', 'Review'],
+  ['End', 'Start today’s practice'],
+])('%s takes one tap during an exercise', async (label, shown) => {
+  const { repository } = await begin();
+  await wait(7);
+  await hear(takeOf(A_MAJOR).slice(0, 5 * fakeMicrophone.sampleRate));
+  await tap(label);
+  await screen.findByText(shown);
+  expect(fakeMicrophone.isOpen).toBe(false);
+  expect((await repository.lastSession('violin')).state).toBe('aborted');
+});
+
+test('a day goes on past midnight, but not on a later morning', async () => {
+  jest.setSystemTime(new Date(2026, 2, 3, 23, 59));
+  await renderApp({ settings });
+  await tap('Start today’s practice');
+  for (const midi of INSTRUMENTS.violin.strings) {
+    await hear(playTone(midiToHz(midi, 440), 1500));
+  }
+  await tap('Pause');
+  jest.setSystemTime(new Date(2026, 2, 4, 0, 5));
+  await tap('Skip');
+  await screen.findByText('Review');
+
+  await act(() => fakeSystem.toBackground());
+  jest.setSystemTime(new Date(2026, 2, 5, 9));
+  await act(() => fakeSystem.toForeground());
+  await wait(1);
+  expect(screen.queryByRole('button', { name: 'End' })).toBeNull();
+  await screen.findByRole('button', { name: 'Start today’s practice' });
+});
+
 test('a day that is skipped claims nothing, and more is one tap away', async () => {
   const choices = { routine: { minutes: 5 } };
   await renderApp({ settings: { choices } });
@@ -124,7 +157,7 @@ test('a day that is skipped claims nothing, and more is one tap away', async () 
   while (screen.queryByRole('button', { name: 'Skip' })) {
     await tap('Skip');
   }
-  await screen.findByText('Nothing was played today.');
+  await screen.findByText('Every exercise was skipped.');
   expect(screen.queryByText('Got better')).toBeNull();
   await tap('Practise 5 more minutes');
   await screen.findByText('Starts in 7');
@@ -145,6 +178,19 @@ test('homework is pinned in setup, comes first, and is removed on the path', asy
   await restartApp();
   await screen.findByText('Step 17: B♭ major, 2 octaves');
   expect(screen.queryByText(/^Homework/)).toBeNull();
+});
+
+test('Today says so when homework outlasts the minutes', async () => {
+  const long = { mode: 'major', octaves: 2, direction: 'upDown', bpm: 30 };
+  const homework = ['G', 'A', 'B'].map((key) => ({
+    ...long,
+    key,
+    noteValue: 2,
+  }));
+  await renderApp({
+    settings: { ...settings, choices: { routine: { minutes: 5, homework } } },
+  });
+  await screen.findByText('With the homework, today takes about 7 min.');
 });
 
 test('an ordinary session repeats by itself, and ends on its last result', async () => {

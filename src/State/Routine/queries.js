@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { todaysTuning } from '../../Model/Tuner/todaysTuning';
+import { noonOf } from '../../Model/Statistics/days';
 import { latestDay } from '../../Model/Statistics/periods';
+import { todaysTuning } from '../../Model/Tuner/todaysTuning';
 import {
   loadDay,
   loadDayOutcome,
@@ -19,8 +20,9 @@ function usePlayer(day) {
   const settings = useSettings();
   const { choices } = useRoutineChoices(day);
   const { profileId, instrument, level, defaultBpm, tuning } = settings;
-  const isTuned = todaysTuning(settings, Date.now()).every(
-    (string) => string?.isTicked,
+  // The ticks of a day that runs past midnight still hold.
+  const isTuned = [noonOf(day), Date.now()].some((atMs) =>
+    todaysTuning(settings, atMs).every((string) => string?.isTicked),
   );
   return {
     profileId,

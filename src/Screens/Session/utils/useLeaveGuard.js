@@ -5,11 +5,11 @@ import { useState } from 'react';
  * Once a note has been judged, every way back pauses the session and asks
  * first. Leaving then goes through the result, as Stop does.
  */
-export function useLeaveGuard(session) {
+export function useLeaveGuard(session, isGuarded) {
   const [isAsking, setIsAsking] = useState(false);
   const hasNotes = session.results.length > 0;
 
-  usePreventRemove(hasNotes && !session.outcome, () => {
+  usePreventRemove(isGuarded && hasNotes && !session.outcome, () => {
     session.controls.pause();
     setIsAsking(true);
   });

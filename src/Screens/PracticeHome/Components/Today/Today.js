@@ -9,6 +9,7 @@ import Label from '../../../../Components/Label';
 import LoadingState from '../../../../Components/LoadingState';
 import Section from '../../../../Components/Section';
 import Segments from '../../../../Components/Segments';
+import { overrunMinutes } from '../../../../Model/Routine/homework';
 import { DAY_MINUTES } from '../../../../Model/Routine/routineChoices';
 import { useDay } from '../../../../State/Routine/queries';
 import { useRoutineChoices } from '../../../../State/Routine/useRoutineChoices';
@@ -43,6 +44,9 @@ const DayCard = memo(function DayCard({ today, day }) {
   const navigation = useNavigation();
   const onStart = () => navigation.navigate('Routine', { day: today });
   const isBegun = day.items.some(({ run }) => run);
+  const overrun =
+    !isBegun &&
+    overrunMinutes(day.items, choices.minutes + choices.today.extraMinutes);
 
   function playMore() {
     addMinutes(day.items);
@@ -59,6 +63,11 @@ const DayCard = memo(function DayCard({ today, day }) {
             {dayLines(day, t, i18n.language).map(({ role, ...line }) => (
               <DayLine key={role} {...line} />
             ))}
+            {overrun && (
+              <Label variant="caption" color="secondaryText">
+                {t('routine.homework.overrun', { minutes: overrun })}
+              </Label>
+            )}
             <Button
               kind="main"
               icon="play"

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
 import Label from '../../../../Components/Label';
@@ -20,6 +20,7 @@ const styles = StyleSheet.create({
 /** The check of the open strings that begins a day. The ticks move it on. */
 export default function StringsFirst({ onSkip, onEnd }) {
   const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
   const [isIdle, setIsIdle] = useState(false);
   // Each string that is held is noted among the choices.
   const choices = useSetting('choices');
@@ -39,11 +40,16 @@ export default function StringsFirst({ onSkip, onEnd }) {
       <Button label={t('session.skip')} style={style} onPress={onSkip} />
     </View>
   );
+  const heading = (
+    <Label role="heading" aria-level={1} variant="heading" centered>
+      {t('routine.checkStrings')}
+    </Label>
+  );
+  // Sideways, the needle needs the whole height.
+  const isBeside = width > height && !isIdle;
   return (
-    <Page footer={footer}>
-      <Label role="heading" aria-level={1} variant="heading" centered>
-        {t('routine.checkStrings')}
-      </Label>
+    <Page footer={!isBeside && footer}>
+      {!isBeside && heading}
       {isIdle ? (
         <Notice icon="pause-circle-outline" title={t('routine.nobody')}>
           <Button
@@ -54,7 +60,10 @@ export default function StringsFirst({ onSkip, onEnd }) {
           />
         </Notice>
       ) : (
-        <StringCheck />
+        <StringCheck>
+          {isBeside && heading}
+          {isBeside && footer}
+        </StringCheck>
       )}
     </Page>
   );

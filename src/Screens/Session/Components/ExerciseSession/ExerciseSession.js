@@ -15,7 +15,8 @@ const styles = StyleSheet.create({ spinner: { flex: 1 } });
  * Plans an exercise and plays it.
  * @param {Function} props.onFinish Gets `{sessionId, result}`, once.
  * @param {boolean} [props.isHandsFree] See `createSession`.
- * @param {string} [props.caption] Goes before the title's second line.
+ * @param {{caption: string, onSkip: Function}} [props.inRoutine] Makes it one of
+ *   a day's exercises: Skip takes the place of Stop, and Back ends the practice.
  */
 export default function ExerciseSession({ exercise, ...running }) {
   const navigation = useNavigation();

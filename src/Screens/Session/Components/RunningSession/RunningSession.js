@@ -15,7 +15,7 @@ import SessionLayout from '../SessionLayout';
 /** A planned session, from the first count-in until it has been saved. */
 export default function RunningSession({
   plan,
-  caption,
+  inRoutine,
   isHandsFree,
   onFinish,
 }) {
@@ -23,7 +23,7 @@ export default function RunningSession({
   const isFocused = useIsFocused();
   const permission = useMicrophonePermission();
   const session = useSession(plan, isHandsFree);
-  const guard = useLeaveGuard(session);
+  const guard = useLeaveGuard(session, !inRoutine);
   useSessionFlow(session, permission, onFinish);
 
   return (
@@ -33,7 +33,7 @@ export default function RunningSession({
           <PermissionCard permission={permission} />
         </PageWithBack>
       ) : (
-        <SessionLayout session={session} caption={caption} />
+        <SessionLayout session={session} inRoutine={inRoutine} />
       )}
       {isFocused && isRunning(session.phase) && <KeepAwake />}
       {guard.isAsking && (

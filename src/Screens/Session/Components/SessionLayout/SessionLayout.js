@@ -33,7 +33,7 @@ function meterHeightFor(screenHeight, trouble) {
 }
 
 /** What the player sees from the music stand, upright or sideways. */
-function SessionLayout({ session, caption }) {
+function SessionLayout({ session, inRoutine }) {
   const styles = useStyles();
   const { isSideways, height } = useScreenShape();
   const { plan, phase, targetIndex } = session;
@@ -44,7 +44,7 @@ function SessionLayout({ session, caption }) {
 
   return (
     <Page scrolls={false}>
-      <TitleBar plan={plan} caption={caption} />
+      <TitleBar plan={plan} caption={inRoutine?.caption} />
       <View style={[styles.cards, isSideways && styles.sideways]}>
         <Card flush style={styles.music}>
           <Pace session={session} />
@@ -63,7 +63,11 @@ function SessionLayout({ session, caption }) {
             <Meter session={session} />
           </Card>
           {isWaiting && <WaitingControls session={session} />}
-          <Transport phase={phase} controls={session.controls} />
+          <Transport
+            phase={phase}
+            controls={session.controls}
+            onSkip={inRoutine?.onSkip}
+          />
         </View>
       </View>
     </Page>

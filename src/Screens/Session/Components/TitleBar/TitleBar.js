@@ -16,7 +16,10 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
 });
 
-/** Back, the exercise's title, and Metronome, which pauses the session. */
+/**
+ * Back, the exercise's title, and Metronome, which pauses the session.
+ * @param {string} [props.caption] Why the routine plays it. Back is then End.
+ */
 function TitleBar({ plan, caption }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
@@ -27,8 +30,8 @@ function TitleBar({ plan, caption }) {
       <Button
         iconOnly
         kind="plain"
-        icon="chevron-back"
-        label={t('common.back')}
+        icon={caption ? 'close' : 'chevron-back'}
+        label={t(caption ? 'routine.end' : 'common.back')}
         onPress={navigation.goBack}
       />
       <View style={styles.titles}>

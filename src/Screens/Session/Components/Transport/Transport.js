@@ -7,24 +7,30 @@ import { useScreenShape } from '../../utils/useScreenShape';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
-  stop: { flexGrow: 1, minWidth: 60 },
+  stop: { flexGrow: 1, flexShrink: 1, minWidth: 60 },
   main: { flexBasis: '55%', flexGrow: 2, flexShrink: 1 },
 });
 
-/** Stop, and Pause or Resume. */
-function Transport({ phase, controls }) {
+/** Stop, or Skip exercise if there is an `onSkip`, and Pause or Resume. */
+function Transport({ phase, controls, onSkip }) {
   const { t } = useTranslation();
   const { isSideways, hasLargeText } = useScreenShape();
   const isPaused = phase === 'paused';
+  const iconOnly = isSideways || hasLargeText;
+  const leave = onSkip
+    ? {
+        icon: iconOnly && 'play-forward',
+        label: t('routine.skipExercise'),
+        onPress: onSkip,
+      }
+    : { icon: 'stop', label: t('common.stop'), onPress: controls.stop };
   return (
     <View style={styles.row}>
       <Button
-        icon="stop"
-        iconOnly={isSideways || hasLargeText}
-        label={t('common.stop')}
+        {...leave}
+        iconOnly={iconOnly}
         disabled={phase === 'ended'}
         style={styles.stop}
-        onPress={controls.stop}
       />
       <Button
         kind="main"
