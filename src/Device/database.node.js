@@ -19,8 +19,13 @@ export async function openDatabase(bytes, engine) {
     try {
       statement.bind(params);
       const rows = [];
+      let names;
       while (statement.step()) {
-        rows.push(statement.getAsObject());
+        // `getAsObject` would ask for the names again at each row.
+        names ??= statement.getColumnNames();
+        const row = {};
+        statement.get().forEach((value, index) => (row[names[index]] = value));
+        rows.push(row);
       }
       return rows;
     } finally {
