@@ -76,7 +76,8 @@ test('a change of instrument never shows the other one’s progress', async ({
   await app.tab('Progress');
   await expect(app.text('No sessions yet')).toBeVisible();
   await app.tab('Practice');
-  await expect(app.text(/^Begin with a scale/)).toBeVisible();
+  await expect(app.button('Cello')).toBeVisible();
+  await expect(app.button('Repeat last exercise')).toHaveCount(0);
 });
 
 test('filters tapped in a hurry leave the right list', async ({
