@@ -68,6 +68,25 @@ export function pathReader(database) {
       );
     },
 
+    /** Each finger's mean cents from one day to another, wrong notes apart. */
+    async fingerLeans(profileId, fromDay, toDay) {
+      const [where, values] = allOf([
+        ofProfile(profileId),
+        [`day BETWEEN ${INTEGER} AND ${INTEGER}`, fromDay, toDay],
+        ['finger IS NOT NULL AND ABS(cents_offset) <= 50'],
+      ]);
+      const rows = await database.query(
+        `SELECT finger, AVG(cents_offset) AS cents
+         FROM session s INDEXED BY session_by_day
+           CROSS JOIN note_result n ON n.session_id = s.id
+         WHERE ${where} GROUP BY finger`,
+        values,
+      );
+      return Object.fromEntries(
+        rows.map(({ finger, cents }) => [finger, cents]),
+      );
+    },
+
     /**
      * The completed sessions of a day in which something was heard, oldest
      * first. Those after midnight count too, so that a day can be finished.

@@ -1,7 +1,8 @@
 import { remedyFor } from '../Model/Advice/remedyFor.js';
-import { easyNotes } from '../Model/Routine/dayExercises.js';
 import { dayGains } from '../Model/Routine/dayGains.js';
+import { easyNotes } from '../Model/Routine/easyNotes.js';
 import { followDay, isDrillAhead } from '../Model/Routine/followDay.js';
+import { isGood } from '../Model/Routine/grades.js';
 import { movedStep, placeOnPath } from '../Model/Routine/placeOnPath.js';
 import { planDay } from '../Model/Routine/planDay.js';
 import { stepsOf } from '../Model/Routine/steps.js';
@@ -13,6 +14,9 @@ import { loadCurrentAdvice } from './screenData.js';
 // they follow when a session is deleted or a backup is restored. A `player` is
 // `{profileId, instrument, level, defaultBpm, tuning}` with `routineChoices`,
 // and `isTuned` once the Tuner has ticked every string that day.
+
+// The easy exercise is chosen by today's notes and those of so many days before.
+const RECENT_DAYS = 3;
 
 /** The player's `placeOnPath`, by the sessions up to a day. */
 export async function loadPlace(repository, player, toDay) {
@@ -50,6 +54,21 @@ async function loadDrill(repository, profileId, day) {
   return exercise?.type === 'drill' ? exercise : null;
 }
 
+/** Nothing, once a run has been good or before any has been played. */
+async function loadEasy(repository, player, { place, runs }) {
+  if (runs.length === 0 || runs.some(isGood)) {
+    return [];
+  }
+  const { profileId, today } = player;
+  const { day } = today;
+  const leans = await repository.fingerLeans(
+    profileId,
+    day - RECENT_DAYS,
+    latestDay(day),
+  );
+  return easyNotes(place.steps[0], player, { day, runs, leans });
+}
+
 /**
  * How far a plan from `loadDayPlan` has got.
  * @returns Its `place`, the `items` from `followDay`, and the `next` or null.
@@ -63,7 +82,7 @@ export async function loadDay(repository, player, plan) {
   const drill = isDrillAhead(sofar)
     ? await loadDrill(repository, profileId, day)
     : null;
-  const easy = () => easyNotes(place.steps[0], player, day);
+  const easy = await loadEasy(repository, player, sofar);
   const items = followDay({ ...sofar, drill, easy }, player);
   return { place, items, next: items.find(({ isDone }) => !isDone) ?? null };
 }

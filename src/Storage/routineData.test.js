@@ -178,6 +178,12 @@ describe('a day', () => {
     expect((await playNext(0, habits)).next.isRepeat).toBeUndefined();
   });
 
+  test('repeats a poor run even when the minutes are used up', async () => {
+    await store(-1, scale(), GOOD);
+    await store(0, scale(), POOR, { durationSec: 600 });
+    expect((await dayOf(0)).next).toMatchObject({ isRepeat: true });
+  });
+
   test('keeps a tempo that had to be slowed', async () => {
     await playNext(0, FLAWLESS);
     await playNext(0, LATE);
@@ -204,6 +210,19 @@ describe('a day', () => {
     const roles = ({ items }) => items.map(({ role }) => role);
     expect(roles(await playNext(0, FAIR)).pop()).toBe('easy');
     expect(roles(await playNext(0, GOOD))).not.toContain('easy');
+  });
+
+  test('makes the easy ones of fingers that have been in tune', async () => {
+    const flatSecond = { lean: ({ finger }) => (finger === 2 ? -35 : 0) };
+    const { items } = await playNext(0, flatSecond);
+    const easy = items.filter(({ role }) => role === 'easy');
+    expect(new Set(easy.map(({ identity }) => identity)).size).toBe(2);
+    const { notes } = planExercise(easy[0].exercise);
+    expect(notes.map(({ finger }) => finger)).not.toContain(2);
+
+    await store(0, easy[0].exercise, FLAWLESS);
+    const left = (await dayOf(0)).items.filter(({ role }) => role === 'easy');
+    expect(left).toMatchObject([{ isDone: true }]);
   });
 
   test('begins with the homework, as it was pinned', async () => {

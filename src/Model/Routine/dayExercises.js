@@ -7,8 +7,6 @@ import { midiOf } from '../Music/spelling.js';
 
 const LEVEL_ORDER = Object.keys(LEVELS);
 export const HALF_NOTES = 2;
-const EASY_COUNT = 8;
-const MAJOR_THIRD = 4;
 
 // Ranges are in semitones above the step's tonic, for one octave and for more.
 const RANGES = {
@@ -29,6 +27,8 @@ const RANDOM_KINDS = [
 ];
 // Days take turns to begin with one of these, the shortest.
 const OPENING_KINDS = 4;
+// Before the path has brought a rhythm, only with these.
+const UNHURRIED_OPENINGS = [0, 2];
 
 /** A step above the player's level is fingered and printed at its own. */
 function atLevelOf(step, settings) {
@@ -55,7 +55,8 @@ export function variationsOf(step, settings, bpm) {
   );
 }
 
-function randomIn(step, settings, [from, to], choices) {
+/** Random notes in a step's key, between so many semitones above its tonic. */
+export function randomIn(step, settings, [from, to], choices) {
   const { key, startOctave, mode } = step.exercise.params;
   const tonic = midiOf(key + startOctave);
   return defaultExercise('random', atLevelOf(step, settings), {
@@ -69,7 +70,7 @@ function randomIn(step, settings, [from, to], choices) {
 }
 
 /** Four digits that differ from day to day, and from turn to turn. */
-function seedOf(day, turn) {
+export function seedOf(day, turn) {
   return 1000 + ((101 * day + turn) % 9000);
 }
 
@@ -80,7 +81,7 @@ function seedOf(day, turn) {
  * @param {boolean} options.knowsRhythm False keeps the notes even.
  */
 export function randomNotes(step, settings, { day, turn, bpm, knowsRhythm }) {
-  const first = knowsRhythm ? day % OPENING_KINDS : 0;
+  const first = knowsRhythm ? day % OPENING_KINDS : UNHURRIED_OPENINGS[day % 2];
   const { range, count, rhythm, unhurried } =
     RANDOM_KINDS[(first + turn) % RANDOM_KINDS.length];
   const size = step.exercise.params.octaves === 1 ? 'one' : 'more';
@@ -90,14 +91,5 @@ export function randomNotes(step, settings, { day, turn, bpm, knowsRhythm }) {
     rhythm: (knowsRhythm && rhythm) || 'even',
     pacing: unhurried ? LEVELS[settings.level].pacing : 'timed',
     seed: seedOf(day, turn),
-  });
-}
-
-/** The first three notes of the path, in Wait for me. */
-export function easyNotes(firstStep, settings, day) {
-  return randomIn(firstStep, settings, [0, MAJOR_THIRD], {
-    count: EASY_COUNT,
-    pacing: 'waiting',
-    seed: seedOf(day, 0),
   });
 }

@@ -11,7 +11,9 @@ import { INSTRUMENTS } from '../Instruments/instruments.js';
  * @property {?object} exercise Null for the open strings.
  * @property {string} [identity] The exercise's.
  * @property {number} seconds How long it should take, with the card after it.
+ * @property {boolean} [isOpening] Every day has time for it.
  * @property {boolean} [isRepeat] It follows a poor run.
+ * @property {boolean} [isOwed] It is a repeat that no lack of time drops.
  */
 
 /** The time on the card between two exercises, to read it and lift the bow. */
@@ -21,14 +23,25 @@ const COUNT_IN_BEATS = 4;
 const SECONDS_A_STRING = 7;
 const SECONDS_A_WAITING_NOTE = 2;
 
-function playingSeconds(exercise) {
-  const { instrument, params } = exercise;
-  const line = kindOf(exercise).line(params, instrument);
-  if (params.pacing === 'waiting') {
-    return line.length * SECONDS_A_WAITING_NOTE;
+/** The beats of each note. Even random notes are known without making them. */
+function durationsOf(exercise) {
+  const { type, instrument, params } = exercise;
+  return type === 'random' && params.rhythm !== 'mixed'
+    ? Array(params.count).fill(1)
+    : kindOf(exercise)
+        .line(params, instrument)
+        .map(({ duration = 1 }) => duration);
+}
+
+/** How long an exercise should take, without the card after it. */
+export function playingSeconds(exercise) {
+  const { pacing, bpm } = exercise.params;
+  const durations = durationsOf(exercise);
+  if (pacing === 'waiting') {
+    return durations.length * SECONDS_A_WAITING_NOTE;
   }
-  const beats = line.reduce((sum, { duration = 1 }) => sum + duration, 0);
-  return ((COUNT_IN_BEATS + beats) * 60) / params.bpm;
+  const beats = durations.reduce((sum, duration) => sum + duration, 0);
+  return ((COUNT_IN_BEATS + beats) * 60) / bpm;
 }
 
 export function stringsItem(instrument) {

@@ -1,12 +1,20 @@
 import { exerciseIdentity } from '../Exercises/exerciseIdentity.js';
+import { sumOf } from '../Statistics/samples.js';
 import {
   exerciseItem,
   fitsIn,
   HAND_OVER_SECONDS,
+  playingSeconds,
   secondsOf,
 } from './dayItems.js';
 import { easierThan } from './easierThan.js';
+import { isEasy } from './easyNotes.js';
 import { isGood, isPoor } from './grades.js';
+
+// One long interruption says nothing of the player's pace in Wait for me.
+const SLOWEST_PACE = 2;
+// After the opening, a repeat in Wait for me may take this share of the day.
+const LONGEST_WAIT = 1 / 10;
 
 /** The items that every day has time for: up to the step's first run in time. */
 function openingOf(planned) {
@@ -49,7 +57,7 @@ function withRuns(items, { runs, skipped, isTuned }, settings) {
       return item;
     }
     const slower = { ...exercise, params: { ...exercise.params, bpm } };
-    return exerciseItem(role, slower, key);
+    return { ...item, ...exerciseItem(role, slower, key) };
   }
 
   function settle(item) {
@@ -71,20 +79,55 @@ function withRuns(items, { runs, skipped, isTuned }, settings) {
     if (!item.run || !isPoor(item.run) || item.role === 'easy') {
       return item;
     }
-    const easier = easierThan(item.run, items, settings);
+    const easier = easierThan(
+      item.run,
+      items,
+      settings,
+      item.isOpening ? Infinity : LONGEST_WAIT * 60 * settings.minutes,
+    );
     const repeat = exerciseItem(item.role, easier, `${item.key}+`);
-    return [item, settle({ ...repeat, isRepeat: true })];
+    // A run in Wait for me has nothing easier, and comes again if there is time.
+    const isOwed = !isWaiting(item);
+    return [item, settle({ ...repeat, isRepeat: true, isOwed })];
   });
 }
 
-/** Drops what the minutes no longer hold. */
+function isWaiting({ exercise }) {
+  return exercise?.params.pacing === 'waiting';
+}
+
+/** Lengthens what is left in Wait for me, if it has been taking longer today. */
+function atOwnPace(items, runs) {
+  const waited = runs.filter(isWaiting);
+  const taken = sumOf(waited, ({ durationSec }) => durationSec);
+  const planned = sumOf(waited, ({ exercise }) => playingSeconds(exercise));
+  const pace = taken > planned ? Math.min(taken / planned, SLOWEST_PACE) : 1;
+  return items.map((item) =>
+    isWaiting(item) && !item.isDone
+      ? {
+          ...item,
+          seconds:
+            HAND_OVER_SECONDS + pace * (item.seconds - HAND_OVER_SECONDS),
+        }
+      : item,
+  );
+}
+
+/**
+ * Drops what the minutes no longer hold. Once a run has been less than good,
+ * nothing in time is begun without room for its repeat.
+ */
 function within(items, seconds, mustStay) {
+  const expectsRepeat = items.some(({ run }) => run && !isGood(run));
   let left = seconds - secondsOf(items.filter(mustStay));
   return items.filter((item) => {
     if (mustStay(item)) {
       return true;
     }
-    const fits = fitsIn(left, item);
+    const fits =
+      expectsRepeat && !isWaiting(item)
+        ? left > 2 * item.seconds
+        : fitsIn(left, item);
     left -= fits ? item.seconds : 0;
     return fits;
   });
@@ -101,26 +144,30 @@ function within(items, seconds, mustStay) {
  * @param {boolean} day.isTuned Every open string has its tick.
  * @param {?object} day.drill The drill on the current advice, while
  *   `isDrillAhead`.
- * @param {() => object} day.easy Makes the easy exercise.
+ * @param {object[]} day.easy From `easyNotes`, while no run has been good.
  * @returns {Item[]} Each with `isDone`, and then `isSkipped` or its `run`.
  */
 export function followDay(day, settings) {
   const { planned, runs, minutes } = day;
   const opening = openingOf(planned);
   const drill = runs.find(isDrill)?.exercise ?? day.drill;
+  const easy = runs.map(({ exercise }) => exercise).filter(isEasy);
   const items = [
-    ...opening,
+    ...opening.map((item) => ({ ...item, isOpening: true })),
     drill && exerciseItem('drill', drill),
     ...planned.slice(opening.length),
-    runs.length > 0 && exerciseItem('easy', day.easy()),
+    ...[...easy, ...day.easy].map((exercise, index) =>
+      exerciseItem('easy', exercise, `easy#${index}`),
+    ),
   ];
-  const hasGoodRun = runs.some(isGood);
-  const wanted = withRuns(items.filter(Boolean), day, settings).filter(
-    ({ role, isDone }) => isDone || role !== 'easy' || !hasGoodRun,
+  const wanted = withRuns(items.filter(Boolean), day, settings);
+  const mustStay = ({ role, isDone, isOwed, isOpening }) =>
+    isDone || isOwed || role === 'easy' || isOpening;
+  const [strings, ...rest] = within(
+    atOwnPace(wanted, runs),
+    60 * minutes,
+    mustStay,
   );
-  const mustStay = ({ key, role, isDone }) =>
-    isDone || role === 'easy' || opening.some((item) => item.key === key);
-  const [strings, ...rest] = within(wanted, 60 * minutes, mustStay);
   // A string that slips after the last exercise doesn't open the day again.
   const isOver = rest.every(({ isDone }) => isDone);
   return [{ ...strings, isDone: strings.isDone || isOver }, ...rest];

@@ -2,14 +2,15 @@ import { kindOf } from '../../Model/Exercises/kinds.js';
 import { RANDOM_MODES } from '../../Model/Exercises/randomSetup.js';
 import { INSTRUMENTS } from '../../Model/Instruments/instruments.js';
 import { PATTERNS } from '../../Model/Music/patterns.js';
-import { isGood } from '../../Model/Routine/grades.js';
+import { isGood, isPoor } from '../../Model/Routine/grades.js';
+import { summarise } from '../../Model/Scoring/summarise.js';
+import { simulatedPlayer } from '../../Model/Statistics/testing/simulatedPlayer.js';
 
 // What the routine must hold to, as checks of a diary from `practiseDays`. Each
 // returns a sentence for every breach.
 
 const QUARTER = 0.25;
-// At this spread, in tolerances, four notes in five are in tune.
-const SPREAD_OF_GOOD = 0.78;
+const REPLAYS = 50;
 
 /** The keys of the scales in some days, such as 'D' and 'E minor'. */
 export function keysIn(diary) {
@@ -83,12 +84,28 @@ function promotions(diary) {
   });
 }
 
-/** A run went well, or one was within the pupil's reach and luck spoiled it. */
+/** Whether the pupil, just as they were, plays a run well more often than not. */
+function isInReach({ plan, habits }) {
+  const play = simulatedPlayer(1, habits);
+  const replays = Array.from({ length: REPLAYS }, () => play(plan.notes));
+  return replays.map(summarise).filter(isGood).length > REPLAYS / 2;
+}
+
 function successes(diary) {
-  const isInReach = (run) => isGood(run) || run.spread <= SPREAD_OF_GOOD;
   return diary
-    .filter(({ runs }) => !runs.some(isInReach))
+    .filter(({ runs }) => !runs.some(isGood) && !runs.some(isInReach))
     .map(({ day }) => `day ${day} has nothing that can be done well`);
+}
+
+function repeats(diary) {
+  const isLeft = (run, index, runs) =>
+    isPoor(run) &&
+    run.rhythmPct !== null &&
+    !run.isRepeat &&
+    !runs[index + 1]?.isRepeat;
+  return diary
+    .filter(({ runs }) => runs.some(isLeft))
+    .map(({ day }) => `day ${day} doesn't repeat a poor run in time`);
 }
 
 function isPlayable({ exercise, plan }) {
@@ -122,6 +139,7 @@ export function diaryFaults(diary, { kind, level, minutes }) {
     lengths(diary, minutes),
     promotions(diary),
     successes(diary),
+    repeats(diary),
     playability(diary),
   ];
   return [...new Set(faults.flat().filter(Boolean))];

@@ -57,7 +57,7 @@ const DRILL_EFFECT = 0.9;
 export function simulatedPupil(kind, { toleranceCents, defaultBpm }, seed) {
   const traits = PUPILS[kind];
   const random = seededRandom(seed);
-  const play = simulatedPlayer(seed + 1, { toleranceCents });
+  const play = simulatedPlayer(seed + 1);
   const learned = new Map();
   const plans = new Map();
   let { lean } = traits;
@@ -81,7 +81,7 @@ export function simulatedPupil(kind, { toleranceCents, defaultBpm }, seed) {
     tuningSec: traits.tuningSec,
     playsOn: (day) => traits.playsOn(day, random()),
 
-    /** @returns `{plan, notes, durationSec, spread}` */
+    /** @returns `{plan, notes, durationSec}`, and the `habits` that made the notes. */
     play(exercise, day) {
       const plan = planOf(exercise);
       const { pacing, bpm, noteValue = 1 } = exercise.params;
@@ -92,19 +92,22 @@ export function simulatedPupil(kind, { toleranceCents, defaultBpm }, seed) {
         (0.5 + Math.min(pitches.length, 12) / 16) *
         (isWaiting ? WAITING_EASE : Math.sqrt(bpm / noteValue / defaultBpm));
       const spread = traits.spread * effort;
-      const notes = play(plan.notes, {
+      const flatCents = lean * toleranceCents;
+      const habits = {
+        toleranceCents,
         spread: spread * toleranceCents,
-        lean: ({ finger }) => (finger === 2 ? -lean * toleranceCents : 0),
+        lean: ({ finger }) => (finger === 2 ? -flatCents : 0),
         lateMs: isWaiting ? null : 0,
         spreadMs: traits.spreadMs * effort,
-      });
+      };
+      const notes = play(plan.notes, habits);
       lean *= exercise.type === 'drill' ? DRILL_EFFECT : 1;
 
       const last = plan.notes[plan.notes.length - 1];
       const durationSec = isWaiting
         ? notes.length * traits.waitingSec
         : (4 * 60) / bpm + (last.onsetMs + last.durationMs) / 1000;
-      return { plan, notes, spread, durationSec: Math.round(durationSec) };
+      return { plan, notes, habits, durationSec: Math.round(durationSec) };
     },
   };
 }
