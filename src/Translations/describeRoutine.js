@@ -1,4 +1,6 @@
 import { FIRST_POSITION } from '../Model/Instruments/positions';
+import { noteName } from '../Model/Music/noteNames';
+import { firstNoteOf } from '../Model/Music/patterns';
 import { HALF_NOTES } from '../Model/Routine/dayExercises';
 import { describeExercise } from './describeExercise';
 import { positionName } from './musicWords';
@@ -17,10 +19,12 @@ export function scaleName(exercise, t, language) {
 }
 
 /** "Step 9: G major, 2 octaves". */
-export function stepName({ index, exercise }, t, language) {
+export function stepName({ index, hasTwin, exercise }, t, language) {
+  const name = scaleName(exercise, t, language);
+  const note = noteName(firstNoteOf(exercise.params), language);
   return t('routine.named', {
     role: t('routine.roles.step', { number: index + 1 }),
-    name: scaleName(exercise, t, language),
+    name: hasTwin ? t('routine.path.from', { name, note }) : name,
   });
 }
 

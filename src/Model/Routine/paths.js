@@ -185,7 +185,7 @@ const DOUBLE_BASS = {
     'E1 major 2',
     'F1 major 2 position=0.5',
     'E1 harmonicMinor 2 position=0.5',
-    'G1 major 2 rhythm=dotted',
+    'F1 major 2 position=0.5 rhythm=dotted',
   ],
   advanced: [
     'G1 major 2',

@@ -7,6 +7,7 @@ import { PATHS } from './paths.js';
  * @property {string} id Its text in paths.js.
  * @property {number} index Its place on the path, from 0.
  * @property {string} level The level that it belongs to.
+ * @property {boolean} hasTwin Another step is the same in another octave.
  * @property {object} exercise The scale in time, without a tempo.
  * @property {string} identity Sessions stored under it count for the step.
  */
@@ -30,10 +31,19 @@ function paramsOf(text) {
 
 /** @returns {Step[]} An instrument's path. */
 export function stepsOf(instrument) {
-  return Object.entries(PATHS[instrument])
-    .flatMap(([level, ids]) => ids.map((id) => ({ id, level })))
-    .map((step, index) => {
-      const exercise = { type: 'scale', instrument, params: paramsOf(step.id) };
-      return { ...step, index, exercise, identity: exerciseIdentity(exercise) };
-    });
+  const steps = Object.entries(PATHS[instrument]).flatMap(([level, ids]) =>
+    ids.map((id) => ({ id, level })),
+  );
+  const names = steps.map(({ id }) => id.replace(/\d/, ''));
+  return steps.map((step, index) => {
+    const hasTwin = names.filter((name) => name === names[index]).length > 1;
+    const exercise = { type: 'scale', instrument, params: paramsOf(step.id) };
+    return {
+      ...step,
+      index,
+      hasTwin,
+      exercise,
+      identity: exerciseIdentity(exercise),
+    };
+  });
 }

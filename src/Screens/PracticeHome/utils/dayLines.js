@@ -6,11 +6,10 @@ function scalesName(role, items, t, language) {
   const names = items
     .filter(({ isRepeat }) => !isRepeat)
     .map(({ exercise }) => scaleName(exercise, t, language));
-  const [first, ...others] = new Set(names);
-  const more = others.length;
+  const scales = new Set(names).size;
   return t('routine.named', {
     role: t(`routine.roles.${role}`),
-    name: more > 0 ? t('routine.andMore', { name: first, more }) : first,
+    name: scales > 1 ? t('routine.scales', { scales }) : names[0],
   });
 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
 import Card from '../../../../Components/Card';
@@ -18,6 +18,9 @@ import { useFormat } from '../../../../Translations/useFormat';
 
 const styles = StyleSheet.create({
   top: { alignItems: 'center', gap: 2, paddingTop: GUTTER / 2 },
+  buttons: { gap: GUTTER / 2 },
+  row: { flexDirection: 'row' },
+  half: { flex: 1 },
 });
 
 function Entries({ title, entries }) {
@@ -41,6 +44,8 @@ function Entries({ title, entries }) {
 export default function DoneForToday({ day, onMore, onDone }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { width, height } = useWindowDimensions();
+  const isSideways = width > height;
   const { language } = format;
   const { gains, passed, tomorrow, goesBack } = day.outcome;
 
@@ -61,17 +66,23 @@ export default function DoneForToday({ day, onMore, onDone }) {
         detail: goesBack ? t('routine.path.easier') : stepNeeds(tomorrow, t),
       }
     : { name: t('routine.roles.review'), detail: t('routine.path.finished') };
+  const style = isSideways && styles.half;
   const footer = (
-    <>
-      <Button label={t('routine.done.more')} onPress={onMore} />
-      <Button kind="main" label={t('common.done')} onPress={onDone} />
-    </>
+    <View style={[styles.buttons, isSideways && styles.row]}>
+      <Button label={t('routine.done.more')} style={style} onPress={onMore} />
+      <Button
+        kind="main"
+        label={t('common.done')}
+        style={style}
+        onPress={onDone}
+      />
+    </View>
   );
 
   return (
     <Page footer={footer}>
       <View style={styles.top}>
-        <Icon name="checkmark-circle-outline" size={48} />
+        {!isSideways && <Icon name="checkmark-circle-outline" size={48} />}
         <Label role="heading" aria-level={1} variant="title" centered>
           {t('routine.done.title')}
         </Label>
