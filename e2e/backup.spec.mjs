@@ -9,6 +9,7 @@ async function figuresOf(app, page) {
   await app.tab('Progress');
   await app.tap('All time', 'radio');
   await expect(page.getByText(/ · 300 sessions$/)).toBeVisible();
+  await expect(app.text('Minutes per day')).toBeVisible();
   const charts = page.getByRole('img').filter({ visible: true });
   return charts.evaluateAll((all) => all.map(({ ariaLabel }) => ariaLabel));
 }

@@ -15,7 +15,7 @@ body,
   overflow: hidden;
 }
 
-/* A tab's own stack would show its screen again inside a covered one. */
-[style*='visibility: hidden'] [style*='visibility: visible'] {
-  visibility: inherit !important;
+/* A covered screen keeps its size, but isn't styled, laid out or drawn again. */
+[aria-hidden='true'][style*='visibility: hidden'] {
+  content-visibility: hidden;
 }

@@ -4,13 +4,17 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { layoutScore } from '../../Model/Notation/layoutScore';
 import { scrollTrack } from '../../Model/Notation/scrollTrack';
-import { useSize } from '../useSize';
+import { useCardWidth } from '../useCardWidth';
 import Bar from './Components/Bar';
 import Opening from './Components/Opening';
 import { describeScore } from './utils/describeStaff';
 import { fitPreview } from './utils/fitStaff';
 
+const HEIGHT = 140;
+const MARGIN = 8;
+
 const styles = StyleSheet.create({
+  staff: { height: HEIGHT, marginHorizontal: MARGIN },
   line: { alignItems: 'center' },
   pinned: {
     bottom: 0,
@@ -25,14 +29,24 @@ const styles = StyleSheet.create({
 // A change of clef or key stands about this many units before its first note.
 const SIGN_LEAD = 20;
 
-function Line({ layout, tempos, size, label }) {
+/**
+ * A score on one line across a card, for a look before playing. It scrolls
+ * sideways under its clef and key.
+ * @param {object} props.score A plan's score, which has fingers and says which
+ *   notes are scored.
+ */
+export default function Staff({ score }) {
+  const { t, i18n } = useTranslation();
+  const width = useCardWidth() - 2 * MARGIN;
+  const layout = useMemo(() => layoutScore(score), [score]);
   const { band, opening } = useMemo(
-    () => fitPreview(layout, size),
-    [layout, size],
+    () => fitPreview(layout, { width, height: HEIGHT }),
+    [layout, width],
   );
+  const { tempos } = score;
   const { bars } = layout;
   const { scale } = band;
-  const barsAcross = bars.filter(({ x }) => x * scale < size.width).length;
+  const barsAcross = bars.filter(({ x }) => x * scale < width).length;
   const { cues } = useMemo(() => scrollTrack(layout, tempos), [layout, tempos]);
   const list = useRef(null);
   const [passed, setPassed] = useState(null);
@@ -51,13 +65,13 @@ function Line({ layout, tempos, size, label }) {
   );
 
   return (
-    <>
+    <View style={styles.staff}>
       <FlatList
         ref={list}
         horizontal
         accessible
         role="img"
-        accessibilityLabel={label}
+        accessibilityLabel={describeScore(score, t, i18n.language)}
         tabIndex={0}
         contentContainerStyle={[styles.line, { paddingLeft: opening * scale }]}
         data={bars}
@@ -82,31 +96,6 @@ function Line({ layout, tempos, size, label }) {
       <View aria-hidden style={styles.pinned}>
         <Opening band={band} width={opening} clef={clef} fifths={fifths} />
       </View>
-    </>
-  );
-}
-
-/**
- * A score on one line for a look before playing. It scrolls sideways under its
- * clef and key.
- * @param {object} props.score A plan's score, which has fingers and says which
- *   notes are scored.
- * @param {number} [props.height] In points.
- */
-export default function Staff({ score, height = 140 }) {
-  const { t, i18n } = useTranslation();
-  const { size, onLayout } = useSize();
-  const layout = useMemo(() => layoutScore(score), [score]);
-  return (
-    <View testID="staff" style={{ height }} onLayout={onLayout}>
-      {size && (
-        <Line
-          layout={layout}
-          tempos={score.tempos}
-          size={size}
-          label={describeScore(score, t, i18n.language)}
-        />
-      )}
     </View>
   );
 }

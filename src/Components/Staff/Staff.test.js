@@ -40,7 +40,7 @@ function mountedBars() {
 describe('Staff', () => {
   test('reads out its notes', async () => {
     render(<Staff score={planOf(1).score} />);
-    await measure(screen.getByTestId('staff'));
+    await wait();
     expect(screen.getByRole('img')).toHaveAccessibleName(
       'Notation, beginning D 4, E 4, F sharp 4, G 4',
     );
@@ -51,7 +51,7 @@ describe('Staff', () => {
     render(
       <Staff score={planScore(score, { exercise: { params: {} } }).score} />,
     );
-    await measure(screen.getByTestId('staff'));
+    await wait();
     const fifths = () => screen.UNSAFE_getByType(Opening.type).props.fifths;
     expect(fifths()).toBe(2);
     fireEvent.scroll(screen.getByRole('img'), {
@@ -72,7 +72,7 @@ describe('Staff', () => {
 
   test('draws only the start of a long score', async () => {
     render(<Staff score={planOf(200).score} />);
-    await measure(screen.getByTestId('staff'));
+    await wait();
     expect(screen.UNSAFE_getAllByType(Svg).length).toBeLessThan(10);
   });
 });

@@ -11,7 +11,6 @@ import { Staff } from '../../../Staff';
 
 const styles = StyleSheet.create({
   heading: { gap: 2, paddingHorizontal: GUTTER, paddingTop: 12 },
-  staff: { paddingHorizontal: 8 },
   hand: { paddingBottom: 12, paddingHorizontal: GUTTER },
 });
 
@@ -33,9 +32,7 @@ function Preview({ plan }) {
           {detail}
         </Label>
       </View>
-      <View style={styles.staff}>
-        <Staff score={score} />
-      </View>
+      <Staff score={score} />
       <Label variant="caption" color="secondaryText" style={styles.hand}>
         {t('setup.startsWith', { place: placeName(first, t, i18n.language) })}{' '}
         {count > 0 ? t('setup.shifts', { count }) : t('setup.staysInPosition')}

@@ -17,8 +17,9 @@ const TICKS = [1, 0.5, 0, -0.5, -1].map((share) => share * RANGE_CENTS);
 /** Fits a name like "Sol♯4", and eight notes on a phone. */
 const MIN_COLUMN_WIDTH = 34;
 
-/** Notes are drawn in blocks, and only the blocks in view or next to it. */
+/** Notes are drawn in blocks, and only the blocks within `NEAR` notes of the view. */
 const BLOCK = 8;
+const NEAR = 4;
 
 const styles = StyleSheet.create({
   chart: {
@@ -52,7 +53,9 @@ export default function CentsChart({ result, chosen, onChoose }) {
   const blocks = Array.from(
     { length: Math.ceil(notes.length / BLOCK) },
     (_, block) => block * BLOCK,
-  ).filter((from) => from + 2 * BLOCK > first && from < first + inView + BLOCK);
+  ).filter(
+    (from) => from + BLOCK + NEAR > first && from < first + inView + NEAR,
+  );
   const isTimed = notes.some(({ onsetErrorMs }) => onsetErrorMs !== null);
 
   return (
