@@ -2,7 +2,7 @@ import { exerciseIdentity } from '../Model/Exercises/exerciseIdentity.js';
 import { filedExercise } from '../Model/Exercises/kinds.js';
 import { instrumentOf } from '../Model/Settings/profiles.js';
 import { DAY_MS } from '../Model/Statistics/days.js';
-import { groupsOf } from '../Model/Statistics/samples.js';
+import { groupsOf } from '../Model/groupsOf.js';
 import { allOf, FINISHED, HEARD, INTEGER, ofProfile } from './sql.js';
 
 export const PAGE_SIZE = 30;

@@ -4,6 +4,7 @@ import { spellInKey } from '../Model/Music/scales';
 import { pitchClassOf } from '../Model/Music/spelling';
 import { LEAN_WORDS } from './leanWords';
 import { keyName, placeName, positionName } from './musicWords';
+import { octavesOff } from './verdictWords';
 
 // Each kind of advice gives `[headline, ...sentences]`, from the advice and from
 // `words`: `{t, format, instrument, list}`. A falsy sentence is left out.
@@ -65,11 +66,10 @@ function transposed({ note, step, source }, words) {
 
 function octave({ octaves, count, note }, words) {
   const { t } = words;
-  const side = octaves > 0 ? 'High' : 'Low';
-  const out = t(`session.verdict.octaves${side}`, { count: Math.abs(octaves) });
+  const side = octaves > 0 ? 'high' : 'low';
   return [
-    t(`advice.octave.${Math.abs(octaves) > 1 ? 'far' : side.toLowerCase()}`),
-    t('advice.octave.detail', { some: count, out }),
+    t(`advice.octave.${Math.abs(octaves) > 1 ? 'far' : side}`),
+    t('advice.octave.detail', { some: count, out: octavesOff(octaves, t) }),
     whereIs(note, words),
   ];
 }

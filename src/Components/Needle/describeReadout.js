@@ -1,5 +1,5 @@
 import { spokenNoteName } from '../../Translations/musicWords';
-import { signedCents } from '../../Translations/signedCents';
+import { signedCents } from '../../Translations/verdictWords';
 
 // Further off than a slipped finger. Cents are counted from the target's nearest
 // octave, so from here "go lower" might lead away from the target.

@@ -1,4 +1,4 @@
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from '../../Model/Statistics/days.js';
 
 /** The PRO subscriptions, under the ids that both stores must use. */
 export const PRODUCTS = [

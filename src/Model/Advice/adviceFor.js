@@ -7,7 +7,7 @@ import { slideAdvice } from './slideAdvice.js';
 import { openStringsAdvice } from './stringAdvice.js';
 import { temperamentAdvice } from './temperamentAdvice.js';
 import { glaringTimingAdvice, subtleTimingAdvice } from './timingAdvice.js';
-import { triesOf } from './triesOf.js';
+import { LATEST_RUNS, triesOf } from './triesOf.js';
 import { wrongNoteAdvice } from './wrongNoteAdvice.js';
 
 /**
@@ -19,9 +19,6 @@ import { wrongNoteAdvice } from './wrongNoteAdvice.js';
  * @property {import('./triesOf.js').Try[]} recent Those and the runs before.
  * @property {number} runs How many runs `recent` holds.
  */
-
-/** A habit that has just begun would be lost among all the recent runs. */
-const LATEST_RUNS = 4;
 
 /** The kinds that name no cause, and so no fault of the player. */
 const NO_FAULT = [

@@ -1,5 +1,5 @@
 import { isWrongNote } from '../Scoring/verdict.js';
-import { groupsOf } from '../Statistics/samples.js';
+import { groupsOf } from '../groupsOf.js';
 import { beyondFair } from './fairTunings.js';
 import { focusOn } from './focusOn.js';
 import { openNoteAdvice } from './stringAdvice.js';

@@ -1,4 +1,4 @@
-import { meanBy, sumOf } from '../Statistics/samples.js';
+import { meanBy, sumOf } from '../numbers.js';
 import { CAUSES, causesIn } from './causes.js';
 import { beyondFair } from './fairTunings.js';
 import { daysIn } from './triesOf.js';

@@ -1,4 +1,4 @@
-import { meanBy, sumOf } from '../Statistics/samples.js';
+import { meanBy, sumOf } from '../numbers.js';
 import { hasPitch, splitBy } from './triesOf.js';
 
 /** The most notes that one drill works on. */

@@ -1,5 +1,5 @@
 import { isWrongNote, octavesOut } from '../Scoring/verdict.js';
-import { groupsOf } from '../Statistics/samples.js';
+import { groupsOf } from '../groupsOf.js';
 import { hasPitch } from './triesOf.js';
 import { SLIPPED_CENTS } from './wrongNoteAdvice.js';
 

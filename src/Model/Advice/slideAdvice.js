@@ -1,4 +1,4 @@
-import { meanBy, medianOf } from '../Statistics/samples.js';
+import { meanBy, medianOf } from '../numbers.js';
 import { focusOn } from './focusOn.js';
 import { hasPitch } from './triesOf.js';
 

@@ -1,10 +1,8 @@
-import { sumOf } from '../Statistics/samples.js';
+import { sumOf } from '../numbers.js';
 import { varianceOf } from './explainPitch.js';
 import { fairTunings } from './fairTunings.js';
 import { expectedSpread, leansOf } from './leansOf.js';
-import { meanCents } from './triesOf.js';
-
-const RECENT_RUNS = 4;
+import { isLately, meanCents } from './triesOf.js';
 
 /** Variances by which another tuning must fit better than the session's own. */
 const OVER_OWN = 9;
@@ -36,7 +34,7 @@ export function temperamentAdvice({ result, tries, recent }) {
     return ownSquares - squares >= Math.max(OVER_OWN * variance, leaning);
   }
 
-  const lately = leansOf(recent.filter(({ age }) => age < RECENT_RUNS));
+  const lately = leansOf(recent.filter(isLately));
   const [tuning] = mending
     .filter((one) => isClearIn(now, one) || isClearIn(lately, one))
     .sort((a, b) => squaresIn(now, a) - squaresIn(now, b));

@@ -1,6 +1,7 @@
 import { IN_TIME_MS } from '../Scoring/verdict.js';
-import { groupsOf, meanBy, medianOf, sumOf } from '../Statistics/samples.js';
-import { daysIn, isNow } from './triesOf.js';
+import { groupsOf } from '../groupsOf.js';
+import { meanBy, medianOf, sumOf } from '../numbers.js';
+import { daysIn, isNow, isLately } from './triesOf.js';
 
 const FEWEST_NOTES = 4;
 
@@ -11,7 +12,6 @@ const ONE_SIDED_SHARE = 0.8;
 /** Less than this may be what is left of the audio delay. */
 const MIN_MS = 45;
 const FEWEST_RUNS = 2;
-const RECENT_RUNS = 4;
 
 /** How far a sound player's mean strays from day to day. */
 const WANDER_MS = 15;
@@ -84,7 +84,7 @@ export function glaringTimingAdvice(run) {
 
 /** A small lean behind or ahead of the beat that holds over the last runs. */
 export function subtleTimingAdvice(run) {
-  const timed = timedIn(run.recent.filter(({ age }) => age < RECENT_RUNS));
+  const timed = timedIn(run.recent.filter(isLately));
   const now = timed.filter(isNow);
   const runs = groupsOf(timed, ({ age }) => age).size;
   if (now.length < FEWEST_NOTES || runs < FEWEST_RUNS) {

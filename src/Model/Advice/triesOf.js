@@ -1,6 +1,7 @@
 import { INSTRUMENTS } from '../Instruments/instruments.js';
 import { isWrongNote } from '../Scoring/verdict.js';
-import { groupsOf, meanBy } from '../Statistics/samples.js';
+import { groupsOf } from '../groupsOf.js';
+import { meanBy } from '../numbers.js';
 import { fairOffsets } from './fairTunings.js';
 
 /**
@@ -18,6 +19,9 @@ import { fairOffsets } from './fairTunings.js';
  * @property {?object} from The note that the hand shifted from, if it just did.
  * @property {Object<string, number>} fair See `fairOffsets`.
  */
+
+/** A habit that has just begun would be lost among all the recent runs. */
+export const LATEST_RUNS = 4;
 
 /** So many wrong notes in a row, each another note of the line, are no chance. */
 const LOST_RUN = 3;
@@ -91,6 +95,11 @@ export function hasPitch({ cents }) {
 
 export function isNow({ age }) {
   return age === 0;
+}
+
+/** Whether a try is from the last few runs, this one included. */
+export function isLately({ age }) {
+  return age < LATEST_RUNS;
 }
 
 /** Tries in lists, one for each value of a field of their notes. */

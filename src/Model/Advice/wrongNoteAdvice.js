@@ -1,9 +1,10 @@
 import { notesOfKey } from '../Music/scales.js';
 import { midiOf, pitchClassOf } from '../Music/spelling.js';
 import { isWrongNote } from '../Scoring/verdict.js';
-import { groupsOf, meanBy } from '../Statistics/samples.js';
+import { groupsOf } from '../groupsOf.js';
+import { meanBy } from '../numbers.js';
 import { focusOn } from './focusOn.js';
-import { hasPitch, isNow, splitBy } from './triesOf.js';
+import { hasPitch, isNow, isLately, splitBy } from './triesOf.js';
 
 /** Nearer than this, a finger aimed at the right note and fell far short. */
 export const OTHER_NOTE_CENTS = 80;
@@ -13,7 +14,6 @@ export const SLIPPED_CENTS = 250;
 const SLIPPED_SHARE = 0.85;
 const SAME_MISTAKE_CENTS = 35;
 
-const RECENT_RUNS = 4;
 const FEWEST_NOTES = 3;
 const MANY_SHARE = 1 / 3;
 
@@ -150,7 +150,7 @@ export function wrongNoteAdvice(run) {
   const same =
     mistakes[0] ??
     recurringMistakes(
-      recent.filter((one) => hasPitch(one) && one.age < RECENT_RUNS),
+      recent.filter((one) => hasPitch(one) && isLately(one)),
     )[0];
   const named = mistakes.slice(0, MOST_NAMED).flat();
   const areMany =

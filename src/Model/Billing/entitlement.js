@@ -1,5 +1,7 @@
+import { DAY_MS } from '../Statistics/days.js';
+
 /** How long PRO outlasts its expiry while the store can't be asked. */
-const GRACE_MS = 7 * 24 * 60 * 60 * 1000;
+const GRACE_MS = 7 * DAY_MS;
 
 // Google Play tells no expiry date, so only asking again reveals the end.
 const RECHECK_MS = 60 * 60 * 1000;

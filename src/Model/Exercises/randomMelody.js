@@ -2,6 +2,7 @@ import { LEVELS } from '../Instruments/levels.js';
 import { seededRandom } from '../Music/random.js';
 import { notesOfKey, spellChromatic } from '../Music/scales.js';
 import { midiOf } from '../Music/spelling.js';
+import { sumOf } from '../numbers.js';
 
 // How likely a move is, by its size in scale steps, from the unison up. Steps
 // and thirds carry a tune, and sevenths are rare in one.
@@ -116,7 +117,7 @@ function weightOf({ to, semitones, steps, isUnsingable }, melody, goal) {
 }
 
 function pickWeighted(items, weights, random) {
-  let left = random() * weights.reduce((sum, weight) => sum + weight, 0);
+  let left = random() * sumOf(weights);
   return items.find((_, index) => (left -= weights[index]) < 0) ?? items[0];
 }
 

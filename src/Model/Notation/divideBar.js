@@ -1,4 +1,4 @@
-import { beatLength, isMultiple } from './rhythm.js';
+import { feltBeat, isMultiple } from './rhythm.js';
 
 // Phones draw each bar into one bitmap, and fail on one that is too wide.
 const MAX_EVENTS = 48;
@@ -15,7 +15,7 @@ export function divideBar(bar) {
   bar.events.forEach((event, index) => {
     const count = parts[parts.length - 1]?.events.length ?? MAX_EVENTS;
     const isOnBeat =
-      isMultiple(event.start - bar.start, beatLength(bar.time)) &&
+      isMultiple(event.start - bar.start, feltBeat(bar.time)) &&
       !bar.events[index - 1]?.grace;
     if (count >= (isOnBeat ? MAX_EVENTS / 2 : MAX_EVENTS)) {
       parts.push({ ...bar, start: event.start, length: 0, events: [] });

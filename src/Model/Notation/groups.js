@@ -1,4 +1,5 @@
-import { beatLength, isCompound, isMultiple } from './rhythm.js';
+import { sumOf } from '../numbers.js';
+import { feltBeat, isCompound, isMultiple } from './rhythm.js';
 import { DOWN, EPSILON, MIDDLE_LINE, UP } from './units.js';
 
 const EIGHTH = 1 / 2;
@@ -18,7 +19,7 @@ function runsOf(items, belongs) {
 }
 
 function isCompleteTuplet(run) {
-  const written = run.reduce((sum, symbol) => sum + symbol.written, 0);
+  const written = sumOf(run, (symbol) => symbol.written);
   const unit = written / run[0].tuplet.actual;
   return (
     isMultiple(Math.log2(unit), 1) &&
@@ -40,7 +41,7 @@ export function groupTuplets(symbols) {
 
 /** Which beat a position is in; 5/8 and 7/8 end on their group of three. */
 function beatAt(position, time) {
-  const unit = isCompound(time) && time[1] >= 8 ? beatLength(time) : 1;
+  const unit = isCompound(time) && time[1] >= 8 ? feltBeat(time) : 1;
   const beat = Math.floor(position / unit + EPSILON);
   const length = (4 * time[0]) / time[1];
   return position < length

@@ -1,3 +1,4 @@
+import { clamp } from '../numbers.js';
 import { assignClefs } from './clefs.js';
 import { divideBar } from './divideBar.js';
 import { groupBeams, groupTuplets, stemDirection } from './groups.js';
@@ -21,7 +22,7 @@ function writeBar(bar, index, instrument) {
     start: bar.start,
     length: bar.length,
     time: bar.time,
-    fifths: Math.max(-MAX_FIFTHS, Math.min(MAX_FIFTHS, bar.fifths)),
+    fifths: clamp(bar.fifths, -MAX_FIFTHS, MAX_FIFTHS),
     symbols,
   };
 }

@@ -1,3 +1,4 @@
+import { sumOf } from '../numbers.js';
 import { EPSILON } from './units.js';
 
 // Note values in quarters, from the breve to the 128th.
@@ -34,7 +35,7 @@ export function isCompound([count, unit]) {
 }
 
 /** The length of a metre's felt beat, in quarters. */
-export function beatLength(time) {
+export function feltBeat(time) {
   return (isCompound(time) ? 12 : 4) / time[1];
 }
 
@@ -55,7 +56,7 @@ function tupletOf({ duration, tuplet }) {
 
 /** Whether a shape may stand at `position` without hiding a beat. */
 function showsTheBeat({ value, dots, length }, position, time) {
-  const beat = beatLength(time);
+  const beat = feltBeat(time);
   if (!isCompound(time)) {
     return dots === 0 && isMultiple(position, value);
   }
@@ -78,7 +79,7 @@ function split(written, { position, time, isRest }) {
     const fitting = () => SHAPES.filter(({ length }) => length <= left);
     // A long rest must follow the beats; a note may be syncopated.
     const shape =
-      exact && (!isRest || left < beatLength(time))
+      exact && (!isRest || left < feltBeat(time))
         ? exact
         : (fitting().find((each) => showsTheBeat(each, at, time)) ??
           fitting()[0]);
@@ -114,7 +115,7 @@ function writeEvent(event, downbeat, time) {
     time,
     isRest: isRest && !tuplet,
   });
-  const total = shapes.reduce((sum, { length }) => sum + length, 0);
+  const total = sumOf(shapes, ({ length }) => length);
   let start = event.start;
   return shapes.map((shape, index) => {
     const duration = (event.duration * shape.length) / total;

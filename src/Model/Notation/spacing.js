@@ -1,3 +1,4 @@
+import { clamp } from '../numbers.js';
 import { clefSign, joinSigns, keySign, placeSign, timeSign } from './signs.js';
 import {
   DOT_WIDTH,
@@ -72,7 +73,7 @@ function inkAfter(symbol) {
 
 function roomFor({ duration, isGrace }, unit) {
   const room = QUARTER_ROOM * (duration / unit) ** ROOM_EXPONENT;
-  return isGrace ? 0 : Math.min(MAX_ROOM, Math.max(MIN_ROOM, room));
+  return isGrace ? 0 : clamp(room, MIN_ROOM, MAX_ROOM);
 }
 
 function changesAt(bar, before) {

@@ -1,4 +1,5 @@
 import { refusal } from '../MusicXml/refusal.js';
+import { sumOf } from '../numbers.js';
 import { instrumentsFor, likeliestLine, linesFor, linesOf } from './lines.js';
 import { MODERATE_BPM } from './timeline.js';
 
@@ -21,7 +22,7 @@ function shortened(text) {
 function difficultyOf(piece, instrument) {
   const line = likeliestLine(linesFor(piece, instrument), instrument);
   const { bars } = piece.parts.find(({ partId }) => partId === line.partId);
-  const quarters = bars.reduce((total, { length }) => total + length, 0);
+  const quarters = sumOf(bars, ({ length }) => length);
   const bpm =
     piece.parts.find(({ tempos }) => tempos.length > 0)?.tempos[0].bpm ??
     MODERATE_BPM;

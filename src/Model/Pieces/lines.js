@@ -1,4 +1,5 @@
 import { INSTRUMENTS } from '../Instruments/instruments.js';
+import { sumOf } from '../numbers.js';
 
 // A line still suits an instrument when some notes need another tuning or an
 // extension. Those are drawn grey.
@@ -9,10 +10,6 @@ const SHARE_IN_CHORDS = 0.15;
 // A voice with less of its staff's notes only fills in here and there.
 const SHARE_OF_A_VOICE = 0.075;
 
-function sum(numbers) {
-  return numbers.reduce((total, number) => total + number, 0);
-}
-
 function merged(counts) {
   const all = {};
   counts.flatMap(Object.entries).forEach(([midi, count]) => {
@@ -22,12 +19,12 @@ function merged(counts) {
 }
 
 function noteCountOf(pitchCounts) {
-  return sum(Object.values(pitchCounts));
+  return sumOf(Object.values(pitchCounts));
 }
 
 function meanPitch(pitchCounts) {
   const weighted = Object.entries(pitchCounts).map(([midi, n]) => midi * n);
-  return sum(weighted) / noteCountOf(pitchCounts);
+  return sumOf(weighted) / noteCountOf(pitchCounts);
 }
 
 function stavesOf(part) {
@@ -103,7 +100,7 @@ export function linesFor(piece, instrument) {
         name: part.name,
         shift,
         noteCount: noteCountOf(pitchCounts),
-        outOfRange: sum(outside.map((midi) => pitchCounts[midi])),
+        outOfRange: sumOf(outside.map((midi) => pitchCounts[midi])),
       };
     })
     .filter(({ noteCount, outOfRange }) => outOfRange < noteCount);

@@ -1,4 +1,5 @@
 import { simplestFifths, spellAt } from '../MusicXml/lineOfFifths.js';
+import { clamp } from '../numbers.js';
 import { barEvents } from './barEvents.js';
 import { isInLine } from './lines.js';
 import { linkTies } from './soundingNotes.js';
@@ -54,7 +55,7 @@ export function scaledTempos(piece, { first, bars }, tempoPct) {
   const { min, max } = WRITTEN_BPM;
   return [...tempos].map(([at, bpm]) => ({
     at,
-    bpm: (Math.min(max, Math.max(min, bpm)) * tempoPct) / 100,
+    bpm: (clamp(bpm, min, max) * tempoPct) / 100,
   }));
 }
 

@@ -1,4 +1,5 @@
 import { planScore } from '../Exercises/planScore.js';
+import { sumOf } from '../numbers.js';
 import { withClicks } from './clickLength.js';
 import { findLine, isInLine, linesFor, linesOf } from './lines.js';
 import { withPieceFacts } from './pieceExercise.js';
@@ -30,7 +31,7 @@ function accompanimentOf(piece, line, { first, bars }) {
 /** How long an exercise on a piece lasts, in minutes, without planning it. */
 export function pieceMinutes(piece, { barFrom, barTo, tempoPct }) {
   const range = barRange(piece, barFrom, barTo);
-  const end = range.bars.reduce((total, { length }) => total + length, 0);
+  const end = sumOf(range.bars, ({ length }) => length);
   return scaledTempos(piece, range, tempoPct).reduce(
     (minutes, { at, bpm }, index, all) =>
       minutes + ((all[index + 1]?.at ?? end) - at) / bpm,

@@ -1,12 +1,8 @@
+import { meanBy } from '../numbers.js';
 import { IN_TIME_MS } from './verdict.js';
 
-function meanOf(values) {
-  const sum = values.reduce((total, value) => total + value, 0);
-  return values.length ? sum / values.length : null;
-}
-
 function percentOf(values, test) {
-  return meanOf(values.map((value) => (test(value) ? 100 : 0)));
+  return meanBy(values, (value) => (test(value) ? 100 : 0));
 }
 
 /**
@@ -30,7 +26,7 @@ export function summarise(noteResults) {
   return {
     noteCount: noteResults.length,
     accuracyPct: percentOf(noteResults, (n) => n.verdict === 'inTune') ?? 0,
-    meanAbsCents: meanOf(sizesOf('centsOffset')),
+    meanAbsCents: meanBy(sizesOf('centsOffset')),
     rhythmPct: percentOf(sizesOf('onsetErrorMs'), (ms) => ms <= IN_TIME_MS),
     counts,
   };

@@ -1,4 +1,6 @@
-import { groupsOf, meanOf, sumOf } from './samples.js';
+import { groupsOf } from '../groupsOf.js';
+import { sumOf } from '../numbers.js';
+import { meanOf } from './samples.js';
 
 /** The length of each period in days, today included; null is all time. */
 export const PERIOD_DAYS = { week: 7, month: 30, all: null };

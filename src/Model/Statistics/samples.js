@@ -6,42 +6,6 @@ const MIN_SPREAD = 2;
 /** Beyond this the t distribution hardly changes, and its series gets long. */
 const MAX_FREEDOM = 200;
 
-export function sumOf(items, valueOf = (value) => value) {
-  return items.reduce((sum, item) => sum + valueOf(item), 0);
-}
-
-/** The mean of a value of some items; null if there are none. */
-export function meanBy(items, valueOf) {
-  return items.length > 0 ? sumOf(items, valueOf) / items.length : null;
-}
-
-export function medianOf(values) {
-  const sorted = [...values].sort((a, b) => a - b);
-  const last = sorted.length - 1;
-  return (sorted[last >> 1] + sorted[(last + 1) >> 1]) / 2;
-}
-
-/** A Map from each key to its items, in their order. */
-export function groupsOf(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.has(key)) {
-      groups.set(key, []);
-    }
-    groups.get(key).push(item);
-  }
-  return groups;
-}
-
-export function sampleOf(values) {
-  return {
-    count: values.length,
-    sum: sumOf(values),
-    squares: sumOf(values, (value) => value * value),
-  };
-}
-
 export function mergeSamples(samples) {
   const merged = { count: 0, sum: 0, squares: 0 };
   for (const { count, sum, squares } of samples) {

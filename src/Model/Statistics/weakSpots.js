@@ -1,12 +1,8 @@
 import { tuningInEffect } from '../Instruments/targetPitch.js';
 import { tunedCents } from '../Music/tunings.js';
-import {
-  chanceOfMean,
-  groupsOf,
-  meanOf,
-  mergeSamples,
-  sumOf,
-} from './samples.js';
+import { groupsOf } from '../groupsOf.js';
+import { sumOf } from '../numbers.js';
+import { chanceOfMean, meanOf, mergeSamples } from './samples.js';
 
 const LIST_LENGTH = 5;
 const MIN_TRIES = 3;

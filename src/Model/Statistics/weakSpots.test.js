@@ -1,5 +1,10 @@
-import { sampleOf } from './samples.js';
+import { sumOf } from '../numbers.js';
 import { tendencyMap, weakest, weakestNotes } from './weakSpots.js';
+
+function sampleOf(values) {
+  const squares = sumOf(values, (value) => value * value);
+  return { count: values.length, sum: sumOf(values), squares };
+}
 
 test('many poor tries rank above a few worse ones', () => {
   const ranked = weakest([

@@ -1,5 +1,6 @@
 import { INSTRUMENTS } from '../Instruments/instruments.js';
 import { LIMITS } from '../Settings/limits.js';
+import { meanBy } from '../numbers.js';
 import { createTimedRun } from './createTimedRun.js';
 import { storableDelay } from './outputDelays.js';
 
@@ -65,8 +66,7 @@ function delayOfPlayer(verdicts) {
   if (verdicts[0].onsetErrorMs === null) {
     return OUT_OF_RANGE;
   }
-  const mean = agreeing.reduce((sum, ms) => sum + ms) / agreeing.length;
-  return answerWith(ASSUMED_DELAY_MS + mean, 'player');
+  return answerWith(ASSUMED_DELAY_MS + meanBy(agreeing), 'player');
 }
 
 /**

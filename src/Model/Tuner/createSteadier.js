@@ -1,5 +1,6 @@
 import { hzToMidi, midiToHz } from '../Music/frequency.js';
 import { spellMidi } from '../Music/spelling.js';
+import { meanBy } from '../numbers.js';
 
 // Long enough to average a bow's wobble, short enough to follow a turning peg.
 const WINDOW_MS = 400;
@@ -8,8 +9,8 @@ const WINDOW_MS = 400;
 const JUMP = 0.6;
 const JUMPS_TO_BELIEVE = 3;
 
-function meanOf(readings) {
-  return readings.reduce((sum, { midi }) => sum + midi, 0) / readings.length;
+function meanMidi(readings) {
+  return meanBy(readings, ({ midi }) => midi);
 }
 
 /**
@@ -27,7 +28,7 @@ export function createSteadier(referenceHz) {
     const midi = hzToMidi(hz, referenceHz);
     recent = recent.filter((each) => atMs - each.atMs < WINDOW_MS);
     const hasJumped =
-      recent.length > 0 && Math.abs(midi - meanOf(recent)) > JUMP;
+      recent.length > 0 && Math.abs(midi - meanMidi(recent)) > JUMP;
     jumps = hasJumped ? jumps + 1 : 0;
     if (jumps >= JUMPS_TO_BELIEVE) {
       recent = [];
@@ -36,7 +37,7 @@ export function createSteadier(referenceHz) {
     if (jumps === 0) {
       recent.push({ atMs, midi });
     }
-    const mean = meanOf(recent);
+    const mean = meanMidi(recent);
     const nearest = Math.round(mean);
     return {
       hz: midiToHz(mean, referenceHz),

@@ -1,4 +1,5 @@
 import { foldCents } from '../Music/frequency.js';
+import { meanBy } from '../numbers.js';
 
 const IN_TUNE_CENTS = 3;
 // Longer than a turning peg takes to pass through the right pitch.
@@ -41,7 +42,7 @@ function heldInTune(heard, limit) {
   if (!offsets.some(isInside)) {
     return false;
   }
-  const mean = offsets.reduce((sum, cents) => sum + cents) / offsets.length;
+  const mean = meanBy(offsets);
   const isSteady = Math.max(...offsets) - Math.min(...offsets) <= WOBBLE_CENTS;
   const endsInside = isInside(offsets[offsets.length - 1]);
   return endsInside && isInside(mean) && isSteady ? true : null;

@@ -1,4 +1,4 @@
-import { groupsOf } from '../../Model/Statistics/samples.js';
+import { groupsOf } from '../../Model/groupsOf.js';
 import { INTEGER, marksFor } from '../sql.js';
 import { RECORDS } from './records.js';
 

@@ -1,3 +1,4 @@
+import { sumOf } from '../../Model/numbers.js';
 import { backupRefusal, FORMAT, MAX_BACKUP_BYTES, VERSION } from './format.js';
 import { pageSizeOf, recordsOf, rowsAfter } from './readRecords.js';
 import { RECORDS } from './records.js';
@@ -16,7 +17,7 @@ export async function writeBackup(database, append, { pace, onProgress }) {
     `SELECT ${TABLES.map((table) => `(SELECT COUNT(*) FROM ${table}) AS ${table}`)}`,
     [],
   );
-  const total = TABLES.reduce((sum, table) => sum + counts[table], 0);
+  const total = sumOf(TABLES, (table) => counts[table]);
   let records = 0;
   let length = 0;
 

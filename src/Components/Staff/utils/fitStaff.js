@@ -2,6 +2,7 @@
 // points, and a `scale` in points a unit.
 import { openingSign } from '../../../Model/Notation/signs';
 import { HEAD_WIDTH } from '../../../Model/Notation/units';
+import { clamp } from '../../../Model/numbers';
 
 export const OPENING_MARGIN = 5;
 // The row of verdict marks under the music.
@@ -21,10 +22,6 @@ const BEHIND = { min: 16, max: 130 };
 // Quick music is drawn smaller, to show this much of it at once.
 const VIEW_MS = 3500;
 const PADDING_POINTS = 4;
-
-function within({ min, max }, value) {
-  return Math.max(min, Math.min(max, value));
-}
 
 function openingWidth(bars) {
   const keys = new Set(bars.map(({ fifths }) => fifths));
@@ -48,7 +45,11 @@ function widestSteps(noteXs, steps) {
 export function fitPreview({ bars, width, top, bottom }, size) {
   const opening = openingWidth(bars);
   const scale = Math.min(
-    within(PREVIEW_SCALE, (size.width - PADDING_POINTS) / (opening + width)),
+    clamp(
+      (size.width - PADDING_POINTS) / (opening + width),
+      PREVIEW_SCALE.min,
+      PREVIEW_SCALE.max,
+    ),
     size.height / (bottom - top),
   );
   return { band: { top, bottom, scale }, opening };
@@ -71,14 +72,15 @@ export function fitScrolling(layout, { noteXs }, { pacing, durationMs }, size) {
     oneBehind + Math.min(MAX_NEEDED.ahead, widestSteps(noteXs, NOTES_AHEAD));
   const wanted = opening + Math.max(needed, speed * VIEW_MS);
   const scale = Math.min(
-    within(SESSION_SCALE, size.width / wanted),
+    clamp(size.width / wanted, SESSION_SCALE.min, SESSION_SCALE.max),
     Math.max(1, size.height - 2 * PADDING_POINTS) / (bottom - top),
   );
   const view = size.width / scale - opening;
   const spare = view - needed;
-  const behind = within(
-    BEHIND,
+  const behind = clamp(
     oneBehind + Math.min(spare, spare * BEHIND_SHARE),
+    BEHIND.min,
+    BEHIND.max,
   );
   return {
     band: { top, bottom, scale },

@@ -4,7 +4,11 @@ import {
   isWrongNote,
   octavesOut,
 } from '../../../Model/Scoring/verdict';
-import { signedCents } from '../../../Translations/signedCents';
+import {
+  octavesOff,
+  onsetOff,
+  signedCents,
+} from '../../../Translations/verdictWords';
 
 function describePitch(result, { plan, referenceHz }, t, format) {
   const { detectedHz, centsOffset, spelling, targetMidi } = result;
@@ -23,20 +27,8 @@ function describePitch(result, { plan, referenceHz }, t, format) {
   return [
     format.note(spelling),
     centsOffset !== null && signedCents(centsOffset, t, format),
-    octaves !== 0 &&
-      t(`session.verdict.${octaves > 0 ? 'octavesHigh' : 'octavesLow'}`, {
-        count: Math.abs(octaves),
-      }),
+    octaves !== 0 && octavesOff(octaves, t),
   ];
-}
-
-function describeTiming({ onsetErrorMs }, t, format) {
-  return (
-    Math.abs(onsetErrorMs ?? 0) > IN_TIME_MS &&
-    t(`session.verdict.${onsetErrorMs > 0 ? 'lateBy' : 'earlyBy'}`, {
-      ms: format.number(Math.abs(onsetErrorMs)),
-    })
-  );
 }
 
 /**
@@ -44,9 +36,11 @@ function describeTiming({ onsetErrorMs }, t, format) {
  * @returns {{title: string, detail: string}} "Flat", "F instead of F♯"
  */
 export function describeResult(result, session, t, format) {
+  const { onsetErrorMs } = result;
   const details = [
     ...describePitch(result, session, t, format),
-    describeTiming(result, t, format),
+    Math.abs(onsetErrorMs ?? 0) > IN_TIME_MS &&
+      onsetOff(onsetErrorMs, t, format),
   ];
   // Wait for me judges the first landing, which the player then corrected.
   const wasCorrected =

@@ -1,3 +1,5 @@
+import { clamp } from '../../../Model/numbers';
+
 /** The chart reaches this far each way, like the needle. */
 export const RANGE_CENTS = 50;
 
@@ -6,6 +8,6 @@ export const RANGE_CENTS = 50;
  * at the edge, and a missed note lies on the centre line.
  */
 export function yOfCents(cents, height, range = RANGE_CENTS) {
-  const shown = Math.max(-range, Math.min(range, cents ?? 0));
+  const shown = clamp(cents ?? 0, -range, range);
   return (height / 2) * (1 - shown / range);
 }

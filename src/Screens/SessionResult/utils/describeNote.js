@@ -3,6 +3,11 @@ import { midiToHz } from '../../../Model/Music/frequency';
 import { spellInKey } from '../../../Model/Music/scales';
 import { isWrongNote, octavesOut } from '../../../Model/Scoring/verdict';
 import { placeName } from '../../../Translations/musicWords';
+import {
+  octavesOff,
+  onsetOff,
+  signedCents,
+} from '../../../Translations/verdictWords';
 
 /** A smaller onset error can be neither heard nor measured for sure. */
 const ON_THE_BEAT_MS = 20;
@@ -13,10 +18,7 @@ function centsOf(cents, toleranceCents, t, format) {
   const isJustOut =
     size > toleranceCents && Math.round(size) === toleranceCents;
   const shown = isJustOut ? Math.ceil(10 * size) / 10 : Math.round(size);
-  return t('common.cents', {
-    count: shown,
-    cents: format.signed(Math.sign(cents) * shown, isJustOut ? 1 : 0),
-  });
+  return signedCents(Math.sign(cents) * shown, t, format, isJustOut ? 1 : 0);
 }
 
 function pitchOf(note, result, t, format) {
@@ -35,20 +37,8 @@ function pitchOf(note, result, t, format) {
         })
       : t(`common.verdicts.${verdict}`),
     centsOf(centsOffset, toleranceCents, t, format),
-    octaves !== 0 &&
-      t(`session.verdict.${octaves > 0 ? 'octavesHigh' : 'octavesLow'}`, {
-        count: Math.abs(octaves),
-      }),
+    octaves !== 0 && octavesOff(octaves, t),
   ];
-}
-
-function timingOf({ onsetErrorMs: ms }, t, format, onTheBeatMs) {
-  return (
-    Math.abs(ms ?? 0) > onTheBeatMs &&
-    t(`session.verdict.${ms < 0 ? 'earlyBy' : 'lateBy'}`, {
-      ms: format.number(Math.abs(ms)),
-    })
-  );
 }
 
 /**
@@ -65,11 +55,12 @@ export function describeVerdict(
   if (note.verdict === 'missed') {
     return t('common.verdicts.missed');
   }
+  const ms = note.onsetErrorMs ?? 0;
   const parts = note.isAdrift
     ? [t(`common.verdicts.${note.verdict}`), t('result.note.adrift')]
     : [
         ...pitchOf(note, result, t, format),
-        timingOf(note, t, format, onTheBeatMs),
+        Math.abs(ms) > onTheBeatMs && onsetOff(ms, t, format),
       ];
   return parts.filter(Boolean).join(', ');
 }

@@ -1,5 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { clamp } from '../../../Model/numbers';
+
 /**
  * Follows a sideways `ScrollView` of equal columns, and brings a newly chosen
  * one into view.
@@ -12,7 +14,7 @@ export function useNotesInView({ count, columnWidth, inView }, chosenPlace) {
   const scrolledTo = useRef(0);
 
   const firstAround = useCallback(
-    (place) => Math.max(0, Math.min(place + 0.5 - inView / 2, count - inView)),
+    (place) => clamp(place + 0.5 - inView / 2, 0, count - inView),
     [count, inView],
   );
   const [first, setFirst] = useState(() =>

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { verdictColor } from '../../../../Components/VerdictMark';
-import { groupsOf } from '../../../../Model/Statistics/samples';
+import { groupsOf } from '../../../../Model/groupsOf';
+import { clamp } from '../../../../Model/numbers';
 import { TOUCH_TARGET, useTheme } from '../../../../Theme';
 import { yOfCents } from '../../utils/centsScale';
 
@@ -67,7 +68,7 @@ export default function ChartOverview({
       <Svg width={width} height={HEIGHT} pointerEvents="none">
         <Rect width={width} height={HEIGHT} rx={4} fill={colors.background} />
         <Rect
-          x={Math.max(0.5, Math.min(first * step, width - frame - 0.5))}
+          x={clamp(first * step, 0.5, width - frame - 0.5)}
           y={0.5}
           width={frame}
           height={HEIGHT - 1}
@@ -80,7 +81,7 @@ export default function ChartOverview({
             key={verdict}
             d={d}
             stroke={verdictColor(verdict, colors)}
-            strokeWidth={Math.max(0.6, Math.min(MAX_STROKE, 0.6 * step))}
+            strokeWidth={clamp(0.6 * step, 0.6, MAX_STROKE)}
           />
         ))}
       </Svg>

@@ -7,7 +7,8 @@ import ChartText from '../../../../Components/ChartText';
 import Touchable from '../../../../Components/Touchable';
 import { verdictColor, VerdictShape } from '../../../../Components/VerdictMark';
 import { IN_TIME_MS } from '../../../../Model/Scoring/verdict';
-import { groupsOf } from '../../../../Model/Statistics/samples';
+import { groupsOf } from '../../../../Model/groupsOf';
+import { clamp } from '../../../../Model/numbers';
 import { RADIUS, themedStyles, useTheme } from '../../../../Theme';
 import { spokenNoteName } from '../../../../Translations/musicWords';
 import { useFormat } from '../../../../Translations/useFormat';
@@ -49,7 +50,7 @@ function pathOf(points, shapeOf) {
 
 /** A bar from the beat to where the note began: left if early, right if late. */
 function onsetBar({ x, ms }) {
-  const share = Math.max(-1, Math.min(1, ms / TRACK.ms));
+  const share = clamp(ms / TRACK.ms, -1, 1);
   return `M${x} ${TIMING_Y}h${share * TRACK.reach}`;
 }
 

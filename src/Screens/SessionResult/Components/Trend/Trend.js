@@ -5,7 +5,7 @@ import Label from '../../../../Components/Label';
 import Section from '../../../../Components/Section';
 import SeriesChart, { PERCENT_TICKS } from '../../../../Components/SeriesChart';
 import { summarise } from '../../../../Model/Scoring/summarise';
-import { meanBy } from '../../../../Model/Statistics/samples';
+import { meanBy } from '../../../../Model/numbers';
 import { useFormat } from '../../../../Translations/useFormat';
 
 function meanIn(sessions, figure) {
