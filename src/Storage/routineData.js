@@ -66,7 +66,7 @@ async function loadEasy(repository, player, { place, runs }) {
     day - RECENT_DAYS,
     latestDay(day),
   );
-  return easyNotes(place.steps[0], player, { day, runs, leans });
+  return easyNotes(place.steps, player, { day, runs, leans });
 }
 
 /**

@@ -1,5 +1,5 @@
 import { exerciseIdentity } from '../Exercises/exerciseIdentity.js';
-import { sumOf } from '../Statistics/samples.js';
+import { sumOf } from '../numbers.js';
 import {
   exerciseItem,
   fitsIn,
@@ -114,11 +114,13 @@ function atOwnPace(items, runs) {
 }
 
 /**
- * Drops what the minutes no longer hold. Once a run has been less than good,
+ * Drops what the minutes no longer hold. On a day that is going badly,
  * nothing in time is begun without room for its repeat.
  */
 function within(items, seconds, mustStay) {
-  const expectsRepeat = items.some(({ run }) => run && !isGood(run));
+  const runs = items.flatMap(({ run }) => run ?? []);
+  const expectsRepeat =
+    runs.some(isPoor) || runs.filter(isGood).length < runs.length / 2;
   let left = seconds - secondsOf(items.filter(mustStay));
   return items.filter((item) => {
     if (mustStay(item)) {

@@ -9,8 +9,9 @@ const LONGEST_DAY = 1.25;
 
 /** The minutes of a day that its homework makes too long; else null. */
 export function overrunMinutes(items, chosenMinutes) {
-  const minutes = secondsOf(items) / 60;
-  const hasHomework = items.some(({ role }) => role === 'homework');
+  const ahead = items.filter(({ isDone }) => !isDone);
+  const minutes = secondsOf(ahead) / 60;
+  const hasHomework = ahead.some(({ role }) => role === 'homework');
   return hasHomework && minutes > LONGEST_DAY * chosenMinutes
     ? Math.round(minutes)
     : null;

@@ -1,11 +1,13 @@
 import { planExercise } from '../../Model/Exercises/planExercise.js';
+import { INSTRUMENTS } from '../../Model/Instruments/instruments.js';
 import { seededRandom } from '../../Model/Music/random.js';
 import { simulatedPlayer } from '../../Model/Statistics/testing/simulatedPlayer.js';
 
 /**
  * - `spread`: of pitch on known material at the default tempo, in tolerances.
  *   0.5 is 95 % in tune, 0.8 is 79 % and 1.2 is 60 %.
- * - `lean`: how flat the second finger is, in tolerances. Drills wear it off.
+ * - `lean`: how flat the second finger is, in tolerances; on frets it can only
+ *   be sharp. Drills wear it off.
  * - `learningRuns`: new material is harder, until about so many runs.
  * - `waitingSec`: to find a note in Wait for me. `tuningSec`: for each string.
  */
@@ -92,11 +94,12 @@ export function simulatedPupil(kind, { toleranceCents, defaultBpm }, seed) {
         (0.5 + Math.min(pitches.length, 12) / 16) *
         (isWaiting ? WAITING_EASE : Math.sqrt(bpm / noteValue / defaultBpm));
       const spread = traits.spread * effort;
-      const flatCents = lean * toleranceCents;
+      const { fretted } = INSTRUMENTS[exercise.instrument];
+      const leanCents = (fretted ? lean : -lean) * toleranceCents;
       const habits = {
         toleranceCents,
         spread: spread * toleranceCents,
-        lean: ({ finger }) => (finger === 2 ? -flatCents : 0),
+        lean: ({ finger }) => (finger === 2 ? leanCents : 0),
         lateMs: isWaiting ? null : 0,
         spreadMs: traits.spreadMs * effort,
       };

@@ -44,9 +44,10 @@ const DayCard = memo(function DayCard({ today, day }) {
   const navigation = useNavigation();
   const onStart = () => navigation.navigate('Routine', { day: today });
   const isBegun = day.items.some(({ run }) => run);
-  const overrun =
-    !isBegun &&
-    overrunMinutes(day.items, choices.minutes + choices.today.extraMinutes);
+  const overrun = overrunMinutes(
+    day.items,
+    choices.minutes + choices.today.extraMinutes,
+  );
 
   function playMore() {
     addMinutes(day.items);
