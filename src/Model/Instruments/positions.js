@@ -10,3 +10,12 @@ export function positionsOf(instrument) {
   const numbered = Array.from({ length: positions }, (_, index) => index + 1);
   return fretted ? numbered : [HALF_POSITION, ...numbered];
 }
+
+const ONES = ['', 'I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX'];
+
+/** A position as it is printed: "½", "III", or "II½" between two of the bass's. */
+export function positionSign(position) {
+  const whole = Math.floor(position);
+  const half = position > whole ? '½' : '';
+  return (whole >= 10 ? 'X' : '') + ONES[whole % 10] + half;
+}

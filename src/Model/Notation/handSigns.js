@@ -1,15 +1,6 @@
 import { INSTRUMENTS } from '../Instruments/instruments.js';
-import { FIRST_POSITION } from '../Instruments/positions.js';
+import { FIRST_POSITION, positionSign } from '../Instruments/positions.js';
 import { midiOf } from '../Music/spelling.js';
-
-const ONES = ['', 'I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX'];
-
-/** "III", or "II½" between two of the bass's. */
-function positionSign(position) {
-  const whole = Math.floor(position);
-  const half = position > whole ? '½' : '';
-  return (whole >= 10 ? 'X' : '') + ONES[whole % 10] + half;
-}
 
 // Signs are set in the system's font, so their widths are upper bounds: of each
 // character of a position, and of a string's name such as "(Sol)".

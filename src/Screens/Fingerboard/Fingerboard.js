@@ -1,7 +1,11 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FIRST_POSITION, positionsOf } from '../../Model/Instruments/positions';
+import {
+  FIRST_POSITION,
+  positionSign,
+  positionsOf,
+} from '../../Model/Instruments/positions';
 import { isMinor, keysOf } from '../../Model/Music/keys';
 import { useSetting } from '../../State/settings';
 import { useChoices } from '../../State/Setup/useChoices';
@@ -12,7 +16,6 @@ import Neck from './Components/Neck';
 import Readout from './Components/Readout';
 import { MELODY_IDS } from './utils/melodies';
 import { rowOf, rowsFor } from './utils/neck';
-import { numeralOf } from './utils/numeralOf';
 import { NO_MELODY, OWN_MELODY, useMelody } from './utils/useMelody';
 
 // The key filter's choices; the first filters nothing.
@@ -63,7 +66,7 @@ function InstrumentBoard({ instrument }) {
       value: position,
       shown: positions.includes(shown.position)
         ? positionName(shown.position, t)
-        : numeralOf(shown.position),
+        : positionSign(shown.position),
       onChange: (value) => choose({ position: value }),
     },
     {

@@ -2,8 +2,8 @@ import { useCallback, useEffect, useRef } from 'react';
 
 import FingerboardDiagram from '../../../Components/FingerboardDiagram';
 import Label from '../../../Components/Label';
+import { positionSign } from '../../../Model/Instruments/positions';
 import { isSameSpot, positionAt } from '../utils/neck';
-import { numeralOf } from '../utils/numeralOf';
 import Spot from './Spot';
 
 /** The tappable notes around a position, with each position's numeral. */
@@ -41,7 +41,7 @@ export default function Neck({ view, rows, melody }) {
           color={here === position ? 'accent' : 'secondaryText'}
           maxFontSizeMultiplier={1}
         >
-          {numeralOf(here)}
+          {positionSign(here)}
         </Label>
       )
     );
