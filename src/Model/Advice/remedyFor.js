@@ -1,10 +1,9 @@
 import { drillFor } from '../Exercises/drillFor.js';
 import { kindOf } from '../Exercises/kinds.js';
+import { inWaitForMe, slowerThan, withParams } from '../Exercises/variants.js';
 import { INSTRUMENTS } from '../Instruments/instruments.js';
 import { LEVELS } from '../Instruments/levels.js';
 import { tuningInEffect } from '../Instruments/targetPitch.js';
-import { TEMPO_PCT } from '../Pieces/pieceExercise.js';
-import { LIMITS } from '../Settings/limits.js';
 import { isPraise } from './adviceFor.js';
 
 /**
@@ -16,32 +15,8 @@ import { isPraise } from './adviceFor.js';
  * @property {?object} exercise What to play; null if playing would not help.
  */
 
-const SLOWER = 0.8;
-
 const TUNE = { action: 'tune', exercise: null };
 const NOTHING = { action: null, exercise: null };
-
-function changed(exercise, params) {
-  return { ...exercise, params: { ...exercise.params, ...params } };
-}
-
-/** The same notes a fifth slower, as far as setup allows, and with the click. */
-export function slowerThan(exercise) {
-  const { bpm, tempoPct } = exercise.params;
-  if (!kindOf(exercise).isPiece) {
-    const less = Math.max(LIMITS.bpm.min, Math.round(SLOWER * bpm));
-    return changed(exercise, { bpm: less, metronome: true });
-  }
-  // The orchestra keeps its tempo, so the part is practised alone.
-  const pct = Math.max(
-    TEMPO_PCT.min,
-    TEMPO_PCT.stride * Math.round((SLOWER * tempoPct) / TEMPO_PCT.stride),
-  );
-  return changed(
-    { ...exercise, type: 'piece' },
-    { tempoPct: pct, bpm: Math.round((bpm * pct) / tempoPct), metronome: true },
-  );
-}
 
 function again({ source }) {
   return { action: 'again', exercise: source };
@@ -59,17 +34,11 @@ function slower(advice) {
 /** Wait for me where the exercise has it, so that there is time to find each note. */
 function withTime(advice) {
   const { source, level } = advice;
-  const { isPiece, setup } = kindOf(source);
-  if (isPiece || source.params.pacing === 'waiting') {
+  if (kindOf(source).isPiece || source.params.pacing === 'waiting') {
     return slower(advice);
   }
-  const waiting = changed(source, { pacing: 'waiting' });
-  // Setup takes away what needs a beat, such as a rhythm.
-  const settled = setup?.(
-    { instrument: source.instrument, level },
-    waiting.params,
-  );
-  return { action: 'waiting', exercise: settled?.exercise ?? waiting };
+  const settings = { instrument: source.instrument, level };
+  return { action: 'waiting', exercise: inWaitForMe(source, settings) };
 }
 
 function drill({ source, played, level, focus, before }) {
@@ -125,7 +94,7 @@ const REMEDIES = {
   unsteady: slower,
   temperament: ({ source, tuning }) => ({
     action: 'tuning',
-    exercise: changed(source, { tuning }),
+    exercise: withParams(source, { tuning }),
   }),
   drill: (advice) => (isPraise(advice) ? NOTHING : again(advice)),
   scattered: withTime,

@@ -1,6 +1,7 @@
 import { exerciseIdentity } from '../Exercises/exerciseIdentity.js';
 import { kindOf } from '../Exercises/kinds.js';
 import { INSTRUMENTS } from '../Instruments/instruments.js';
+import { sumOf } from '../numbers.js';
 
 /**
  * One thing to do on a day.
@@ -40,8 +41,7 @@ export function playingSeconds(exercise) {
   if (pacing === 'waiting') {
     return durations.length * SECONDS_A_WAITING_NOTE;
   }
-  const beats = durations.reduce((sum, duration) => sum + duration, 0);
-  return ((COUNT_IN_BEATS + beats) * 60) / bpm;
+  return ((COUNT_IN_BEATS + sumOf(durations)) * 60) / bpm;
 }
 
 export function stringsItem(instrument) {
@@ -55,7 +55,7 @@ export function exerciseItem(role, exercise, key = role) {
 }
 
 export function secondsOf(items) {
-  return items.reduce((sum, { seconds }) => sum + seconds, 0);
+  return sumOf(items, ({ seconds }) => seconds);
 }
 
 /**

@@ -1,18 +1,9 @@
-import { slowerThan } from '../Advice/remedyFor.js';
 import { exerciseIdentity } from '../Exercises/exerciseIdentity.js';
-import { kindOf } from '../Exercises/kinds.js';
+import { inWaitForMe, slowerThan } from '../Exercises/variants.js';
 import { playingSeconds } from './dayItems.js';
 
 // A mean deviation below this share of the tolerance leaves few notes off.
 const SOUND_PITCH = 0.7;
-
-function inWaitForMe(exercise, settings) {
-  const params = { ...exercise.params, pacing: 'waiting' };
-  const { setup } = kindOf(exercise);
-  return setup
-    ? setup({ ...settings, level: params.level }, params).exercise
-    : { ...exercise, params };
-}
 
 /**
  * The repeat of a poor run: in Wait for me to mend its pitch, or slower if that
@@ -27,7 +18,8 @@ export function easierThan(run, items, settings, mostSeconds) {
   if (meanAbsCents < SOUND_PITCH * toleranceCents) {
     return slowerThan(exercise);
   }
-  const waiting = inWaitForMe(exercise, settings);
+  const { level } = exercise.params;
+  const waiting = inWaitForMe(exercise, { ...settings, level });
   const identity = exerciseIdentity(waiting);
   const goesSlower =
     playingSeconds(waiting) > mostSeconds ||

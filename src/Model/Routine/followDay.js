@@ -1,4 +1,5 @@
 import { exerciseIdentity } from '../Exercises/exerciseIdentity.js';
+import { withParams } from '../Exercises/variants.js';
 import { sumOf } from '../numbers.js';
 import {
   exerciseItem,
@@ -56,7 +57,7 @@ function withRuns(items, { runs, skipped, isTuned }, settings) {
     if (role === 'homework' || !(bpm < exercise?.params.bpm)) {
       return item;
     }
-    const slower = { ...exercise, params: { ...exercise.params, bpm } };
+    const slower = withParams(exercise, { bpm });
     return { ...item, ...exerciseItem(role, slower, key) };
   }
 

@@ -1,4 +1,5 @@
 import { LIMITS } from '../Settings/limits.js';
+import { clamp } from '../numbers.js';
 import { isGood, isPoor } from './grades.js';
 
 const QUICKER = 1.08;
@@ -12,10 +13,6 @@ const TRIPLET_SHARE = 0.7;
 
 /** After this many days away, a step is taken more slowly again. */
 export const LONG_BREAK_DAYS = 14;
-
-function within(value, { min, max }) {
-  return Math.min(Math.max(value, min), max);
-}
 
 function changeAfter(run, isPassed) {
   if (isGood(run)) {
@@ -38,9 +35,10 @@ export function stepTempo(step, defaultBpm, isAfterBreak) {
   const change = isAfterBreak
     ? SLOWER
     : last && changeAfter(last, step.isPassed);
-  const bpm = within(last ? last.bpm * change : usual, {
-    min: usual * SLOWEST,
-    max: usual * (step.isPassed ? QUICKEST_REVIEW : 1),
-  });
-  return Math.round(within(bpm, LIMITS.bpm));
+  const bpm = clamp(
+    last ? last.bpm * change : usual,
+    usual * SLOWEST,
+    usual * (step.isPassed ? QUICKEST_REVIEW : 1),
+  );
+  return Math.round(clamp(bpm, LIMITS.bpm.min, LIMITS.bpm.max));
 }

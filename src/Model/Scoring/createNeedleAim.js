@@ -1,3 +1,4 @@
+import { meanBy } from '../numbers.js';
 import { describeHeard } from './describeHeard.js';
 import { isWrongNote } from './verdict.js';
 
@@ -22,8 +23,7 @@ export function createNeedleAim(plan, referenceHz, toleranceCents) {
   let offsets = [];
 
   function isOff() {
-    const mean =
-      offsets.reduce((sum, cents) => sum + cents, 0) / offsets.length;
+    const mean = meanBy(offsets);
     return offsets.length === OFF_READINGS
       ? Math.abs(mean) > toleranceCents
       : offsets.length >= WRONG_READINGS && isWrongNote(mean);

@@ -1,4 +1,5 @@
 import { foldCents } from '../Music/frequency.js';
+import { clamp } from '../numbers.js';
 import { align } from './align.js';
 import { audibleOnset, coveredOnset } from './attacks.js';
 import { candidatesOf, joinNote } from './candidates.js';
@@ -119,7 +120,7 @@ export function createNoteReader({ trace, tones }, targets, options) {
       (isNew
         ? coveredOnset(trace, note, dueMs, progress.lastCents)
         : note.onsetMs) - dueMs;
-    const usualMs = Math.max(-MAX_LEAD_MS, Math.min(MAX_LAG_MS, lateMs));
+    const usualMs = clamp(lateMs, -MAX_LEAD_MS, MAX_LAG_MS);
     const sustain = sustainOf(trace, note, candidates[following]?.onsetMs);
     const errorMs = Math.round(lateMs + shiftMs) || 0;
     return {

@@ -1,7 +1,5 @@
 // A sample is `{count, sum, squares}`, which SQL can add up as well.
 
-export { sumOf } from '../numbers.js';
-
 /** A spread under this is taken for luck; it would make any mean look sure. */
 const MIN_SPREAD = 2;
 
