@@ -11,6 +11,9 @@ import { addToTotals, takeFromTotals } from './noteTotals.js';
 import { readSession } from './sessionReader.js';
 import { putRows } from './sql.js';
 
+// A session holds no text of the player's, and deleting one must be quick.
+const QUICK_REWRITE_BYTES = 4e6;
+
 function rounded(value) {
   return typeof value === 'number' ? Math.round(value) : null;
 }
@@ -147,7 +150,7 @@ export function sessionWriter(database) {
     },
 
     deleteSession(id) {
-      return deleteForGood(database, removeSession(id));
+      return deleteForGood(database, removeSession(id), QUICK_REWRITE_BYTES);
     },
   };
 }
