@@ -1,9 +1,11 @@
+import { playTone } from '../src/Model/Pitch/testing/player.js';
 import { expect, test } from './harness/test.mjs';
 import { watchDevices } from './harness/watchDevices.mjs';
 
 const SILENT = { microphones: 0, sounds: 0 };
 const PLAYING = { microphones: 1, sounds: 1 };
 const BETWEEN_TAPS_MS = 150;
+const SHARP_D4_HZ = 299;
 
 function expectDevices({ page }, devices) {
   return expect
@@ -30,10 +32,12 @@ async function setUpScale(app) {
   await app.enter('Tempo', '60');
 }
 
+/** Plays a sharp first note, since a pause takes back a silent one. */
 async function playUntilJudged(app) {
+  app.hear(playTone(SHARP_D4_HZ, 8000));
   await setUpScale(app);
   await app.tap('Start');
-  await expect(app.text('Missed')).toBeVisible();
+  await expect(app.page.getByTestId('verdict-sharp').first()).toBeVisible();
 }
 
 test('a double tap counts once, from Start to Done', async ({ app }) => {
@@ -125,7 +129,7 @@ test('a session outlasts a withdrawn permission', async ({ app, context }) => {
 
   await context.grantPermissions(['microphone']);
   await app.tap('Continue');
-  await expect(app.text('Missed')).toBeVisible();
+  await expect(app.page.getByTestId('verdict-sharp').first()).toBeVisible();
   await app.tap('Resume');
   await expectDevices(app, PLAYING);
 });
