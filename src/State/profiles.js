@@ -126,7 +126,7 @@ export function useEditProfile() {
         .pop();
       setOthers(rest.filter((profile) => profile !== next));
       update(next);
-      // Its id may be used again, and must not bring back what was read.
+      // A later profile may get the same id, and must not see this cached history.
       queryClient.resetQueries({ queryKey: [HISTORY] });
     },
   });

@@ -34,7 +34,7 @@ export default function PlayerRows({ title, kind }) {
     if (isOnboarded) {
       changeInstrument(instrument);
     } else {
-      // A newcomer is still deciding, and the level chosen so far stays.
+      // During onboarding no profile is switched to, so the chosen level stays.
       update({ profileId: instrument, instrument });
     }
   }

@@ -38,7 +38,7 @@ export function useProgress({ period, type }, isShown) {
   const choice = { profileId, period, type, tuning };
   const filter = { profileId, type, ...daysOf(period, today) };
 
-  // Another profile's figures never stay.
+  // Old figures show while new ones load, unless they are another profile's.
   const keepForProfile = useCallback(
     (data, query) =>
       query?.queryKey[2].profileId === profileId ? data : undefined,

@@ -22,7 +22,7 @@ export default function StringsFirst({ onSkip, onEnd }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const [isIdle, setIsIdle] = useState(false);
-  // Each string that is held is noted among the choices.
+  // Holding a string saves its tuning in `choices`, which restarts the timer.
   const choices = useSetting('choices');
 
   useEffect(
