@@ -15,9 +15,11 @@ function translatorFor(language) {
 /**
  * A walk through every screen from Practice home. At each step one thing is
  * tapped and another then shows. A step with no name only leads back.
+ * @param {boolean} [options.isRepeated] Leaves out the day's practice, which it
+ *   would use up, and the backup, which is slow.
  * @returns {{name?: string, tap: Locator, shows: Locator}[]}
  */
-export function tourOf(page, language, { hasHistory = true } = {}) {
+export function tourOf(page, language, { hasHistory = true, isRepeated } = {}) {
   const t = translatorFor(language);
   const find = (role, key, exact) =>
     page
@@ -63,19 +65,23 @@ export function tourOf(page, language, { hasHistory = true } = {}) {
       shows: text('result.notSaved'),
     },
     { name: 'Practice home', tap: button('common.done'), shows: home },
-    // A later tour on the same day finds the open strings skipped already.
-    {
-      name: 'Routine',
-      tap: button('routine.start'),
-      shows: button('routine.end'),
-    },
-    { tap: button('session.skip'), shows: button('session.pause') },
-    {
-      name: 'Between exercises',
-      tap: button('session.pause'),
-      shows: button('routine.goOn'),
-    },
-    { tap: button('routine.end'), shows: home },
+    ...(isRepeated
+      ? []
+      : [
+          // A later tour on the same day finds the open strings skipped already.
+          {
+            name: 'Routine',
+            tap: button('routine.start'),
+            shows: button('routine.end'),
+          },
+          { tap: button('session.skip'), shows: button('session.pause') },
+          {
+            name: 'Between exercises',
+            tap: button('session.pause'),
+            shows: button('routine.goOn'),
+          },
+          { tap: button('routine.end'), shows: home },
+        ]),
     {
       name: 'Your path',
       tap: row('common.screens.Path'),
@@ -134,12 +140,16 @@ export function tourOf(page, language, { hasHistory = true } = {}) {
     },
     { tap: button('common.cancel'), shows: row('profiles.add') },
     back(settings),
-    {
-      name: 'Backup saved',
-      tap: row('backup.save'),
-      shows: text('backup.saved'),
-    },
-    { tap: button('common.close'), shows: settings },
+    ...(isRepeated
+      ? []
+      : [
+          {
+            name: 'Backup saved',
+            tap: row('backup.save'),
+            shows: text('backup.saved'),
+          },
+          { tap: button('common.close'), shows: settings },
+        ]),
     {
       name: 'Audio delay',
       tap: row('common.screens.AudioDelay'),
