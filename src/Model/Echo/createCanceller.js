@@ -9,6 +9,13 @@ const LEARN_MS = 120;
 const DRIFT = 0.25;
 const CREEP_PER_MS = 0.00015;
 
+// A gap in the sound, or a nudged phone, gives the drone a new phase while the
+// player goes on. A sinusoid that keeps still, and is not much stronger than the
+// drone was alone, is the drone again. Both limits are shares of that power.
+const MOST_OF_ALONE = 1.5;
+const STILL = 0.05;
+const STILL_OVER_MS = 120;
+
 const powerOf = (re, im) => (re * re + im * im) / 2;
 
 /** How far a mean over `overMs` moves towards the value of a block. */
@@ -29,7 +36,9 @@ export function createCanceller(hz, sampleRate, blockLength) {
   const known = { re: 0, im: 0 };
   const left = { re: 0, im: 0 };
   const mean = { re: 0, im: 0 };
+  const slowMean = { re: 0, im: 0 };
   const block = { re: 0, im: 0 };
+  let alonePower = 0;
 
   const valueAt = (n) =>
     known.re * Math.cos(step * n) - known.im * Math.sin(step * n);
@@ -73,6 +82,8 @@ export function createCanceller(hz, sampleRate, blockLength) {
       mean[axis] +=
         smoothingOf(blockMs, STEADY_OVER_MS) *
         (known[axis] + left[axis] - mean[axis]);
+      slowMean[axis] +=
+        smoothingOf(blockMs, STILL_OVER_MS) * (mean[axis] - slowMean[axis]);
       block[axis] = 0;
     }
     const re = known.re + left.re;
@@ -91,12 +102,22 @@ export function createCanceller(hz, sampleRate, blockLength) {
     return Math.min(1 / LEARN_MS, Math.max(rate, CREEP_PER_MS / off)) || 0;
   }
 
-  /** Moves the estimate towards what is heard: freely only with no player. */
+  function isDroneAgain() {
+    const power = powerOf(mean.re, mean.im);
+    const moved = powerOf(mean.re - slowMean.re, mean.im - slowMean.im);
+    return power < MOST_OF_ALONE * alonePower && moved < STILL * alonePower;
+  }
+
+  /** Moves the estimate towards what is heard: freely only if that is the drone. */
   function learn(isAlone) {
-    const share = blockMs * (isAlone ? 1 / LEARN_MS : rateUnderPlayer());
+    const isFree = isAlone || isDroneAgain();
+    const share = blockMs * (isFree ? 1 / LEARN_MS : rateUnderPlayer());
     for (const axis of ['re', 'im']) {
       known[axis] += share * left[axis];
       left[axis] *= 1 - share;
+    }
+    if (isAlone) {
+      alonePower = powerOf(known.re, known.im);
     }
   }
 

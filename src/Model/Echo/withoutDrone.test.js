@@ -70,6 +70,18 @@ test.each([
   expect(scoredIn(simulateDrone(plan, speaker))).toEqual([]);
 });
 
+test('a gap in the drone costs a player who goes on no verdict', () => {
+  const waiting = droneScale('cello', { key: 'D', pacing: 'waiting' });
+  const { played, expected } = tryWithDrone(waiting, 3);
+  const run = simulateDrone(waiting, {
+    speakerDb: -22,
+    volumeAt: (ms) => (ms < 2200 ? 1 : ms < 2300 ? 0 : -1),
+    played,
+    playerAboveDb: 7,
+  });
+  expect(verdictsOf(run)).toEqual(expected);
+});
+
 test('with Bluetooth headphones, nothing is taken from the player', () => {
   const { verdicts } = simulateDrone(plan, {
     output: { kind: 'bluetooth' },
