@@ -1,11 +1,20 @@
 import { THUMB } from '../../../Model/Instruments/hands';
 import { INSTRUMENTS } from '../../../Model/Instruments/instruments';
 import { FIRST_POSITION } from '../../../Model/Instruments/positions';
-import { placeName, stringName } from '../../../Translations/musicWords';
+import {
+  placeName,
+  positionName,
+  stringName,
+} from '../../../Translations/musicWords';
 
-// A violinist's fingers in first position, in semitones above the open string.
-// The second finger has no home: it is always called low or high.
-const HOME_STOPS = { 1: 2, 2: 3.5, 3: 5, 4: 7 };
+// Each finger's place in first position, in semitones above the open string. A
+// violinist's second finger has no home: it is always called low or high.
+const VIOLIN_HOMES = { 1: 2, 2: 3.5, 3: 5, 4: 7 };
+const HOME_STOPS = {
+  violin: VIOLIN_HOMES,
+  viola: VIOLIN_HOMES,
+  cello: { 1: 2, 2: 3, 3: 4, 4: 5 },
+};
 
 function wordingFor(instrument, { finger, position }, stop) {
   if (INSTRUMENTS[instrument].fretted) {
@@ -14,17 +23,16 @@ function wordingFor(instrument, { finger, position }, stop) {
   if (finger === THUMB) {
     return 'thumb';
   }
-  const hasLowAndHigh =
-    ['violin', 'viola'].includes(instrument) && position === FIRST_POSITION;
-  if (!hasLowAndHigh || stop === HOME_STOPS[finger]) {
+  const home = position === FIRST_POSITION && HOME_STOPS[instrument]?.[finger];
+  if (!home || stop === home) {
     return 'finger';
   }
-  return stop < HOME_STOPS[finger] ? 'low' : 'high';
+  return stop < home ? 'low' : 'high';
 }
 
 /** Where a planned note lies, as a teacher says it: "D string, low 2". */
 export function describePlace(instrument, note, t, language) {
-  const { midi, string, finger } = note;
+  const { midi, string, finger, position } = note;
   const stop = midi - INSTRUMENTS[instrument].strings[string];
   const words =
     finger === 0
@@ -34,5 +42,10 @@ export function describePlace(instrument, note, t, language) {
           finger,
           fret: stop,
         });
-  return words[0].toUpperCase() + words.slice(1);
+  const place = words[0].toUpperCase() + words.slice(1);
+  const needsPosition =
+    finger !== 0 &&
+    position !== FIRST_POSITION &&
+    !INSTRUMENTS[instrument].fretted;
+  return needsPosition ? `${place} · ${positionName(position, t)}` : place;
 }
