@@ -13,6 +13,9 @@ import { deviceError } from './deviceError';
 const FOLDER = `${CachesDirectoryPath}/sounds`;
 const LOOP_FOREVER = -1;
 
+/** How long to make a steady sound. Android leaves a gap where it loops. */
+export const LOOP_MS = 10 * 60 * 1000;
+
 let leftoversRemoved = null;
 let fileCount = 0;
 

@@ -12,6 +12,9 @@ const START_LEAD_SECONDS = 0.025;
 const LONGEST_RESAMPLED_SECONDS = 300;
 const SAMPLE_RATE_OFFSET = 24;
 
+/** See speaker.js. A browser loops with no gap, but holds it all in memory. */
+export const LOOP_MS = 2 * 60 * 1000;
+
 function decoderFor(file, context) {
   const sampleRate = new DataView(file).getUint32(SAMPLE_RATE_OFFSET, true);
   const seconds = file.byteLength / Int16Array.BYTES_PER_ELEMENT / sampleRate;

@@ -1,1 +1,3 @@
 export { loadSound } from '../testing/fakeSpeaker';
+
+export const LOOP_MS = 2000;

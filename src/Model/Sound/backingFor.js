@@ -27,13 +27,14 @@ export function hasBacking(plan) {
  * @param {Plan} plan
  * @param {object} options
  * @param {number} [options.fromMs] Where the playing starts or resumes.
+ * @param {number} [options.loopMs] The length of a waiting plan's drone.
  * @returns {object} `wav` and its `durationMs`; then, in plan time, `fromMs`,
  *   `startMs` (the sound's first sample), `countIn` (beats, each with its own
  *   `click`), `clicksMs` (every click) and the accompaniment's `partials`.
  */
-export function backingFor(plan, { fromMs = 0, referenceHz }) {
+export function backingFor(plan, { fromMs = 0, referenceHz, loopMs }) {
   if (plan.pacing === 'waiting') {
-    return { wav: droneWav(plan.drone, referenceHz) };
+    return { wav: droneWav(plan.drone, referenceHz, loopMs) };
   }
   const countIn = countInFor(plan, fromMs).map((beat, i) => ({
     ...beat,

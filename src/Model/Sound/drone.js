@@ -9,8 +9,6 @@ const GAINS = { 2: 0.1, 3: 0.15, 4: 0.2, 6: 0.07, 8: 0.08 };
 
 const SAMPLE_RATE = 8000;
 const CYCLE_SECONDS = 2;
-// Android leaves a gap where a sound loops, so the loop is long.
-const CYCLES_IN_LOOP = 60;
 
 /** Whole periods in whole samples, which costs under 0.2 cents of pitch. */
 function cycleOf({ targetCents }, referenceHz) {
@@ -38,10 +36,12 @@ export function droneSound(drone, referenceHz) {
  * The drone alone, to be played in a loop. One cycle is encoded and repeated as
  * text, so minutes of sound take milliseconds.
  *
+ * @param {number} loopMs About how long it is.
  * @returns {Wav}
  */
-export function droneWav(drone, referenceHz) {
+export function droneWav(drone, referenceHz, loopMs) {
   const { length } = cycleOf(drone, referenceHz);
+  const cycles = Math.ceil(loopMs / 1000 / CYCLE_SECONDS);
 
   function* encodeParts() {
     const cycle = new Float32Array(length);
@@ -52,8 +52,8 @@ export function droneWav(drone, referenceHz) {
         cycle[i] += gain * sin(step * i);
       }
     }
-    yield* Array(CYCLES_IN_LOOP).fill(encodeSamples(cycle));
+    yield* Array(cycles).fill(encodeSamples(cycle));
   }
 
-  return wavOf(SAMPLE_RATE, CYCLES_IN_LOOP * length, encodeParts);
+  return wavOf(SAMPLE_RATE, cycles * length, encodeParts);
 }

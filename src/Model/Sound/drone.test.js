@@ -19,10 +19,12 @@ test("every drone is on its tonic, where a phone's speaker carries it", () => {
   }
 });
 
-test('the loop holds each partial at one phase from end to end', () => {
+test('the loop holds each partial at one phase, also where it starts over', () => {
   const drone = { targetCents: 6294.1 };
-  const sound = decodeWav(droneWav(drone, 442));
+  const { sampleRate, samples } = decodeWav(droneWav(drone, 442, 6000));
+  expect(samples.length / sampleRate).toBeCloseTo(6, 1);
+  const twice = { sampleRate, samples: [...samples, ...samples] };
   for (const { hz, gain } of droneSound(drone, 442).partials) {
-    expect(amplitudeAt(sound, hz, 0, 119000)).toBeCloseTo(gain, 2);
+    expect(amplitudeAt(twice, hz, 0, 11900)).toBeCloseTo(gain, 3);
   }
 });

@@ -12,9 +12,9 @@ import base64 from 'base64-js';
 export const GROUP_SAMPLES = 3;
 export const GROUP_CHARS = 8;
 
-// Two silent samples bring the 44-byte header to a whole number of groups.
-const HEADER_BYTES = 44;
-const FILLER_BYTES = 4;
+// A JUNK chunk, which players skip, fills the header to a whole number of groups.
+// Silent samples would do that too, but click wherever the sound loops.
+export const HEADER_BYTES = 54;
 const FULL_SCALE = 32767;
 
 /** The number of samples nearest to `ms` that is a whole number of groups. */
@@ -34,9 +34,9 @@ export function encodeSamples(samples) {
 }
 
 function encodeHeader(sampleRate, length) {
-  const bytes = new Uint8Array(HEADER_BYTES + FILLER_BYTES);
+  const bytes = new Uint8Array(HEADER_BYTES);
   const view = new DataView(bytes.buffer);
-  const dataBytes = FILLER_BYTES + 2 * length;
+  const dataBytes = 2 * length;
   const writeText = (at, text) =>
     bytes.set(
       Array.from(text, (letter) => letter.charCodeAt(0)),
@@ -52,8 +52,10 @@ function encodeHeader(sampleRate, length) {
   view.setUint32(28, 2 * sampleRate, true); // Bytes a second
   view.setUint16(32, 2, true); // Bytes a sample
   view.setUint16(34, 16, true); // Bits a sample
-  writeText(36, 'data');
-  view.setUint32(40, dataBytes, true);
+  writeText(36, 'JUNK');
+  view.setUint32(40, 2, true);
+  writeText(46, 'data');
+  view.setUint32(50, dataBytes, true);
   return base64.fromByteArray(bytes);
 }
 

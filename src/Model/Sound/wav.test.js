@@ -19,7 +19,7 @@ test('parts join as text into a file that another reader takes', () => {
     bitsPerSample: 16,
   });
   expect([...file.getSamples()]).toEqual([
-    0, 0, 16383, -16383, 0, 32767, -32767, 32767,
+    16383, -16383, 0, 32767, -32767, 32767,
   ]);
 });
 

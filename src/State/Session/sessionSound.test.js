@@ -14,7 +14,7 @@ test('a drone loops while the music waits, and only the player moves it on', asy
   expect(fakeSpeaker.played).toMatchObject([{ loop: true }]);
 
   const { sampleRate } = fakeMicrophone;
-  const drone = loudspeaker(droneWav(plan.drone, 440), {
+  const drone = loudspeaker(droneWav(plan.drone, 440, 4000), {
     sampleRate,
     length: 4 * sampleRate,
     atMs: 200,

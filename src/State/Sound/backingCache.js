@@ -1,3 +1,4 @@
+import { LOOP_MS } from '../../Device/speaker';
 import { backingFor, hasBacking } from '../../Model/Sound/backingFor';
 import { SETTLE_MS, startLoading } from './startLoading';
 
@@ -24,7 +25,7 @@ function fillSlot(plan, { fromMs, referenceHz }) {
     return;
   }
   emptySlot();
-  const backing = backingFor(plan, { fromMs, referenceHz });
+  const backing = backingFor(plan, { fromMs, referenceHz, loopMs: LOOP_MS });
   const loading = startLoading(backing.wav);
   slot = { plan, referenceHz, backing, loading };
   // A failure is only reported when the sound is taken, after a fresh try.

@@ -1,6 +1,6 @@
 import { crossBridge, EMITTER } from './bridge';
 
-const HEADER_BYTES = 44;
+const HEADER_BYTES = 54;
 const BYTE_RATE_OFFSET = 28;
 
 /** RNSound's native half: AVAudioPlayer, or Android's MediaPlayer. */

@@ -55,9 +55,14 @@ function createWaitingRun({ plan, ...options }) {
 
 /** `simulateOrchestra`, for a plan with a drone, timed or waiting. */
 export function simulateDrone(plan, options) {
+  const loopMs = plan.durationMs + 2000;
   const waiting = plan.pacing === 'waiting' && {
     createRun: createWaitingRun,
-    backing: { wav: droneWav(plan.drone, 440), startMs: -1000, fromMs: 0 },
+    backing: {
+      wav: droneWav(plan.drone, 440, loopMs),
+      startMs: -1000,
+      fromMs: 0,
+    },
   };
   return simulateOrchestra(plan, { ...options, ...waiting });
 }

@@ -1,4 +1,5 @@
-const HEADER_BYTES = 44;
+import { HEADER_BYTES } from '../wav.js';
+
 const SAMPLE_RATE_AT = 24;
 
 /** Reads a Wav part by part, as a phone writes it. Samples run from -1 to 1. */
