@@ -49,8 +49,13 @@ async function openInput({ onChunk, onInterrupted }) {
       onInterrupted('interrupted');
     }
   };
+  // A page is hidden only as it goes, too late to store a note that just ended.
+  window.onbeforeunload = function leavePage() {
+    onInterrupted('interrupted');
+  };
 
   function close() {
+    window.onbeforeunload = null;
     // The context keeps the track, so its handlers would never be collected.
     track.onended = null;
     track.onmute = null;
