@@ -11,6 +11,7 @@ const DISTORTION_HARMONIC = 5;
 const STEADY = 0.02;
 // A reading looks back over a window, which may still hold the drone's remains.
 const LINGERS_MS = 40;
+const TONE_RINGS_MS = 100;
 
 /**
  * Makes a scorer that never hears the drone: it is subtracted from the samples,
@@ -41,6 +42,7 @@ export function withoutDrone(createAnyScorer, { drone, output, ...options }) {
   let energy = 0;
   let power = 0;
   let sinceAloneMs = Infinity;
+  let deafForMs = 0;
 
   const scorer = createAnyScorer({
     ...options,
@@ -51,6 +53,10 @@ export function withoutDrone(createAnyScorer, { drone, output, ...options }) {
     power += smoothingOf(lengthMs) * (energy / blockLength - power);
     energy = 0;
     const [, ...powers] = cancellers.map((canceller) => canceller.endBlock());
+    deafForMs -= lengthMs;
+    if (deafForMs > 0) {
+      return;
+    }
     const totalOf = (name) => powers.reduce((sum, p) => sum + p[name], 0);
     const isAlone = isDroneAlone({
       lengthMs,
@@ -95,5 +101,11 @@ export function withoutDrone(createAnyScorer, { drone, output, ...options }) {
     }
   }
 
-  return { ...scorer, push };
+  /** The app's tone is as steady as the drone, and must not be learnt as it. */
+  function deafen(ms) {
+    deafForMs = ms + TONE_RINGS_MS;
+    scorer.deafen(ms);
+  }
+
+  return { ...scorer, push, deafen };
 }

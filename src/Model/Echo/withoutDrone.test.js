@@ -1,4 +1,9 @@
+import { mix } from '../Pitch/testing/player.js';
+import { droneWav } from '../Sound/drone.js';
+import { toneWav } from '../Sound/toneWav.js';
+import { loudspeaker } from '../Timing/testing/loudspeaker.js';
 import { droneScale, simulateDrone, tryWithDrone } from './testing/drone.js';
+import { withoutDrone } from './withoutDrone.js';
 
 // A sample of what `npm run bench:sound -- drone` sweeps in full.
 const SAMPLE = [
@@ -80,6 +85,34 @@ test('a gap in the drone costs a player who goes on no verdict', () => {
     playerAboveDb: 7,
   });
   expect(verdictsOf(run)).toEqual(expected);
+});
+
+test("the app's tone on the tonic is not learnt as the drone", () => {
+  const sampleRate = 16000;
+  const at = (ms) => (ms * sampleRate) / 1000;
+  const speaker = { sampleRate, length: at(3200), gain: 3000 };
+  const heard = mix(
+    loudspeaker(droneWav(plan.drone, 440, 4000), { ...speaker, atMs: 100 }),
+    loudspeaker(toneWav({ hz: 220, durationMs: 1500 }), {
+      ...speaker,
+      atMs: 1500,
+    }),
+  );
+  const cleaned = [];
+  const scorer = withoutDrone(
+    () => ({ push: (piece) => cleaned.push(...piece), deafen() {} }),
+    {
+      sampleRate,
+      referenceHz: 440,
+      drone: plan.drone,
+      output: { kind: 'speaker' },
+    },
+  );
+  scorer.push(heard.subarray(0, at(1500)));
+  scorer.deafen(1500);
+  scorer.push(heard.subarray(at(1500)));
+  const peakOf = (samples) => Math.max(...samples.slice(at(3100)));
+  expect(peakOf(cleaned)).toBeLessThan(0.05 * peakOf(heard));
 });
 
 test('with Bluetooth headphones, nothing is taken from the player', () => {
