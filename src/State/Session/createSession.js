@@ -42,7 +42,7 @@ export function createSession({
   const delays = createSessionDelays(audioDelays, keepDelays);
   let leg = null;
   // The verdict on the note that a pause cut short. Resume plays that note
-  // again, but Stop keeps it.
+  // again, but Stop keeps it. On the last note, a pause is a Stop.
   let cutShort = null;
   let isClosed = false;
   let state = {
@@ -82,7 +82,8 @@ export function createSession({
       return;
     }
     closeLeg();
-    if (!isWaiting && results.isComplete()) {
+    const isLastCutShort = cutShort?.index === plan.notes.length - 1;
+    if (!isWaiting && (results.isComplete() || isLastCutShort)) {
       end();
       return;
     }

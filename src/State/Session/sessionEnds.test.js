@@ -28,10 +28,14 @@ async function stop(session) {
   return session.outcome.result;
 }
 
-test.each(['stop', 'pause'])(
-  '%s just after the last note completes the session',
-  async (control) => {
-    const session = await playUntil(scale, 4200);
+test.each([
+  ['stop', 200],
+  ['pause', 200],
+  ['pause', -50],
+])(
+  '%s %d ms after the last note completes the session',
+  async (control, afterMs) => {
+    const session = await playUntil(scale, 4000 + afterMs);
     expect(session.results).toHaveLength(7);
     session[control]();
     await wait();
