@@ -22,6 +22,12 @@ const orElse = (promise, fallback) => promise.catch(() => fallback);
  * Resolves to whether SQLite could get into the table at all.
  */
 async function scan(database, table, onRows) {
+  // With the schema lost, there is nothing to step over.
+  if (
+    !(await orElse(database.query(`SELECT 1 FROM ${table} WHERE 0`, []), null))
+  ) {
+    return false;
+  }
   let place = 0;
   let misses = 0;
   let isReached = false;
