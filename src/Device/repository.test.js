@@ -39,6 +39,7 @@ async function readHistory(repository) {
     last,
     await loadPlace(repository, player, TODAY),
     await repository.runsFrom('violin', last.day),
+    await repository.fingerLeans('violin', last.day - 7, last.day),
     await loadReview(repository, last),
     await loadProgress(repository, { ...FILTER, period: 'week' }, TODAY),
     await loadProgress(repository, everyScale, TODAY),
