@@ -20,6 +20,9 @@ import { sumOf } from '../numbers.js';
 /** The time on the card between two exercises, to read it and lift the bow. */
 export const HAND_OVER_SECONDS = 7;
 
+/** A slow player takes up to so many times as long in Wait for me. */
+export const SLOWEST_PACE = 2;
+
 const COUNT_IN_BEATS = 4;
 const SECONDS_A_STRING = 7;
 const SECONDS_A_WAITING_NOTE = 2;
@@ -54,6 +57,11 @@ export function exerciseItem(role, exercise, key = role) {
   return { role, key, exercise, identity: exerciseIdentity(exercise), seconds };
 }
 
+/** Whether an item or a run is in Wait for me. */
+export function isWaiting({ exercise }) {
+  return exercise?.params.pacing === 'waiting';
+}
+
 export function secondsOf(items) {
   return sumOf(items, ({ seconds }) => seconds);
 }
@@ -62,7 +70,7 @@ export function secondsOf(items) {
  * Whether there is time for an item: for half of it, or for all of one in Wait
  * for me, which takes as long as the player needs.
  */
-export function fitsIn(secondsLeft, { exercise, seconds }) {
-  const share = exercise.params.pacing === 'waiting' ? 1 : 1 / 2;
-  return secondsLeft > share * seconds;
+export function fitsIn(secondsLeft, item) {
+  const share = isWaiting(item) ? 1 : 1 / 2;
+  return secondsLeft > share * item.seconds;
 }

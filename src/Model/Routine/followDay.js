@@ -1,21 +1,10 @@
 import { exerciseIdentity } from '../Exercises/exerciseIdentity.js';
 import { withParams } from '../Exercises/variants.js';
-import { sumOf } from '../numbers.js';
-import {
-  exerciseItem,
-  fitsIn,
-  HAND_OVER_SECONDS,
-  playingSeconds,
-  secondsOf,
-} from './dayItems.js';
+import { exerciseItem, HAND_OVER_SECONDS, isWaiting } from './dayItems.js';
 import { easierThan } from './easierThan.js';
 import { isEasy } from './easyNotes.js';
-import { isGood, isPoor } from './grades.js';
-
-// One long interruption says nothing of the player's pace in Wait for me.
-const SLOWEST_PACE = 2;
-// After the opening, a repeat in Wait for me may take this share of the day.
-const LONGEST_WAIT = 1 / 10;
+import { isPoor } from './grades.js';
+import { withinMinutes } from './withinMinutes.js';
 
 /** The items that every day has time for: up to the step's first run in time. */
 function openingOf(planned) {
@@ -80,59 +69,12 @@ function withRuns(items, { runs, skipped, isTuned }, settings) {
     if (!item.run || !isPoor(item.run) || item.role === 'easy') {
       return item;
     }
-    const easier = easierThan(
-      item.run,
-      items,
-      settings,
-      item.isOpening ? Infinity : LONGEST_WAIT * 60 * settings.minutes,
-    );
+    const sofar = runs.slice(0, 1 + runs.indexOf(item.run));
+    const easier = easierThan(sofar, items, settings);
     const repeat = exerciseItem(item.role, easier, `${item.key}+`);
     // A run in Wait for me has nothing easier, and comes again if there is time.
     const isOwed = !isWaiting(item);
     return [item, settle({ ...repeat, isRepeat: true, isOwed })];
-  });
-}
-
-function isWaiting({ exercise }) {
-  return exercise?.params.pacing === 'waiting';
-}
-
-/** Lengthens what is left in Wait for me, if it has been taking longer today. */
-function atOwnPace(items, runs) {
-  const waited = runs.filter(isWaiting);
-  const taken = sumOf(waited, ({ durationSec }) => durationSec);
-  const planned = sumOf(waited, ({ exercise }) => playingSeconds(exercise));
-  const pace = taken > planned ? Math.min(taken / planned, SLOWEST_PACE) : 1;
-  return items.map((item) =>
-    isWaiting(item) && !item.isDone
-      ? {
-          ...item,
-          seconds:
-            HAND_OVER_SECONDS + pace * (item.seconds - HAND_OVER_SECONDS),
-        }
-      : item,
-  );
-}
-
-/**
- * Drops what the minutes no longer hold. On a day that is going badly,
- * nothing in time is begun without room for its repeat.
- */
-function within(items, seconds, mustStay) {
-  const runs = items.flatMap(({ run }) => run ?? []);
-  const expectsRepeat =
-    runs.some(isPoor) || runs.filter(isGood).length < runs.length / 2;
-  let left = seconds - secondsOf(items.filter(mustStay));
-  return items.filter((item) => {
-    if (mustStay(item)) {
-      return true;
-    }
-    const fits =
-      expectsRepeat && !isWaiting(item)
-        ? left > 2 * item.seconds
-        : fitsIn(left, item);
-    left -= fits ? item.seconds : 0;
-    return fits;
   });
 }
 
@@ -151,7 +93,7 @@ function within(items, seconds, mustStay) {
  * @returns {Item[]} Each with `isDone`, and then `isSkipped` or its `run`.
  */
 export function followDay(day, settings) {
-  const { planned, runs, minutes } = day;
+  const { planned, runs } = day;
   const opening = openingOf(planned);
   const drill = runs.find(isDrill)?.exercise ?? day.drill;
   const easy = runs.map(({ exercise }) => exercise).filter(isEasy);
@@ -164,13 +106,7 @@ export function followDay(day, settings) {
     ),
   ];
   const wanted = withRuns(items.filter(Boolean), day, settings);
-  const mustStay = ({ role, isDone, isOwed, isOpening }) =>
-    isDone || isOwed || role === 'easy' || isOpening;
-  const [strings, ...rest] = within(
-    atOwnPace(wanted, runs),
-    60 * minutes,
-    mustStay,
-  );
+  const [strings, ...rest] = withinMinutes(wanted, day);
   // A string that slips after the last exercise doesn't open the day again.
   const isOver = rest.every(({ isDone }) => isDone);
   return [{ ...strings, isDone: strings.isDone || isOver }, ...rest];
