@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
 import Card from '../../../../Components/Card';
@@ -19,6 +19,8 @@ import {
 } from '../../../../Translations/describeRoutine';
 import { dayLines } from '../../utils/dayLines';
 import DayLine from '../DayLine';
+
+const styles = StyleSheet.create({ start: { marginTop: 8 } });
 
 function Finished({ day, onMore }) {
   const { t, i18n } = useTranslation();
@@ -73,6 +75,7 @@ const DayCard = memo(function DayCard({ today, day }) {
               kind="main"
               icon="play"
               label={t(isBegun ? 'routine.goOn' : 'routine.start')}
+              style={styles.start}
               onPress={onStart}
             />
           </>
