@@ -25,8 +25,8 @@ const NEAR_PLAYER_DB = 10;
 const FILLING_FRAMES = 14;
 // A sound has stopped once the level is this far below it.
 const STOPPED_DB = 6;
-// A sound of fewer frames is no note.
-const NOTE_FRAMES = 4;
+/** A sound of fewer frames is no note. */
+export const NOTE_FRAMES = 4;
 // The player is still playing during a rest this long, and their next note
 // raises the level by this much.
 const REST_FRAMES = 100;

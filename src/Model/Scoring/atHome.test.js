@@ -144,3 +144,62 @@ test('a smooth bow change, with only a sag and a wobble, is a new note', () => {
   const verdicts = scoreTake(samples, notes, { instrument: 'doubleBass' });
   expect(namesOf(verdicts)).toEqual(['inTune', 'inTune']);
 });
+
+test.each([0, 2])(
+  'level words score nothing after %i played notes',
+  (count) => {
+    const line = lineOf([46, 48, 50, 52, 54, 55, 57, 59], 700);
+    const chat = talk(50, 900, -28).map((word) => ({
+      ...word,
+      onsetMs: word.onsetMs + 2700,
+    }));
+    const silent = line.slice(4);
+    const words = silent.map((n) => syllable(n.midi - 12, n.onsetMs, -28, 75));
+    const samples = playNotes([...line.slice(0, count), ...chat, ...words], {
+      lengthMs: 7000,
+    });
+    const verdicts = scoreTake(samples, line, { instrument: 'cello' });
+    expect(namesOf(verdicts.slice(4))).toEqual(all('missed', silent));
+  },
+);
+
+test.each([
+  ['fast', 167, 167],
+  ['staccato', 700, 250],
+])(
+  '%s notes with scoops and wide vibrato are no words',
+  (_, beatMs, durationMs) => {
+    const line = lineOf([57, 59, 61, 62, 64, 66, 68, 69], beatMs);
+    const style = {
+      vibratoCents: 30,
+      vibratoHz: 6,
+      slideCents: -80,
+      slideMs: 60,
+    };
+    const samples = playNotes(
+      line.map((n) => ({ ...n, ...style, durationMs })),
+    );
+    const verdicts = scoreTake(samples, line, { toleranceCents: 30 });
+    expect(namesOf(verdicts)).toEqual(all('inTune', line));
+  },
+);
+
+test('the needle follows a slur to a wrong note at once', () => {
+  const line = lineOf([55, 57], 250);
+  const slur = { slideCents: 80, slideMs: 60, attackMs: 0.1, releaseMs: 0.1 };
+  const samples = playNotes([
+    { ...line[0], ...slur },
+    { ...line[1], ...slur, cents: -400 },
+  ]);
+  const [, { firstPitchAtMs }] = scoreTake(samples, line);
+  expect(firstPitchAtMs - line[1].onsetMs).toBeLessThan(80);
+});
+
+test('a held note that starts unevenly does not pass for two', () => {
+  const notes = lineOf([64, 64], 350);
+  const samples = playNotes([
+    { ...notes[0], durationMs: 120, cents: -30, levelDb: -22 },
+    after(notes[0], 110, { durationMs: 580, attackMs: 20 }),
+  ]);
+  expect(namesOf(scoreTake(samples, notes))).toEqual(['inTune', 'missed']);
+});

@@ -1,12 +1,15 @@
 import { hzToMidi, midiToHz } from '../Music/frequency.js';
 import { createFrameSource } from '../Pitch/createFrameSource.js';
-import { isPlayed } from '../Pitch/createSoundFinder.js';
-import { createToneFinder, soundsOf } from './createToneFinder.js';
+import { isPlayed, NOTE_FRAMES } from '../Pitch/createSoundFinder.js';
+import { createToneFinder } from './createToneFinder.js';
 import { createTrace } from './createTrace.js';
 
 // The pitch that is due needs only these odds of being a string to be shown.
 const DUE_ODDS = -1.5;
 const DUE_CENTS = 60;
+// Within this many frames of the player's last note, any pitch needs only these.
+const NEXT_FRAMES = 6;
+const NEXT_ODDS = 0;
 
 /**
  * What both scorers share: turns samples into readings, a trace and tones. The
@@ -31,8 +34,9 @@ export function createListener(options, screen, onHeard, dueCents) {
   });
   const trace = createTrace(source);
   const finder = createToneFinder(trace);
+  let playedAt = -Infinity;
 
-  function isShown(sound, cents) {
+  function isPlayers(sound, cents) {
     return (
       isPlayed(sound) ||
       (sound?.odds > DUE_ODDS &&
@@ -41,22 +45,30 @@ export function createListener(options, screen, onHeard, dueCents) {
     );
   }
 
+  /** Whether a sound is probably the player's next note, though still too new. */
+  function isNext({ sound, isClicked }) {
+    return (
+      trace.count - playedAt < NEXT_FRAMES &&
+      sound?.odds > NEXT_ODDS &&
+      !sound.mayBeMachine &&
+      !isClicked
+    );
+  }
+
   function onFrame(frame) {
     const { hz, sound } = frame;
     const cents = hz === null ? NaN : 100 * hzToMidi(hz, referenceHz);
-    const shown = isShown(sound, cents);
-    trace.add(frame, cents, shown);
+    const played = isPlayers(sound, cents);
+    const shown = played || isNext(frame);
+    if (isPlayed(sound) && sound.frames >= NOTE_FRAMES) {
+      playedAt = trace.count;
+    }
+    trace.add(frame, cents, played, shown);
     finder.update();
     frame.hz = shown ? hz : null;
     onReading?.(frame);
     onHeard(frame);
   }
 
-  return {
-    push: source.push,
-    trace,
-    tones: finder.tones,
-    /** Whether a tone has so far proved to be neither talk nor an appliance. */
-    isPlayed: (tone) => soundsOf(trace, tone).some(isPlayed),
-  };
+  return { push: source.push, trace, tones: finder.tones };
 }

@@ -23,6 +23,8 @@ const DOUBTED_LAG_COST = 0.8;
 const WRONG_RUN = 2;
 // A fresh stroke in this share of a note's time carries on after a bow stop.
 const RESUMED_SHARE = 0.7;
+// Not even a monotone voice reaches these log odds of being a string.
+const PLAYING_ODDS = 5;
 
 /**
  * What the notes so far say about the next one.
@@ -33,6 +35,8 @@ const RESUMED_SHARE = 0.7;
  * @property {number} lagMs How far behind the beat the player has been.
  * @property {number} wrongRun How many wrong notes came last.
  * @property {?object} owed The last note, or null if its pitch was heard.
+ * @property {boolean} isPlaying Whether a note was surely a string's, and no
+ *   note since was left out after a wrong or missed one.
  * @property {number} slip How many notes behind (+) or ahead (-) they are.
  * @property {number} shiftMs The same in time.
  */
@@ -44,6 +48,7 @@ export const START = {
   lagMs: 0,
   wrongRun: 0,
   owed: undefined,
+  isPlaying: false,
   slip: 0,
   shiftMs: 0,
 };
@@ -65,12 +70,13 @@ function lagCostOf({ usedFrame, wrongRun }) {
  */
 export function createNoteReader({ trace, tones }, targets, options) {
   /** The note and those that compete with it, in stream time. */
-  function targetsFrom(position, startMs) {
+  function targetsFrom(position, startMs, isPlaying) {
     const { onsetMs, durationMs } = targets[position];
     const untilMs = onsetMs + durationMs + LOOK_AHEAD_MS + EARLY_MS;
     const ahead = [];
     for (let t = position; targets[t]?.onsetMs < untilMs; t++) {
-      ahead.push({ ...targets[t], onsetMs: targets[t].onsetMs + startMs });
+      const dueMs = targets[t].onsetMs + startMs;
+      ahead.push({ ...targets[t], onsetMs: dueMs, isPlaying });
     }
     return ahead;
   }
@@ -87,9 +93,9 @@ export function createNoteReader({ trace, tones }, targets, options) {
   }
 
   return function readNote(position, progress, originMs) {
-    const { usedFrame, owed, slip, shiftMs } = progress;
+    const { usedFrame, owed, isPlaying, slip, shiftMs } = progress;
     const target = targets[position];
-    const ahead = targetsFrom(position, originMs + shiftMs);
+    const ahead = targetsFrom(position, originMs + shiftMs, isPlaying);
     ahead[0].owed = owed;
     const dueMs = ahead[0].onsetMs;
     const candidates = candidatesFor(ahead, usedFrame);
@@ -104,7 +110,7 @@ export function createNoteReader({ trace, tones }, targets, options) {
       return {
         target,
         verdict: missed(target),
-        progress: { ...progress, owed: target },
+        progress: { ...progress, owed: target, isPlaying: isPlaying && !owed },
       };
     }
     const following = later.find((at) => at >= 0);
@@ -135,6 +141,7 @@ export function createNoteReader({ trace, tones }, targets, options) {
         lagMs: lagMs + LAG_RATE * (usualMs - lagMs),
         wrongRun: isWrong ? progress.wrongRun + 1 : 0,
         owed: isWrong ? target : null,
+        isPlaying: isPlaying || note.odds >= PLAYING_ODDS,
       },
     };
   };

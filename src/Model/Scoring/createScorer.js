@@ -77,7 +77,7 @@ export function createScorer(options) {
     if (found) {
       const { from, resumesAt, slip, shiftMs } = found;
       const { usedFrame } = marks[from - 1]?.progress ?? START;
-      progress = { ...START, usedFrame, slip, shiftMs };
+      progress = { ...START, usedFrame, isPlaying: true, slip, shiftMs };
       marks.length = from;
       for (const target of targets.slice(from, resumesAt)) {
         marks.push({ target, verdict: missed(target), progress });

@@ -55,7 +55,7 @@ function isHeard(trace, { onsetMs, durationMs, targetCents }, startMs) {
   let played = 0;
   let same = 0;
   for (let n = from; n < to; n++) {
-    if (trace.shown[slot(n)]) {
+    if (trace.played[slot(n)]) {
       played += 1;
       same += isSamePitch(trace.cents[slot(n)], targetCents) ? 1 : 0;
     }

@@ -15,7 +15,8 @@ export function slot(n) {
  *
  * - `cents`: the pitch as 100 times its MIDI number, or NaN.
  * - `clarity`, `db`, `dipDb`, `dueShare` and `sound`: as in the frame.
- * - `shown`: 1 where the needle showed the pitch.
+ * - `played`: 1 where the pitch was taken for the player's.
+ * - `shown`: 1 where the needle showed it, which may be a little sooner.
  * - `clicked`: 1 where a click disturbs the frame. If it hides the pitch,
  *   `dipDb` is estimated from below its frequencies,
  *   so that a bow change still shows.
@@ -31,6 +32,7 @@ export function createTrace({ hopMs, windowMs }) {
     dipDb: new Float32Array(CAPACITY).fill(SILENCE_DB),
     dueShare: new Float32Array(CAPACITY),
     sound: new Array(CAPACITY).fill(null),
+    played: new Uint8Array(CAPACITY),
     shown: new Uint8Array(CAPACITY),
     clicked: new Uint8Array(CAPACITY),
     add,
@@ -57,7 +59,7 @@ export function createTrace({ hopMs, windowMs }) {
     }
   }
 
-  function add(frame, cents, shown) {
+  function add(frame, cents, played, shown) {
     const n = trace.count++;
     const at = slot(n);
     trace.cents[at] = cents;
@@ -66,6 +68,7 @@ export function createTrace({ hopMs, windowMs }) {
     trace.dipDb[at] = frame.dipDb;
     trace.dueShare[at] = frame.dueShare;
     trace.sound[at] = frame.sound;
+    trace.played[at] = played ? 1 : 0;
     trace.shown[at] = shown ? 1 : 0;
     trace.clicked[at] = frame.isClicked ? 1 : 0;
     heardDipDb[at] = frame.dipDb;

@@ -33,12 +33,21 @@ const UNHEARD_WRONG_ODDS = 3.5;
 const OCTAVE_SURPRISE = 0.7;
 const COST_PER_ODDS = 0.7;
 const DRONE_COST = 5;
+// A short note with wide vibrato glides like a word. It needs this much less if
+// it carries on the line, at the right pitch and on the beat.
+const LINE_ODDS = 3;
+// While nobody is known to be playing, a sound that is off the pitch or the beat
+// costs more below these odds.
+const ALONE_ODDS = 3.5;
+const COST_PER_ALONE_ODDS = 1.2;
 // A sound must lie in the note's window. Only a sure one may just miss it.
 const MIN_OVERLAP_MS = 50;
 const MAX_MISS_MS = 60;
 // What began this share of the note early is no try at it, if it is a wrong
 // pitch or only that of the sound before.
 const EARLY_SHARE = 0.6;
+// A doubtful new stroke this share of the note early is the last note's own start.
+const EARLY_STROKE_SHARE = 0.5;
 /** How far behind a player may be, however short the notes. */
 export const MAX_LAG_MS = 260;
 
@@ -59,18 +68,24 @@ function overlapOf({ spans, isJoined, isRepeat }, fromMs, toMs) {
 }
 
 /** The cost of a sound that may be talk, an appliance or a drone. */
-function strangerCost({ targetCents, owed }, { cents, odds, isDrone }, wrong) {
+function strangerCost(target, { cents, odds, isDrone }, wrong, offBeat) {
+  const { targetCents, owed, isPlaying } = target;
   const isOtherOctave = abs(cents - targetCents) > 600;
   const surprise = max(wrong, isOtherOctave ? OCTAVE_SURPRISE : 0);
-  const moreOdds = surprise * (owed === null ? WRONG_ODDS : UNHEARD_WRONG_ODDS);
+  const misfit = max(surprise, offBeat);
+  const moreOdds =
+    owed === null
+      ? surprise * WRONG_ODDS - (1 - misfit) * LINE_ODDS
+      : surprise * UNHEARD_WRONG_ODDS;
+  const aloneCost = COST_PER_ALONE_ODDS * max(0, ALONE_ODDS - odds);
   return (
     COST_PER_ODDS * max(0, RIGHT_ODDS + moreOdds - odds) +
+    (isPlaying ? 0 : misfit * aloneCost) +
     (isDrone ? DRONE_COST * surprise : 0)
   );
 }
 
-function doubtCost(doubt, wrong, outMs) {
-  const offBeat = min(1, outMs / TIMING_SCALE_MS);
+function doubtCost(doubt, wrong, offBeat) {
   const excess = max(0, doubt - FAINT_SIGN);
   return doubt + excess * (WRONG_DOUBT * wrong + OFF_BEAT_DOUBT * offBeat);
 }
@@ -78,6 +93,7 @@ function doubtCost(doubt, wrong, outMs) {
 /**
  * @param {object} target In stream time. Its `owed` is the note before it if
  *   that has not been heard, null if it has, and otherwise unknown.
+ *   `isPlaying` is as in a Progress.
  * @param {number} lagMs How far behind the player has been.
  */
 export function gainOf(target, candidate, lagMs) {
@@ -91,6 +107,9 @@ export function gainOf(target, candidate, lagMs) {
   const isEarly = -errorMs > max(EARLY_SHARE * durationMs, MAX_LAG_MS);
   // A sound that began a whole note early fills this one only by chance.
   const isStale = -errorMs > max(durationMs, 2 * MAX_LAG_MS);
+  const isLastNote =
+    candidate.isJoined &&
+    (isEarly || (doubt > 0 && -errorMs > EARLY_STROKE_SHARE * durationMs));
   // A soft, even sound is the player's only if it carries on their line.
   const carriesOn = owed === null && wrong < 1 && !isEarly;
   if (
@@ -99,18 +118,20 @@ export function gainOf(target, candidate, lagMs) {
     doubt === Infinity ||
     overlapMs < (isSure ? -MAX_MISS_MS : MIN_OVERLAP_MS) ||
     errorMs > max(windowMs, MAX_LAG_MS) ||
-    (isEarly && (wrong === 1 || candidate.isJoined))
+    (isEarly && wrong === 1) ||
+    isLastNote
   ) {
     return 0;
   }
   const isOwed = owed && wrongness(owed, candidate) < 1;
   const outMs = min(abs(errorMs - lagMs), abs(errorMs) + CATCH_UP * abs(lagMs));
+  const offBeat = min(1, outMs / TIMING_SCALE_MS);
   return (
     PAIR_GAIN +
     COVER_GAIN * (isStale ? 0 : min(1, max(0, overlapMs) / durationMs)) -
     wrong * (isOwed ? OWED_COST : 1) -
     TIMING_COST * min(MAX_TIMING, outMs / max(durationMs, TIMING_SCALE_MS)) -
-    doubtCost(doubt, wrong, outMs) -
-    strangerCost(target, candidate, wrong)
+    doubtCost(doubt, wrong, offBeat) -
+    strangerCost(target, candidate, wrong, offBeat)
   );
 }
