@@ -51,12 +51,14 @@ const AUDIBLE_DB = -70;
  * @param {object} options `onFrame` gets one reused Frame. Before that, `screen`
  *   may take away a pitch that it knows to be the app's own, and returns whether
  *   a click disturbs the frame. `dueHz` gives the note to be played now, or NaN.
+ *   With `hearsFork`, a tuning A is never taken for an appliance.
  */
 export function createFrameSource({
   sampleRate,
   instrument,
   screen,
   dueHz,
+  hearsFork,
   onFrame,
 }) {
   const { low, high, fretted } = INSTRUMENTS[instrument];
@@ -71,7 +73,11 @@ export function createFrameSource({
     highHz: midiToHz(high + BEYOND_RANGE, STANDARD_HZ),
     isPlucked: fretted,
   });
-  const watchRoom = createRoomWatch(band, BANDS[instrument].highPassHz);
+  const watchRoom = createRoomWatch(
+    band,
+    BANDS[instrument].highPassHz,
+    hearsFork,
+  );
   const findSound = createSoundFinder();
   const meter = createLevelMeter();
   const windowMs = (1000 * WINDOW) / band.rate;

@@ -30,6 +30,12 @@ const FLAT_MEAN_FRAMES = 32;
 // other below WHINE_DB, once it has been flat for longer than a bow lasts.
 const SWITCHED_ON_FRAMES = 40;
 const OUTLASTING_FRAMES = 120;
+// A tuning fork or a tone generator is as even as a fridge. It is known by being
+// purer, within half a semitone of 440 Hz, and louder than this.
+const FORK_PURE = 1.05;
+const FORK_HZ = 440;
+const FORK_SPREAD = 0.03;
+const FORK_DB = -54;
 
 function isMains(hz) {
   for (let i = 0; i < MAINS_HZ.length; i++) {
@@ -44,11 +50,12 @@ function isMains(hz) {
  * Learns what the room sounds like without the player: noise, hum, and any
  * appliance that switches on.
  *
+ * @param {boolean} [hearsFork] Whether a tuning A is never an appliance.
  * @returns {function(object, ?object)} Takes a frame and the Sound of the one
  *   before. Takes away a pitch that is the room's. Sets its `fullDb`, `isSoft`
  *   and `flatFrames`.
  */
-export function createRoomWatch(band, highPassHz) {
+export function createRoomWatch(band, highPassHz, hearsFork) {
   let roomDb = 0;
   let applianceDb = -Infinity;
   let flatDb = 0;
@@ -56,15 +63,23 @@ export function createRoomWatch(band, highPassHz) {
   let sinceClick = Infinity;
 
   /** Tells by how fast the wave changes, over an eighth of its period. */
-  function isPure({ hz, clarity }) {
+  function isPure({ hz, clarity }, most = PURE) {
     const period = band.rate / hz;
     const lag = max(1, round(period / 8));
     const turn = acos(max(-1, min(1, likeness(band, lag, 256) / clarity)));
-    return turn < (PURE * 2 * PI * lag) / period;
+    return turn < (most * 2 * PI * lag) / period;
   }
 
   function isSoft(frame) {
     return frame.fullDb < BUZZ_DB || (frame.fullDb < WHINE_DB && isPure(frame));
+  }
+
+  function isFork(frame) {
+    return (
+      abs(frame.hz / FORK_HZ - 1) < FORK_SPREAD &&
+      frame.fullDb > FORK_DB &&
+      isPure(frame, FORK_PURE)
+    );
   }
 
   function isRoom({ db, fullDb, hz, clarity, isSoft: soft }) {
@@ -104,6 +119,10 @@ export function createRoomWatch(band, highPassHz) {
       return;
     }
     frame.fullDb = frame.db + 10 * log10(1 + (highPassHz / frame.hz) ** 2);
+    if (hearsFork && isFork(frame)) {
+      frame.isSoft = false;
+      return;
+    }
     frame.isSoft = isSoft(frame);
     const enough = lastSound?.mayBeMachine
       ? SWITCHED_ON_FRAMES

@@ -30,6 +30,17 @@ describe.each(Object.values(INSTRUMENTS))('$kind', ({ kind, low }) => {
     expect(shownIn([whine(midi, onsetMs, levelDb)], 2500, kind)).toEqual([]);
   });
 
+  test.each([0, 500])('but shows a soft tuning A from %i ms on', (onsetMs) => {
+    const fork = { ...whine(69, onsetMs, -50), cents: 8, harmonics: [1] };
+    const shown = shownIn([fork], 3500, kind);
+    expect(shown[0].atMs).toBeLessThan(onsetMs + 300);
+    expect(shown.pop().atMs).toBeGreaterThan(3400);
+  });
+
+  test('and no whine on that A', () => {
+    expect(shownIn([whine(69, 500, -45)], 2000, kind)).toEqual([]);
+  });
+
   test('a note after talk is shown within 400 ms', () => {
     const note = { midi, onsetMs: 2300, durationMs: 600 };
     const [first] = shownIn([...talk(midi, 2000, -30), note], 2900, kind);
