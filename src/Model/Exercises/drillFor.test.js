@@ -37,6 +37,19 @@ test('keeps a cellist’s hand extended around an extended note', () => {
   ).toEqual(new Set(['D2/0/1/1', 'E2/0/2/1', 'F#2/0/4/1']));
 });
 
+test('goes no higher than the level does', () => {
+  const { params } = drillFor({
+    ...REQUEST,
+    instrument: 'cello',
+    level: 'intermediate',
+    focus: [{ spelling: 'G#4', string: 3, finger: 1, position: 6 }],
+    key: 'A',
+    mode: 'major',
+  });
+  expect(params.notes).toContain('A4');
+  expect(Math.max(...params.notes.map(midiOf))).toBe(midiOf('A4'));
+});
+
 test('a shift is drilled from where it starts', () => {
   const from = { spelling: 'C#5', string: 2, finger: 2, position: 1 };
   const to = { spelling: 'F#5', string: 2, finger: 3, position: 3, from };
