@@ -86,6 +86,9 @@ export function createAttempts(trace, onClose) {
       return attempt && extend(attempt, n, cents);
     },
 
+    /** The open attempts. */
+    all: () => open,
+
     closeAll: () => close(() => true),
   };
 }

@@ -10,6 +10,7 @@ import {
   LANDING_FRAMES,
   landingOf,
 } from './landings.js';
+import { coveredHoldOf, isSurePluck } from './plucks.js';
 
 // A player may begin a note 200 ms before it is asked for.
 const EARLY_FRAMES = 10;
@@ -44,15 +45,19 @@ export function createAwaitedNote(hearing, target, previous, rules) {
       return;
     }
     const frames = attempt.frames.slice(-LANDING_FRAMES);
-    const landing = landingOf(trace, frames, target);
+    const landing = landingOf(trace, frames, target, rules);
     if (landing && !background.explains(landing.sustain.cents, landing.db)) {
       attempt.landing = landing;
       landings.push(landing);
     }
   }
 
-  function isHeld(attempt) {
-    const frames = holdOf(trace, attempt, target, rules);
+  function isSureString({ landing, frames }) {
+    return rules.isPlucked && (landing?.isString || isSurePluck(trace, frames));
+  }
+
+  /** @param {?number[]} frames Those in which the attempt is in tune. */
+  function isHeld(attempt, frames) {
     if (!frames) {
       return false;
     }
@@ -62,12 +67,27 @@ export function createAwaitedNote(hearing, target, previous, rules) {
       isPlayed(sound) && !(sound.isDrone && isUnderPlayer);
     const isTooSoft =
       db < playerDb - SOFT_DB && attempt.frames.length < SOFT_FRAMES;
-    if (isTooSoft || !soundsIn(trace, frames).some(isPlayers)) {
+    const isString =
+      soundsIn(trace, frames).some(isPlayers) || isSureString(attempt);
+    if (isTooSoft || !isString) {
       return false;
     }
     land(attempt);
     held = attempt.landing ? frames : null;
     return held !== null;
+  }
+
+  /** Whether a pluck was in tune as another sound covered it. */
+  function passesCovered(n) {
+    const passed = attempts
+      .all()
+      .find(
+        (attempt) =>
+          !attempt.isPrevious &&
+          isHeld(attempt, coveredHoldOf(trace, attempt, n, target, rules)),
+      );
+    latest = passed ?? latest;
+    return passed !== undefined;
   }
 
   /**
@@ -76,6 +96,9 @@ export function createAwaitedNote(hearing, target, previous, rules) {
    */
   function hear(n) {
     const attempt = attempts.add(n, !background.has(n));
+    if (rules.isPlucked && passesCovered(n)) {
+      return 'held';
+    }
     if (!attempt) {
       return null;
     }
@@ -87,7 +110,7 @@ export function createAwaitedNote(hearing, target, previous, rules) {
     if (n - attempt.frames[0] + 1 >= LANDING_FRAMES) {
       land(attempt);
     }
-    const isPassed = isHeld(attempt);
+    const isPassed = isHeld(attempt, holdOf(trace, attempt, target, rules));
     if (isPassed || (attempt.landing && isPlayedLanding(attempt.landing))) {
       latest = attempt;
     }

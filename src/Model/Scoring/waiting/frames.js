@@ -6,6 +6,9 @@ import { slot } from '../createTrace.js';
 // one's frequency, or an octave under that.
 const UNDERTONES_CENTS = [1902, 2786, 3102];
 const UNDERTONE_SPREAD_CENTS = 50;
+// An attack rises this much, within this many frames of the first.
+const ATTACK_DB = 4;
+const ATTACK_FRAMES = 5;
 
 /** Whether a reading may be the note at `noteCents`, mixed with another. */
 export function isUndertone(cents, noteCents) {
@@ -44,6 +47,23 @@ export function taperedOffset(trace, frames, cents) {
     total += weight;
   });
   return sum / total;
+}
+
+/** Whether the level rises as frame `first` begins. */
+export function hasAttack(trace, first) {
+  let lowestDb = 0;
+  for (let n = first - 2 * ATTACK_FRAMES; n <= first; n++) {
+    lowestDb = Math.min(lowestDb, trace.db[slot(n)]);
+  }
+  return trace.loudest(first, first + ATTACK_FRAMES) > lowestDb + ATTACK_DB;
+}
+
+/** How many of the frames lie within `spread` cents of their median. */
+export function countNear(trace, frames, spread) {
+  const base = trace.cents[slot(frames[0])];
+  const offsets = frames.map((n) => offsetOf(trace, n, base));
+  const median = offsets.sort((a, b) => a - b)[offsets.length >> 1];
+  return offsets.filter((offset) => Math.abs(offset - median) <= spread).length;
 }
 
 /** The Sounds that the frames belong to: see `createSoundFinder`. */

@@ -4,14 +4,21 @@ import { foldCents } from '../../Music/frequency.js';
 import { isPlayed } from '../../Pitch/createSoundFinder.js';
 import { slot } from '../createTrace.js';
 import { sustainOf } from '../sustain.js';
-import { halvesOf, isUndertone, meanDb, soundsIn } from './frames.js';
+import {
+  halvesOf,
+  hasAttack,
+  isUndertone,
+  meanDb,
+  soundsIn,
+} from './frames.js';
+import { isPluck, isSurePluck } from './plucks.js';
 
-const { abs, max, min } = Math;
+const { abs, max } = Math;
 
 /** A landing is measured over the first 400 ms. */
 export const LANDING_FRAMES = 19;
 // A shorter sound is a finger on its way. Another note, or one that is
-// interrupted, must last longer.
+// interrupted, must last longer. A pluck may be cut short by another sound.
 const FEWEST_FRAMES = 9;
 const FEWEST_FAR_FRAMES = 14;
 const NEAR_CENTS = 80;
@@ -25,13 +32,11 @@ const DOUBTFUL_FAINT_DB = 4;
 // One that could well be a word needs these log odds of being a string.
 const DOUBTFUL_ODDS = 3.5;
 const BREAK_FRAMES = 3;
-// An attack rises this much, within this many frames of the first.
-const ATTACK_DB = 4;
-const ATTACK_FRAMES = 5;
 
 /**
  * @typedef {object} Landing
  * @property {number} first Its first frame.
+ * @property {boolean} isString It is a plucked string, whatever its Sounds say.
  * @property {boolean} mayBeWord It is brief, interrupted or another note.
  * @property {boolean} mayBeEcho It is brief, or another note with no clean start.
  * @property {number} db Its level.
@@ -39,17 +44,10 @@ const ATTACK_FRAMES = 5;
  * @property {object} sustain Its pitch, from `sustainOf`.
  */
 
-function hasAttack(trace, first) {
-  let lowestDb = 0;
-  for (let n = first - 2 * ATTACK_FRAMES; n <= first; n++) {
-    lowestDb = min(lowestDb, trace.db[slot(n)]);
-  }
-  return trace.loudest(first, first + ATTACK_FRAMES) > lowestDb + ATTACK_DB;
-}
-
 /** @returns {?Landing} Null if the frames are too few, or still glide. */
-export function landingOf(trace, frames, { targetCents }) {
-  if (frames.length < FEWEST_FRAMES) {
+export function landingOf(trace, frames, { targetCents }, rules) {
+  const isPluckedNote = rules.isPlucked && isPluck(trace, frames);
+  if (frames.length < FEWEST_FRAMES && !isPluckedNote) {
     return null;
   }
   const [first] = frames;
@@ -62,7 +60,7 @@ export function landingOf(trace, frames, { targetCents }) {
   const isBrief = frames.length < FEWEST_FAR_FRAMES;
   if (
     abs(early - late) > DRIFT_CENTS ||
-    (isBrief && (isFar || isBroken)) ||
+    (isBrief && (isFar || (isBroken && !isPluckedNote))) ||
     isUndertone(cents, targetCents)
   ) {
     return null;
@@ -70,6 +68,7 @@ export function landingOf(trace, frames, { targetCents }) {
   const onsetMs = trace.centreOf(first - 1);
   return {
     first,
+    isString: isPluckedNote && !isFar && isSurePluck(trace, frames),
     mayBeWord: isBrief || isBroken || isFar,
     mayBeEcho: isBrief || (isFar && (isBroken || !hasAttack(trace, first))),
     db: meanDb(trace, frames),
@@ -79,9 +78,12 @@ export function landingOf(trace, frames, { targetCents }) {
 }
 
 /** Whether a landing is neither talk nor an appliance. */
-export function isPlayedLanding({ sounds, mayBeWord }) {
-  return sounds.some(
-    (sound) => isPlayed(sound) && (!mayBeWord || sound.odds >= DOUBTFUL_ODDS),
+export function isPlayedLanding({ sounds, mayBeWord, isString }) {
+  return (
+    isString ||
+    sounds.some(
+      (sound) => isPlayed(sound) && (!mayBeWord || sound.odds >= DOUBTFUL_ODDS),
+    )
   );
 }
 
