@@ -51,6 +51,7 @@ async function nativeModules(onError) {
     RNCSafeAreaContext: constants({
       initialWindowMetrics: { insets: INSETS, frame: SCREEN },
     }),
+    ReactNativeFs: constants({ DocumentDirectoryPath: '/app/files' }),
     ReanimatedModule: { installTurboModule: () => true },
     RNLocalize: { getLocales: () => [], getCountry: () => 'GB' },
     SourceCode: constants({ scriptURL: 'file:///main.jsbundle' }),
