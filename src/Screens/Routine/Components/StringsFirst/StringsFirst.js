@@ -13,8 +13,8 @@ import { useSetting } from '../../../../State/settings';
 const IDLE_MS = 2 * 60 * 1000;
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8 },
-  button: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1 },
 });
 
 /** The check of the open strings that begins a day. The ticks move it on. */
