@@ -37,6 +37,11 @@ test('keeps a cellist’s hand extended around an extended note', () => {
   ).toEqual(new Set(['D2/0/1/1', 'E2/0/2/1', 'F#2/0/4/1']));
 });
 
+test('keeps a bassist’s pivot', () => {
+  const focus = [{ spelling: 'C3', string: 3, finger: 4, position: 1 }];
+  expect(fingered('doubleBass', focus)).toContain('C3/3/4/1');
+});
+
 test('goes no higher than the level does', () => {
   const { params } = drillFor({
     ...REQUEST,

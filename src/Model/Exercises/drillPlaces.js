@@ -1,5 +1,5 @@
 import { INSTRUMENTS } from '../Instruments/instruments.js';
-import { placementsOf } from '../Instruments/placements.js';
+import { placementsWithPivots } from '../Instruments/placements.js';
 import { FIRST_POSITION } from '../Instruments/positions.js';
 import { letterStepOf, midiOf, spellMidi } from '../Music/spelling.js';
 
@@ -13,20 +13,20 @@ import { letterStepOf, midiOf, spellMidi } from '../Music/spelling.js';
 const NEIGHBOUR_SEMITONES = 4; // a third, which every level may leap
 
 /** Lowest for the way that a teacher shows first: open, or low on the neck. */
-function awkwardness({ hand, finger, stretch, respelled }) {
+function awkwardness({ hand, finger, stretch, pivot, respelled }) {
   const isStrained = finger > 0 && Boolean(stretch || hand.extended);
   return (
     Math.abs(hand.position - FIRST_POSITION) +
     (hand.position < FIRST_POSITION ? 1 : 0) +
     (isStrained ? 1.25 : 0) +
-    (respelled ? 10 : 0) +
+    (respelled || pivot ? 10 : 0) +
     finger / 100
   );
 }
 
 /** The plainest way to play a note that passes a test; undefined if none does. */
 function plainest(instrument, spelling, isAllowed) {
-  const [way] = placementsOf(instrument, spelling)
+  const [way] = placementsWithPivots(instrument, spelling)
     .filter(isAllowed)
     .sort((a, b) => awkwardness(a) - awkwardness(b));
   return (
@@ -95,12 +95,12 @@ export function neighboursOf(instrument, place, notesOfKey) {
     .filter((other) => distance(other) <= NEIGHBOUR_SEMITONES)
     .sort((a, b) => distance(a) - distance(b));
   // A cellist's extended hand has other fingers for the same notes.
-  const hands = placementsOf(instrument, spelling)
+  const hands = placementsWithPivots(instrument, spelling)
     .filter((way) => isWayOf(place, way))
     .map(({ hand }) => hand);
   const isInHand = (way) =>
     hands.includes(way.hand) &&
-    !way.respelled &&
+    !(way.respelled || way.pivot) &&
     (way.finger > 0 ? way.finger !== place.finger : position <= FIRST_POSITION);
   const isOnString = (way) => way.string === string;
   return [

@@ -48,13 +48,14 @@ export function noteEffort(instrument, home, weights) {
     );
   }
 
-  function ofFinger({ hand, finger, stretch, respelled }) {
+  function ofFinger({ hand, finger, stretch, pivot, respelled }) {
     const isLowStretch = stretch && finger === 4 && hand.base < WIDE_FRETS;
     return (
       (finger === 0 && !usesOpenStrings ? weights.openStringInPosition : 0) +
       (finger === 4 ? weights.fourthFinger : 0) +
       (finger === THUMB ? weights.thumb : 0) +
       (stretch ? weights.stretch : 0) +
+      (pivot ? weights.pivot : 0) +
       (isLowStretch ? weights.lowStretch : 0) +
       (respelled ? weights.respelled : 0)
     );
@@ -85,16 +86,18 @@ function sameFingerEffort(weights, from, to) {
     const slide = weights.slide + (to.finger === 4 ? weights.slideByFourth : 0);
     return from.stop === to.stop ? 0 : slide;
   }
-  return from.stop === to.stop ? weights.bar : weights.hop;
+  const bar = weights.bar + (to.finger === 4 ? weights.barByFourth : 0);
+  return from.stop === to.stop ? bar : weights.hop;
 }
 
 /** A good shift has the first finger on its upper note, on one string. */
 function shiftEffort(weights, from, to) {
   const semitones = to.hand.base - from.hand.base;
+  const isLeading = to.finger === 1 || to.finger === THUMB;
   const travel =
     weights.perSemitoneShifted * abs(semitones) +
     weights.perSemitoneOfLongShift * max(0, abs(semitones) - LONG_SHIFT) +
-    (to.midi > from.midi && to.finger > 1 ? weights.shiftUpOntoOther : 0);
+    (to.midi > from.midi && !isLeading ? weights.shiftUpOntoOther : 0);
   if (from.finger === 0) {
     return weights.shiftOverOpenString + travel;
   }

@@ -6,6 +6,7 @@ const COMMON = {
   thumb: 1,
   stretch: 1,
   extension: 0.35,
+  pivot: 8, // dearer than a shift that two notes follow
   respelled: 0.9,
   evenPosition: 0,
   openStringInPosition: 6, // it defeats the purpose of practising a position
@@ -26,6 +27,7 @@ const COMMON = {
   slideByFourth: 0,
   hop: 1.5, // one finger for two notes on different strings
   bar: 0.5, // the same, straight across
+  barByFourth: 0,
   reshape: 0.3,
   creep: 12, // reshaping under the upper fingers, in place of a shift
   // For a shift:
@@ -37,7 +39,7 @@ const COMMON = {
   shiftAgainstTheLine: 2,
   shiftWithoutFirstFinger: 2,
   shiftByLowerFinger: [0, 0, 0, 0, 0, 0],
-  shiftUpOntoOther: 0, // landing on any finger but the first
+  shiftUpOntoOther: 0, // landing on the second, third or fourth finger
   loneNote: 0, // only one note follows it
   loneFirstNote: 0, // only one note comes before it
   // For a run that comes back to its first note in a higher position:

@@ -3,7 +3,7 @@ import { EFFORT_WEIGHTS } from './effortWeights.js';
 import { extendWays } from './extendWays.js';
 import { INSTRUMENTS } from './instruments.js';
 import { byEffort, noteOf } from './moves.js';
-import { placementsOf } from './placements.js';
+import { placementsOf, placementsWithPivots } from './placements.js';
 import { FIRST_POSITION, HALF_POSITION } from './positions.js';
 import { runWeights } from './runWeights.js';
 
@@ -24,7 +24,13 @@ const SEARCHES = [
 ];
 
 // Scale-book rules weigh more than a shift, and are paid for some notes later.
-const RUN_SEARCH = { margin: 9, width: 40 };
+// A run is searched more widely each time that it still shifts for one note.
+// Broken chords, which are short, need more than the first search.
+const RUN_SEARCHES = [
+  { margin: 9, width: 40 },
+  { margin: 20, width: 100 },
+  { margin: Infinity, width: Infinity },
+];
 
 function startEffort({ hand, finger }, position) {
   if (position === undefined) {
@@ -52,8 +58,9 @@ function withinOne(positions, anywhere, { fretted }) {
 }
 
 /** A note's placements, kept to a fixed place if it can be played there. */
-function placementsAt(instrument, spelling, place) {
-  const all = placementsOf(instrument, spelling);
+function placementsAt(instrument, spelling, place, mayPivot) {
+  const lookUp = mayPivot || place ? placementsWithPivots : placementsOf;
+  const all = lookUp(instrument, spelling);
   const isAt = ({ string, finger, hand }) =>
     string === (place.string ?? string) &&
     finger === (place.finger ?? finger) &&
@@ -65,7 +72,7 @@ function placementsAt(instrument, spelling, place) {
 function notesOf(
   instrument,
   spellings,
-  { places, home, avoidShifts, weights },
+  { places, home, avoidShifts, mayPivot, weights },
 ) {
   const effortOf = noteEffort(instrument, home, weights);
   const idOf = new Map();
@@ -75,7 +82,7 @@ function notesOf(
     const name = place ? spelling + JSON.stringify(place) : spelling;
     if (!idOf.has(name)) {
       idOf.set(name, anywhere.length);
-      anywhere.push(placementsAt(instrument, spelling, place));
+      anywhere.push(placementsAt(instrument, spelling, place, mayPivot));
     }
     return idOf.get(name);
   });
@@ -112,31 +119,8 @@ function bestEnding(ways, weights, home) {
   return ways.reduce((best, way) => (total(way) < total(best) ? way : best));
 }
 
-/**
- * Fingers a line of notes with the least effort for the left hand, by a beam
- * search, in time proportional to its length.
- *
- * @param {string} instrument
- * @param {string[]} spellings
- * @param {object} [options]
- * @param {number} [options.position] Where the hand starts and stays until the
- *   notes run out. Without it the hand keeps as near first position as is
- *   comfortable.
- * @param {boolean} [options.avoidShifts] If the position, or else half
- *   position, reaches every note, never leaves it, even for an easier shift.
- * @param {import('./runWeights.js').Run} [options.run] Fingers the line as
- *   scale books do a run of that sort.
- * @param {?{string?: number, finger?: number, position?: number}[]}
- *   [options.places] What is fixed for each note, if anything.
- * @returns {({string: number, finger: number, position: number,
- *   shifted: boolean}|null)[]} One entry a note; null for a note outside the
- *   instrument's range. `shifted` says that the hand moved to reach it.
- */
-export function fingerLine(
-  instrument,
-  spellings,
-  { position, avoidShifts, places = [], run } = {},
-) {
+function searchLine(instrument, spellings, options, breadth) {
+  const { position, avoidShifts, places = [], run } = options;
   const home = position ?? FIRST_POSITION;
   const weights = run
     ? runWeights(instrument, run, spellings, home)
@@ -145,15 +129,11 @@ export function fingerLine(
     places,
     home,
     avoidShifts,
+    mayPivot: Boolean(run) && run !== 'chromatic',
     weights,
   });
-  const search = {
-    weights,
-    isStepwise: run === 'steps' || run === 'chromatic',
-    ...(run
-      ? RUN_SEARCH
-      : SEARCHES.find(({ upToNotes }) => spellings.length <= upToNotes)),
-  };
+  const isStepwise = run === 'steps' || run === 'chromatic';
+  const search = { weights, isStepwise, ...breadth };
 
   let ways = null;
   for (let index = 0; index < spellings.length; index++) {
@@ -176,6 +156,50 @@ export function fingerLine(
       position: placement.hand.position,
       shifted: way.before !== null && way.before.option.base !== base,
     };
+  }
+  return fingering;
+}
+
+function shiftsForOneNote(fingering) {
+  return fingering.some(
+    (note, index) => note?.shifted && (fingering[index + 1]?.shifted ?? true),
+  );
+}
+
+/**
+ * Fingers a line of notes with the least effort for the left hand, by a beam
+ * search, in time proportional to its length.
+ *
+ * @param {string} instrument
+ * @param {string[]} spellings
+ * @param {object} [options]
+ * @param {number} [options.position] Where the hand starts and stays until the
+ *   notes run out. Without it the hand keeps as near first position as is
+ *   comfortable.
+ * @param {boolean} [options.avoidShifts] If the position, or else half
+ *   position, reaches every note, never leaves it, even for an easier shift.
+ * @param {import('./runWeights.js').Run} [options.run] Fingers the line as
+ *   scale books do a run of that sort.
+ * @param {?{string?: number, finger?: number, position?: number}[]}
+ *   [options.places] What is fixed for each note, if anything.
+ * @returns {({string: number, finger: number, position: number,
+ *   shifted: boolean}|null)[]} One entry a note; null for a note outside the
+ *   instrument's range. `shifted` says that the hand moved to reach it.
+ */
+export function fingerLine(instrument, spellings, options = {}) {
+  const search = (breadth) =>
+    searchLine(instrument, spellings, options, breadth);
+  if (!options.run) {
+    return search(
+      SEARCHES.find(({ upToNotes }) => spellings.length <= upToNotes),
+    );
+  }
+  let fingering;
+  for (const breadth of RUN_SEARCHES.slice(options.run === 'leaps' ? 1 : 0)) {
+    fingering = search(breadth);
+    if (!shiftsForOneNote(fingering)) {
+      break;
+    }
   }
   return fingering;
 }

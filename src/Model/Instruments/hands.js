@@ -10,12 +10,14 @@ import { HALF_POSITION } from './positions.js';
  *   base differ only in shape, so no shift lies between them.
  * @property {boolean} [extended] A cellist's hand, opened by a semitone.
  * @property {Reach[]} reaches
+ * @property {Reach[]} [pivots] What a bassist reaches by rocking on the thumb.
  *
  * @typedef {object} Reach
  * @property {number} finger 1 to 4, or 5 for the thumb.
  * @property {number} stop
  * @property {boolean} [stretch] Outside the hand's resting shape, or a thumb
  *   that has left the octave harmonic.
+ * @property {boolean} [pivot]
  * @property {number} [letter] Violin and viola: the letter steps above the
  *   open string that this finger is meant for.
  */
@@ -135,7 +137,11 @@ function bassHands(base) {
     return threeFingerHands(highPosition(base), base);
   }
   const last = base < FIRST_BASS_BASE_WITH_THIRD_FINGER ? 4 : 3;
-  return [spacedHand(position, base, [0, 1, 2], [1, 2, last])];
+  const pivots = [
+    { finger: 1, stop: base - 1, pivot: true },
+    { finger: last, stop: base + 3, pivot: true },
+  ].filter(({ stop }) => stop > 0);
+  return [{ ...spacedHand(position, base, [0, 1, 2], [1, 2, last]), pivots }];
 }
 
 const LAST_FRET = 19;

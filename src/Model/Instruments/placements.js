@@ -13,6 +13,7 @@ import { FIRST_POSITION } from './positions.js';
  * @property {number} stop Semitones above the open string.
  * @property {number} finger 0 for an open string.
  * @property {boolean} [stretch] The finger leaves the hand's resting shape.
+ * @property {boolean} [pivot] It is one of the hand's `pivots`.
  * @property {boolean} [respelled] The finger is meant for another letter.
  */
 
@@ -25,6 +26,7 @@ function placementsOnString(hands, spelling, open, string) {
   const letter = letterStepOf(spelling) - letterStepOf(spellMidi(open));
   return hands.flatMap((hand) =>
     hand.reaches
+      .concat(hand.pivots ?? [])
       .filter((reach) => reach.stop === stop)
       .map((reach) => ({
         hand,
@@ -33,6 +35,7 @@ function placementsOnString(hands, spelling, open, string) {
         stop,
         finger: reach.finger,
         stretch: Boolean(reach.stretch),
+        pivot: Boolean(reach.pivot),
         respelled: (reach.letter ?? letter) !== letter,
       }))
       .filter(({ stretch, respelled }) => !(stretch && respelled)),
@@ -47,7 +50,7 @@ const known = new Map();
  *
  * @returns {Placement[]}
  */
-export function placementsOf(instrument, spelling) {
+export function placementsWithPivots(instrument, spelling) {
   const key = `${instrument} ${spelling}`;
   if (!known.has(key)) {
     const { strings, high } = INSTRUMENTS[instrument];
@@ -60,6 +63,13 @@ export function placementsOf(instrument, spelling) {
     );
   }
   return known.get(key);
+}
+
+/** The same without the bass's pivots, which only runs call for. */
+export function placementsOf(instrument, spelling) {
+  return placementsWithPivots(instrument, spelling).filter(
+    ({ pivot }) => !pivot,
+  );
 }
 
 function awkwardness({ hand, stretch, respelled, finger }) {

@@ -8,24 +8,40 @@ import { INSTRUMENTS } from './instruments.js';
 // What scale books do differently from a player who reads at sight. The weights
 // give the usual fingerings, which scaleFingering.test.js holds.
 const STEPS = {
-  loneNote: 12,
   loneFirstNote: 3,
+  pivot: 30,
   crossingAgainstTheLine: 8,
   skippedString: 4,
 };
 const CHROMATIC = { ...STEPS, loneFirstNote: 0, pastNextString: 8 };
 const LEAPS = {
-  loneNote: 1.5,
   crossingAgainstTheLine: 8,
   perSemitoneOfLongShift: 2,
 };
 // Where a hand spans a third, it takes the nearest finger to the next note.
 const WIDE_LEAPS = { ...LEAPS, perSemitoneShifted: 0.3 };
 
+const CELLO_LEAPS = {
+  ...WIDE_LEAPS,
+  thumb: 0.5,
+  shiftWithoutFirstFinger: 0.8,
+  slide: 2,
+  highBackwardExtension: 1,
+};
+const BASS_LEAPS = { ...WIDE_LEAPS, perSemitoneFromHome: 0.2 };
+
 const VIOLIN = {
-  steps: STEPS,
+  // Only the fourth finger slides, to reach the top note.
+  steps: { ...STEPS, slide: 6, slideByFourth: -4 },
   chromatic: { ...CHROMATIC, slideByFourth: 6 },
-  leaps: { ...LEAPS, shiftUpOntoOther: 2, evenPosition: 0 },
+  leaps: {
+    ...LEAPS,
+    shiftUpOntoOther: 2,
+    evenPosition: 0,
+    hop: 3,
+    respelled: 2,
+    perSemitoneUpLowString: 0.2,
+  },
   // The hand moves along the string between the two notes of a third.
   thirds: {
     ...LEAPS,
@@ -42,32 +58,31 @@ const RUN_WEIGHTS = {
   cello: {
     steps: {
       ...STEPS,
+      thumb: 12,
       shiftUpOntoOther: 8,
       shiftWithoutFirstFinger: 4,
       shiftWithCrossing: 0,
+      shiftByLowerFinger: [0, 0, 0, 0.05, 0.05, 0], // 1-2 1-2 1-2-3 at the top
       highBackwardExtension: 1,
     },
     chromatic: {
       ...CHROMATIC,
-      shiftUpOntoOther: 8,
+      thumb: 12,
+      extension: 20,
+      shiftUpOntoOther: 20,
       shiftByLowerFinger: [0, 3, 2, 0, 0, 0],
       fourthFinger: 4,
       openStringsUpTo: 2,
     },
-    leaps: {
-      ...WIDE_LEAPS,
-      loneNote: 4,
-      thumb: 0,
-      shiftWithoutFirstFinger: 0.8,
-      slide: 2,
-      shiftUpOntoOther: 0.5,
-      highBackwardExtension: 1,
-    },
+    leaps: { ...CELLO_LEAPS, shiftUpOntoOther: 8 },
+    thirds: { ...CELLO_LEAPS, shiftUpOntoOther: 0.5 },
   },
   doubleBass: {
     steps: { ...STEPS, perSemitoneFromHome: 0.2 },
     chromatic: CHROMATIC,
-    leaps: { ...WIDE_LEAPS, perSemitoneFromHome: 0.2 },
+    // A closing fourth lies across two strings, so the hand may step back to one.
+    leaps: { ...BASS_LEAPS, crossingAgainstTheLine: 6, pastNextString: 1 },
+    thirds: BASS_LEAPS,
   },
   guitar: {
     steps: { ...STEPS, stretch: 3, slide: 6, shiftWithCrossing: 0 },
@@ -76,11 +91,15 @@ const RUN_WEIGHTS = {
       ...WIDE_LEAPS,
       stretch: 3,
       bar: 0.5,
+      barByFourth: 1.5,
       skippedString: 2,
       shiftWithoutFirstFinger: 0.8,
     },
   },
 };
+
+// Outweighs any other way of playing a note.
+const LONE_NOTE = 100;
 
 // The frets from the first finger to the top note, with one shift between.
 const FRETS_WITH_ONE_SHIFT = 8;
@@ -115,6 +134,7 @@ export function runWeights(instrument, run, spellings, home) {
   const byRun = RUN_WEIGHTS[instrument];
   return {
     ...EFFORT_WEIGHTS[instrument],
+    loneNote: LONE_NOTE,
     ...(byRun[run] ?? byRun.leaps),
     topStringFrom: shiftsEarly ? topStringFrom(instrument, spellings, home) : 0,
   };
