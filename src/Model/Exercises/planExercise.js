@@ -11,7 +11,7 @@ export function planExercise(exercise) {
   const bars = barsOf(line(params, instrument), fifthsOf(key, mode));
   const tempos = [{ at: 0, bpm }];
   return planScore(
-    { instrument, level, tempos, bars },
+    { instrument, level, tempos, bars, isExercise: true },
     { exercise, run: run?.(params) },
   );
 }

@@ -10,6 +10,7 @@ import { tempoMap } from './tempoMap.js';
  * @typedef {object} Score
  * @property {string} instrument
  * @property {string} level
+ * @property {boolean} [isExercise] Not a piece.
  * @property {{at: number, bpm: number}[]} tempos
  * @property {{number: number, start: number, length: number, time: number[],
  *   fifths: number, events: Event[]}[]} bars Events fill a bar without a gap.

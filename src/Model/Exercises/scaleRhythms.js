@@ -46,7 +46,8 @@ export const SCALE_RHYTHMS = {
     noteValues: NOTE_VALUES,
     lengths: (spellings) => spellings.map(() => 1),
   },
-  longTonic: { ...USUAL, lengths: longTonic },
+  // In half notes, one tonic would last up to ten beats.
+  longTonic: { ...USUAL, noteValues: NOTE_VALUES.slice(2), lengths: longTonic },
   dotted: { ...USUAL, shortest: 1 / 2, lengths: inGroups([3 / 2, 1 / 2]) },
   triplets: {
     ...USUAL,

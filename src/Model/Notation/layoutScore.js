@@ -6,7 +6,7 @@ import { markHandSigns } from './handSigns.js';
 import { heightsOf } from './heights.js';
 import { linkTies, markAccidentals, writtenHeads } from './pitches.js';
 import { writeRhythm } from './rhythm.js';
-import { spaceBar } from './spacing.js';
+import { spaceLine } from './spaceLine.js';
 
 // Keys beyond seven sharps or flats are written with accidentals.
 const MAX_FIFTHS = 7;
@@ -72,23 +72,7 @@ export function layoutScore(score) {
   markHandSigns(symbols, score.instrument);
   markAccidentals(bars);
   assignClefs(symbols, score);
-  // A line of long notes only is set as closely as one of quarters.
-  const unit = Math.max(
-    1,
-    symbols.reduce(
-      (shortest, { duration }) => Math.min(shortest, duration),
-      Infinity,
-    ),
-  );
-  let x = 0;
-  bars.forEach((bar, index) => {
-    groupBar(bar);
-    Object.assign(
-      bar,
-      { x },
-      spaceBar(bar, bars[index - 1], bars[index + 1], unit),
-    );
-    x += bar.width;
-  });
-  return { instrument: score.instrument, bars, width: x, ...heightsOf(bars) };
+  bars.forEach(groupBar);
+  const width = spaceLine(bars, symbols, score);
+  return { instrument: score.instrument, bars, width, ...heightsOf(bars) };
 }

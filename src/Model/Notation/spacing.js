@@ -18,9 +18,11 @@ const MAX_ROOM = 4 * QUARTER_ROOM;
 // Leaves space for a verdict's mark under each note.
 const MIN_ROOM = 21;
 
-const AFTER_BARLINE = 12;
 const DOUBLE_BARLINE_WIDTH = 10;
+const AFTER_BARLINE = 12;
 const CLEARANCE = 6;
+// The share of those two gaps that the closest setting keeps.
+const TIGHTEST = 0.6;
 const SIGN_GAP = 3;
 const FLAG_WIDTH = 9;
 const MIN_TIE_LENGTH = 16;
@@ -71,9 +73,11 @@ function inkAfter(symbol) {
   );
 }
 
-function roomFor({ duration, isGrace }, unit) {
+function roomFor({ duration, isGrace }, { unit, share }) {
   const room = QUARTER_ROOM * (duration / unit) ** ROOM_EXPONENT;
-  return isGrace ? 0 : clamp(room, MIN_ROOM, MAX_ROOM);
+  return isGrace
+    ? 0
+    : MIN_ROOM + share * (clamp(room, MIN_ROOM, MAX_ROOM) - MIN_ROOM);
 }
 
 function changesAt(bar, before) {
@@ -92,31 +96,35 @@ function changesAt(bar, before) {
 /**
  * Gives each symbol its `x`, from the bar's left edge to its head's.
  *
- * @param {number} unit The length, in quarters, that gets a quarter's room.
+ * @param {number} rooms.unit The length, in quarters, that gets a quarter's room.
+ * @param {number} rooms.share How much a symbol gets of its room above the least.
  * @returns {{width: number, glyphs: object[]}} The bar's width, and the
  *   changes of clef, key and metre that stand in it.
  */
-export function spaceBar(bar, before, after, unit) {
+export function spaceBar(bar, before, after, rooms) {
+  const tightness = TIGHTEST + (1 - TIGHTEST) * rooms.share;
+  const clearance = tightness * CLEARANCE;
+  const afterBarline = tightness * AFTER_BARLINE;
   const changes = changesAt(bar, before);
   const glyphs = placeSign(changes, CLEARANCE);
   // `free` is where the ink so far ends; `due` where rhythm puts the next head.
   let free = changes.width ? changes.width + 1.5 * CLEARANCE : 0;
-  let due = free + AFTER_BARLINE;
+  let due = free + afterBarline;
   let signsEnd = -Infinity;
   const opening = free;
   bar.symbols.forEach((symbol, index) => {
-    symbol.x = Math.max(due, free + CLEARANCE + inkBefore(symbol));
+    symbol.x = Math.max(due, free + clearance + inkBefore(symbol));
     if (symbol.handSign) {
       symbol.x = Math.max(symbol.x, signsEnd + SIGN_GAP);
       signsEnd = symbol.x + symbol.signWidth;
     }
     free = symbol.x + inkAfter(symbol);
-    due = symbol.x + roomFor(symbol, unit);
+    due = symbol.x + roomFor(symbol, rooms);
     // A clef for the next bar stands before the barline.
     const next = bar.symbols[index + 1] ?? after?.symbols[0];
     if (next && next.clef !== symbol.clef) {
       const sign = clefSign(next.clef, CLEF_CHANGE_SIZE);
-      const x = Math.max(free + CLEARANCE, due - sign.width - 2 * SPACE);
+      const x = Math.max(free + clearance, due - sign.width - 2 * SPACE);
       glyphs.push(...placeSign(sign, x));
       free = x + sign.width;
     }
@@ -124,7 +132,7 @@ export function spaceBar(bar, before, after, unit) {
   // A hand sign may hang over the barline, but not over the note behind it.
   const nextNote = Math.max(due, signsEnd + SIGN_GAP);
   const width =
-    Math.max(free + CLEARANCE, nextNote - AFTER_BARLINE) +
+    Math.max(free + clearance, nextNote - afterBarline) +
     (after?.fifths === bar.fifths ? 0 : DOUBLE_BARLINE_WIDTH);
   const [first] = bar.symbols;
   if (first.fillsBar) {

@@ -1,6 +1,7 @@
 // Lengths are in notation units, where staff lines are 10 apart; `size` is in
 // points, and a `scale` in points a unit.
 import { openingSign } from '../../../Model/Notation/signs';
+import { NOTES_AHEAD, widestSteps } from '../../../Model/Notation/spaceLine';
 import { HEAD_WIDTH } from '../../../Model/Notation/units';
 import { clamp } from '../../../Model/numbers';
 
@@ -13,8 +14,9 @@ const PREVIEW_SCALE = { min: 0.72, max: 1.2 };
 // The minimum is a little smaller than a printed part; on a phone the maximum
 // is twice its size.
 const SESSION_SCALE = { min: 0.95, max: 2.2 };
-const NOTES_AHEAD = 6;
-// Long notes and rests must not make the staff too small to read.
+// The few exercises with too many signs to show enough notes may go down to this.
+const CROWDED_SCALE = 0.82;
+// A piece's long notes and rests must not make the staff too small to read.
 const MAX_NEEDED = { behind: 64, ahead: 240 };
 // A wide view looks further back; one crowded by a key signature, less far.
 const BEHIND_SHARE = 0.38;
@@ -29,16 +31,6 @@ function openingWidth(bars) {
     (fifths) => openingSign({ clef: 'treble', fifths }).width,
   );
   return Math.max(...widths) + 2 * OPENING_MARGIN;
-}
-
-/** The most room that so many steps from one note to the next take. */
-function widestSteps(noteXs, steps) {
-  const widest = noteXs.reduce(
-    (width, x, index) =>
-      Math.max(width, x - noteXs[Math.max(0, index - steps)]),
-    0,
-  );
-  return widest + HEAD_WIDTH / 2;
 }
 
 /** Sizes a preview to show all of a short score, and never to clip a note. */
@@ -61,18 +53,24 @@ export function fitPreview({ bars, width, top, bottom }, size) {
  * @returns {{band, opening, behind, ahead}} The widths of the pinned clef and
  *   key, and of the music on each side of the play line.
  */
-export function fitScrolling(layout, { noteXs }, { pacing, durationMs }, size) {
+export function fitScrolling(layout, { noteXs }, plan, size) {
+  const { score, pacing, durationMs } = plan;
   const { top } = layout;
   const bottom = layout.bottom + MARK_LANE;
   const opening = openingWidth(layout.bars);
   const speed = pacing === 'timed' ? layout.width / durationMs : 0;
+  const roomFor = (steps) => widestSteps(noteXs, steps) + HEAD_WIDTH / 2;
   // A note stays in view until the next one is due.
-  const oneBehind = Math.min(MAX_NEEDED.behind, widestSteps(noteXs, 1));
-  const needed =
-    oneBehind + Math.min(MAX_NEEDED.ahead, widestSteps(noteXs, NOTES_AHEAD));
+  const oneBehind = Math.min(MAX_NEEDED.behind, roomFor(1));
+  const mostAhead = score.isExercise ? Infinity : MAX_NEEDED.ahead;
+  const needed = oneBehind + Math.min(mostAhead, roomFor(NOTES_AHEAD));
   const wanted = opening + Math.max(needed, speed * VIEW_MS);
+  const crowded = size.width / (opening + BEHIND.min + roomFor(NOTES_AHEAD));
+  const least = score.isExercise
+    ? clamp(crowded, CROWDED_SCALE, SESSION_SCALE.min)
+    : SESSION_SCALE.min;
   const scale = Math.min(
-    clamp(size.width / wanted, SESSION_SCALE.min, SESSION_SCALE.max),
+    clamp(size.width / wanted, least, SESSION_SCALE.max),
     Math.max(1, size.height - 2 * PADDING_POINTS) / (bottom - top),
   );
   const view = size.width / scale - opening;
