@@ -108,9 +108,13 @@ export function createCanceller(hz, sampleRate, blockLength) {
     return power < MOST_OF_ALONE * alonePower && moved < STILL * alonePower;
   }
 
-  /** Moves the estimate towards what is heard: freely only if that is the drone. */
-  function learn(isAlone) {
-    const isFree = isAlone || isDroneAgain();
+  /**
+   * Moves the estimate towards what is heard: freely only if that is the drone.
+   * @param {number} freeBelow Under this power, whatever is heard may be.
+   */
+  function learn(isAlone, freeBelow) {
+    const isFree =
+      isAlone || isDroneAgain() || powerOf(mean.re, mean.im) < freeBelow;
     const share = blockMs * (isFree ? 1 / LEARN_MS : rateUnderPlayer());
     for (const axis of ['re', 'im']) {
       known[axis] += share * left[axis];

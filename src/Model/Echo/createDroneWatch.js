@@ -8,6 +8,9 @@ const TELLING = 0.03;
 const LEAST_BETWEEN = 0.01;
 const UNTOUCHED = 0.01;
 const SAME_VOLUME = 1.25;
+// This much between them is a player in any case, so one who was once mistaken
+// for the drone is heard again on the next note.
+const SURE_BETWEEN = 0.25;
 
 // The shares by which the drone is first recognised, in any room and through a
 // speaker that distorts: of the whole sound, and of its lowest, odd and high
@@ -21,6 +24,8 @@ const LEAST_HIGH = 0.1;
 // as the drone begins, or when they have been steadier than a player can be.
 const OPENING_MS = 1500;
 const STEADY_MS = 250;
+// Its phases move for this long, while the room fills with it.
+const FILLING_MS = 300;
 
 const sum = (values) => values.reduce((total, value) => total + value);
 
@@ -47,15 +52,17 @@ function isSameVolume(power, other) {
  *
  * @param {boolean} isOnSpeaker If so the drone is awaited until it is heard, as
  *   the volume may be turned up late.
- * @returns {function(object): boolean} Takes a block's `lengthMs` and `power`;
- *   for each partial the power `heard` there and the part that is `unexplained`
- *   by the drone as last learnt; and whether their phases were `isSteady`.
+ * @returns `isKnown`, for whether it has been noted yet, and `isAlone`. That
+ *   takes a block's `lengthMs` and `power`; for each partial the power `heard`
+ *   there and the part that is `unexplained` by the drone as last learnt; and
+ *   whether their phases were `isSteady`.
  */
 export function createDroneWatch(isOnSpeaker) {
   // `between` is distortion and noise, as a share of the partials' `total`.
   let noted = null;
   let elapsedMs = 0;
   let steadyMs = 0;
+  let unsteadyMs = 0;
 
   function note({ power, heard }) {
     const total = sum(heard);
@@ -70,11 +77,12 @@ export function createDroneWatch(isOnSpeaker) {
 
   const isTelling = (power) => power > TELLING * noted.total;
 
-  function isLouderThanDrone({ power, heard }) {
+  /** The most power that the drone's partials can have now. */
+  function mostOfDrone(heard) {
     const rises = noted.heard.map((before, i) =>
       isTelling(before) ? heard[i] / before : Infinity,
     );
-    return power > MOST_ALONE * Math.max(1, Math.min(...rises)) * noted.total;
+    return Math.max(1, Math.min(...rises)) * noted.total;
   }
 
   function hasSofterPlayer({ power, heard, unexplained }) {
@@ -82,24 +90,31 @@ export function createDroneWatch(isOnSpeaker) {
       isTelling(before) &&
       isSameVolume(heard[i], before) &&
       unexplained[i] < UNTOUCHED * before;
+    const added = (power - sum(heard)) / mostOfDrone(heard) - 2 * noted.between;
     return (
-      (power - sum(heard)) / noted.total > 2 * noted.between + LEAST_BETWEEN &&
-      noted.heard.some(isUntouched)
+      added > SURE_BETWEEN ||
+      (added > LEAST_BETWEEN && noted.heard.some(isUntouched))
     );
   }
 
-  function isNewDrone({ heard, unexplained }) {
-    const isExpected =
+  function isNewDrone({ heard, unexplained, isSteady, lengthMs }) {
+    if (!hasDroneShares(noted ? unexplained : heard)) {
+      return false;
+    }
+    const isAwaited = !noted && (isOnSpeaker || elapsedMs < OPENING_MS);
+    unsteadyMs += isSteady ? 0 : lengthMs;
+    return (
       steadyMs > STEADY_MS ||
-      (!noted && (isOnSpeaker || elapsedMs < OPENING_MS));
-    return isExpected && hasDroneShares(noted ? unexplained : heard);
+      (isAwaited && (isSteady || unsteadyMs < FILLING_MS))
+    );
   }
 
-  return function isAlone(block) {
+  function isAlone(block) {
     elapsedMs += block.lengthMs;
     steadyMs = block.isSteady ? steadyMs + block.lengthMs : 0;
     const isPure = sum(block.heard) > LEAST_PURITY * block.power;
-    const isSoft = noted !== null && !isLouderThanDrone(block);
+    const isSoft =
+      noted !== null && block.power <= MOST_ALONE * mostOfDrone(block.heard);
     const answer = isSoft
       ? !hasSofterPlayer(block)
       : isPure && isNewDrone(block);
@@ -107,5 +122,7 @@ export function createDroneWatch(isOnSpeaker) {
       note(block);
     }
     return answer;
-  };
+  }
+
+  return { isAlone, isKnown: () => noted !== null };
 }

@@ -1,11 +1,9 @@
 import { createEchoGate } from './createEchoGate.js';
 import { createNotches } from './createNotches.js';
 import { createSpeakerWatch } from './createSpeakerWatch.js';
+import { isHeadphones } from './isHeadphones.js';
 
 const FULL_SCALE = 32767;
-
-// These outputs are taken for headphones until they are heard.
-const HEADPHONES = ['wired', 'bluetooth'];
 
 /**
  * Takes the app's own accompaniment out of what the microphone hears. A room
@@ -28,7 +26,7 @@ export function createEchoFilter(options) {
   const hearsSpeaker = createSpeakerWatch(notches, referenceHz);
   const work = new Float64Array(longestChunk);
   const cleaned = new Int16Array(longestChunk);
-  let isEngaged = !HEADPHONES.includes(options.output.kind);
+  let isEngaged = !isHeadphones(options.output);
 
   /**
    * @param {Int16Array} chunk

@@ -1,6 +1,7 @@
 import { droneSound } from '../Sound/drone.js';
 import { createCanceller, smoothingOf } from './createCanceller.js';
 import { createDroneWatch } from './createDroneWatch.js';
+import { isHeadphones } from './isHeadphones.js';
 
 const FULL_SCALE = 32767;
 const BLOCK_MS = 12;
@@ -9,6 +10,9 @@ const BLOCK_MS = 12;
 const DISTORTION_HARMONIC = 5;
 // Steady partials move by less than this share of their power.
 const STEADY = 0.02;
+// A player may begin with the drone and never rest. Until it has been heard
+// alone, a partial with less than this share of the sound is taken for it.
+const WEAK = 0.2;
 // A reading looks back over a window, which may still hold the drone's remains.
 const LINGERS_MS = 40;
 const TONE_RINGS_MS = 100;
@@ -35,7 +39,7 @@ export function withoutDrone(createAnyScorer, { drone, output, ...options }) {
     DISTORTION_HARMONIC * rootHz,
     ...partials.map(({ hz }) => hz),
   ].map((hz) => createCanceller(hz, sampleRate, blockLength));
-  const isDroneAlone = createDroneWatch(output.kind === 'speaker');
+  const watch = createDroneWatch(output.kind === 'speaker');
   const work = new Float64Array(blockLength);
   const cleaned = new Int16Array(blockLength);
   let count = 0;
@@ -58,7 +62,7 @@ export function withoutDrone(createAnyScorer, { drone, output, ...options }) {
       return;
     }
     const totalOf = (name) => powers.reduce((sum, p) => sum + p[name], 0);
-    const isAlone = isDroneAlone({
+    const isAlone = watch.isAlone({
       lengthMs,
       power,
       heard: powers.map(({ heard }) => heard),
@@ -66,7 +70,9 @@ export function withoutDrone(createAnyScorer, { drone, output, ...options }) {
       isSteady: totalOf('moved') < STEADY * totalOf('heard'),
     });
     sinceAloneMs = isAlone ? 0 : sinceAloneMs + lengthMs;
-    cancellers.forEach((canceller) => canceller.learn(isAlone));
+    const freeBelow =
+      watch.isKnown() || isHeadphones(output) ? 0 : WEAK * power;
+    cancellers.forEach((canceller) => canceller.learn(isAlone, freeBelow));
   }
 
   // Runs for every sample, so its loop works on locals alone.

@@ -53,14 +53,17 @@ function createWaitingRun({ plan, ...options }) {
   return { ...scorer, reportPosition() {}, nowMs() {} };
 }
 
-/** `simulateOrchestra`, for a plan with a drone, timed or waiting. */
-export function simulateDrone(plan, options) {
+/**
+ * `simulateOrchestra`, for a plan with a drone, timed or waiting.
+ * @param {number} [options.aloneMs] How long a waiting drone precedes the player.
+ */
+export function simulateDrone(plan, { aloneMs = 1000, ...options }) {
   const loopMs = plan.durationMs + 2000;
   const waiting = plan.pacing === 'waiting' && {
     createRun: createWaitingRun,
     backing: {
       wav: droneWav(plan.drone, 440, loopMs),
-      startMs: -1000,
+      startMs: -aloneMs,
       fromMs: 0,
     },
   };
