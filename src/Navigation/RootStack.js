@@ -69,7 +69,12 @@ export default function RootStack() {
       >
         {isOnboarded ? (
           <>
-            <Stack.Screen name="Tabs" component={Tabs} options={NO_HEADER} />
+            <Stack.Screen
+              name="Tabs"
+              component={Tabs}
+              layout={atOnce}
+              options={NO_HEADER}
+            />
             <Stack.Screen
               name="Session"
               getComponent={() => Session}
@@ -86,6 +91,7 @@ export default function RootStack() {
             <Stack.Screen
               name="SessionResult"
               getComponent={() => SessionResult}
+              layout={atOnce}
             />
             <Stack.Screen name="Help" getComponent={() => Help} />
             <Stack.Screen name="Metronome" getComponent={() => Metronome} />

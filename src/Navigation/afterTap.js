@@ -12,7 +12,10 @@ export function afterTap({ children }) {
   return <AfterTap>{children}</AfterTap>;
 }
 
-/** The layout of a screen with no header, which would answer with a blank. */
+/**
+ * The layout of a screen that has no header to answer with, or that must ask for
+ * its data before it has anything to draw.
+ */
 export function atOnce({ children }) {
   return children;
 }

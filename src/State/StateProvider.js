@@ -1,5 +1,5 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { RecoilRoot } from 'recoil';
 
 import i18next from '../Translations';
@@ -9,13 +9,6 @@ import { useFollowBilling } from './Pro/useFollowBilling';
 import { otherProfilesState } from './profiles';
 import { RepositoryProvider } from './repository';
 import { settingsState, useSetting } from './settings';
-
-// The database is on the device and only this app writes to it. So queries run
-// offline, and stay fresh until a write invalidates them.
-const LOCAL_DATA = {
-  queries: { networkMode: 'always', retry: false, staleTime: Infinity },
-  mutations: { networkMode: 'always' },
-};
 
 /** Renders nothing, so that what it follows doesn't render the app again. */
 function Followers() {
@@ -39,12 +32,9 @@ export default function StateProvider({
   settings,
   otherProfiles,
   entitlement,
+  queryClient,
   children,
 }) {
-  const [queryClient] = useState(
-    () => new QueryClient({ defaultOptions: LOCAL_DATA }),
-  );
-
   function initializeState({ set }) {
     set(settingsState, settings);
     set(otherProfilesState, otherProfiles);

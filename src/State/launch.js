@@ -4,6 +4,7 @@ import { firstSettings } from '../Model/Settings/settings';
 import { openRepository } from '../Storage/openRepository';
 import i18next, { LANGUAGES } from '../Translations';
 import { setRegion } from '../Translations/formatsFor';
+import { createQueryClient } from './createQueryClient';
 
 async function readStored(database, language) {
   const repository = await openRepository(database);
@@ -34,7 +35,11 @@ export async function launch() {
   try {
     const stored = await readStored(database, language);
     await i18next.changeLanguage(stored.settings.language);
-    return { ...stored, close: database.close };
+    const queryClient = await createQueryClient(
+      stored.repository,
+      stored.settings,
+    );
+    return { ...stored, queryClient, close: database.close };
   } catch (error) {
     await database.close().catch(() => {});
     throw error;

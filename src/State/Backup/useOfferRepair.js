@@ -1,7 +1,7 @@
 import { createContext, useContext, useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRecoilValue } from 'recoil';
 
+import { useTexts } from '../../Translations/useTexts';
 import { isDamagedState } from '../repository';
 import { useToast } from '../toast';
 
@@ -16,7 +16,7 @@ export function useRepair() {
 
 /** Says once that there is damage. A session that is under way goes on. */
 export function useOfferRepair() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const toast = useToast();
   const openRepair = useRepair();
   const isDamaged = openRepair !== null;

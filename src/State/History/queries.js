@@ -14,14 +14,17 @@ import { useSetting } from '../settings';
 import { HISTORY, refreshHistory } from './refreshHistory';
 import { useToday } from './useToday';
 
-/** The query of the player's newest session, or null. */
-export function useLastSession(today) {
-  const repository = useRepository();
-  const profileId = useSetting('profileId');
-  return useQuery({
+/** Reads a profile's newest session, or null. */
+export function lastSessionQuery(repository, profileId, today) {
+  return {
     queryKey: [HISTORY, 'last', profileId, today],
     queryFn: () => repository.lastSession(profileId, latestDay(today)),
-  });
+  };
+}
+
+export function useLastSession(today) {
+  const profileId = useSetting('profileId');
+  return useQuery(lastSessionQuery(useRepository(), profileId, today));
 }
 
 /**

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getProducts, purchase, restore } from '../../Device/billing';
+import { useTexts } from '../../Translations/useTexts';
 import { useToast } from '../toast';
 import { useAcceptAnswer } from './entitlement';
 
@@ -14,7 +14,7 @@ function outcomeOf(error) {
 
 /** The subscriptions on offer, as a query. A failure also shows a toast. */
 export function useProducts() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const toast = useToast();
   const products = useQuery({
     queryKey: ['products'],
@@ -39,7 +39,7 @@ export function useProducts() {
  * `waitingFor` is the product id or 'restore' while the store works.
  */
 export function useBilling() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const toast = useToast();
   const acceptAnswer = useAcceptAnswer();
   const [waitingFor, setWaitingFor] = useState(null);

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { routineChoices } from '../../Model/Routine/routineChoices';
 import { noonOf } from '../../Model/Statistics/days';
 import { latestDay } from '../../Model/Statistics/periods';
 import { todaysTuning } from '../../Model/Tuner/todaysTuning';
@@ -13,12 +14,9 @@ import { loadAdvice } from '../../Storage/screenData';
 import { HISTORY } from '../History/refreshHistory';
 import { useRepository } from '../repository';
 import { useSettings } from '../settings';
-import { useRoutineChoices } from './useRoutineChoices';
 
 /** All that the path and the day depend on, besides the sessions. */
-function usePlayer(day) {
-  const settings = useSettings();
-  const { choices } = useRoutineChoices(day);
+function playerOf(settings, day) {
   const { profileId, instrument, level, defaultBpm, tuning } = settings;
   // The ticks of a day that runs past midnight still hold.
   const isTuned = [noonOf(day), Date.now()].some((atMs) =>
@@ -31,27 +29,24 @@ function usePlayer(day) {
     defaultBpm,
     tuning,
     isTuned,
-    ...choices,
+    ...routineChoices(settings.choices.routine, level, day),
   };
 }
 
 /** While a changed choice loads the old data stays, but never another's. */
-function usePlayerQuery(name, player, load, enabled) {
-  return useQuery({
+function playerQuery(name, player, load) {
+  return {
     queryKey: [HISTORY, name, player],
     queryFn: load,
     placeholderData: (data, query) =>
       query?.queryKey[2].profileId === player.profileId ? data : undefined,
-    enabled,
-  });
+  };
 }
 
-/** The query of a day, from `loadDay`, with its `outcome` once it is done. */
-export function useDay(day, isShown = true) {
-  const repository = useRepository();
-  const player = usePlayer(day);
-
-  async function load() {
+/** Reads a day, from `loadDay`, with its `outcome` once it is done. */
+export function dayQuery(repository, settings, day) {
+  const player = playerOf(settings, day);
+  return playerQuery('day', player, async function load() {
     const plan = await loadDayPlan(repository, player);
     const loaded = await loadDay(repository, player, plan);
     return loaded.next
@@ -60,18 +55,21 @@ export function useDay(day, isShown = true) {
           ...loaded,
           outcome: await loadDayOutcome(repository, player, loaded),
         };
-  }
+  });
+}
 
-  return usePlayerQuery('day', player, load, isShown);
+export function useDay(day, isShown = true) {
+  const query = dayQuery(useRepository(), useSettings(), day);
+  return useQuery({ ...query, enabled: isShown });
 }
 
 /** The query of the player's `placeOnPath`, today's sessions included. */
 export function usePlace(day, isShown = true) {
   const repository = useRepository();
-  const { profileId, instrument, level, moved } = usePlayer(day);
+  const { profileId, instrument, level, moved } = playerOf(useSettings(), day);
   const player = { profileId, instrument, level, moved };
   const load = () => loadPlace(repository, player, latestDay(day));
-  return usePlayerQuery('place', player, load, isShown);
+  return useQuery({ ...playerQuery('place', player, load), enabled: isShown });
 }
 
 /** The advice on a result that has just been played, or null. */
