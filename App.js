@@ -11,6 +11,8 @@ import { RepairContext } from './src/State/Backup/useOfferRepair';
 import { launch } from './src/State/launch';
 import StateProvider from './src/State/StateProvider';
 import { isDamage } from './src/Storage/isDamage';
+import { ThemeProvider } from './src/Theme';
+import { TextsProvider } from './src/Translations/useTexts';
 
 const styles = StyleSheet.create({ root: { flex: 1 } });
 
@@ -38,18 +40,22 @@ export default function App() {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
-        {error && <Failure error={error} onRetry={open} />}
-        {isDamaged && <Repair onLaunch={open} />}
-        {stored && (
-          <RepairContext value={openRepair}>
-            <StateProvider {...stored}>
-              <FailureBoundary>
-                <RootStack />
-              </FailureBoundary>
-              <Toast />
-            </StateProvider>
-          </RepairContext>
-        )}
+        <ThemeProvider>
+          <TextsProvider>
+            {error && <Failure error={error} onRetry={open} />}
+            {isDamaged && <Repair onLaunch={open} />}
+            {stored && (
+              <RepairContext value={openRepair}>
+                <StateProvider {...stored}>
+                  <FailureBoundary>
+                    <RootStack />
+                  </FailureBoundary>
+                  <Toast />
+                </StateProvider>
+              </RepairContext>
+            )}
+          </TextsProvider>
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -9,6 +9,7 @@ import { firstSettings } from '../src/Model/Settings/settings';
 import { launch } from '../src/State/launch';
 import StateProvider from '../src/State/StateProvider';
 import { openRepository } from '../src/Storage/openRepository';
+import { TextsProvider } from '../src/Translations/useTexts';
 
 const Stack = createStackNavigator();
 
@@ -39,6 +40,11 @@ export async function settle() {
   }
 }
 
+/** Renders a component that needs the texts, but no state and no navigator. */
+export function renderAlone(element) {
+  return render(element, { wrapper: TextsProvider });
+}
+
 function Elsewhere() {
   return null;
 }
@@ -54,7 +60,7 @@ export async function renderScreen(
 ) {
   const repository = await installPlayer(player);
   const navigation = createRef();
-  render(
+  renderAlone(
     <StateProvider {...await launch()}>
       <NavigationContainer ref={navigation}>
         <Stack.Navigator screenOptions={{ animation: 'none' }}>

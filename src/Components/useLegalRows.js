@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { ADDRESSES } from '../Device/links';
 import { useOpenLink } from '../State/useOpenLink';
+import { useTexts } from '../Translations/useTexts';
 
 /** The rows to the privacy page and the terms, which both stores require. */
 export function useLegalRows() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const openLink = useOpenLink();
   return [

@@ -1,12 +1,12 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Button from '../Components/Button';
 import Label from '../Components/Label';
-import { TITLE_IS_CENTRED } from '../Device/headerStyle';
+import { TITLE_IS_CENTRED } from '../Device/barStyle';
 import { GUTTER, themedStyles, TOUCH_TARGET } from '../Theme';
+import { useTexts } from '../Translations/useTexts';
 import { useBars } from './useBars';
 
 const useStyles = themedStyles((colors) => ({
@@ -27,7 +27,7 @@ const useStyles = themedStyles((colors) => ({
  * drawn twice, and again on every covered screen at each navigation.
  */
 function Header({ navigation, title, hasBack, hasHelp }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const { barHeight } = useBars();

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTexts } from '../Translations/useTexts';
 import Header from './Header';
 import { useBars } from './useBars';
 
@@ -24,7 +24,7 @@ function titleOf({ name, params }) {
 
 /** The header of every stack. A screen's title follows from its route. */
 export function useStackOptions() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { top } = useSafeAreaInsets();
   const { barHeight } = useBars();
   return ({ route }) => ({

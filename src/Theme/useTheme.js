@@ -1,33 +1,19 @@
-import { useSyncExternalStore } from 'react';
-import { Appearance, StyleSheet } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
 
 import { DARK, LIGHT } from './themes';
 
-const listeners = new Set();
-let current = themeOf(Appearance.getColorScheme());
+const ThemeContext = createContext(LIGHT);
 
-function themeOf(colorScheme) {
-  return colorScheme === 'dark' ? DARK : LIGHT;
+/** Follows the system's choice of light or dark. */
+export function ThemeProvider({ children }) {
+  const theme = useColorScheme() === 'dark' ? DARK : LIGHT;
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
-// One subscription for all components, so that they change in the same render.
-Appearance.addChangeListener(({ colorScheme }) => {
-  current = themeOf(colorScheme);
-  listeners.forEach((listener) => listener());
-});
-
-function subscribe(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
-function currentTheme() {
-  return current;
-}
-
-/** The theme that the system asks for: `{ dark, colors }`. */
+/** The current theme: `{ dark, colors }`. */
 export function useTheme() {
-  return useSyncExternalStore(subscribe, currentTheme);
+  return useContext(ThemeContext);
 }
 
 /**
@@ -44,3 +30,10 @@ export function themedStyles(describe) {
     return sheets.get(theme);
   };
 }
+
+/** A style for each of the theme's colours, by name, that gives text that colour. */
+export const useInks = themedStyles((colors) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);

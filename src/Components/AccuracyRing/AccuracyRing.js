@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { useTheme } from '../../Theme';
-import { useFormat } from '../../Translations/useFormat';
+import { useTexts } from '../../Translations/useTexts';
 import Label from '../Label';
 
 // As shares of the ring's size.
@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
 /** A percentage inside a ring that is filled that far. */
 export default function AccuracyRing({ percent, size }) {
   const { colors } = useTheme();
-  const format = useFormat();
+  const { format } = useTexts();
   const centre = size / 2;
   const strokeWidth = size * THICKNESS;
   const radius = centre - strokeWidth / 2;

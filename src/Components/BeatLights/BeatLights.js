@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { themedStyles } from '../../Theme';
+import { useTexts } from '../../Translations/useTexts';
 
 const useStyles = themedStyles((colors) => ({
   bar: {
@@ -23,7 +23,7 @@ const useStyles = themedStyles((colors) => ({
 
 /** One light for each beat of the bar, large enough to see while reading. */
 export default function BeatLights({ total, beat = null, style }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const styles = useStyles();
   const spoken = beat !== null && {
     accessible: true,

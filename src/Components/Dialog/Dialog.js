@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, themedStyles } from '../../Theme';
+import { useTexts } from '../../Translations/useTexts';
 import Button from '../Button';
 import Card from '../Card';
 import Label from '../Label';
@@ -37,7 +37,7 @@ export default function Dialog({
   onClose,
   children,
 }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // A modal covers the whole screen, notch and home bar included.

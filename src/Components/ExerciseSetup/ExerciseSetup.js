@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { usePlan } from '../../State/Session/usePlan';
 import { useChoices } from '../../State/Setup/useChoices';
+import { useTexts } from '../../Translations/useTexts';
 import BelowFold from '../BelowFold';
 import Page from '../Page';
 import Rows from '../Rows';
@@ -27,10 +26,9 @@ export default function ExerciseSetup({
   groupsOf,
   lastRow,
 }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTexts();
   const { plan } = usePlan(exercise);
   const { instrument, params } = exercise;
-  const { language } = i18n;
   const form = { instrument, params, options, choose, t, language };
   const { shown, folded } = groupsOf(form);
   const [{ isOpen = false }, setFold] = useChoices('setupFold');

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import KeepAwake from '../../Device/KeepAwake';
@@ -6,6 +5,7 @@ import { wasPlayedThrough } from '../../Model/Routine/grades';
 import { usePlan } from '../../State/Session/usePlan';
 import { usePreparedBacking } from '../../State/Sound/usePreparedBacking';
 import { GUTTER } from '../../Theme';
+import { useTexts } from '../../Translations/useTexts';
 import Button from '../Button';
 import Page from '../Page';
 import LastRun from './Components/LastRun';
@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
  * @param {() => void} [props.onSkip] Leaves the next exercise out.
  */
 export default function HandOver({ result, next, onGo, onSkip, onEnd }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { width, height } = useWindowDimensions();
   const isSideways = width > height;
   const countdown = useCountdown({

@@ -1,12 +1,26 @@
-import { Ionicons } from '@react-native-vector-icons/ionicons/static';
+import GLYPHS from '@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json';
+import { StyleSheet, Text } from 'react-native';
 
-import { useTheme } from '../../Theme';
+import { useInks } from '../../Theme';
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: 'Ionicons', userSelect: 'none' },
+});
 
 /**
- * An Ionicon. Screen readers skip it, so its meaning must be in a label too.
+ * An Ionicon, as one `Text`; the library's own component is three deep. Screen
+ * readers skip it, so its meaning must be in a label too.
  * @param {string} [props.color] The name of a theme colour.
  */
 export default function Icon({ name, size = 22, color = 'accent' }) {
-  const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+  const inks = useInks();
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.icon, inks[color], { fontSize: size }]}
+    >
+      {String.fromCharCode(GLYPHS[name])}
+    </Text>
+  );
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, Text } from 'react-native';
 
-import { TYPE, themedStyles } from '../../Theme';
+import { TYPE, useInks } from '../../Theme';
 
 const styles = StyleSheet.create({
   ...Object.fromEntries(
@@ -13,12 +13,6 @@ const styles = StyleSheet.create({
   bold: { fontWeight: '600' },
   centered: { textAlign: 'center' },
 });
-
-const useInks = themedStyles((colors) =>
-  Object.fromEntries(
-    Object.entries(colors).map(([name, color]) => [name, { color }]),
-  ),
-);
 
 /** A browser reads an alert out by itself. A phone must be told to. */
 function AlertText(props) {

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { GUTTER } from '../../Theme';
+import { useTexts } from '../../Translations/useTexts';
 import Button from '../Button';
 import Notice from '../Notice';
 import Spinner from '../Spinner';
@@ -10,7 +10,7 @@ const styles = StyleSheet.create({ spinner: { padding: 2 * GUTTER } });
 
 /** Stands in for the data of a query that is loading or has failed. */
 export default function LoadingState({ query }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   if (!query.isError) {
     return <Spinner label={t('progress.loading')} style={styles.spinner} />;
   }

@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { NEEDLE_RANGE_CENTS as RANGE } from '../../State/Microphone/useMeter';
 import { useTheme } from '../../Theme';
-import { useFormat } from '../../Translations/useFormat';
+import { useTexts } from '../../Translations/useTexts';
 import Label from '../Label';
 import { BAND_RADIUS, DIAL_HEIGHT, pointAt, WIDTH, ZONE_COLORS } from './face';
 
@@ -48,7 +48,7 @@ function arc(from, to) {
 }
 
 const Ends = memo(function EndLabels({ scale }) {
-  const format = useFormat();
+  const { format } = useTexts();
   return Object.entries({ left: -RANGE, right: RANGE }).map(([edge, cents]) => (
     <Label
       key={edge}

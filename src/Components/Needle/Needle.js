@@ -1,10 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
 import { needleZone } from '../../Model/Scoring/verdict';
-import { useFormat } from '../../Translations/useFormat';
+import { useTexts } from '../../Translations/useTexts';
 import { useSize } from '../useSize';
 import { describeReadout } from './describeReadout';
 import Dial from './Dial';
@@ -36,8 +35,7 @@ const styles = StyleSheet.create({
  *   red one where the tolerance puts it.
  */
 function Needle({ meter, toleranceCents, inTuneCents = toleranceCents }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const readout = useRecoilValue(meter.readoutState);
   const { size, ref, onLayout } = useSize();
   const { pitch } = readout;

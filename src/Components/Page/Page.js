@@ -28,11 +28,11 @@ export default function Page({ children, footer, scrolls = true, isText }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
-  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const [fieldChecks] = useState(() => new Set());
   const clearance = {
     paddingTop: Math.max(0, insets.top - headerHeight),
-    paddingBottom: Math.max(0, insets.bottom - tabBarHeight),
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };

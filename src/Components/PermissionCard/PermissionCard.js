@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { CAN_OPEN_SETTINGS, openSettings } from '../../Device/permissions';
+import { useTexts } from '../../Translations/useTexts';
 import Button from '../Button';
 import Card from '../Card';
 import Label from '../Label';
@@ -11,7 +10,7 @@ import Notice from '../Notice';
  * @param {Object} props.permission From `useMicrophonePermission`.
  */
 export default function PermissionCard({ permission }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   // A browser has no settings to open, but takes a changed mind at any time.
   const canAsk = permission.status === 'denied' || !CAN_OPEN_SETTINGS;
   return (

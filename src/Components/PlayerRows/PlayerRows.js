@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { INSTRUMENTS } from '../../Model/Instruments/instruments';
 import { LEVELS } from '../../Model/Instruments/levels';
 import { settingsForLevel } from '../../Model/Settings/settings';
 import { useChangeInstrument } from '../../State/profiles';
 import { useSetting, useUpdateSettings } from '../../State/settings';
 import { LANGUAGES } from '../../Translations';
+import { useTexts } from '../../Translations/useTexts';
 import Rows from '../Rows';
 
 /**
@@ -13,7 +12,7 @@ import Rows from '../Rows';
  * @param {'choice'|'picker'} props.kind How instrument and level are offered.
  */
 export default function PlayerRows({ title, kind }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const settings = {
     instrument: useSetting('instrument'),
     level: useSetting('level'),

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { useProfiles, useSwitchProfile } from '../../State/profiles';
 import { useSetting } from '../../State/settings';
 import { profileLabel } from '../../Translations/profileLabel';
+import { useTexts } from '../../Translations/useTexts';
 import Rows from '../Rows';
 
 /** The profiles, with the active one ticked. A tap switches to one. */
 export default function ProfileList({ onChosen, ...rest }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const profiles = useProfiles();
   const activeId = useSetting('profileId');
   const switchProfile = useSwitchProfile();

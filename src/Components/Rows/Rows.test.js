@@ -1,14 +1,15 @@
 import { Picker } from '@react-native-picker/picker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { renderAlone } from '../../../jest/render';
 import Rows from './Rows';
 
 jest.mock('../../Device/pickerStyle', () => ({ PICKER_IS_WHEEL: false }));
 
 function renderRow(row) {
   const onChange = jest.fn();
-  render(<Rows rows={[{ label: 'Tempo', onChange, ...row }]} />);
+  renderAlone(<Rows rows={[{ label: 'Tempo', onChange, ...row }]} />);
   return onChange;
 }
 

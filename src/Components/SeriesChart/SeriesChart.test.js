@@ -1,12 +1,13 @@
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { renderAlone } from '../../../jest/render';
 import { linePaths } from './chartPaths';
 import SeriesChart from './SeriesChart';
 import { ticksFor } from './ticks';
 
 test('labels both axes, and each value where there is room', () => {
-  render(
+  renderAlone(
     <SafeAreaInsetsContext value={{ left: 0, right: 0 }}>
       <SeriesChart
         kind="bars"

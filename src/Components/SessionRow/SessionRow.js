@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { GUTTER } from '../../Theme';
 import { describeExercise } from '../../Translations/describeExercise';
-import { useFormat } from '../../Translations/useFormat';
+import { useTexts } from '../../Translations/useTexts';
 import AccuracyRing from '../AccuracyRing';
 import Label from '../Label';
 import Touchable from '../Touchable';
@@ -39,8 +38,7 @@ export default function SessionRow({
   children,
   ...rest
 }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const { title, detail } = describeExercise(
     session.exercise,
     t,

@@ -1,9 +1,9 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { layoutScore } from '../../Model/Notation/layoutScore';
 import { themedStyles } from '../../Theme';
+import { useTexts } from '../../Translations/useTexts';
 import { useSize } from '../useSize';
 import MovingLine from './Components/MovingLine';
 import { describeTarget } from './utils/describeStaff';
@@ -28,7 +28,7 @@ const useStyles = themedStyles((colors) => ({
  */
 function ScrollingStaff({ plan, position, targetIndex, verdicts }) {
   const styles = useStyles();
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTexts();
   const { size, ref, onLayout } = useSize();
   const layout = useMemo(() => layoutScore(plan.score), [plan]);
   return (
@@ -36,7 +36,7 @@ function ScrollingStaff({ plan, position, targetIndex, verdicts }) {
       ref={ref}
       accessible
       role="img"
-      aria-label={describeTarget(plan, targetIndex, t, i18n.language)}
+      aria-label={describeTarget(plan, targetIndex, t, language)}
       style={styles.staff}
       onLayout={onLayout}
     >

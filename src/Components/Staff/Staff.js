@@ -1,9 +1,9 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { layoutScore } from '../../Model/Notation/layoutScore';
 import { scrollTrack } from '../../Model/Notation/scrollTrack';
+import { useTexts } from '../../Translations/useTexts';
 import { useCardWidth } from '../useCardWidth';
 import Bar from './Components/Bar';
 import Opening from './Components/Opening';
@@ -36,7 +36,7 @@ const SIGN_LEAD = 20;
  *   notes are scored.
  */
 export default function Staff({ score }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTexts();
   const width = useCardWidth() - 2 * MARGIN;
   const layout = useMemo(() => layoutScore(score), [score]);
   const { band, opening } = useMemo(
@@ -71,7 +71,7 @@ export default function Staff({ score }) {
         horizontal
         accessible
         role="img"
-        accessibilityLabel={describeScore(score, t, i18n.language)}
+        accessibilityLabel={describeScore(score, t, language)}
         tabIndex={0}
         contentContainerStyle={[styles.line, { paddingLeft: opening * scale }]}
         data={bars}

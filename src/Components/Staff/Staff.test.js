@@ -1,8 +1,9 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { makeMutable } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
+import { renderAlone } from '../../../jest/render';
 import { planScore } from '../../Model/Exercises/planScore';
 import { scoreOf } from '../../Model/Notation/testing/scores';
 import '../../Translations';
@@ -39,7 +40,7 @@ function mountedBars() {
 
 describe('Staff', () => {
   test('reads out its notes', async () => {
-    render(<Staff score={planOf(1).score} />);
+    renderAlone(<Staff score={planOf(1).score} />);
     await wait();
     expect(screen.getByRole('img')).toHaveAccessibleName(
       'Notation, beginning D 4, E 4, F sharp 4, G 4',
@@ -48,7 +49,7 @@ describe('Staff', () => {
 
   test('keeps the clef and key that are in force at its left edge', async () => {
     const score = scoreOf([BAR, BAR, 'k-1 D4:1 E4:1 F4:1 G4:1']);
-    render(
+    renderAlone(
       <Staff score={planScore(score, { exercise: { params: {} } }).score} />,
     );
     await wait();
@@ -71,7 +72,7 @@ describe('Staff', () => {
   });
 
   test('draws only the start of a long score', async () => {
-    render(<Staff score={planOf(200).score} />);
+    renderAlone(<Staff score={planOf(200).score} />);
     await wait();
     expect(screen.UNSAFE_getAllByType(Svg).length).toBeLessThan(10);
   });
@@ -79,7 +80,7 @@ describe('Staff', () => {
 
 describe('ScrollingStaff', () => {
   test('highlights and names the target, and marks judged notes', async () => {
-    render(
+    renderAlone(
       <ScrollingStaff
         plan={planOf(2)}
         position={makeMutable(2000)}
@@ -103,7 +104,7 @@ describe('ScrollingStaff', () => {
   test('mounts the bars near the position, and renders only for a new bar', async () => {
     const position = makeMutable(0);
     const onRender = jest.fn();
-    render(
+    renderAlone(
       <Profiler id="staff" onRender={onRender}>
         <ScrollingStaff plan={planOf(200)} position={position} verdicts={[]} />
       </Profiler>,
@@ -122,14 +123,14 @@ describe('ScrollingStaff', () => {
 
   test('shows no more bars ahead than the plan allows', async () => {
     const plan = planOf(20, { sightBars: 2 });
-    render(<ScrollingStaff plan={plan} position={makeMutable(-8000)} />);
+    renderAlone(<ScrollingStaff plan={plan} position={makeMutable(-8000)} />);
     await measure(screen.getByRole('img'), 2000);
     expect(mountedBars()).toEqual([0, 1, 2]);
   });
 
   test('follows the target when the music waits', async () => {
     const plan = planOf(20, { pacing: 'waiting' });
-    render(<ScrollingStaff plan={plan} targetIndex={0} />);
+    renderAlone(<ScrollingStaff plan={plan} targetIndex={0} />);
     await measure(screen.getByRole('img'));
     screen.rerender(<ScrollingStaff plan={plan} targetIndex={40} />);
     await wait();

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { useRepeats } from '../../State/Setup/useRepeats';
 import { usePreparedBacking } from '../../State/Sound/usePreparedBacking';
+import { useTexts } from '../../Translations/useTexts';
 import Button from '../Button';
 
 /**
@@ -11,7 +11,7 @@ import Button from '../Button';
  * @param {?object} props.plan Null while there is nothing to play.
  */
 export default function StartButton({ exercise, plan }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const [repeats] = useRepeats();
   usePreparedBacking(plan);

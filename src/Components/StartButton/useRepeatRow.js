@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { useRepeats } from '../../State/Setup/useRepeats';
+import { useTexts } from '../../Translations/useTexts';
 
 /** The row of a setup that has its Start repeat the session by itself. */
 export function useRepeatRow() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [repeats, setRepeats] = useRepeats();
   return {
     kind: 'switch',

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import KeepAwake from '../../Device/KeepAwake';
@@ -8,6 +7,7 @@ import { useSetting } from '../../State/settings';
 import { useTuner } from '../../State/Tuner/useTuner';
 import { GUTTER } from '../../Theme';
 import { stringName } from '../../Translations/musicWords';
+import { useTexts } from '../../Translations/useTexts';
 import Button from '../Button';
 import Card from '../Card';
 import Needle from '../Needle';
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
  * @param {React.ReactNode} [props.children] Goes under the strings.
  */
 export default function StringCheck({ isChromatic, children }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTexts();
   const instrument = useSetting('instrument');
   const toleranceCents = useSetting('toleranceCents');
   const permission = useMicrophonePermission();
@@ -42,7 +42,7 @@ export default function StringCheck({ isChromatic, children }) {
 
   function adviceFor({ state, soundsLike }) {
     if (soundsLike !== null) {
-      const string = stringName(instrument, soundsLike, t, i18n.language);
+      const string = stringName(instrument, soundsLike, t, language);
       return t('tuner.action.otherString', { string });
     }
     return state === 'inTune' ? null : t(`tuner.action.${state}`);

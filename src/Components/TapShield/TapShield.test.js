@@ -1,5 +1,6 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { renderAlone } from '../../../jest/render';
 import Button from '../Button';
 import Dialog from '../Dialog';
 import TapShield from './TapShield';
@@ -19,7 +20,7 @@ function Subject({ isAsking }) {
 }
 
 beforeEach(() => {
-  render(<Subject />);
+  renderAlone(<Subject />);
   wait(300);
 });
 
@@ -35,7 +36,7 @@ test('a button covers the screen for a moment, and a stepper does not', () => {
 
 test('a second tap that outruns the shield is dropped, a later one is not', () => {
   const onPress = jest.fn();
-  render(<Button label="Start" onPress={onPress} />);
+  renderAlone(<Button label="Start" onPress={onPress} />);
   const counts = [1000, 1180, 1400].map((timestamp) => {
     fireEvent.press(screen.getByText('Start'), { nativeEvent: { timestamp } });
     return onPress.mock.calls.length;

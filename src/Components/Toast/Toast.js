@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRecoilState } from 'recoil';
 
 import { toastState } from '../../State/toast';
 import { GUTTER, themedStyles } from '../../Theme';
+import { useTexts } from '../../Translations/useTexts';
 import Button from '../Button';
 import Card from '../Card';
 import Label from '../Label';
@@ -39,7 +39,7 @@ const useStyles = themedStyles((colors) => ({
 
 /** Draws the message of `useToast` under the header, clear of the main action. */
 export default function Toast() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useRecoilState(toastState);

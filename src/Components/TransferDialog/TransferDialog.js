@@ -1,7 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import KeepAwake from '../../Device/KeepAwake';
-import { useFormat } from '../../Translations/useFormat';
+import { useTexts } from '../../Translations/useTexts';
 import Dialog from '../Dialog';
 import Label from '../Label';
 import ProgressBar from '../ProgressBar';
@@ -19,8 +17,7 @@ const TEXTS = {
 
 /** The `status` of `useTransfer`: its progress, then how it ended. */
 export default function TransferDialog({ status, onClose }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const { kind, percent, outcome, cause, leftOut, goOn } = status;
   const text = (name, values) => t(`backup.${TEXTS[kind][name]}`, values);
 

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { INSTRUMENTS } from '../../Model/Instruments/instruments';
 import { TUNINGS } from '../../Model/Music/tunings';
 import { LIMITS } from '../../Model/Settings/limits';
 import { useSetting, useUpdateSettings } from '../../State/settings';
+import { useTexts } from '../../Translations/useTexts';
 import Rows from '../Rows';
 
 /**
@@ -11,7 +10,7 @@ import Rows from '../Rows';
  * @param {boolean} [props.offersTunings] Adds equal, Pythagorean or just.
  */
 export default function TuningRows({ title, offersTunings }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const update = useUpdateSettings();
   const { fretted } = INSTRUMENTS[useSetting('instrument')];
   const tuning = useSetting('tuning');

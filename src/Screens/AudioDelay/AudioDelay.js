@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import Button from '../../Components/Button';
 import Card from '../../Components/Card';
@@ -17,7 +16,7 @@ import {
   useKeepDelays,
   useOutputDelay,
 } from '../../State/Sound/useOutputDelay';
-import { useFormat } from '../../Translations/useFormat';
+import { useTexts } from '../../Translations/useTexts';
 import { usePlayAlong } from './utils/usePlayAlong';
 
 function statusKey({ isRunning, isCountIn, trouble, source, problem }) {
@@ -33,8 +32,7 @@ function statusKey({ isRunning, isCountIn, trouble, source, problem }) {
 
 /** A short play-along that sets the delay from speaker to microphone. */
 export default function AudioDelay() {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const instrument = useSetting('instrument');
   const { output, keptMs } = useOutputDelay();
   const keepDelays = useKeepDelays();

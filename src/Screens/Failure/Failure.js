@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import Button from '../../Components/Button';
 import Label from '../../Components/Label';
 import Notice from '../../Components/Notice';
 import Page from '../../Components/Page';
+import { useTexts } from '../../Translations/useTexts';
 
 const EXPLAINED = ['newerVersion', 'inUse'];
 
@@ -12,7 +11,7 @@ const EXPLAINED = ['newerVersion', 'inUse'];
  * @param {string} [props.kind] What to say of an error with no known code.
  */
 export default function Failure({ error, kind = 'cannotOpen', onRetry }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const isExplained = EXPLAINED.includes(error.code);
   const text = `common.failure.${isExplained ? error.code : kind}`;
   return (

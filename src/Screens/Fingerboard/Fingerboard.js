@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   FIRST_POSITION,
@@ -10,6 +9,7 @@ import { isMinor, keysOf } from '../../Model/Music/keys';
 import { useSetting } from '../../State/settings';
 import { useChoices } from '../../State/Setup/useChoices';
 import { keyName, positionName } from '../../Translations/musicWords';
+import { useTexts } from '../../Translations/useTexts';
 import Choosers from './Components/Choosers';
 import Frame from './Components/Frame';
 import Neck from './Components/Neck';
@@ -27,7 +27,7 @@ const SCALES = [
 ];
 
 function InstrumentBoard({ instrument }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTexts();
   const [choices, choose] = useChoices(`fingerboard.${instrument}`);
   const positions = positionsOf(instrument);
   const position = positions.includes(choices.position)
@@ -52,7 +52,7 @@ function InstrumentBoard({ instrument }) {
   );
 
   function scaleName({ key, mode }) {
-    return keyName(key, isMinor(mode) ? 'minor' : mode, t, i18n.language);
+    return keyName(key, isMinor(mode) ? 'minor' : mode, t, language);
   }
 
   const choosers = [

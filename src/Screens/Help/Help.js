@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Card from '../../Components/Card';
@@ -7,6 +6,7 @@ import Page from '../../Components/Page';
 import Section from '../../Components/Section';
 import VerdictMark from '../../Components/VerdictMark';
 import { IN_TIME_MS } from '../../Model/Scoring/verdict';
+import { useTexts } from '../../Translations/useTexts';
 
 const VERDICTS = ['inTune', 'sharp', 'flat', 'late', 'missed'];
 const FIGURES = ['accuracy', 'meanCents', 'rhythm'];
@@ -31,7 +31,7 @@ function Entry({ name, meaning, children }) {
 
 /** What cents, the marks, the figures and the advice mean. */
 export default function Help() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <Page isText>
       <Section title={t('help.cents.title')}>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   FlatList,
   ScrollView,
@@ -16,6 +15,7 @@ import LinkRow from '../../Components/Rows/LinkRow';
 import Segments from '../../Components/Segments';
 import { PIECE_CREDITS } from '../../Model/Pieces/credits.generated';
 import { GUTTER, MAX_CONTENT_WIDTH } from '../../Theme';
+import { useTexts } from '../../Translations/useTexts';
 import software from './licences.generated.json';
 
 // Of the screen's height, which leaves the title and Close in view.
@@ -45,7 +45,7 @@ const GROUPS = {
 
 /** The sources of the pieces, and the notices of the font and the libraries. */
 export default function Licences() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [group, setGroup] = useState('music');
   const [opened, setOpened] = useState(null);
   const { height } = useWindowDimensions();

@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import BeatLights from '../../Components/BeatLights';
@@ -13,6 +12,7 @@ import { LIMITS } from '../../Model/Settings/limits';
 import { useSetting } from '../../State/settings';
 import { useChoices } from '../../State/Setup/useChoices';
 import { useMetronomePlayer } from '../../State/Sound/useMetronomePlayer';
+import { useTexts } from '../../Translations/useTexts';
 
 const BEATS_PER_BAR = { min: 1, max: 12, step: 1 };
 const SUBDIVISIONS = [1, 2, 3, 4];
@@ -36,7 +36,7 @@ function valuesOf({ durationMs, beatsInBar }) {
  * left. From a session it opens with `route.params.beat`, one of the plan's.
  */
 export default function Metronome({ route }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const defaultBpm = useSetting('defaultBpm');
   const [choices, choose] = useChoices('metronome');
   const given = route.params?.beat;

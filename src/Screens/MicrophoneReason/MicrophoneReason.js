@@ -1,18 +1,18 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import Button from '../../Components/Button';
 import Notice from '../../Components/Notice';
 import Page from '../../Components/Page';
 import { requestMicrophone } from '../../Device/permissions';
 import { useUpdateSettings } from '../../State/settings';
+import { useTexts } from '../../Translations/useTexts';
 
 /**
  * The last step of onboarding. Apple's review allows one neutral button before
  * the system's question, and no way around that question.
  */
 export default function MicrophoneReason() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const update = useUpdateSettings();
   const [isAsking, setIsAsking] = useState(false);
 

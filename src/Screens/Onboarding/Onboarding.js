@@ -1,16 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../Components/Button';
 import Label from '../../Components/Label';
 import Page from '../../Components/Page';
 import PlayerRows from '../../Components/PlayerRows';
+import { useTexts } from '../../Translations/useTexts';
 
 const styles = StyleSheet.create({ welcome: { gap: 4, paddingTop: 8 } });
 
 /** The first launch: who plays what. */
 export default function Onboarding({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <Page
       footer={

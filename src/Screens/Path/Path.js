@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import Dialog from '../../Components/Dialog';
 import LoadingState from '../../Components/LoadingState';
@@ -16,13 +15,12 @@ import { useRoutineChoices } from '../../State/Routine/useRoutineChoices';
 import { useSettings } from '../../State/settings';
 import { describeExercise } from '../../Translations/describeExercise';
 import { stepName, stepRow } from '../../Translations/describeRoutine';
-import { useFormat } from '../../Translations/useFormat';
+import { useTexts } from '../../Translations/useTexts';
 import Homework from './Components/Homework';
 
 /** Every step of the path, to move to or to play, and the homework. */
 export default function Path({ navigation }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const settings = useSettings();
   const today = useToday();
   const query = usePlace(today);

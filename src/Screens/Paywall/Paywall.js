@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import Button from '../../Components/Button';
 import Label from '../../Components/Label';
@@ -10,6 +9,7 @@ import Spinner from '../../Components/Spinner';
 import { useLegalRows } from '../../Components/useLegalRows';
 import { isStandIn } from '../../Device/billing';
 import { useIsPro, useProducts, useBilling } from '../../State/Pro';
+import { useTexts } from '../../Translations/useTexts';
 
 const BENEFITS = [
   { name: 'import', icon: 'document-attach-outline' },
@@ -19,7 +19,7 @@ const BENEFITS = [
 
 /** What PRO gives and costs. It closes once the player has PRO. */
 export default function Paywall({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const products = useProducts();
   const { waitingFor, buy, restore } = useBilling();
   const isPro = useIsPro();

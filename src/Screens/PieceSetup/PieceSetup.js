@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Button from '../../Components/Button';
@@ -11,13 +10,14 @@ import { usePiece } from '../../State/Pieces/library';
 import { isLocked } from '../../State/Pieces/loadPiece';
 import { useIsPro } from '../../State/Pro';
 import { useSetting } from '../../State/settings';
+import { useTexts } from '../../Translations/useTexts';
 import PieceForm from './Components/PieceForm';
 
 const styles = StyleSheet.create({ spinner: { flex: 1 } });
 
 /** Opens a piece and shows its form, or says why it can't be played. */
 export default function PieceSetup({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { pieceId, orchestra } = route.params;
   const instrument = useSetting('instrument');
   const isPro = useIsPro();

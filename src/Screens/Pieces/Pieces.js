@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../Components/Button';
@@ -13,6 +12,7 @@ import { isLocked } from '../../State/Pieces/loadPiece';
 import { useIsPro } from '../../State/Pro';
 import { useSetting } from '../../State/settings';
 import { GUTTER, MAX_CONTENT_WIDTH } from '../../Theme';
+import { useTexts } from '../../Translations/useTexts';
 import EditDialog from './Components/EditDialog';
 import ImportCard from './Components/ImportCard';
 import LibraryFilter from './Components/LibraryFilter';
@@ -49,7 +49,7 @@ function itemsOf(groups) {
 }
 
 function Library({ navigation, route, ownInstrument }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const ensembleOnly = Boolean(route.params?.ensemble);
   const isPro = useIsPro();
   const library = useLibrary();

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import BelowFold from '../../Components/BelowFold';
@@ -8,6 +7,7 @@ import Rows from '../../Components/Rows';
 import { useLastSession } from '../../State/History/queries';
 import { useToday } from '../../State/History/useToday';
 import { usePreparedRepeat } from '../../State/Session/usePreparedRepeat';
+import { useTexts } from '../../Translations/useTexts';
 import LastSession from './Components/LastSession';
 import ModeCard from './Components/ModeCard';
 import Today from './Components/Today';
@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
 
 /** Today's practice, the last session, and the ways to practise. */
 function PracticeHome({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const today = useToday();
   const { data: last } = useLastSession(today);
   usePreparedRepeat(last?.exercise);

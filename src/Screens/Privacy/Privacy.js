@@ -1,17 +1,16 @@
-import { useTranslation } from 'react-i18next';
-
 import Button from '../../Components/Button';
 import Card from '../../Components/Card';
 import Label from '../../Components/Label';
 import Page from '../../Components/Page';
 import { ADDRESSES } from '../../Device/links';
 import { useOpenLink } from '../../State/useOpenLink';
+import { useTexts } from '../../Translations/useTexts';
 
 const TOPICS = ['microphone', 'data', 'purchases', 'tracking'];
 
 /** What the app hears, keeps and sends. */
 export default function Privacy() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const openLink = useOpenLink();
   return (
     <Page isText>

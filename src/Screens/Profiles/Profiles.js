@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import Dialog from '../../Components/Dialog';
 import Label from '../../Components/Label';
@@ -14,11 +13,12 @@ import {
   useSwitchProfile,
 } from '../../State/profiles';
 import { profileLabel } from '../../Translations/profileLabel';
+import { useTexts } from '../../Translations/useTexts';
 import NameDialog from './Components/NameDialog';
 
 /** Switches between profiles, adds one, and renames or deletes the active one. */
 export default function Profiles({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const active = useActiveProfile();
   const profiles = useProfiles();
   const switchProfile = useSwitchProfile();

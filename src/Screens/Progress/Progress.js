@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import BelowFold from '../../Components/BelowFold';
@@ -14,6 +13,7 @@ import { useProgress } from '../../State/History/queries';
 import { useActiveProfile } from '../../State/profiles';
 import { GUTTER, MAX_CONTENT_WIDTH } from '../../Theme';
 import { profileLabel } from '../../Translations/profileLabel';
+import { useTexts } from '../../Translations/useTexts';
 import Charts from './Components/Charts';
 import Filters from './Components/Filters';
 import HistoryRow from './Components/HistoryRow';
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
 
 /** The statistics of the active profile, above its sessions. */
 export default function Progress({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [filter, setFilter] = useState(FIRST_FILTER);
   const { statistics, sessions } = useProgress(filter, useIsFocused());
   const profile = useActiveProfile();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import Button from '../../Components/Button';
 import Dialog from '../../Components/Dialog';
@@ -8,13 +7,14 @@ import Page from '../../Components/Page';
 import TransferDialog from '../../Components/TransferDialog';
 import { REPAIRS } from '../../State/Backup/repair';
 import { useTransfer } from '../../State/Backup/useTransfer';
+import { useTexts } from '../../Translations/useTexts';
 
 /**
  * Stands in for the whole app when the database is damaged.
  * @param {() => void} props.onLaunch Opens the app, repaired or as it is.
  */
 export default function Repair({ onLaunch }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { status, start, dismiss } = useTransfer();
   const [isAsking, setIsAsking] = useState(false);
 

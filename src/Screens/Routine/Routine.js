@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import Button from '../../Components/Button';
 import HandOver from '../../Components/HandOver';
@@ -10,6 +9,7 @@ import { useToday } from '../../State/History/useToday';
 import { useDay } from '../../State/Routine/queries';
 import { useRoutineChoices } from '../../State/Routine/useRoutineChoices';
 import { reasonForNext } from '../../Translations/describeRoutine';
+import { useTexts } from '../../Translations/useTexts';
 import ExerciseSession from '../Session/Components/ExerciseSession';
 import DoneForToday from './Components/DoneForToday';
 import StringsFirst from './Components/StringsFirst';
@@ -23,7 +23,7 @@ const PAST_MIDNIGHT_MS = 2 * 60 * 60 * 1000;
  * its own: what comes next always follows from the day's sessions.
  */
 export default function Routine({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const query = useDay(route.params.day);
   const { skip, addMinutes } = useRoutineChoices(route.params.day);
   const [playing, setPlaying] = useState(null);

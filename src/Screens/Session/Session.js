@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import HandOver from '../../Components/HandOver';
 import { wasPlayedThrough } from '../../Model/Routine/grades';
 import { wasHeard } from '../../Model/Statistics/sessionRules';
+import { useTexts } from '../../Translations/useTexts';
 import ExerciseSession from './Components/ExerciseSession';
 
 /**
@@ -11,7 +11,7 @@ import ExerciseSession from './Components/ExerciseSession';
  * it again and again, until the player stops or ends it.
  */
 export default function Session({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { exercise, repeats } = route.params;
   const [between, setBetween] = useState(null);
   const [lastSaved, setLastSaved] = useState(null);

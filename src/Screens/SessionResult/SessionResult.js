@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import BelowFold from '../../Components/BelowFold';
@@ -9,6 +8,7 @@ import Page from '../../Components/Page';
 import { useReview, useSaveResult } from '../../State/History/queries';
 import { useIsPieceDeleted } from '../../State/Pieces/library';
 import { usePreparedRepeat } from '../../State/Session/usePreparedRepeat';
+import { useTexts } from '../../Translations/useTexts';
 import Advice from './Components/Advice';
 import DeleteSession from './Components/DeleteSession';
 import NoteByNote from './Components/NoteByNote';
@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
  * of a stored session, or the `result` of one that isn't stored.
  */
 export default function SessionResult({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const review = useReview(route.params);
   usePreparedRepeat(review.data?.result.exercise);
   const isGone = useIsPieceDeleted(review.data?.result.exercise);

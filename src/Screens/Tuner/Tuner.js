@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next';
-
 import Page from '../../Components/Page';
 import Rows from '../../Components/Rows';
 import StringCheck from '../../Components/StringCheck';
 import TuningRows from '../../Components/TuningRows';
 import { useChoices } from '../../State/Setup/useChoices';
+import { useTexts } from '../../Translations/useTexts';
 
 /** Guides the open strings into tune or, by a switch, measures any note. */
 export default function Tuner() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [{ isChromatic = false }, choose] = useChoices('tuner');
   const modeRow = {
     kind: 'switch',

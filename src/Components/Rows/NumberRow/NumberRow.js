@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useToast } from '../../../State/toast';
 import { GUTTER, TYPE } from '../../../Theme';
-import { useFormat } from '../../../Translations/useFormat';
+import { useTexts } from '../../../Translations/useTexts';
 import Button from '../../Button';
 import Label from '../../Label';
 import { useFieldCheck } from '../../Page/fieldChecks';
@@ -42,8 +41,7 @@ export default function NumberRow({
   onChange,
   onSettle,
 }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const toast = useToast();
   const { fontScale } = useWindowDimensions();
   const draft = useNumberDraft({ value, limit, onChange, onSettle });

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-svg';
 
 import { HAND_SIGN_HEIGHT } from '../../../Model/Notation/heights';
 import { useTheme } from '../../../Theme';
 import { openStringName } from '../../../Translations/musicWords';
+import { useTexts } from '../../../Translations/useTexts';
 import Ink from './Ink';
 import Panel from './Panel';
 
@@ -22,7 +22,7 @@ function joined(inks) {
 /** All that stays the same in a bar, from `engraveBar`, in one `Svg`. */
 function BarPicture({ layout, index, band, engraved }) {
   const { colors } = useTheme();
-  const { i18n } = useTranslation();
+  const { language } = useTexts();
   const { frame, notes, handSigns, width } = engraved;
   const isLast = index === layout.bars.length - 1;
   const inkOf = (isMuted) =>
@@ -31,7 +31,7 @@ function BarPicture({ layout, index, band, engraved }) {
     );
   const nameOf = (string) =>
     string !== null &&
-    `(${openStringName(layout.instrument, string, i18n.language)})`;
+    `(${openStringName(layout.instrument, string, language)})`;
 
   return (
     <Panel

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../Components/Button';
 import Label from '../../../Components/Label';
-import { useFormat } from '../../../Translations/useFormat';
+import { useTexts } from '../../../Translations/useTexts';
 import { describePlace } from '../utils/describePlace';
 import { NO_MELODY } from '../utils/useMelody';
 
@@ -15,8 +14,7 @@ const styles = StyleSheet.create({
 
 /** Names the highlighted note and its finger, beside the melody's buttons. */
 export default function Readout({ instrument, melody }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const { id, current, notes, step, isBundled, isPlaying } = melody;
   const hasMelody = id !== NO_MELODY;
 

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Label from '../../../Components/Label';
@@ -8,6 +7,7 @@ import { THUMB } from '../../../Model/Instruments/hands';
 import { noteName } from '../../../Model/Music/noteNames';
 import { themedStyles } from '../../../Theme';
 import { spokenNoteName } from '../../../Translations/musicWords';
+import { useTexts } from '../../../Translations/useTexts';
 import { describePlace } from '../utils/describePlace';
 import { describeSpot } from '../utils/neck';
 
@@ -51,8 +51,7 @@ const useStyles = themedStyles((colors) => ({
  */
 function Spot({ view, current, onTap, ...spot }) {
   const styles = useStyles();
-  const { t, i18n } = useTranslation();
-  const { language } = i18n;
+  const { t, language } = useTexts();
   const note = { ...describeSpot(spot, view), ...current };
   const isCurrent = current !== null;
   const { spelling, finger, stretch, isInKey, isTonic } = note;

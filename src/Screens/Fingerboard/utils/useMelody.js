@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { targetPitches } from '../../../Model/Instruments/targetPitch';
 import { useSetting } from '../../../State/settings';
 import { useToast } from '../../../State/toast';
+import { useTexts } from '../../../Translations/useTexts';
 import { MELODY_IDS, melodyFor } from './melodies';
 import { describeSpot } from './neck';
 import { usePlayback } from './usePlayback';
@@ -26,7 +26,7 @@ const MAX_OWN_NOTES = 64;
  */
 export function useMelody(view) {
   const { instrument, position, scale } = view;
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const toast = useToast();
   const tuning = useSetting('tuning');
   const [id, setId] = useState(NO_MELODY);

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { useHomework } from '../../../State/Routine/useHomework';
+import { useTexts } from '../../../Translations/useTexts';
 
 /** The row that pins the scale as it is set up. */
 export function useHomeworkRow(exercise) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { isPinned, hasRoomFor, pin, remove } = useHomework();
   const hasRoom = hasRoomFor(exercise);
   return {

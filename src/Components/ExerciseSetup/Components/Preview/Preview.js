@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { GUTTER } from '../../../../Theme';
 import { describeExercise } from '../../../../Translations/describeExercise';
 import { placeName } from '../../../../Translations/musicWords';
+import { useTexts } from '../../../../Translations/useTexts';
 import Card from '../../../Card';
 import Label from '../../../Label';
 import { Staff } from '../../../Staff';
@@ -16,9 +16,9 @@ const styles = StyleSheet.create({
 
 /** An exercise's name, its notation, and what it asks of the left hand. */
 function Preview({ plan }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTexts();
   const { exercise, score, notes } = plan;
-  const { title, detail } = describeExercise(exercise, t, i18n.language);
+  const { title, detail } = describeExercise(exercise, t, language);
   const first = { ...notes[0], instrument: exercise.instrument };
   const count = notes.filter(({ shifted }) => shifted).length;
 
@@ -34,7 +34,7 @@ function Preview({ plan }) {
       </View>
       <Staff score={score} />
       <Label variant="caption" color="secondaryText" style={styles.hand}>
-        {t('setup.startsWith', { place: placeName(first, t, i18n.language) })}{' '}
+        {t('setup.startsWith', { place: placeName(first, t, language) })}{' '}
         {count > 0 ? t('setup.shifts', { count }) : t('setup.staysInPosition')}
       </Label>
     </Card>

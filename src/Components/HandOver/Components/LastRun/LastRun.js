@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { wasPlayedThrough } from '../../../../Model/Routine/grades';
@@ -6,7 +5,7 @@ import { summarise } from '../../../../Model/Scoring/summarise';
 import { wasHeard } from '../../../../Model/Statistics/sessionRules';
 import { useAdviceOn } from '../../../../State/Routine/queries';
 import { describeAdvice } from '../../../../Translations/describeAdvice';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 import Card from '../../../Card';
 import Icon from '../../../Icon';
 import Label from '../../../Label';
@@ -24,8 +23,7 @@ function Sentence({ children }) {
 }
 
 function Score({ result }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const advice = useAdviceOn(result);
   const { accuracyPct, rhythmPct } = summarise(result.notes);
   const rhythm =
@@ -49,7 +47,7 @@ function Score({ result }) {
 
 /** The score of a run and one sentence on it, or why it has none. */
 export default function LastRun({ result, style }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const why = wasHeard(result) ? 'routine.stopped' : 'routine.nobody';
   return (
     <Card style={[styles.card, style]}>

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { describeExercise } from '../../../../Translations/describeExercise';
+import { useTexts } from '../../../../Translations/useTexts';
 import Card from '../../../Card';
 import Label from '../../../Label';
 
@@ -11,10 +11,9 @@ const styles = StyleSheet.create({
 
 /** What comes next, why, and in how many seconds. */
 export default function NextUp({ next, countdown, style }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTexts();
   const { seconds, isPaused } = countdown;
-  const words =
-    next?.exercise && describeExercise(next.exercise, t, i18n.language);
+  const words = next?.exercise && describeExercise(next.exercise, t, language);
   return (
     <Card style={[styles.card, style]}>
       <Label

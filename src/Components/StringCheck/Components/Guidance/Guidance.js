@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
 import { stringName } from '../../../../Translations/musicWords';
+import { useTexts } from '../../../../Translations/useTexts';
 import Label from '../../../Label';
 
 const COLORS = { inTune: 'inTune', farHigh: 'off' };
@@ -23,14 +23,14 @@ function restingState({ chosen, isSounding, isDone }) {
  * @param {object} props.tuner From `useTuner`.
  */
 export default function Guidance({ tuner, instrument }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTexts();
   const { pitch } = useRecoilValue(tuner.meter.readoutState);
   const { string, state } = pitch?.guidance ?? {
     string: tuner.chosen,
     state: restingState(tuner),
   };
   const words = t(`tuner.heading.${state}`, {
-    string: string !== null && stringName(instrument, string, t, i18n.language),
+    string: string !== null && stringName(instrument, string, t, language),
   });
   return (
     <Label

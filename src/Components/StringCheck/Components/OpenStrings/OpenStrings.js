@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { INSTRUMENTS } from '../../../../Model/Instruments/instruments';
 import { spellMidi } from '../../../../Model/Music/spelling';
 import { themedStyles } from '../../../../Theme';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 import Button from '../../../Button';
 import Icon from '../../../Icon';
 import Section from '../../../Section';
@@ -34,8 +33,7 @@ export default function OpenStrings({
   note,
   onPick,
 }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const styles = useStyles();
 
   return (

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Card from '../../../../Components/Card';
@@ -18,6 +17,7 @@ import { usePlan } from '../../../../State/Session/usePlan';
 import { useSetting } from '../../../../State/settings';
 import { useChoices } from '../../../../State/Setup/useChoices';
 import { GUTTER } from '../../../../Theme';
+import { useTexts } from '../../../../Translations/useTexts';
 import { pieceRows } from '../../utils/pieceRows';
 
 // The whole session's sound is rendered ahead into one file.
@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
 
 /** Chooses the part, bars and tempo of a piece, and starts it. */
 export default function PieceForm({ piece, type }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const instrument = useSetting('instrument');
   const tuning = useSetting('tuning');
   const [choices, choose] = useChoices(`${type}.${instrument}.${piece.id}`);

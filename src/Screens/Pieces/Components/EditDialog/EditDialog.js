@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import Dialog from '../../../../Components/Dialog';
 import Label from '../../../../Components/Label';
@@ -9,10 +8,11 @@ import {
   useDeletePiece,
   useRenamePiece,
 } from '../../../../State/Pieces/library';
+import { useTexts } from '../../../../Translations/useTexts';
 
 /** Renames an imported piece or, after a second question, deletes it. */
 export default function EditDialog({ piece, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const renaming = useRenamePiece();
   const deleting = useDeletePiece();
   const [text, setText] = useState(piece.title);

@@ -1,6 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import Button from '../../../../Components/Button';
 import Card from '../../../../Components/Card';
@@ -10,13 +9,14 @@ import Rows from '../../../../Components/Rows';
 import { useImport } from '../../../../State/Pieces/useImport';
 import { useIsPro } from '../../../../State/Pro';
 import { useToast } from '../../../../State/toast';
+import { useTexts } from '../../../../Translations/useTexts';
 
 /**
  * The import action, then its progress or its failure. It starts by itself
  * when the screen is opened with the `startImport` param.
  */
 export default function ImportCard({ onImported }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const isRequested = useRoute().params?.startImport;
   const isPro = useIsPro();

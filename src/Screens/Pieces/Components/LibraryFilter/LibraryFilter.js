@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import Rows from '../../../../Components/Rows';
 import TextField from '../../../../Components/TextField';
 import { INSTRUMENTS } from '../../../../Model/Instruments/instruments';
 import { themedStyles } from '../../../../Theme';
+import { useTexts } from '../../../../Translations/useTexts';
 
 const useStyles = themedStyles((colors) => ({
   search: { backgroundColor: colors.surface },
@@ -11,7 +10,7 @@ const useStyles = themedStyles((colors) => ({
 
 /** The search field and the instrument filter, where null means all. */
 export default function LibraryFilter({ search, instrument, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const styles = useStyles();
   const options = [
     { value: null, label: t('pieces.allInstruments') },

@@ -1,11 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import CardSlice from '../../../../Components/CardSlice';
 import Icon from '../../../../Components/Icon';
 import TextRow from '../../../../Components/Rows/TextRow';
 import Touchable from '../../../../Components/Touchable';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 
 /**
  * One piece of the library, drawn as part of its group's card.
@@ -20,8 +19,7 @@ function PieceRow({
   onOpen,
   onEdit,
 }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const facts = [
     t('pieces.difficulty', { level: piece.difficulty }),
     bestScore >= 0 && t('pieces.best', { score: format.percent(bestScore) }),

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Icon from '../../../../Components/Icon';
 import Label from '../../../../Components/Label';
 import { halfMinutes } from '../../../../Translations/describeRoutine';
+import { useTexts } from '../../../../Translations/useTexts';
 
 const styles = StyleSheet.create({
   line: { alignItems: 'center', flexDirection: 'row', gap: 8 },
@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
 
 /** One line of the Today card: its minutes to go, or that it is behind. */
 export default function DayLine({ name, isMain, secondsLeft, isSkipped }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const isOpen = secondsLeft > 0;
   const behind = isSkipped ? 'routine.isSkipped' : 'routine.isDone';
   return (

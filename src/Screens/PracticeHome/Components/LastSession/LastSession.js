@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Button from '../../../../Components/Button';
 import Card from '../../../../Components/Card';
 import Section from '../../../../Components/Section';
 import SessionRow from '../../../../Components/SessionRow';
+import { useTexts } from '../../../../Translations/useTexts';
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', flexDirection: 'row', paddingRight: 12 },
@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
 
 /** The last score, and a button that plays the same notes again. */
 export default function LastSession({ session, today, onOpen, onRepeat }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <Section title={t('home.lastSession')}>
       <Card flush style={styles.card}>

@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
@@ -17,16 +16,17 @@ import {
   playedCount,
   stepName,
 } from '../../../../Translations/describeRoutine';
+import { useTexts } from '../../../../Translations/useTexts';
 import { dayLines } from '../../utils/dayLines';
 import DayLine from '../DayLine';
 
 const styles = StyleSheet.create({ start: { marginTop: 8 } });
 
 function Finished({ day, onMore }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTexts();
   const { tomorrow } = day.outcome;
   const name = tomorrow
-    ? stepName(tomorrow, t, i18n.language)
+    ? stepName(tomorrow, t, language)
     : t('routine.roles.review');
   return (
     <>
@@ -41,7 +41,7 @@ function Finished({ day, onMore }) {
 }
 
 const DayCard = memo(function DayCard({ today, day }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTexts();
   const { choices, setMinutes, addMinutes } = useRoutineChoices(today);
   const navigation = useNavigation();
   const onStart = () => navigation.navigate('Routine', { day: today });
@@ -63,7 +63,7 @@ const DayCard = memo(function DayCard({ today, day }) {
           <Finished day={day} onMore={playMore} />
         ) : (
           <>
-            {dayLines(day, t, i18n.language).map(({ role, ...line }) => (
+            {dayLines(day, t, language).map(({ role, ...line }) => (
               <DayLine key={role} {...line} />
             ))}
             {overrun && (

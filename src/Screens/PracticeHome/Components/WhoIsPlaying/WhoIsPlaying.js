@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import Dialog from '../../../../Components/Dialog';
 import ProfileList from '../../../../Components/ProfileList';
 import Rows from '../../../../Components/Rows';
 import { useActiveProfile, useProfiles } from '../../../../State/profiles';
 import { profileLabel } from '../../../../Translations/profileLabel';
+import { useTexts } from '../../../../Translations/useTexts';
 
 /** The active profile and the way to another. Nothing for a lone player. */
 export default function WhoIsPlaying() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const active = useActiveProfile();
   const profiles = useProfiles();
   const [isChoosing, setIsChoosing] = useState(false);

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import Dialog from '../../../../Components/Dialog';
 import Label from '../../../../Components/Label';
 import TextField from '../../../../Components/TextField';
 import { MAX_NAME_LENGTH } from '../../../../Model/Settings/profiles';
+import { useTexts } from '../../../../Translations/useTexts';
 
 /**
  * Asks for a profile's name.
@@ -17,7 +17,7 @@ export default function NameDialog({
   children,
   ...rest
 }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [text, setText] = useState(first);
   const [problem, setProblem] = useState(null);
 

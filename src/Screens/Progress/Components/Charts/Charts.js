@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import BelowFold from '../../../../Components/BelowFold';
@@ -10,7 +9,7 @@ import SeriesChart, {
   PERCENT_TICKS,
   ticksFor,
 } from '../../../../Components/SeriesChart';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 import { axisLabels, spokenDates } from '../../utils/pointDates';
 
 const WHOLE_FROM = 20;
@@ -19,8 +18,7 @@ const styles = StyleSheet.create({ card: { gap: 20 } });
 
 /** Accuracy, mean cents and minutes, over the same days. */
 function Charts({ statistics: { points, span, figures } }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const labels = axisLabels(points, format);
   const dates = spokenDates(points, format);
   const restCount = points.filter(({ sessions }) => sessions === 0).length;

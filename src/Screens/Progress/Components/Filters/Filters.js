@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Rows from '../../../../Components/Rows';
 import Segments from '../../../../Components/Segments';
 import { PERIOD_DAYS } from '../../../../Model/Statistics/periods';
+import { useTexts } from '../../../../Translations/useTexts';
 
 const TYPES = [null, 'scale', 'random', 'piece', 'orchestra'];
 
@@ -11,7 +11,7 @@ const styles = StyleSheet.create({ filters: { gap: 8 } });
 
 /** The period and the type of exercise; a null type is all of them. */
 export default function Filters({ filter, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <View style={styles.filters}>
       <Segments

@@ -1,17 +1,15 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import Rows from '../../../../Components/Rows';
 import { usePlace } from '../../../../State/Routine/queries';
 import { stepRow } from '../../../../Translations/describeRoutine';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 
 const PASSED_SHOWN = 2;
 
 /** The last steps passed, the current one and the next, and the way to all. */
 export default function PathSoFar({ today }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const navigation = useNavigation();
   const { data: place } = usePlace(today, useIsFocused());
   if (!place) {

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Card from '../../../../Components/Card';
@@ -9,7 +8,7 @@ import Section from '../../../../Components/Section';
 import { PERIOD_DAYS } from '../../../../Model/Statistics/periods';
 import { useActiveProfile } from '../../../../State/profiles';
 import { profileLabel } from '../../../../Translations/profileLabel';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 
 const HOURS_FROM_MINUTES = 600;
 
@@ -20,8 +19,7 @@ const styles = StyleSheet.create({
 
 /** A period's figures, each with its change against the period before. */
 function PeriodFigures({ statistics }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const profile = useActiveProfile();
   const { period, figures, before, daysInARow } = statistics;
   const { sessions, minutes, accuracyPct, meanAbsCents } = figures;

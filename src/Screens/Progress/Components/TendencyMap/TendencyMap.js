@@ -1,5 +1,4 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
@@ -10,7 +9,7 @@ import Label from '../../../../Components/Label';
 import Section from '../../../../Components/Section';
 import { useSettings } from '../../../../State/settings';
 import { stringName } from '../../../../Translations/musicWords';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 import { describeTendency } from '../../utils/describeTendency';
 import { drillOn, needsTuning } from '../../utils/remedies';
 import { semitoneOf } from '../../utils/semitoneOf';
@@ -30,8 +29,7 @@ function idOf({ string, midi }) {
 
 /** Where on the neck the player is sharp or flat, and a drill for each place. */
 function TendencyMap({ statistics, onPlay, onTune }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const settings = useSettings();
   const [chosen, setChosen] = useState(null);
   const [isWhole, setIsWhole] = useState(false);

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import Label from '../../../../Components/Label';
 import Touchable from '../../../../Components/Touchable';
 import { RADIUS, themedStyles } from '../../../../Theme';
@@ -7,7 +5,7 @@ import {
   spokenNoteName,
   stringName,
 } from '../../../../Translations/musicWords';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 import { describeTendency } from '../../utils/describeTendency';
 
 /** The mark of each tendency that has one. As text, it costs no drawing of its own. */
@@ -35,8 +33,7 @@ const useStyles = themedStyles((colors) => ({
 
 /** One place on the tendency map: its note, its mark and its mean cents. */
 export default function TendencySpot({ spot, instrument, onPress }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const styles = useStyles();
   const { spelling, string, tendency, cents } = spot;
   const mark = MARKS[tendency];

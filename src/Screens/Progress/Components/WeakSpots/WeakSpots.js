@@ -1,10 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import Rows from '../../../../Components/Rows';
 import { useSettings } from '../../../../State/settings';
 import { keyName } from '../../../../Translations/musicWords';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 import { describeWeakness } from '../../utils/describeTendency';
 import { drillOn, needsTuning, scaleIn } from '../../utils/remedies';
 
@@ -12,8 +11,7 @@ const KEYS_SHOWN = 3;
 
 /** The weakest notes and keys. A tap leads to a drill, a scale or the Tuner. */
 function WeakSpots({ statistics, onPlay, onTune }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const settings = useSettings();
   const { instrument, weakNotes, weakKeys } = statistics;
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
@@ -14,7 +13,7 @@ import {
   stepName,
   stepNeeds,
 } from '../../../../Translations/describeRoutine';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 
 const styles = StyleSheet.create({
   top: { alignItems: 'center', gap: 2, paddingTop: GUTTER / 2 },
@@ -42,8 +41,7 @@ function Entries({ title, entries }) {
 
 /** What got better, what was passed, and what tomorrow brings. */
 export default function DoneForToday({ day, onMore, onDone }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const { width, height } = useWindowDimensions();
   const isSideways = width > height;
   const { language } = format;

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
@@ -8,6 +7,7 @@ import Notice from '../../../../Components/Notice';
 import Page from '../../../../Components/Page';
 import StringCheck from '../../../../Components/StringCheck';
 import { useSetting } from '../../../../State/settings';
+import { useTexts } from '../../../../Translations/useTexts';
 
 // Long enough to fetch the instrument, or somebody to tune it.
 const IDLE_MS = 2 * 60 * 1000;
@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
 
 /** The check of the open strings that begins a day. The ticks move it on. */
 export default function StringsFirst({ onSkip, onEnd }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { width, height } = useWindowDimensions();
   const [isIdle, setIsIdle] = useState(false);
   // Holding a string saves its tuning in `choices`, which restarts the timer.

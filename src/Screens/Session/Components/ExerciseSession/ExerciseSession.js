@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Button from '../../../../Components/Button';
 import Notice from '../../../../Components/Notice';
 import Spinner from '../../../../Components/Spinner';
 import { useSessionPlan } from '../../../../State/Session/useSessionPlan';
+import { useTexts } from '../../../../Translations/useTexts';
 import PageWithBack from '../PageWithBack';
 import RunningSession from '../RunningSession';
 
@@ -20,7 +20,7 @@ const styles = StyleSheet.create({ spinner: { flex: 1 } });
  */
 export default function ExerciseSession({ exercise, ...running }) {
   const navigation = useNavigation();
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { plan, problem } = useSessionPlan(exercise);
   const isLocked = problem === 'pieceLocked';
   const area = problem === 'unplayable' ? 'session' : 'pieces';

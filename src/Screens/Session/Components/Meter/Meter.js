@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Icon from '../../../../Components/Icon';
 import Label from '../../../../Components/Label';
 import Needle from '../../../../Components/Needle';
+import { useTexts } from '../../../../Translations/useTexts';
 import PausedNotice from '../PausedNotice';
 
 const ICONS = {
@@ -34,7 +34,7 @@ function whyNoNeedle({ plan, phase, isTonePlaying }) {
 
 /** The needle, or the reason why there is none. */
 export default function Meter({ session }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { phase, meter, toleranceCents } = session;
   const reason = whyNoNeedle(session);
 

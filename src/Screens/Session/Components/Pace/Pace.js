@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Label from '../../../../Components/Label';
 import { themedStyles } from '../../../../Theme';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 import { describePlace } from '../../utils/describePlace';
 import Beats from '../Beats';
 
@@ -26,8 +25,7 @@ const useStyles = themedStyles((colors) => ({
 
 /** The progress bar, and the beat or, in Wait for me, the note and its place. */
 export default function Pace({ session: { plan, targetIndex, results } }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const styles = useStyles();
   const total = plan.notes.length;
   const note = plan.notes[targetIndex];

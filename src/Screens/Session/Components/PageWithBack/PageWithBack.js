@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
 import Page from '../../../../Components/Page';
+import { useTexts } from '../../../../Translations/useTexts';
 
 const styles = StyleSheet.create({
   middle: { flexGrow: 1, justifyContent: 'center' },
@@ -11,7 +11,7 @@ const styles = StyleSheet.create({
 
 /** A centred notice or spinner, shown instead of the music, over Back. */
 export default function PageWithBack({ children }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   return (
     <Page

@@ -1,9 +1,8 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 
 import Label from '../../../../Components/Label';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 
 const styles = StyleSheet.create({
   notice: { flexGrow: 1, gap: 6, justifyContent: 'center', padding: 8 },
@@ -11,8 +10,7 @@ const styles = StyleSheet.create({
 
 /** Takes the needle's place: why the session paused, and how it goes on. */
 export default function PausedNotice({ session }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const { plan, trouble, targetIndex } = session;
   const note = format.note(plan.notes[targetIndex].spelling);
   const reason = trouble && t(`session.trouble.${trouble}`);

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import Dialog from '../../../../Components/Dialog';
 import PermissionCard from '../../../../Components/PermissionCard';
@@ -7,6 +6,7 @@ import KeepAwake from '../../../../Device/KeepAwake';
 import { useMicrophonePermission } from '../../../../State/Microphone/useMicrophonePermission';
 import { isRunning } from '../../../../State/Session/createSession';
 import { useSession } from '../../../../State/Session/useSession';
+import { useTexts } from '../../../../Translations/useTexts';
 import { useLeaveGuard } from '../../utils/useLeaveGuard';
 import { useSessionFlow } from '../../utils/useSessionFlow';
 import PageWithBack from '../PageWithBack';
@@ -19,7 +19,7 @@ export default function RunningSession({
   isHandsFree,
   onFinish,
 }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const isFocused = useIsFocused();
   const permission = useMicrophonePermission();
   const session = useSession(plan, isHandsFree);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
@@ -7,7 +6,7 @@ import Label from '../../../../Components/Label';
 import VerdictMark, { verdictColor } from '../../../../Components/VerdictMark';
 import { beatState } from '../../../../State/Session/useSession';
 import { themedStyles, useTheme } from '../../../../Theme';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 import { describeResult } from '../../utils/describeResult';
 import { describeStatus, verdictToShow } from '../../utils/describeStatus';
 
@@ -74,8 +73,7 @@ function Count() {
  * reader's voice would be scored as the player.
  */
 export default function Status({ session }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const { colors } = useTheme();
   const verdict = verdictToShow(session);
 

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
 import Label from '../../../../Components/Label';
 import { describeExercise } from '../../../../Translations/describeExercise';
+import { useTexts } from '../../../../Translations/useTexts';
 import { useScreenShape } from '../../utils/useScreenShape';
 
 // The music needs the room more than its title does.
@@ -21,10 +21,10 @@ const styles = StyleSheet.create({
  * @param {string} [props.caption] Why the routine plays it. Back is then End.
  */
 function TitleBar({ plan, caption }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTexts();
   const navigation = useNavigation();
   const { isSideways, hasLargeText } = useScreenShape();
-  const { title, detail } = describeExercise(plan.exercise, t, i18n.language);
+  const { title, detail } = describeExercise(plan.exercise, t, language);
   return (
     <View style={styles.bar}>
       <Button

@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
+import { useTexts } from '../../../../Translations/useTexts';
 import { useScreenShape } from '../../utils/useScreenShape';
 
 const styles = StyleSheet.create({
@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
 
 /** Stop, or Skip exercise if there is an `onSkip`, and Pause or Resume. */
 function Transport({ phase, controls, onSkip }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { isSideways, hasLargeText } = useScreenShape();
   const isPaused = phase === 'paused';
   const iconOnly = isSideways || hasLargeText;

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
 import { useTonePlayer } from '../../../../State/Sound/useTonePlayer';
+import { useTexts } from '../../../../Translations/useTexts';
 import { useScreenShape } from '../../utils/useScreenShape';
 
 const styles = StyleSheet.create({
@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
 
 /** Lets a player who is stuck hear the target, or move on without it. */
 export default function WaitingControls({ session }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { isSideways, hasLargeText } = useScreenShape();
   const { playMidi, stop } = useTonePlayer();
   const { plan, phase, targetIndex, isTonePlaying, controls } = session;

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import AdviceCard from '../../../../Components/AdviceCard';
 import Button from '../../../../Components/Button';
@@ -8,7 +7,7 @@ import { isPraise } from '../../../../Model/Advice/adviceFor';
 import { remedyFor } from '../../../../Model/Advice/remedyFor';
 import { useUpdateSettings } from '../../../../State/settings';
 import { describeAdvice } from '../../../../Translations/describeAdvice';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 
 const BUTTONS = {
   drill: { icon: 'play', text: 'advice.practise' },
@@ -31,8 +30,7 @@ function lookOf(advice) {
 
 /** The one thing to learn from a session, and the button that works on it. */
 export default function Advice({ advice, isPieceGone, onPlay }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const navigation = useNavigation();
   const updateSettings = useUpdateSettings();
   const { headline, detail } = describeAdvice(advice, t, format);

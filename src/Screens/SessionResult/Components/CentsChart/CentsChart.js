@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { TICKS_WIDTH } from '../../../../Components/ChartTicks';
 import Label from '../../../../Components/Label';
 import { useCardWidth } from '../../../../Components/useCardWidth';
 import { GUTTER } from '../../../../Theme';
+import { useTexts } from '../../../../Translations/useTexts';
 import { RANGE_CENTS } from '../../utils/centsScale';
 import { useNotesInView } from '../../utils/useNotesInView';
 import CentsGrid from '../CentsGrid';
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
  * a readable width, so a long session scrolls sideways, above an overview.
  */
 export default function CentsChart({ result, chosen, onChoose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { notes, toleranceCents } = result;
   const width = useCardWidth() - TICKS_WIDTH - RIGHT_MARGIN;
   const columnWidth = Math.max(MIN_COLUMN_WIDTH, width / notes.length);

@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import ChartTicks, { TICKS_WIDTH } from '../../../../Components/ChartTicks';
 import { useTheme } from '../../../../Theme';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 import { yOfCents } from '../../utils/centsScale';
 
 const styles = StyleSheet.create({
@@ -25,7 +25,7 @@ export default function CentsGrid({
   children,
 }) {
   const { colors } = useTheme();
-  const format = useFormat();
+  const { format } = useTexts();
   const yOf = (cents) => plot.top + yOfCents(cents, plot.height, ticks[0]);
   const lineAt = (cents) => `M0 ${yOf(cents)}H${width}`;
   return (

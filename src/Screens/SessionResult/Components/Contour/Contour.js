@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
@@ -6,7 +5,7 @@ import { TICKS_WIDTH } from '../../../../Components/ChartTicks';
 import Label from '../../../../Components/Label';
 import { useCardWidth } from '../../../../Components/useCardWidth';
 import { GUTTER, useTheme } from '../../../../Theme';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 import { RANGE_CENTS, yOfCents } from '../../utils/centsScale';
 import CentsGrid from '../CentsGrid';
 
@@ -20,9 +19,8 @@ const styles = StyleSheet.create({
 
 /** A note's pitch from its start to its end, so that a scoop or a vibrato shows. */
 export default function Contour({ contour, toleranceCents }) {
-  const { t } = useTranslation();
+  const { t, format } = useTexts();
   const { colors } = useTheme();
-  const format = useFormat();
   const width = useCardWidth() - TICKS_WIDTH - GUTTER;
   const furthest = Math.max(1, ...contour.map(Math.abs));
   const range = RANGE_CENTS * Math.ceil(furthest / RANGE_CENTS);

@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import Button from '../../../../Components/Button';
 import Dialog from '../../../../Components/Dialog';
 import { useDeleteSession } from '../../../../State/History/queries';
 import { useToast } from '../../../../State/toast';
+import { useTexts } from '../../../../Translations/useTexts';
 
 /** The button that deletes a session, after a question. */
 export default function DeleteSession({ id, onDeleted }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const toast = useToast();
   const deletion = useDeleteSession();
   const [isAsking, setIsAsking] = useState(false);

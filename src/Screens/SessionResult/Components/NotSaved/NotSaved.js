@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import AdviceCard from '../../../../Components/AdviceCard';
 import Button from '../../../../Components/Button';
@@ -9,13 +8,14 @@ import {
   isWorthSaving,
   MIN_ABORTED_NOTES,
 } from '../../../../Model/Statistics/sessionRules';
+import { useTexts } from '../../../../Translations/useTexts';
 
 /**
  * Why a result is not in the history. If its save failed there is a retry, and
  * every way off the screen asks first.
  */
 export default function NotSaved({ result, save }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const [wayOut, setWayOut] = useState(null);
   usePreventRemove(isWorthSaving(result), ({ data }) => setWayOut(data.action));

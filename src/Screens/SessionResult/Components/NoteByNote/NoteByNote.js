@@ -1,5 +1,4 @@
 import { Fragment, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import BelowFold from '../../../../Components/BelowFold';
@@ -9,6 +8,7 @@ import Section from '../../../../Components/Section';
 import { wasHeard } from '../../../../Model/Statistics/sessionRules';
 import { worstNotes } from '../../../../Model/Statistics/worstNotes';
 import { useTonePlayer } from '../../../../State/Sound/useTonePlayer';
+import { useTexts } from '../../../../Translations/useTexts';
 import { targetHzOf } from '../../utils/describeNote';
 import CentsChart from '../CentsChart';
 import Contour from '../Contour';
@@ -21,7 +21,7 @@ const styles = StyleSheet.create({ chart: { minHeight: 340 } });
 
 /** The chart of all notes and the list of the worst. A tap on one plays it. */
 export default function NoteByNote({ result }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { playHz } = useTonePlayer();
   const worst = wasHeard(result) ? worstNotes(result.notes) : [];
   const [chosen, setChosen] = useState(worst[0] ?? result.notes[0]);

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -11,7 +10,7 @@ import { groupsOf } from '../../../../Model/groupsOf';
 import { clamp } from '../../../../Model/numbers';
 import { RADIUS, themedStyles, useTheme } from '../../../../Theme';
 import { spokenNoteName } from '../../../../Translations/musicWords';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 import { yOfCents } from '../../utils/centsScale';
 import { describeVerdict } from '../../utils/describeNote';
 
@@ -120,8 +119,7 @@ function Drawing({ notes, columnWidth, style }) {
  * @param {?object} props.chosen The chosen note, if it is among them.
  */
 function NoteColumns({ result, from, to, columnWidth, chosen, onPress }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const styles = useStyles();
   const notes = result.notes.slice(from, to);
   const hint = t('result.note.playHint');

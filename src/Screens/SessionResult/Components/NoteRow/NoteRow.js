@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Icon from '../../../../Components/Icon';
@@ -8,7 +7,7 @@ import Touchable from '../../../../Components/Touchable';
 import VerdictMark from '../../../../Components/VerdictMark';
 import { IN_TIME_MS } from '../../../../Model/Scoring/verdict';
 import { GUTTER } from '../../../../Theme';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 import {
   describeFrequencies,
   describePlace,
@@ -31,8 +30,7 @@ const styles = StyleSheet.create({
  * @param {boolean} [props.inFull] Adds its frequencies, and a small onset error.
  */
 function NoteRow({ note, result, inFull, onPress }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const verdict = describeVerdict(
     note,
     result,

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import AccuracyRing from '../../../../Components/AccuracyRing';
@@ -10,7 +9,7 @@ import { kindOf } from '../../../../Model/Exercises/kinds';
 import { summarise } from '../../../../Model/Scoring/summarise';
 import { themedStyles } from '../../../../Theme';
 import { describeExercise } from '../../../../Translations/describeExercise';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 
 const useStyles = themedStyles((colors) => ({
   card: { gap: 12 },
@@ -32,8 +31,7 @@ const useStyles = themedStyles((colors) => ({
 
 /** What was played and its figures. The counts double as the chart's key. */
 export default function Summary({ result }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const styles = useStyles();
   const { noteCount, accuracyPct, meanAbsCents, rhythmPct, counts } = summarise(
     result.notes,

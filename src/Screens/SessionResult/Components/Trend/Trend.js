@@ -1,12 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import Card from '../../../../Components/Card';
 import Label from '../../../../Components/Label';
 import Section from '../../../../Components/Section';
 import SeriesChart, { PERCENT_TICKS } from '../../../../Components/SeriesChart';
 import { summarise } from '../../../../Model/Scoring/summarise';
 import { meanBy } from '../../../../Model/numbers';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 
 function meanIn(sessions, figure) {
   const known = sessions.filter((session) => session[figure] !== null);
@@ -15,8 +13,7 @@ function meanIn(sessions, figure) {
 
 /** A session against the last completed ones of the same exercise. */
 export default function Trend({ result, earlier }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const isCompleted = result.state === 'completed';
   const now = { ...result, ...summarise(result.notes) };
   const isTimed = result.exercise.params.pacing !== 'waiting';

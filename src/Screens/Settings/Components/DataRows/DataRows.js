@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import Dialog from '../../../../Components/Dialog';
 import Rows from '../../../../Components/Rows';
@@ -8,10 +7,11 @@ import { useBackup } from '../../../../State/Backup/useBackup';
 import { useRepair } from '../../../../State/Backup/useOfferRepair';
 import { useToast } from '../../../../State/toast';
 import { useDeletePracticeData } from '../../../../State/useDeletePracticeData';
+import { useTexts } from '../../../../Translations/useTexts';
 
 /** Saves, restores or, after a question, deletes all practice data. */
 export default function DataRows() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const toast = useToast();
   const { transfer, save, restore } = useBackup();
   const repair = useRepair();

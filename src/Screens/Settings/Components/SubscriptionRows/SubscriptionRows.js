@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import Rows from '../../../../Components/Rows';
 import { ADDRESSES } from '../../../../Device/links';
 import { useIsPro, useBilling } from '../../../../State/Pro';
 import { useOpenLink } from '../../../../State/useOpenLink';
+import { useTexts } from '../../../../Translations/useTexts';
 
 /** Whether the player has PRO, and the ways to get it. */
 export default function SubscriptionRows() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const isPro = useIsPro();
   const { waitingFor, restore } = useBilling();

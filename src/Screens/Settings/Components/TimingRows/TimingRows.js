@@ -1,21 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import Rows from '../../../../Components/Rows';
 import { LIMITS } from '../../../../Model/Settings/limits';
 import { useSetting, useUpdateSettings } from '../../../../State/settings';
 import { useFollowDefaultTempo } from '../../../../State/Setup/useChoices';
 import { useOutputDelay } from '../../../../State/Sound/useOutputDelay';
-import { useFormat } from '../../../../Translations/useFormat';
+import { useTexts } from '../../../../Translations/useTexts';
 
 /**
  * The default tempo and the audio delay. They render again whenever Settings
  * is left or entered, which the rest of it need not.
  */
 export default function TimingRows() {
-  const { t } = useTranslation();
+  const { t, format } = useTexts();
   const navigation = useNavigation();
-  const format = useFormat();
   const defaultBpm = useSetting('defaultBpm');
   const { keptMs } = useOutputDelay();
   const update = useUpdateSettings();
