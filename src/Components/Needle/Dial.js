@@ -47,6 +47,18 @@ function arc(from, to) {
   return `M${start.x} ${start.y}A${BAND_RADIUS} ${BAND_RADIUS} 0 0 1 ${end.x} ${end.y}`;
 }
 
+const Band = memo(function Band({ zone, from, to, isLit }) {
+  return (
+    <Path
+      d={arc(from, to)}
+      fill="none"
+      opacity={isLit ? 1 : RESTING_OPACITY}
+      stroke={useTheme().colors[ZONE_COLORS[zone]]}
+      strokeWidth={BAND_WIDTH}
+    />
+  );
+});
+
 const Ends = memo(function EndLabels({ scale }) {
   const { format } = useTexts();
   return Object.entries({ left: -RANGE, right: RANGE }).map(([edge, cents]) => (
@@ -65,7 +77,13 @@ const Ends = memo(function EndLabels({ scale }) {
 });
 
 /** The scale behind the needle. The band that the needle is in lights up. */
-function Dial({ toleranceCents, inTuneCents, zone, side, scale }) {
+export default function Dial({
+  toleranceCents,
+  inTuneCents,
+  zone,
+  side,
+  scale,
+}) {
   const { colors } = useTheme();
   return (
     <View style={styles.dial}>
@@ -75,15 +93,10 @@ function Dial({ toleranceCents, inTuneCents, zone, side, scale }) {
         viewBox={`0 0 ${WIDTH} ${DIAL_HEIGHT}`}
       >
         {bandsFor(toleranceCents, inTuneCents).map((band) => (
-          <Path
+          <Band
             key={band.from}
-            d={arc(band.from, band.to)}
-            fill="none"
-            opacity={
-              band.zone === zone && band.side === side ? 1 : RESTING_OPACITY
-            }
-            stroke={colors[ZONE_COLORS[band.zone]]}
-            strokeWidth={BAND_WIDTH}
+            {...band}
+            isLit={band.zone === zone && band.side === side}
           />
         ))}
         <Path d={SHORT_TICKS} stroke={colors.muted} strokeWidth={1.25} />
@@ -93,5 +106,3 @@ function Dial({ toleranceCents, inTuneCents, zone, side, scale }) {
     </View>
   );
 }
-
-export default memo(Dial);

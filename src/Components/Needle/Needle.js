@@ -27,14 +27,34 @@ const styles = StyleSheet.create({
   },
 });
 
+const Gauge = memo(function Gauge({ cents, ...dial }) {
+  const { zone, scale } = dial;
+  return (
+    <View style={[styles.dial, { width: WIDTH * scale }]}>
+      <Dial {...dial} />
+      <Pointer
+        cents={cents}
+        color={ZONE_COLORS[zone] ?? 'separator'}
+        scale={scale}
+      />
+    </View>
+  );
+});
+
 /**
  * The cents needle with the note's name and Hz. It fills its parent, which
  * should be a card.
  * @param {Object} props.meter From `useMeter`.
  * @param {number} [props.inTuneCents] Narrows the green band, and leaves the
  *   red one where the tolerance puts it.
+ * @param {boolean} [props.isOpening] The microphone is not open yet.
  */
-function Needle({ meter, toleranceCents, inTuneCents = toleranceCents }) {
+function Needle({
+  meter,
+  toleranceCents,
+  inTuneCents = toleranceCents,
+  isOpening,
+}) {
   const { t, format } = useTexts();
   const readout = useRecoilValue(meter.readoutState);
   const { size, ref, onLayout } = useSize();
@@ -42,7 +62,7 @@ function Needle({ meter, toleranceCents, inTuneCents = toleranceCents }) {
   const zone = pitch && needleZone(pitch.cents, toleranceCents, inTuneCents);
   const side = pitch && zone !== 'inTune' ? Math.sign(pitch.cents) : 0;
   const words = describeReadout(
-    readout,
+    { ...readout, isOpening },
     { zone, toleranceCents, inTuneCents },
     t,
     format,
@@ -59,20 +79,14 @@ function Needle({ meter, toleranceCents, inTuneCents = toleranceCents }) {
       onLayout={onLayout}
     >
       <View style={[styles.face, { paddingTop: top }]}>
-        <View style={[styles.dial, { width: WIDTH * scale }]}>
-          <Dial
-            toleranceCents={toleranceCents}
-            inTuneCents={inTuneCents}
-            zone={zone}
-            side={side}
-            scale={scale}
-          />
-          <Pointer
-            cents={meter.cents}
-            color={ZONE_COLORS[zone] ?? 'separator'}
-            scale={scale}
-          />
-        </View>
+        <Gauge
+          cents={meter.cents}
+          toleranceCents={toleranceCents}
+          inTuneCents={inTuneCents}
+          zone={zone}
+          side={side}
+          scale={scale}
+        />
         <Readout
           words={words}
           zone={zone}

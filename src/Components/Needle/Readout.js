@@ -14,8 +14,7 @@ const styles = StyleSheet.create({
   figures: { fontVariant: ['tabular-nums'] },
 });
 
-// Most read-outs change one figure, so the other words aren't drawn again.
-const Words = memo(function SizedLabel({ size, ...rest }) {
+function Words({ size, ...rest }) {
   return (
     <Label
       allowFontScaling={false}
@@ -23,6 +22,31 @@ const Words = memo(function SizedLabel({ size, ...rest }) {
       style={[styles.figures, { fontSize: size }]}
       {...rest}
     />
+  );
+}
+
+// Most read-outs change only the figures, so the other lines aren't drawn again.
+const NoteLine = memo(function NoteLine({ note, scale }) {
+  return (
+    <View style={[styles.line, { height: NOTE_HEIGHT * scale }]}>
+      {note ? (
+        <Words variant="display" size={56 * scale}>
+          {note}
+        </Words>
+      ) : (
+        <Icon name="mic-outline" color="muted" size={46 * scale} />
+      )}
+    </View>
+  );
+});
+
+const AdviceLine = memo(function AdviceLine({ advice, hint, scale }) {
+  return (
+    <View style={[styles.line, { height: ADVICE_HEIGHT * scale }]}>
+      <Words bold={!hint} color={hint && 'secondaryText'} size={15 * scale}>
+        {advice ?? hint}
+      </Words>
+    </View>
   );
 });
 
@@ -32,23 +56,11 @@ const Words = memo(function SizedLabel({ size, ...rest }) {
  */
 export default function Readout({ words, zone, scale, noteScale }) {
   const { note, cents, hz, listening, advice, hint } = words;
-
-  function lineOf(height) {
-    return [styles.line, { gap: 16 * scale, height }];
-  }
-
+  const size = { gap: 16 * scale, height: CENTS_HEIGHT * scale };
   return (
     <>
-      <View style={lineOf(NOTE_HEIGHT * noteScale)}>
-        {note ? (
-          <Words variant="display" size={56 * noteScale}>
-            {note}
-          </Words>
-        ) : (
-          <Icon name="mic-outline" color="muted" size={46 * noteScale} />
-        )}
-      </View>
-      <View style={lineOf(CENTS_HEIGHT * scale)}>
+      <NoteLine note={note} scale={noteScale} />
+      <View style={[styles.line, size]}>
         <Words bold color={zone ?? 'text'} size={18 * scale}>
           {cents ?? listening}
         </Words>
@@ -58,11 +70,7 @@ export default function Readout({ words, zone, scale, noteScale }) {
           </Words>
         )}
       </View>
-      <View style={lineOf(ADVICE_HEIGHT * scale)}>
-        <Words bold={!hint} color={hint && 'secondaryText'} size={15 * scale}>
-          {advice ?? hint}
-        </Words>
-      </View>
+      <AdviceLine advice={advice} hint={hint} scale={scale} />
     </>
   );
 }

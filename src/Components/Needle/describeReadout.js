@@ -35,11 +35,11 @@ function adviceFor({ pitch, level }, zone, t, format) {
  */
 export function describeReadout(readout, bands, t, format) {
   const { zone, toleranceCents, inTuneCents } = bands;
-  const { pitch } = readout;
+  const { pitch, isOpening } = readout;
   const label = t('tuner.needle.label');
   const advice = adviceFor(readout, zone, t, format);
   if (!pitch) {
-    const listening = t('tuner.needle.listening');
+    const listening = t(`tuner.needle.${isOpening ? 'opening' : 'listening'}`);
     const band = inTuneCents < toleranceCents ? 'within' : 'tolerance';
     return {
       listening,

@@ -87,10 +87,8 @@ export default function Staff({ score }) {
         })}
         scrollEventThrottle={50}
         onScroll={followScroll}
-        renderItem={({ item, index }) => (
-          <View style={{ width: item.width * scale }}>
-            <Bar layout={layout} index={index} band={band} />
-          </View>
+        renderItem={({ index }) => (
+          <Bar layout={layout} index={index} band={band} />
         )}
       />
       <View aria-hidden style={styles.pinned}>

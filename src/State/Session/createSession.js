@@ -12,6 +12,11 @@ export function isRunning(phase) {
   return phase === 'starting' || phase === 'countIn' || phase === 'playing';
 }
 
+/** Whether a session in this phase is about to hear, but doesn't yet. */
+export function isOpening(phase) {
+  return phase === 'ready' || phase === 'starting';
+}
+
 /**
  * Runs one session. It is played in legs, one from each start or resume, and
  * only a leg holds the microphone and the speaker. Any control may be called

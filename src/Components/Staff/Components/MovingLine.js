@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -31,6 +31,15 @@ const useStyles = themedStyles((colors) => ({
     width: PLAY_LINE_WIDTH,
   },
 }));
+
+/** The empty staff before the first bar. */
+const LeadIn = memo(function LeadIn({ band, width }) {
+  return (
+    <View style={[useStyles().layer, { left: -width * band.scale }]}>
+      <Panel band={band} width={width + 1} />
+    </View>
+  );
+});
 
 /** The bars near the play line, sliding under the pinned clef and key. */
 export default function MovingLine({
@@ -75,25 +84,17 @@ export default function MovingLine({
       )}
       <View style={styles.window}>
         <Animated.View style={[styles.layer, styles.moving, slide]}>
-          {shown[0] === 0 && (
-            <View style={[styles.layer, { left: -behind * scale }]}>
-              <Panel band={band} width={behind + 1} />
-            </View>
-          )}
+          {shown[0] === 0 && <LeadIn band={band} width={behind} />}
           {shown.map((index) => (
-            <View
+            <Bar
               key={index}
-              testID={`bar-${index}`}
-              style={[styles.layer, { left: layout.bars[index].x * scale }]}
-            >
-              <Bar
-                layout={layout}
-                index={index}
-                band={band}
-                targetIndex={targetIndex}
-                verdicts={verdicts}
-              />
-            </View>
+              isPlaced
+              layout={layout}
+              index={index}
+              band={band}
+              targetIndex={targetIndex}
+              verdicts={verdicts}
+            />
           ))}
         </Animated.View>
       </View>

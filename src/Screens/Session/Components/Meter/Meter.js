@@ -1,16 +1,15 @@
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Icon from '../../../../Components/Icon';
 import Label from '../../../../Components/Label';
 import Needle from '../../../../Components/Needle';
+import { isOpening } from '../../../../State/Session/createSession';
 import { useTexts } from '../../../../Translations/useTexts';
+import { SessionContext } from '../../utils/sessionContext';
 import PausedNotice from '../PausedNotice';
 
-const ICONS = {
-  opening: 'mic-outline',
-  tone: 'volume-high',
-  byEar: 'ear-outline',
-};
+const ICONS = { tone: 'volume-high', byEar: 'ear-outline' };
 
 const styles = StyleSheet.create({
   notice: {
@@ -22,18 +21,16 @@ const styles = StyleSheet.create({
   },
 });
 
-function whyNoNeedle({ plan, phase, isTonePlaying }) {
+function whyNoNeedle({ plan, isTonePlaying }) {
   if (isTonePlaying) {
     return 'tone';
   }
-  if (plan.exercise.params.byEar) {
-    return 'byEar';
-  }
-  return phase === 'ready' || phase === 'starting' ? 'opening' : null;
+  return plan.exercise.params.byEar ? 'byEar' : null;
 }
 
 /** The needle, or the reason why there is none. */
-export default function Meter({ session }) {
+export default function Meter() {
+  const session = useContext(SessionContext);
   const { t } = useTexts();
   const { phase, meter, toleranceCents } = session;
   const reason = whyNoNeedle(session);
@@ -42,7 +39,13 @@ export default function Meter({ session }) {
     return <PausedNotice session={session} />;
   }
   if (!reason) {
-    return <Needle meter={meter} toleranceCents={toleranceCents} />;
+    return (
+      <Needle
+        meter={meter}
+        toleranceCents={toleranceCents}
+        isOpening={isOpening(phase)}
+      />
+    );
   }
   return (
     <View accessible style={styles.notice}>

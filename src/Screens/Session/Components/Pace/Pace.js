@@ -1,9 +1,11 @@
+import { memo, useContext } from 'react';
 import { View } from 'react-native';
 
 import Label from '../../../../Components/Label';
 import { themedStyles } from '../../../../Theme';
 import { useTexts } from '../../../../Translations/useTexts';
 import { describePlace } from '../../utils/describePlace';
+import { SessionContext } from '../../utils/sessionContext';
 import Beats from '../Beats';
 
 const MAX_TEXT_SCALE = 1.3;
@@ -23,8 +25,16 @@ const useStyles = themedStyles((colors) => ({
   },
 }));
 
-/** The progress bar, and the beat or, in Wait for me, the note and its place. */
-export default function Pace({ session: { plan, targetIndex, results } }) {
+const Track = memo(function Track({ share }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.track}>
+      <View style={[styles.done, { width: `${100 * share}%` }]} />
+    </View>
+  );
+});
+
+const Target = memo(function Target({ plan, targetIndex }) {
   const { t, format } = useTexts();
   const styles = useStyles();
   const total = plan.notes.length;
@@ -32,12 +42,8 @@ export default function Pace({ session: { plan, targetIndex, results } }) {
   const isWaiting = plan.pacing === 'waiting';
   const { instrument, level } = plan.score;
   const tellsPlace = isWaiting && level === 'beginner';
-  const done = { width: `${(100 * results.length) / total}%` };
   return (
-    <View>
-      <View style={styles.track}>
-        <View style={[styles.done, done]} />
-      </View>
+    <>
       <View style={styles.row}>
         <Label
           color="secondaryText"
@@ -65,6 +71,17 @@ export default function Pace({ session: { plan, targetIndex, results } }) {
           {describePlace(instrument, note, t, format.language)}
         </Label>
       )}
-    </View>
+    </>
+  );
+});
+
+/** The progress bar, and the beat or, in Wait for me, the note and its place. */
+export default function Pace() {
+  const { plan, targetIndex, results } = useContext(SessionContext);
+  return (
+    <>
+      <Track share={results.length / plan.notes.length} />
+      <Target plan={plan} targetIndex={targetIndex} />
+    </>
   );
 }

@@ -7,6 +7,7 @@ import { useMicrophonePermission } from '../../../../State/Microphone/useMicroph
 import { isRunning } from '../../../../State/Session/createSession';
 import { useSession } from '../../../../State/Session/useSession';
 import { useTexts } from '../../../../Translations/useTexts';
+import { SessionContext } from '../../utils/sessionContext';
 import { useLeaveGuard } from '../../utils/useLeaveGuard';
 import { useSessionFlow } from '../../utils/useSessionFlow';
 import PageWithBack from '../PageWithBack';
@@ -33,7 +34,13 @@ export default function RunningSession({
           <PermissionCard permission={permission} />
         </PageWithBack>
       ) : (
-        <SessionLayout session={session} inRoutine={inRoutine} />
+        <SessionContext value={session}>
+          <SessionLayout
+            plan={plan}
+            hasTrouble={Boolean(session.trouble)}
+            inRoutine={inRoutine}
+          />
+        </SessionContext>
       )}
       {isFocused && isRunning(session.phase) && <KeepAwake />}
       {guard.isAsking && (

@@ -1,14 +1,17 @@
+import { memo, useContext } from 'react';
 import { View } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
 import Icon from '../../../../Components/Icon';
 import Label from '../../../../Components/Label';
 import VerdictMark, { verdictColor } from '../../../../Components/VerdictMark';
+import { isOpening } from '../../../../State/Session/createSession';
 import { beatState } from '../../../../State/Session/useSession';
 import { themedStyles, useTheme } from '../../../../Theme';
 import { useTexts } from '../../../../Translations/useTexts';
 import { describeResult } from '../../utils/describeResult';
 import { describeStatus, verdictToShow } from '../../utils/describeStatus';
+import { SessionContext } from '../../utils/sessionContext';
 
 const MARK_SIZE = 48;
 
@@ -32,25 +35,6 @@ const useStyles = themedStyles((colors) => ({
   words: { flex: 1 },
 }));
 
-function Line({ mark, title, detail, titleColor }) {
-  const styles = useStyles();
-  return (
-    <View accessible style={styles.line}>
-      <View style={styles.mark}>{mark}</View>
-      <View style={styles.words}>
-        <Label
-          variant="title"
-          maxFontSizeMultiplier={1.2}
-          style={titleColor && { color: titleColor }}
-        >
-          {title}
-        </Label>
-        {detail && <Label maxFontSizeMultiplier={1.3}>{detail}</Label>}
-      </View>
-    </View>
-  );
-}
-
 function Count() {
   const styles = useStyles();
   const now = useRecoilValue(beatState);
@@ -68,29 +52,59 @@ function Count() {
   );
 }
 
+function Mark({ verdict, isCounting }) {
+  if (verdict) {
+    return <VerdictMark verdict={verdict} size={MARK_SIZE - 6} />;
+  }
+  return isCounting ? (
+    <Count />
+  ) : (
+    <Icon name="musical-note" size={MARK_SIZE - 12} />
+  );
+}
+
+const Line = memo(function Line({ verdict, isCounting, title, detail }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View accessible style={styles.line}>
+      <View style={styles.mark}>
+        <Mark verdict={verdict} isCounting={isCounting} />
+      </View>
+      <View style={styles.words}>
+        <Label
+          variant="title"
+          maxFontSizeMultiplier={1.2}
+          style={verdict && { color: verdictColor(verdict, colors) }}
+        >
+          {title}
+        </Label>
+        {detail && <Label maxFontSizeMultiplier={1.3}>{detail}</Label>}
+      </View>
+    </View>
+  );
+});
+
 /**
  * The count-in, then the latest verdict. It is no live region: a screen
  * reader's voice would be scored as the player.
  */
-export default function Status({ session }) {
+export default function Status() {
   const { t, format } = useTexts();
-  const { colors } = useTheme();
-  const verdict = verdictToShow(session);
-
-  if (verdict) {
-    return (
-      <Line
-        mark={<VerdictMark verdict={verdict.verdict} size={MARK_SIZE - 6} />}
-        titleColor={verdictColor(verdict.verdict, colors)}
-        {...describeResult(verdict, session, t, format)}
-      />
-    );
-  }
-  const mark =
-    session.phase === 'countIn' ? (
-      <Count />
-    ) : (
-      <Icon name="musical-note" size={MARK_SIZE - 12} />
-    );
-  return <Line mark={mark} {...describeStatus(session, t, format)} />;
+  const session = useContext(SessionContext);
+  const { plan, phase } = session;
+  const result = verdictToShow(session);
+  return result ? (
+    <Line
+      verdict={result.verdict}
+      {...describeResult(result, session, t, format)}
+    />
+  ) : (
+    <Line
+      isCounting={
+        plan.pacing !== 'waiting' && (phase === 'countIn' || isOpening(phase))
+      }
+      {...describeStatus(session, t, format)}
+    />
+  );
 }

@@ -1,8 +1,9 @@
-import { memo } from 'react';
+import { memo, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
 import { useTexts } from '../../../../Translations/useTexts';
+import { SessionContext } from '../../utils/sessionContext';
 import { useScreenShape } from '../../utils/useScreenShape';
 
 const styles = StyleSheet.create({
@@ -11,11 +12,9 @@ const styles = StyleSheet.create({
   main: { flexBasis: '55%', flexGrow: 2, flexShrink: 1 },
 });
 
-/** Stop, or Skip exercise if there is an `onSkip`, and Pause or Resume. */
-function Transport({ phase, controls, onSkip }) {
+const Buttons = memo(function Buttons({ isPaused, isEnded, controls, onSkip }) {
   const { t } = useTexts();
   const { isSideways, hasLargeText } = useScreenShape();
-  const isPaused = phase === 'paused';
   const iconOnly = isSideways || hasLargeText;
   const leave = onSkip
     ? {
@@ -29,7 +28,7 @@ function Transport({ phase, controls, onSkip }) {
       <Button
         {...leave}
         iconOnly={iconOnly}
-        disabled={phase === 'ended'}
+        disabled={isEnded}
         style={styles.stop}
       />
       <Button
@@ -37,12 +36,23 @@ function Transport({ phase, controls, onSkip }) {
         iconOnly={isSideways && hasLargeText}
         icon={isPaused ? 'play' : 'pause'}
         label={t(isPaused ? 'session.resume' : 'session.pause')}
-        disabled={phase === 'ended'}
+        disabled={isEnded}
         style={styles.main}
         onPress={isPaused ? controls.play : controls.pause}
       />
     </View>
   );
-}
+});
 
-export default memo(Transport);
+/** Stop, or Skip exercise if there is an `onSkip`, and Pause or Resume. */
+export default function Transport({ onSkip }) {
+  const { phase, controls } = useContext(SessionContext);
+  return (
+    <Buttons
+      isPaused={phase === 'paused'}
+      isEnded={phase === 'ended'}
+      controls={controls}
+      onSkip={onSkip}
+    />
+  );
+}

@@ -1,9 +1,10 @@
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../Components/Button';
 import { useTonePlayer } from '../../../../State/Sound/useTonePlayer';
 import { useTexts } from '../../../../Translations/useTexts';
+import { SessionContext } from '../../utils/sessionContext';
 import { useScreenShape } from '../../utils/useScreenShape';
 
 const styles = StyleSheet.create({
@@ -12,11 +13,12 @@ const styles = StyleSheet.create({
 });
 
 /** Lets a player who is stuck hear the target, or move on without it. */
-export default function WaitingControls({ session }) {
+export default function WaitingControls() {
   const { t } = useTexts();
   const { isSideways, hasLargeText } = useScreenShape();
   const { playMidi, stop } = useTonePlayer();
-  const { plan, phase, targetIndex, isTonePlaying, controls } = session;
+  const { plan, phase, targetIndex, isTonePlaying, controls } =
+    useContext(SessionContext);
 
   useEffect(
     function endToneWithItsNote() {
