@@ -1,6 +1,6 @@
-// Turns assets/pieces/*.musicxml into modules, since Metro can't import XML.
+// Parses assets/pieces/*.musicxml into modules, so that no phone has to.
 // With --check it writes nothing, and fails if the modules are out of date.
-import { deflateSync } from 'fflate';
+import { deflateSync, strToU8 } from 'fflate';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename } from 'node:path';
 
@@ -51,11 +51,13 @@ async function describe(name) {
   const id = basename(name, '.musicxml');
   const bytes = readFileSync(new URL(name, ASSETS));
   const header = headerOf(bytes);
-  const { title, composer, parts } = await readMusicXml(sourceOf(bytes));
+  const piece = await readMusicXml(sourceOf(bytes));
+  const { title, composer, parts } = piece;
   const arranged = parts.map((part) => ({
     ...part,
     plays: playsOf(header[`plays-${part.partId}`]),
   }));
+  const score = strToU8(JSON.stringify({ ...piece, id, parts: arranged }));
   return {
     entry: {
       id,
@@ -80,7 +82,7 @@ async function describe(name) {
       licence: header.rights,
       changes: header.changes,
     },
-    source: [id, Buffer.from(deflateSync(bytes)).toString('base64')],
+    score: [id, Buffer.from(deflateSync(score)).toString('base64')],
   };
 }
 
@@ -93,7 +95,7 @@ const all = (field) => pieces.map((piece) => piece[field]);
 const modules = {
   catalogue: moduleText('BUNDLED_PIECES', all('entry')),
   credits: moduleText('PIECE_CREDITS', all('credit')),
-  sources: moduleText('DEFLATED_SOURCES', Object.fromEntries(all('source'))),
+  scores: moduleText('DEFLATED_SCORES', Object.fromEntries(all('score'))),
 };
 
 for (const [name, text] of Object.entries(modules)) {

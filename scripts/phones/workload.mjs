@@ -1,6 +1,5 @@
 // What checkHermes.mjs runs on both engines. It may use only what a phone has.
 import base64 from 'base64-js';
-import { inflateSync } from 'fflate';
 
 import { defaultExercise } from '../../src/Model/Exercises/defaultExercise.js';
 import { planExercise } from '../../src/Model/Exercises/planExercise.js';
@@ -10,7 +9,7 @@ import { engraveBar } from '../../src/Model/Notation/engrave.js';
 import { layoutScore } from '../../src/Model/Notation/layoutScore.js';
 import { pieceExercise } from '../../src/Model/Pieces/pieceExercise.js';
 import { planPiece } from '../../src/Model/Pieces/planPiece.js';
-import { DEFLATED_SOURCES } from '../../src/Model/Pieces/sources.generated.js';
+import { readBundledPiece } from '../../src/Model/Pieces/readBundledPiece.js';
 import { decodePcm } from '../../src/Model/Pitch/pcm.js';
 import { firstSettings } from '../../src/Model/Settings/settings.js';
 import {
@@ -38,15 +37,11 @@ function engrave({ score }) {
 
 /** The two sessions that the scorer is given, from `loopFor`. */
 export function loops() {
-  const piece = readPiece(
-    inflateSync(base64.toByteArray(DEFLATED_SOURCES[ENSEMBLE])),
-  );
-  const exercise = pieceExercise(
-    { ...piece, id: ENSEMBLE },
-    'orchestra',
-    'violin',
-    { barFrom: 1, barTo: 3 },
-  );
+  const piece = readBundledPiece(ENSEMBLE);
+  const exercise = pieceExercise(piece, 'orchestra', 'violin', {
+    barFrom: 1,
+    barTo: 3,
+  });
   const plans = [
     planFor('scale', 'cello', { octaves: 1, bpm: 120, pacing: 'timed' }),
     planPiece(piece, exercise, 'advanced'),

@@ -1,22 +1,14 @@
 import { toByteArray } from 'base64-js';
-import { inflateSync } from 'fflate';
+import { inflateSync, strFromU8 } from 'fflate';
 
-import { readMusicXml, sourceOf } from '../MusicXml/readMusicXml.js';
 import { BUNDLED_PIECES } from './catalogue.generated.js';
-import { DEFLATED_SOURCES } from './sources.generated.js';
+import { DEFLATED_SCORES } from './scores.generated.js';
 
 export function isBundled(id) {
   return BUNDLED_PIECES.some((piece) => piece.id === id);
 }
 
 /** The parsed piece with an id from the catalogue. */
-export async function readBundledPiece(id) {
-  const entry = BUNDLED_PIECES.find((piece) => piece.id === id);
-  const bytes = inflateSync(toByteArray(DEFLATED_SOURCES[id]));
-  const piece = await readMusicXml(sourceOf(bytes));
-  const parts = piece.parts.map((part, index) => ({
-    ...part,
-    plays: entry.parts[index].plays,
-  }));
-  return { ...piece, id, parts };
+export function readBundledPiece(id) {
+  return JSON.parse(strFromU8(inflateSync(toByteArray(DEFLATED_SCORES[id]))));
 }

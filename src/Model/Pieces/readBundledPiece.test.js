@@ -24,8 +24,8 @@ test.each(Object.keys(INSTRUMENTS))('%s has every kind of piece', (kind) => {
   ]);
 });
 
-test.each(BUNDLED_PIECES)('$id is whole and in range', async (entry) => {
-  const piece = await readBundledPiece(entry.id);
+test.each(BUNDLED_PIECES)('$id is whole and in range', (entry) => {
+  const piece = readBundledPiece(entry.id);
   piece.parts.forEach(({ bars }) =>
     bars.slice(1).forEach(({ length, time: [beats, beatType] }) => {
       expect(length).toBeCloseTo((4 * beats) / beatType);
@@ -43,8 +43,8 @@ test.each(BUNDLED_PIECES)('$id is whole and in range', async (entry) => {
   );
 });
 
-test('the key moves with a part that is transposed', async () => {
-  const piece = await readBundledPiece('solo-petzold-minuet-g');
+test('the key moves with a part that is transposed', () => {
+  const piece = readBundledPiece('solo-petzold-minuet-g');
   const exercise = pieceExercise(piece, 'piece', 'cello');
   const { score, notes } = planPiece(piece, exercise, 'beginner');
   expect(score.bars[0].fifths).toBe(0);

@@ -300,7 +300,7 @@ test('Skip ends the tone, and the next note is heard at once', async () => {
 });
 
 test('an orchestra plays on through silence, and every note is missed', async () => {
-  const plan = await shortOrchestra();
+  const plan = shortOrchestra();
   const { route, repository } = await open(plan.exercise);
   await screen.findByText('Count-in');
   await hear(takeOf({ ...plan, notes: [] }));
@@ -315,7 +315,7 @@ test('an orchestra plays on through silence, and every note is missed', async ()
 });
 
 test('an import never starts without PRO', async () => {
-  const piece = await readBundledPiece('solo-ode-to-joy');
+  const piece = readBundledPiece('solo-ode-to-joy');
   const entry = importedEntry(piece, 'mine.xml', 'violin');
   await (
     await testRepository()

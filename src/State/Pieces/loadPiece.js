@@ -15,7 +15,7 @@ let lastLoaded = null;
 export async function loadPiece(repository, id) {
   if (isBundled(id)) {
     if (lastLoaded?.id !== id) {
-      lastLoaded = { ...(await readBundledPiece(id)), source: 'bundled' };
+      lastLoaded = { ...readBundledPiece(id), source: 'bundled' };
     }
     return lastLoaded;
   }

@@ -28,7 +28,7 @@ test('a scale is planned in the first render, and only once', async () => {
 });
 
 test('a session finds the orchestra that Repeat has rendered', async () => {
-  const { exercise } = await shortOrchestra();
+  const { exercise } = shortOrchestra();
   const { answers, navigation } = await renderPlan(exercise, {
     leadsTo: ['Session'],
   });

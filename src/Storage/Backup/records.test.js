@@ -66,7 +66,7 @@ test('each param of an exercise has a rule', () => {
 test('what the MusicXML reader gives passes as a score', async () => {
   const pace = createPacer();
   for (const { id } of BUNDLED_PIECES) {
-    const { parts } = await readBundledPiece(id);
+    const { parts } = readBundledPiece(id);
     const imported = parts.map((part) => ({ ...part, plays: undefined }));
     const chunks = await packPiece({ parts: imported }, pace);
     expect([id, await isScore(chunks, pace)]).toEqual([id, true]);

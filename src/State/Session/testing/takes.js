@@ -19,10 +19,10 @@ export function scaleExercise(choices) {
 }
 
 /** The plan of two bars of a violin part in Orchestra mode. */
-export async function shortOrchestra() {
+export function shortOrchestra() {
   const id = 'ensemble-ode-to-joy';
-  const piece = await readBundledPiece(id);
-  const exercise = pieceExercise({ ...piece, id }, 'orchestra', 'violin', {
+  const piece = readBundledPiece(id);
+  const exercise = pieceExercise(piece, 'orchestra', 'violin', {
     barFrom: 1,
     barTo: 2,
   });
