@@ -19,3 +19,10 @@ body,
 [aria-hidden='true'][style*='visibility: hidden'] {
   content-visibility: hidden;
 }
+
+/* A click would leave a caret in a label, to be sought again at every frame. */
+[role='button'],
+[role='radio'],
+[role='tab'] {
+  user-select: none;
+}

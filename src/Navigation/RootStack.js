@@ -18,7 +18,7 @@ import Session from '../Screens/Session';
 import SessionResult from '../Screens/SessionResult';
 import { useSetting } from '../State/settings';
 import { useTheme } from '../Theme';
-import { afterTap, atOnce } from './afterTap';
+import { afterTap } from './afterTap';
 import Tabs from './Tabs';
 import { useStackOptions } from './useStackOptions';
 
@@ -69,29 +69,21 @@ export default function RootStack() {
       >
         {isOnboarded ? (
           <>
-            <Stack.Screen
-              name="Tabs"
-              component={Tabs}
-              layout={atOnce}
-              options={NO_HEADER}
-            />
+            <Stack.Screen name="Tabs" component={Tabs} options={NO_HEADER} />
             <Stack.Screen
               name="Session"
               getComponent={() => Session}
-              layout={atOnce}
               options={FULL_SCREEN}
             />
             <Stack.Screen
               name="Routine"
               getComponent={() => Routine}
-              layout={atOnce}
               options={FULL_SCREEN}
             />
             <Stack.Screen name="Path" getComponent={() => Path} />
             <Stack.Screen
               name="SessionResult"
               getComponent={() => SessionResult}
-              layout={atOnce}
             />
             <Stack.Screen name="Help" getComponent={() => Help} />
             <Stack.Screen name="Metronome" getComponent={() => Metronome} />

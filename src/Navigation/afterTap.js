@@ -1,5 +1,18 @@
 import { useDeferredValue } from 'react';
 
+// These have no header to answer with, or nothing to draw until their data comes.
+const AT_ONCE = new Set([
+  'Tabs',
+  'Session',
+  'Routine',
+  'SessionResult',
+  'PracticeHome',
+  'Path',
+  'Pieces',
+  'PieceSetup',
+  'Progress',
+]);
+
 function AfterTap({ children }) {
   return useDeferredValue(true, false) ? children : null;
 }
@@ -8,14 +21,6 @@ function AfterTap({ children }) {
  * A `screenLayout` that answers a tap at once with the new header, and renders
  * the screen under it in slices that leave room for frames.
  */
-export function afterTap({ children }) {
-  return <AfterTap>{children}</AfterTap>;
-}
-
-/**
- * The layout of a screen that has no header to answer with, or that must ask for
- * its data before it has anything to draw.
- */
-export function atOnce({ children }) {
-  return children;
+export function afterTap({ route, children }) {
+  return AT_ONCE.has(route.name) ? children : <AfterTap>{children}</AfterTap>;
 }

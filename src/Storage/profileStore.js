@@ -87,14 +87,12 @@ export function profileStore(database) {
 
     /** Those of the device and the active profile; null on first launch. */
     async loadSettings() {
-      const active = (await listProfiles()).pop();
-      return active
-        ? {
-            ...firstDevice('en'),
-            ...(await settingsOf(database, DEVICE)),
-            ...active,
-          }
-        : null;
+      const [profiles, device] = await Promise.all([
+        listProfiles(),
+        settingsOf(database, DEVICE),
+      ]);
+      const active = profiles.pop();
+      return active ? { ...firstDevice('en'), ...device, ...active } : null;
     },
 
     /** Makes their profile the active one. What is not its is the device's. */

@@ -50,18 +50,21 @@ export default function Staff({ score }) {
   const { cues } = useMemo(() => scrollTrack(layout, tempos), [layout, tempos]);
   const list = useRef(null);
   const [passed, setPassed] = useState(null);
-  const { clef, fifths } = cues.includes(passed) ? passed : cues[0];
+  const isOutdated = passed !== null && !cues.includes(passed);
+  const { clef, fifths } = (!isOutdated && passed) || cues[0];
 
   function followScroll({ nativeEvent }) {
     const edge = nativeEvent.contentOffset.x / scale + SIGN_LEAD;
-    setPassed(cues.filter(({ x }) => x <= edge).pop());
+    setPassed(cues.filter(({ x }) => x <= edge).pop() ?? cues[0]);
   }
 
   useEffect(
     function showStartOfNewScore() {
-      list.current.scrollToOffset({ offset: 0, animated: false });
+      if (isOutdated) {
+        list.current.scrollToOffset({ offset: 0, animated: false });
+      }
     },
-    [cues],
+    [cues, isOutdated],
   );
 
   return (

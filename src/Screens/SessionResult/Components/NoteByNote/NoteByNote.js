@@ -1,5 +1,4 @@
 import { Fragment, useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import BelowFold from '../../../../Components/BelowFold';
 import Card from '../../../../Components/Card';
@@ -15,9 +14,6 @@ import Contour from '../Contour';
 import NoteRow from '../NoteRow';
 
 const TONE_MS = 900;
-
-// The card has its room before the chart is drawn, so that nothing jumps.
-const styles = StyleSheet.create({ chart: { minHeight: 340 } });
 
 /** The chart of all notes and the list of the worst. A tap on one plays it. */
 export default function NoteByNote({ result }) {
@@ -38,9 +34,9 @@ export default function NoteByNote({ result }) {
   return (
     <>
       <Section title={t('result.chart.title')} note={t('result.chart.hint')}>
-        <Card flush style={styles.chart}>
+        <Card flush>
+          <CentsChart result={result} chosen={chosen} onChoose={choose} />
           <BelowFold>
-            <CentsChart result={result} chosen={chosen} onChoose={choose} />
             <Separator />
             <NoteRow inFull note={chosen} result={result} onPress={choose} />
             {chosen.contour?.length > 1 && (
