@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { INSTRUMENTS } from '../../Model/Instruments/instruments';
 import { RADIUS, themedStyles, TOUCH_TARGET } from '../../Theme';
@@ -6,6 +6,7 @@ import { RADIUS, themedStyles, TOUCH_TARGET } from '../../Theme';
 // In points: the highest string, and how much thicker each lower one is.
 const THINNEST_STRING = 1;
 const STRING_STEP = 0.5;
+const MARGIN = 28;
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row' },
@@ -21,13 +22,14 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,
   },
-  margin: { alignItems: 'center', justifyContent: 'center', width: 28 },
-  string: {
-    backgroundColor: colors.muted,
-    bottom: 0,
-    position: 'absolute',
-    top: 0,
+  margin: { alignItems: 'center', justifyContent: 'center', width: MARGIN },
+  strings: {
+    ...StyleSheet.absoluteFill,
+    flexDirection: 'row',
+    justifyContent: 'space-around',
   },
+  besideMargin: { left: MARGIN },
+  string: { backgroundColor: colors.muted },
 }));
 
 /**
@@ -60,28 +62,41 @@ export default function FingerboardDiagram({
         {renderMargin && (
           <View style={styles.margin}>{renderMargin(semitone)}</View>
         )}
-        {strings.map((open, string) => {
-          const width =
-            THINNEST_STRING + (strings.length - 1 - string) * STRING_STEP;
-          return (
-            <View key={open} style={styles.cell}>
-              <View style={[styles.string, { width }]} />
-              {renderSpot({ string, semitone, midi: open + semitone })}
-            </View>
-          );
-        })}
+        {strings.map((open, string) => (
+          <View key={open} style={styles.cell}>
+            {renderSpot({ string, semitone, midi: open + semitone })}
+          </View>
+        ))}
       </View>
     );
   }
 
+  const lines = (
+    <View style={[styles.strings, renderMargin && styles.besideMargin]}>
+      {strings.map((open, string) => {
+        const width =
+          THINNEST_STRING + (strings.length - 1 - string) * STRING_STEP;
+        // The margins make all equally wide, which centres each in its column.
+        const size = { marginHorizontal: -width / 2, width };
+        return <View key={open} style={[styles.string, size]} />;
+      })}
+    </View>
+  );
+
   return (
     <View style={styles.board}>
-      {renderRow(0)}
+      <View>
+        {lines}
+        {renderRow(0)}
+      </View>
       <View style={styles.nut} />
       {firstSemitone > 1 && <View style={styles.gap} />}
-      {semitones.map((semitone) =>
-        renderRow(semitone, [styles.neck, fretted && styles.fret]),
-      )}
+      <View style={styles.neck}>
+        {lines}
+        {semitones.map((semitone) =>
+          renderRow(semitone, fretted && styles.fret),
+        )}
+      </View>
     </View>
   );
 }
