@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import Dialog from '../../Components/Dialog';
 import LoadingState from '../../Components/LoadingState';
@@ -13,10 +14,22 @@ import { useToday } from '../../State/History/useToday';
 import { usePlace } from '../../State/Routine/queries';
 import { useRoutineChoices } from '../../State/Routine/useRoutineChoices';
 import { useSettings } from '../../State/settings';
+import { GUTTER, MAX_CONTENT_WIDTH } from '../../Theme';
 import { describeExercise } from '../../Translations/describeExercise';
 import { stepName, stepRow } from '../../Translations/describeRoutine';
 import { useTexts } from '../../Translations/useTexts';
 import Homework from './Components/Homework';
+import { useOpenAt } from './utils/useOpenAt';
+
+const styles = StyleSheet.create({
+  content: {
+    alignSelf: 'center',
+    gap: GUTTER,
+    maxWidth: MAX_CONTENT_WIDTH,
+    padding: GUTTER,
+    width: '100%',
+  },
+});
 
 /** Every step of the path, to move to or to play, and the homework. */
 export default function Path({ navigation }) {
@@ -27,6 +40,7 @@ export default function Path({ navigation }) {
   const { moveTo } = useRoutineChoices(today);
   const [chosenLevel, setChosenLevel] = useState(null);
   const [opened, setOpened] = useState(null);
+  const { scroller, target } = useOpenAt();
   const place = query.data;
 
   if (!place) {
@@ -43,6 +57,7 @@ export default function Path({ navigation }) {
     .map((step) => ({
       kind: 'link',
       ...stepRow(step, place, t, format),
+      ...(step.id === place.current?.id && target),
       onPress: () => setOpened(step),
     }));
   const exercise =
@@ -60,21 +75,25 @@ export default function Path({ navigation }) {
   }
 
   return (
-    <Page>
-      <Homework />
-      <Segments
-        label={t('routine.path.level')}
-        options={Object.keys(LEVELS).map((value) => ({
-          value,
-          label: t(`common.levels.${value}`),
-        }))}
-        value={level}
-        onChange={setChosenLevel}
-      />
-      <Rows
-        rows={rows}
-        note={t('routine.path.rule', { good: format.percent(GRADE_PCT.good) })}
-      />
+    <Page scrolls={false}>
+      <ScrollView {...scroller} contentContainerStyle={styles.content}>
+        <Homework />
+        <Segments
+          label={t('routine.path.level')}
+          options={Object.keys(LEVELS).map((value) => ({
+            value,
+            label: t(`common.levels.${value}`),
+          }))}
+          value={level}
+          onChange={setChosenLevel}
+        />
+        <Rows
+          rows={rows}
+          note={t('routine.path.rule', {
+            good: format.percent(GRADE_PCT.good),
+          })}
+        />
+      </ScrollView>
       {opened && (
         <Dialog
           title={stepName(opened, t, format.language)}
