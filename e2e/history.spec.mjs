@@ -56,7 +56,7 @@ test('Progress follows the calendar while the app stays open', async ({
   await expect(app.text(/^Yesterday, /)).toBeVisible();
 
   await page.clock.fastForward(7 * 24 * 60 * 60 * 1000);
-  await expect(app.text('No sessions match these filters')).toBeVisible();
+  await expect(app.text('No sessions in the last 7 days')).toBeVisible();
   await app.tap('Show all sessions');
   await expect(app.text('Violin · 1 session')).toBeVisible();
   await expect(page.getByText(/^Yesterday, /)).toHaveCount(0);
@@ -100,4 +100,15 @@ test('filters tapped in a hurry leave the right list', async ({
   await page.mouse.move(180, 300);
   await page.mouse.wheel(0, 1800);
   await expect(app.text(/^Yesterday, /).first()).toBeVisible();
+});
+
+test('Your path opens on the current step', async ({ app }) => {
+  await app.onboard();
+  await app.tap(/^Your path/);
+  await app.tap(/^Step 14/);
+  await app.tap('Go on from this step');
+  await app.tap('Back');
+  await app.tap(/^Your path/);
+  await expect(app.text('Now')).toBeInViewport();
+  await expect(app.text('Step 1: D major')).not.toBeInViewport();
 });

@@ -74,11 +74,18 @@ function octave({ octaves, count, note }, words) {
   ];
 }
 
-function place({ note, wereNotesRight }, { t, format }) {
+/** Where a note is: its bar in a piece, and else its place in the line. */
+function numberOf(note, bar) {
+  return bar === undefined
+    ? { number: note?.index + 1 }
+    : { number: bar, context: 'bar' };
+}
+
+function place({ note, bar, wereNotesRight }, { t, format }) {
   return [
     note.index === 0
       ? t('advice.place.start')
-      : t('advice.place.headline', { number: note.index + 1 }),
+      : t('advice.place.headline', numberOf(note, bar)),
     t('advice.place.detail', { note: format.note(note.spelling) }),
     wereNotesRight && t('advice.place.right'),
     t('advice.place.tip'),
@@ -96,12 +103,12 @@ function offBeat({ kind, ms, mayBeDelay }, { t, format }) {
 }
 
 /** The kinds whose words need no more than a count and a note's number. */
-function counted({ kind, count, total, cents, note }, { t }) {
+function counted({ kind, count, total, cents, note, bar }, { t }) {
   const values = {
     some: count,
     total,
     cents: 10 * Math.round(cents / 10),
-    number: note?.index + 1,
+    ...numberOf(note, bar),
   };
   return [
     t(`advice.${kind}.headline`, values),
@@ -176,7 +183,7 @@ const WORDS = {
 };
 
 /**
- * Advice from `adviceFor` in plain words.
+ * Advice from `adviceFor` in plain words. It may have the `bar` of its `note`.
  *
  * @returns {{headline: string, detail: string}} The headline stands by itself,
  *   and is short enough to read from a music stand.

@@ -72,7 +72,7 @@ test.each([
   [
     'violin',
     { lean: ({ index }) => -20 * (index === 1) },
-    'Listen closely to E4: Too low: 1 of 8.',
+    'Listen closely to E4: Notes too low: 1 of 8.',
   ],
   [
     'violin',

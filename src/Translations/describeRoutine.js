@@ -48,6 +48,10 @@ export function reasonForNext({ items, next, place }, t) {
   if (exercise.params.noteValue === HALF_NOTES) {
     return t('routine.longNotes');
   }
+  // Only the step itself, up and down, can pass it.
+  if (exercise.params.direction !== place.current.exercise.params.direction) {
+    return t('routine.variation');
+  }
   const before = items[items.findIndex((item) => item.key === key) - 1];
   const followsWaiting =
     before.role === 'step' && before.exercise.params.pacing === 'waiting';
@@ -81,10 +85,11 @@ function standingOf({ id, isPassed }, place) {
     : ['current', 'next'].find((name) => place[name]?.id === id);
 }
 
-/** A step as the props of a row: how it stands, and its last score. */
+/** A step as the props of a row: how it stands, and its last score until it is passed. */
 export function stepRow(step, place, t, format) {
   const standing = standingOf(step, place);
-  const last = step.record?.last;
+  // A weak review would make a step look passed by less than the rule asks.
+  const last = step.isPassed ? undefined : step.record?.last;
   const detail = [
     standing && t(`routine.path.${standing}`),
     // The score alone would make a run that was off the beat look passed.

@@ -19,7 +19,8 @@ function amountOf(cents, { t, format }) {
 
 /**
  * Words that name what was heard alike on every instrument. What to do about
- * it differs where frets, not fingers, set the pitch.
+ * it differs where frets, not fingers, set the pitch. Told a second time,
+ * it is only what to do.
  *
  * @param describe Gives `{headline, detail, tip}` from the advice, the words,
  *   and the `side`, the amount (`by`) and the first `note` to put into them.
@@ -36,13 +37,17 @@ function lean(describe) {
       note,
     });
     const { fretted } = INSTRUMENTS[instrument];
+    const mend = fretted
+      ? t(`advice.fretted.${side}Tip`)
+      : (tip ?? t(`advice.aim.${side}`));
+    if (advice.wasJustTold) {
+      return [mend];
+    }
     return [
       fretted ? t(`advice.fretted.${side}`) : headline,
       detail,
       advice.isAllInTune && t('advice.inBand'),
-      fretted
-        ? t(`advice.fretted.${side}Tip`)
-        : (tip ?? t(`advice.aim.${side}`)),
+      mend,
     ];
   };
 }
@@ -57,14 +62,13 @@ function fingerHeadline(finger, cents, t) {
 export const LEAN_WORDS = {
   tuning: ({ strings }, words) => {
     const { t, format, instrument } = words;
+    const named = strings.map(({ string, cents }) => ({
+      string: stringName(instrument, string, t, format.language),
+      by: amountOf(cents, words),
+    }));
     return [
-      t('advice.tuning.title'),
-      ...strings.map(({ string, cents }) =>
-        t('advice.tuning.string', {
-          string: stringName(instrument, string, t, format.language),
-          by: amountOf(cents, words),
-        }),
-      ),
+      t(`advice.tuning.${named.length === 1 ? 'one' : 'title'}`, named[0]),
+      ...named.map((values) => t('advice.tuning.string', values)),
     ];
   },
 

@@ -9,6 +9,7 @@ import LoadingState from '../../Components/LoadingState';
 import Notice from '../../Components/Notice';
 import Page from '../../Components/Page';
 import Section from '../../Components/Section';
+import { PERIOD_DAYS } from '../../Model/Statistics/periods';
 import { useProgress } from '../../State/History/queries';
 import { useActiveProfile } from '../../State/profiles';
 import { GUTTER, MAX_CONTENT_WIDTH } from '../../Theme';
@@ -112,12 +113,15 @@ export default function Progress({ navigation }) {
     );
   }
 
+  const none = data.type
+    ? t('progress.noneMatch')
+    : t('progress.noneLately', { days: PERIOD_DAYS[data.period] });
   const header = (
     <View style={[styles.column, styles.header]}>
       <Filters filter={filter} onChange={setFilter} />
       {data.figures.sessions === 0 ? (
         <>
-          <Notice icon="calendar-outline" title={t('progress.noneMatch')}>
+          <Notice icon="calendar-outline" title={none}>
             <Button
               label={t('progress.showAll')}
               onPress={() => setFilter(NO_FILTER)}

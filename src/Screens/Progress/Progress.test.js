@@ -58,7 +58,7 @@ test('shows the path: what is passed, what is current and what is next', async (
   await screen.findByText('Step 1: D major');
   const texts = screen.getAllByText(/^(Step \d.*|Passed|100%|Now|Next)$/);
   expect(texts.map(({ props }) => props.children)).toEqual([
-    ...['Step 1: D major', 'Passed', '100%'],
+    ...['Step 1: D major', 'Passed'],
     ...['Step 2: A major', 'Now'],
     ...['Step 3: D major, long tonic', 'Next'],
   ]);

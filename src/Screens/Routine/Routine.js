@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import Button from '../../Components/Button';
+import Dialog from '../../Components/Dialog';
 import HandOver from '../../Components/HandOver';
 import LoadingState from '../../Components/LoadingState';
 import Page from '../../Components/Page';
@@ -14,6 +15,7 @@ import ExerciseSession from '../Session/Components/ExerciseSession';
 import DoneForToday from './Components/DoneForToday';
 import StringsFirst from './Components/StringsFirst';
 import { useRetuning } from './utils/useRetuning';
+import { useTuningOffer } from './utils/useTuningOffer';
 
 // A day that was begun before midnight can be finished this long after it.
 const PAST_MIDNIGHT_MS = 2 * 60 * 60 * 1000;
@@ -33,6 +35,12 @@ export default function Routine({ navigation, route }) {
   const day = query.isFetching ? undefined : query.data;
   const isOutdated = useToday(PAST_MIDNIGHT_MS) > route.params.day;
   useRetuning(result);
+  const offer = useTuningOffer(result, function spareRepeat() {
+    // It was the tuning that made the run poor.
+    if (day?.next?.isRepeat) {
+      skip(day.next);
+    }
+  });
 
   useEffect(
     function leaveForNewDay() {
@@ -104,15 +112,18 @@ export default function Routine({ navigation, route }) {
   const exercise = day?.next?.exercise;
   const reason = day?.next ? reasonForNext(day, t) : t('routine.wasLast');
   return (
-    <HandOver
-      key={skips}
-      result={result}
-      next={day && { exercise, reason }}
-      onGo={() =>
-        exercise ? setPlaying({ item: day.next, reason }) : setResult(null)
-      }
-      onSkip={day?.outcome ? undefined : skipNext}
-      onEnd={day?.outcome ? () => setResult(null) : navigation.goBack}
-    />
+    <>
+      <HandOver
+        key={`${skips} ${Boolean(offer)}`}
+        result={result}
+        next={day && !offer ? { exercise, reason } : null}
+        onGo={() =>
+          exercise ? setPlaying({ item: day.next, reason }) : setResult(null)
+        }
+        onSkip={day?.outcome ? undefined : skipNext}
+        onEnd={day?.outcome ? () => setResult(null) : navigation.goBack}
+      />
+      {offer && <Dialog {...offer} />}
+    </>
   );
 }

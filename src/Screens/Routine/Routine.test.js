@@ -6,6 +6,7 @@ import { fakeMicrophone, fakeSystem } from '../../Device/testing/fakeDevice';
 import { defaultExercise } from '../../Model/Exercises/defaultExercise';
 import { planExercise } from '../../Model/Exercises/planExercise';
 import { INSTRUMENTS } from '../../Model/Instruments/instruments';
+import { targetPitches } from '../../Model/Instruments/targetPitch';
 import { midiToHz } from '../../Model/Music/frequency';
 import { playTone } from '../../Model/Pitch/testing/player';
 import { hear } from '../../State/Microphone/testing/hear';
@@ -72,9 +73,31 @@ test('a string that has slipped brings the check of the strings back', async () 
   }));
   await hear(takeOf(A_MAJOR, { changes }));
   await screen.findByText('Open strings');
+  await screen.findByText('Tune your A string');
   await wait(7);
   await hear(playTone(440, 1500));
   await screen.findByText('Starts in 7');
+});
+
+test('a player in pure fifths is offered that tuning, and spared the repeat', async () => {
+  const { repository } = await renderApp({
+    settings: { ...settings, toleranceCents: 4 },
+  });
+  await tap('Start today’s practice');
+  await tap('Skip');
+  await wait(7);
+  const pure = targetPitches('violin', { tuning: 'pythagorean' });
+  const changes = A_MAJOR.notes.map((note) => ({
+    cents: pure(note) - note.targetCents,
+  }));
+  await hear(takeOf(A_MAJOR, { changes }));
+  await screen.findByText('Judge me by this tuning');
+  await wait(10);
+  expect(fakeMicrophone.isOpen).toBe(false);
+  await tap('Judge me by this tuning');
+  await screen.findByText('Starts in 7');
+  expect(screen.queryByText(/^Once more/)).toBeNull();
+  expect((await repository.listProfiles()).pop().tuning).toBe('pythagorean');
 });
 
 test('the check of the strings stops listening when nobody comes', async () => {
@@ -210,4 +233,28 @@ test('an ordinary session repeats by itself, and ends on its last result', async
   expect(await repository.listSessions({ profileId: 'violin' })).toHaveLength(
     2,
   );
+});
+
+test('a card names a fault, then says what to do, and then leaves it be', async () => {
+  const choices = { session: { repeats: true } };
+  await renderApp({ settings: { ...settings, choices } });
+  const plan = planExercise(defaultExercise('scale', player));
+  const changes = plan.notes.map(({ finger }) => ({
+    cents: finger === 2 ? -30 : 0,
+  }));
+  await tap(/Scales/);
+  await tap('Start');
+  const said = [];
+  for (let run = 0; run < 3; run++) {
+    await hear(takeOf(plan, { changes }));
+    await screen.findByText('Once more');
+    await wait(1);
+    said.push(screen.queryByRole('alert')?.props.children);
+    await wait(6);
+  }
+  expect(said).toEqual([
+    'Your second finger is too low',
+    'Aim nearer the bridge.',
+    undefined,
+  ]);
 });

@@ -9,6 +9,9 @@ import {
 import { fakeDatabase, fakeSpeaker } from '../../Device/testing/fakeDevice';
 import { drillFor } from '../../Model/Exercises/drillFor';
 import { planExercise } from '../../Model/Exercises/planExercise';
+import { pieceExercise } from '../../Model/Pieces/pieceExercise';
+import { planPiece } from '../../Model/Pieces/planPiece';
+import { readBundledPiece } from '../../Model/Pieces/readBundledPiece';
 import {
   D_MAJOR,
   simulatedPlayer,
@@ -25,6 +28,7 @@ const DRILL = drillFor({
   bpm: 60,
   pacing: 'timed',
 });
+const MISSED = { verdict: 'missed', centsOffset: null, detectedHz: null };
 const START = Date.UTC(2027, 0, 6, 12);
 const play = simulatedPlayer(1, { spread: 0, spreadMs: 0 });
 
@@ -203,4 +207,20 @@ test('a failed deletion says so and keeps the session', async () => {
 test('a session that is gone says so', async () => {
   await show({ sessionId: 'gone' });
   expect(await screen.findByText('This session has been deleted')).toBeTruthy();
+});
+
+test.each([
+  ['You lost your place in bar 6', [5, 6, 7], { isAdrift: true }],
+  ['Watch the beat in bar 6', [5], { onsetErrorMs: -200 }],
+  ['Let every note in bar 6 sound', [5], MISSED],
+])('a piece is spoken of by its bars: %s', async (headline, places, fault) => {
+  const piece = readBundledPiece('ensemble-ode-to-joy');
+  const exercise = pieceExercise(piece, 'piece', 'violin', { barFrom: 5 });
+  const notes = play(planPiece(piece, exercise, 'beginner').notes).map(
+    (note) => (places.includes(note.index) ? { ...note, ...fault } : note),
+  );
+  await showLast([resultOf(exercise, notes, START)]);
+  await screen.findByText(headline);
+  expect(screen.getAllByText(/^Bar \d+ · /)).not.toEqual([]);
+  expect(screen.queryByText(/^Note \d/)).toBeNull();
 });

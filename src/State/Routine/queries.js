@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { adviceFor, isPraise } from '../../Model/Advice/adviceFor';
 import { routineChoices } from '../../Model/Routine/routineChoices';
 import { noonOf } from '../../Model/Statistics/days';
 import { latestDay } from '../../Model/Statistics/periods';
@@ -10,9 +11,11 @@ import {
   loadDayPlan,
   loadPlace,
 } from '../../Storage/routineData';
-import { loadAdvice } from '../../Storage/screenData';
+import { describeAdvice } from '../../Translations/describeAdvice';
+import { useTexts } from '../../Translations/useTexts';
 import { HISTORY } from '../History/refreshHistory';
 import { useRepository } from '../repository';
+import { useBarOf } from '../Session/useBarOf';
 import { useSettings } from '../settings';
 
 /** All that the path and the day depend on, besides the sessions. */
@@ -72,12 +75,33 @@ export function usePlace(day, isShown = true) {
   return useQuery({ ...playerQuery('place', player, load), enabled: isShown });
 }
 
-/** The advice on a result that has just been played, or null. */
+/**
+ * What to say of a result that has just been played, or null. So as not to nag,
+ * advice that the run before got too `wasJustTold`, and is not told a third time.
+ */
 export function useAdviceOn(result) {
   const repository = useRepository();
-  return useQuery({
+  const { t, format } = useTexts();
+  const headlineOf = (advice) => describeAdvice(advice, t, format).headline;
+
+  async function load() {
+    const earlier = await repository.runsBefore(result);
+    const advice = adviceFor(result, earlier);
+    const wasTold = (back) =>
+      earlier[back]?.day === result.day &&
+      headlineOf(adviceFor(earlier[back], earlier.slice(back + 1))) ===
+        headlineOf(advice);
+    if (isPraise(advice) || !wasTold(0)) {
+      return advice;
+    }
+    return wasTold(1) ? null : { ...advice, wasJustTold: true };
+  }
+
+  const { data: advice } = useQuery({
     queryKey: ['advice', result?.id],
-    queryFn: () => result && loadAdvice(repository, result),
+    queryFn: () => (result?.notes.length > 0 ? load() : null),
     gcTime: 0,
-  }).data;
+  });
+  const bar = useBarOf(advice?.source, advice?.note);
+  return bar === undefined ? advice : { ...advice, bar };
 }

@@ -65,11 +65,13 @@ export function describeVerdict(
   return parts.filter(Boolean).join(', ');
 }
 
-/** "Note 6 · first finger on the A string" */
+/** "Note 6 · first finger on the A string", or "Bar 2 · …" given a `bar`. */
 export function describePlace(note, { exercise: { instrument } }, t, format) {
-  const { index, string, finger } = note;
+  const { index, bar, string, finger } = note;
   return [
-    t('result.note.number', { number: index + 1 }),
+    bar === undefined
+      ? t('result.note.number', { number: index + 1 })
+      : t('music.exercise.bar', { from: bar }),
     string !== null &&
       finger !== null &&
       placeName({ instrument, string, finger }, t, format.language),

@@ -5,6 +5,7 @@ import AdviceCard from '../../../../Components/AdviceCard';
 import Button from '../../../../Components/Button';
 import { isPraise } from '../../../../Model/Advice/adviceFor';
 import { remedyFor } from '../../../../Model/Advice/remedyFor';
+import { useBarOf } from '../../../../State/Session/useBarOf';
 import { useUpdateSettings } from '../../../../State/settings';
 import { describeAdvice } from '../../../../Translations/describeAdvice';
 import { useTexts } from '../../../../Translations/useTexts';
@@ -33,7 +34,8 @@ export default function Advice({ advice, isPieceGone, onPlay }) {
   const { t, format } = useTexts();
   const navigation = useNavigation();
   const updateSettings = useUpdateSettings();
-  const { headline, detail } = describeAdvice(advice, t, format);
+  const bar = useBarOf(advice.source, advice.note);
+  const { headline, detail } = describeAdvice({ ...advice, bar }, t, format);
   const { action, exercise } = useMemo(() => remedyFor(advice), [advice]);
   const needsPiece = action !== 'delay' && Boolean(exercise?.params.pieceId);
 

@@ -6,6 +6,7 @@ import Label from '../../../../Components/Label';
 import Touchable from '../../../../Components/Touchable';
 import VerdictMark from '../../../../Components/VerdictMark';
 import { IN_TIME_MS } from '../../../../Model/Scoring/verdict';
+import { useBarOf } from '../../../../State/Session/useBarOf';
 import { GUTTER } from '../../../../Theme';
 import { useTexts } from '../../../../Translations/useTexts';
 import {
@@ -38,7 +39,8 @@ function NoteRow({ note, result, inFull, onPress }) {
     format,
     inFull ? undefined : IN_TIME_MS,
   );
-  const place = describePlace(note, result, t, format);
+  const bar = useBarOf(result.exercise, note);
+  const place = describePlace({ ...note, bar }, result, t, format);
   return (
     <Touchable
       accessibilityHint={t('result.note.playHint')}
