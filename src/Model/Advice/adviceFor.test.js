@@ -236,6 +236,29 @@ describe.each(NAMES)(
   },
 );
 
+describe('in a scale of eight notes', () => {
+  const plan = planOf('scale', 'violin', 'beginner', { key: 'A', octaves: 1 });
+  const adviceOn = (cents) =>
+    advise(plan, { lean: ({ index }) => cents[index] });
+
+  test('a sour open note with its fingered notes is the string', () => {
+    expect(adviceOn([0, 0, 0, -24, -12, -16, -12, 0])).toMatchObject({
+      kind: 'tuning',
+      strings: [{ string: 1 }],
+    });
+  });
+
+  test('nothing is blamed while they follow it only a little', () => {
+    expect(adviceOn([0, 0, 0, -24, -9, -9, -9, 0]).isFault).toBe(false);
+  });
+
+  test('a lean that may be a drift is not put down to the hand', () => {
+    expect(adviceOn([-18, -22, -28, 0, -34, -38, -42, 0]).kind).not.toBe(
+      'hand',
+    );
+  });
+});
+
 test('long notes cut short in a dotted rhythm are named', () => {
   const result = run(scale('violin', 'D', { rhythm: 'dotted' }));
   const notes = result.notes.map((note) => ({

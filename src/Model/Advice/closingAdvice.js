@@ -46,7 +46,10 @@ function strayAdvice(all, run) {
         cents * open.cents > 0 &&
         !isWrongNote(cents),
     );
-    return openNoteAdvice(alike, run);
+    const advice = openNoteAdvice(alike, run);
+    if (advice) {
+      return advice;
+    }
   }
   return {
     kind: all.length >= SCATTERED_SHARE * figures.total ? 'scattered' : 'stray',

@@ -22,6 +22,10 @@ const SURE_BEYOND_FAIR = 2.2;
 const OVER_NONE = 13;
 const OVER_RIVAL = 6;
 
+// With this few tries one cause easily passes for another, so OVER_RIVAL and
+// GLARING_CENTS are doubled. The caution fades as the tries add up.
+const FEW_TRIES = 6;
+
 /** An open string scatters far less than a finger, and so says less of it. */
 const OPEN_SHARE = 0.3;
 
@@ -101,16 +105,18 @@ function bestCause(causes, tunings, count, guessCents) {
   ) {
     return null;
   }
+  const caution = 1 + FEW_TRIES / count;
   const isContested = others.some(
     (other) =>
-      costOf(other) < costOf(best) + OVER_RIVAL && areRivals(best, other),
+      costOf(other) < costOf(best) + caution * OVER_RIVAL &&
+      areRivals(best, other),
   );
   const beyond = meanBy(members, (one) => beyondFair(one, Math.sign(cents)));
   return {
     ...best,
     isClear:
       beyond >= SURE_BEYOND_FAIR * error &&
-      (!isContested || beyond >= GLARING_CENTS),
+      (!isContested || beyond >= caution * GLARING_CENTS),
   };
 }
 

@@ -10,6 +10,9 @@ const MIN_CENTS = 6;
 /** An open string this far off needs no statistics. */
 const PLAIN_CENTS = 15;
 
+/** An open note leans alone if its string's other notes have less of its lean. */
+const ALONE_SHARE = 1 / 4;
+
 /** Whether a reading has at least half of a lean, on the same side. */
 function bearsOut(reading, cents) {
   return reading !== null && reading / cents >= 1 / 2;
@@ -62,36 +65,43 @@ function isInTuneElsewhere(sour, run) {
   );
 }
 
+/** The mean of the fingered notes on the string of some open ones, or null. */
+function fingeredCents([{ note }], { tries }) {
+  return meanCents(
+    tries.filter(
+      (one) => hasPitch(one) && !one.isOpen && one.note.string === note.string,
+    ),
+  );
+}
+
+/** Whether the fingered notes on a string lean with its sour open notes. */
+function takesFingers(sour, run) {
+  return (
+    bearsOut(fingeredCents(sour, run), meanCents(sour)) &&
+    !isInTuneElsewhere(sour, run)
+  );
+}
+
 /**
  * Open strings that are plainly out, however the fingers scatter. A note printed
  * as open may have been fingered, except on the lowest string. So the others
  * count only if all of them are out, and take their fingered notes with them.
  */
 export function openStringsAdvice(run) {
-  const heard = run.tries.filter(
-    (one) => hasPitch(one) && (!one.isOpen || !isWrongNote(one.cents)),
+  const open = run.tries.filter(
+    (one) => hasPitch(one) && one.isOpen && !isWrongNote(one.cents),
   );
-  const open = heard.filter(({ isOpen }) => isOpen);
   const strings = splitBy(open, 'string');
   const out = strings.filter((tries) =>
     tries.every(
       ({ cents }) => cents * Math.sign(tries[0].cents) >= PLAIN_CENTS,
     ),
   );
-  const takesFingers = (tries) => {
-    const stopped = heard.filter(
-      (one) => !one.isOpen && one.note.string === tries[0].note.string,
-    );
-    return (
-      bearsOut(meanCents(stopped), meanCents(tries)) &&
-      !isInTuneElsewhere(tries, run)
-    );
-  };
   const isSure =
     out.some(([{ note }]) => note.string === 0) ||
     (out.length > 1 &&
       out.length === strings.length &&
-      out.every(takesFingers));
+      out.every((tries) => takesFingers(tries, run)));
   return isSure
     ? {
         kind: 'tuning',
@@ -106,8 +116,9 @@ export function openStringsAdvice(run) {
 }
 
 /**
- * Notes printed as one open string are off, and the fingered notes on it are
- * not. The player may have fingered them on the string below.
+ * Notes printed as one open string are off. Unless the Tuner or the string's
+ * other notes agree, the player may have fingered them on the string below.
+ * Null while those notes lean too little to agree, and too much to rule it out.
  */
 export function openNoteAdvice(sour, run) {
   const { note } = sour[0];
@@ -117,7 +128,10 @@ export function openNoteAdvice(sour, run) {
     const { before } = focusOn(sour, run);
     return { kind: 'fingeredOpen', note, cents, focus: [twin], before };
   }
-  return twin && !bearsOut(tunedTo(run, note.string), cents)
-    ? { kind: 'openOrFingered', note, cents }
-    : { kind: 'tuning', strings: [{ string: note.string, cents }] };
+  const isTunedSo = bearsOut(tunedTo(run, note.string), cents);
+  if (!twin || isTunedSo || takesFingers(sour, run)) {
+    return { kind: 'tuning', strings: [{ string: note.string, cents }] };
+  }
+  const isAlone = (fingeredCents(sour, run) ?? 0) / cents < ALONE_SHARE;
+  return isAlone ? { kind: 'openOrFingered', note, cents } : null;
 }

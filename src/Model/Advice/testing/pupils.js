@@ -24,12 +24,15 @@ const SLIPS = 0.005;
 const RUNS_A_DAY = 2;
 
 const KEYS = ['C', 'G', 'D', 'A', 'E', 'F', 'Bb', 'Eb'];
-const MATERIAL = [
+export const SHORT_SCALES = [['scale', { octaves: 1, direction: 'up' }]];
+export const LONGER_EXERCISES = [
   ['scale', { octaves: 1, direction: 'upDown' }],
   ['scale', { octaves: 2, direction: 'upDown' }],
   ['scale', { octaves: 2, direction: 'upDown', pattern: 'arpeggio' }],
   ['random', { count: 24, seed: 1 }],
 ];
+
+const MOST_DRAWS = 500;
 
 const plans = new Map();
 
@@ -62,11 +65,11 @@ export function sessionOf({ exercise }, notes, more) {
   };
 }
 
-/** An exercise that can show a fault, and the fault in it. */
-function lessonFor(fault, instrument, pick) {
-  for (;;) {
+/** An exercise that can show a fault, and the fault in it; null if none can. */
+function lessonFor(fault, instrument, pick, material) {
+  for (let draw = 0; draw < MOST_DRAWS; draw++) {
     const level = pick(Object.keys(LEVELS));
-    const [type, choices] = pick(MATERIAL);
+    const [type, choices] = pick(material);
     const plan = planOf(type, instrument, level, {
       ...choices,
       key: pick(KEYS),
@@ -76,6 +79,7 @@ function lessonFor(fault, instrument, pick) {
       return { plan, level, ...shown };
     }
   }
+  return null;
 }
 
 function wanderOn(random) {
@@ -96,12 +100,22 @@ function wanderOn(random) {
  * size counts from the nearer of those two, since less is no fault.
  *
  * @param fault From faults.js.
- * @returns `{advice: object[], results: object[], isNamed}`
+ * @returns `{advice: object[], results: object[], isNamed}`, or null if the
+ *   material can't show the fault.
  */
-export function lessonsOf(fault, instrument, seed, runs) {
+export function lessonsOf(
+  fault,
+  instrument,
+  seed,
+  runs,
+  material = LONGER_EXERCISES,
+) {
   const random = seededRandom(seed);
   const pick = (items) => items[Math.floor(random() * items.length)];
-  const lesson = lessonFor(fault, instrument, pick);
+  const lesson = lessonFor(fault, instrument, pick, material);
+  if (!lesson) {
+    return null;
+  }
   const { plan, level, habits = {}, off = () => 0, alter = (n) => n } = lesson;
   const { toleranceCents } = LEVELS[level];
   const taste = random();
@@ -155,13 +169,21 @@ export function sound() {
 
 /**
  * How often the first fault that pupils are told of is theirs (`named`) or
- * another (`other`), as shares of all pupils.
+ * another (`other`), as shares of all pupils. Null if the material can't show it.
  */
-export function ratesOf(fault, instrument, { pupils, runs, firstSeed = 1 }) {
+export function ratesOf(
+  fault,
+  instrument,
+  { pupils, runs, material, firstSeed = 1 },
+) {
   const rates = { named: 0, other: 0 };
   for (let pupil = 0; pupil < pupils; pupil++) {
     const seed = 2 * (firstSeed + pupil);
-    const { advice, isNamed } = lessonsOf(fault, instrument, seed, runs);
+    const lessons = lessonsOf(fault, instrument, seed, runs, material);
+    if (!lessons) {
+      return null;
+    }
+    const { advice, isNamed } = lessons;
     const first = advice.find(({ isFault }) => isFault);
     if (first) {
       rates[isNamed(first) ? 'named' : 'other'] += 1 / pupils;
