@@ -1,7 +1,8 @@
 import { exerciseIdentity } from '../Exercises/exerciseIdentity.js';
 import { kindOf } from '../Exercises/kinds.js';
 import { INSTRUMENTS } from '../Instruments/instruments.js';
-import { sumOf } from '../numbers.js';
+import { meanBy, sumOf } from '../numbers.js';
+import { isGood } from './grades.js';
 
 /**
  * One thing to do on a day.
@@ -22,6 +23,12 @@ export const HAND_OVER_SECONDS = 7;
 
 /** A slow player takes up to so many times as long in Wait for me. */
 export const SLOWEST_PACE = 2;
+
+// How far a repeat may take a day past its minutes, when no run has been good
+// and when all have. A player who struggles loses more time between the runs.
+const OVERRUN = { struggling: 0.03, easy: 0.17 };
+// A run and its slower repeat, in lengths of the run.
+const WITH_REPEAT = 2.2;
 
 const COUNT_IN_BEATS = 4;
 const SECONDS_A_STRING = 7;
@@ -66,11 +73,21 @@ export function secondsOf(items) {
   return sumOf(items, ({ seconds }) => seconds);
 }
 
+/** The seconds by which a repeat may outlast the minutes, after some runs. */
+export function overrunAfter(runs, minutes) {
+  const good = meanBy(runs, (run) => Number(isGood(run))) ?? 1;
+  const { struggling, easy } = OVERRUN;
+  return 60 * minutes * (struggling + good * (easy - struggling));
+}
+
 /**
- * Whether there is time for an item: for half of it, or for all of one in Wait
- * for me, which takes as long as the player needs.
+ * Whether there is time for an item. One in Wait for me takes as long as the
+ * player needs, so all of it must fit. Of one in time half must, and its
+ * repeat must end within the overrun.
  */
-export function fitsIn(secondsLeft, item) {
-  const share = isWaiting(item) ? 1 : 1 / 2;
-  return secondsLeft > share * item.seconds;
+export function fitsIn(secondsLeft, item, overrun) {
+  return isWaiting(item)
+    ? secondsLeft > item.seconds
+    : secondsLeft > item.seconds / 2 &&
+        secondsLeft + overrun > WITH_REPEAT * item.seconds;
 }

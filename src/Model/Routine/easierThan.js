@@ -1,23 +1,32 @@
 import { exerciseIdentity } from '../Exercises/exerciseIdentity.js';
-import { inWaitForMe, slowerThan } from '../Exercises/variants.js';
+import { inWaitForMe, slowerThan, withParams } from '../Exercises/variants.js';
 import { sumOf } from '../numbers.js';
-import { HAND_OVER_SECONDS, playingSeconds, SLOWEST_PACE } from './dayItems.js';
+import {
+  HAND_OVER_SECONDS,
+  overrunAfter,
+  playingSeconds,
+  SLOWEST_PACE,
+  stringsItem,
+} from './dayItems.js';
+import { isGood } from './grades.js';
 
 // A mean deviation below this share of the tolerance leaves few notes off.
 const SOUND_PITCH = 0.7;
-// There is always time for a repeat of this share of the day.
-const SHORT_WAIT = 1 / 10;
-// For the open strings and the easy exercises.
-const KEPT_SECONDS = 100;
+// A scale that would wait for more of the day than this is only repeated upwards.
+const LONGEST_WAIT = 1 / 6;
+// What a day keeps for its easy exercises, until a run has been good.
+const EASY_SECONDS = 70;
 
 /**
  * How long a repeat in Wait for me may be planned to take after a day's runs.
  * Only the past counts, so the answer is the same when it is worked out again.
  */
-function secondsToWait(runs, { minutes }) {
+function secondsToWait(runs, { instrument, minutes }) {
   const used = sumOf(runs, (run) => run.durationSec + HAND_OVER_SECONDS);
-  const left = 60 * minutes - used - KEPT_SECONDS;
-  return Math.max(left / SLOWEST_PACE, SHORT_WAIT * 60 * minutes);
+  const kept =
+    stringsItem(instrument).seconds + (runs.some(isGood) ? 0 : EASY_SECONDS);
+  const left = 60 * minutes + overrunAfter(runs, minutes) - used - kept;
+  return left / SLOWEST_PACE;
 }
 
 /**
@@ -36,8 +45,12 @@ export function easierThan(runs, items, settings) {
     return slowerThan(exercise);
   }
   const { level } = exercise.params;
-  const waiting = inWaitForMe(exercise, { ...settings, level });
-  const identity = exerciseIdentity(waiting);
+  const whole = inWaitForMe(exercise, { ...settings, level });
+  const isLong =
+    exercise.type === 'scale' &&
+    playingSeconds(whole) > LONGEST_WAIT * 60 * settings.minutes;
+  const waiting = isLong ? withParams(whole, { direction: 'up' }) : whole;
+  const identity = exerciseIdentity(whole);
   const goesSlower =
     playingSeconds(waiting) > secondsToWait(runs, settings) ||
     items.some((item) => item.identity === identity);

@@ -1,6 +1,12 @@
 import { defaultExercise } from '../Exercises/defaultExercise.js';
 import { randomNotes, stepScale, variationsOf } from './dayExercises.js';
-import { exerciseItem, fitsIn, secondsOf, stringsItem } from './dayItems.js';
+import {
+  exerciseItem,
+  fitsIn,
+  overrunAfter,
+  secondsOf,
+  stringsItem,
+} from './dayItems.js';
 import { reviewsDue } from './reviewsDue.js';
 import { LONG_BREAK_DAYS, stepTempo } from './stepTempo.js';
 
@@ -100,7 +106,7 @@ export function planDay(day) {
       break;
     }
     for (const item of round(turn)) {
-      if (item && fitsIn(secondsLeft(), item)) {
+      if (item && fitsIn(secondsLeft(), item, overrunAfter([], minutes))) {
         add(item);
       }
     }

@@ -3,24 +3,27 @@ import {
   fitsIn,
   HAND_OVER_SECONDS,
   isWaiting,
+  overrunAfter,
   playingSeconds,
   secondsOf,
   SLOWEST_PACE,
 } from './dayItems.js';
-import { isGood, isPoor } from './grades.js';
 
 function mustStay({ role, isDone, isOwed, isOpening }) {
   return isDone || isOwed || isOpening || role === 'easy';
 }
 
-/** Lengthens what is left in Wait for me, if it has been taking longer today. */
+/**
+ * Lengthens what is left in Wait for me, if it has been taking longer today.
+ * The open strings are not timed, so they are taken to have been as slow.
+ */
 function atOwnPace(items, runs) {
   const waited = runs.filter(isWaiting);
   const taken = sumOf(waited, ({ durationSec }) => durationSec);
   const planned = sumOf(waited, ({ exercise }) => playingSeconds(exercise));
   const pace = taken > planned ? Math.min(taken / planned, SLOWEST_PACE) : 1;
   return items.map((item) =>
-    isWaiting(item) && !item.isDone
+    item.role === 'strings' || (isWaiting(item) && !item.isDone)
       ? {
           ...item,
           seconds:
@@ -30,23 +33,16 @@ function atOwnPace(items, runs) {
   );
 }
 
-/**
- * Drops what the minutes no longer hold. On a day that is going badly,
- * nothing in time is begun without room for its repeat.
- */
+/** Drops what the minutes no longer hold. */
 export function withinMinutes(wanted, { runs, minutes }) {
   const items = atOwnPace(wanted, runs);
-  const expectsRepeat =
-    runs.some(isPoor) || runs.filter(isGood).length < runs.length / 2;
+  const overrun = overrunAfter(runs, minutes);
   let left = 60 * minutes - secondsOf(items.filter(mustStay));
   return items.filter((item) => {
     if (mustStay(item)) {
       return true;
     }
-    const fits =
-      expectsRepeat && !isWaiting(item)
-        ? left > 2 * item.seconds
-        : fitsIn(left, item);
+    const fits = fitsIn(left, item, overrun);
     left -= fits ? item.seconds : 0;
     return fits;
   });
