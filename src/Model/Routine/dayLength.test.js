@@ -36,7 +36,8 @@ test.each([
 test.each([
   [10, 0, { pacing: 'waiting', direction: 'upDown' }],
   [5, 0, { pacing: 'waiting', direction: 'up' }],
-  [5, 200, { pacing: 'timed', direction: 'upDown', bpm: 48 }],
+  [10, 500, { pacing: 'timed', direction: 'upDown', bpm: 48 }],
+  [5, 230, { pacing: 'timed', direction: 'up', bpm: 48 }],
 ])('in %i minutes, %i s on, a poor run repeats as %j', (minutes, used, how) => {
   const runs = [run(90, used), run(40)];
   const { params } = easierThan(runs, [], { ...SETTINGS, minutes });

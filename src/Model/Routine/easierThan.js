@@ -12,8 +12,7 @@ import { isGood } from './grades.js';
 
 // A mean deviation below this share of the tolerance leaves few notes off.
 const SOUND_PITCH = 0.7;
-// A scale that would wait for more of the day than this is only repeated upwards.
-const LONGEST_WAIT = 1 / 6;
+const LONG_SHARE_OF_DAY = 1 / 8;
 // What a day keeps for its easy exercises, until a run has been good.
 const EASY_SECONDS = 70;
 
@@ -29,6 +28,14 @@ function secondsToWait(runs, { instrument, minutes }) {
   return left / SLOWEST_PACE;
 }
 
+/** A long scale is repeated upwards only, or it would be all of a short day. */
+function shortened(exercise, { minutes }) {
+  const isLong =
+    exercise.type === 'scale' &&
+    playingSeconds(exercise) > LONG_SHARE_OF_DAY * 60 * minutes;
+  return isLong ? withParams(exercise, { direction: 'up' }) : exercise;
+}
+
 /**
  * The repeat of a poor run: in Wait for me to mend its pitch, or slower if that
  * was sound, the day has it in Wait for me anyway, or has no time for that.
@@ -41,18 +48,16 @@ export function easierThan(runs, items, settings) {
   if (exercise.params.pacing === 'waiting') {
     return exercise;
   }
+  const slower = shortened(slowerThan(exercise), settings);
   if (meanAbsCents < SOUND_PITCH * toleranceCents) {
-    return slowerThan(exercise);
+    return slower;
   }
   const { level } = exercise.params;
   const whole = inWaitForMe(exercise, { ...settings, level });
-  const isLong =
-    exercise.type === 'scale' &&
-    playingSeconds(whole) > LONGEST_WAIT * 60 * settings.minutes;
-  const waiting = isLong ? withParams(whole, { direction: 'up' }) : whole;
   const identity = exerciseIdentity(whole);
+  const waiting = shortened(whole, settings);
   const goesSlower =
     playingSeconds(waiting) > secondsToWait(runs, settings) ||
     items.some((item) => item.identity === identity);
-  return goesSlower ? slowerThan(exercise) : waiting;
+  return goesSlower ? slower : waiting;
 }
