@@ -24,9 +24,10 @@ export const HAND_OVER_SECONDS = 7;
 /** A slow player takes up to so many times as long in Wait for me. */
 export const SLOWEST_PACE = 2;
 
-// How far a repeat may take a day past its minutes, when no run has been good
-// and when all have. A player who struggles loses more time between the runs.
-const OVERRUN = { struggling: 0.03, easy: 0.17 };
+// The share of its minutes by which a repeat may lengthen a day that goes well.
+const OVERRUN = 0.17;
+// A player with no good run is taken to lose so much on each open string.
+const SECONDS_LOST_A_STRING = 11;
 // A run and its slower repeat, in lengths of the run.
 const WITH_REPEAT = 2.2;
 
@@ -74,10 +75,10 @@ export function secondsOf(items) {
 }
 
 /** The seconds by which a repeat may outlast the minutes, after some runs. */
-export function overrunAfter(runs, minutes) {
+export function overrunAfter(runs, { instrument, minutes }) {
   const good = meanBy(runs, (run) => Number(isGood(run))) ?? 1;
-  const { struggling, easy } = OVERRUN;
-  return 60 * minutes * (struggling + good * (easy - struggling));
+  const lost = INSTRUMENTS[instrument].strings.length * SECONDS_LOST_A_STRING;
+  return OVERRUN * 60 * minutes - (1 - good) * lost;
 }
 
 /**

@@ -20,11 +20,12 @@ const EASY_SECONDS = 70;
  * How long a repeat in Wait for me may be planned to take after a day's runs.
  * Only the past counts, so the answer is the same when it is worked out again.
  */
-function secondsToWait(runs, { instrument, minutes }) {
+function secondsToWait(runs, settings) {
+  const { instrument, minutes } = settings;
   const used = sumOf(runs, (run) => run.durationSec + HAND_OVER_SECONDS);
   const kept =
     stringsItem(instrument).seconds + (runs.some(isGood) ? 0 : EASY_SECONDS);
-  const left = 60 * minutes + overrunAfter(runs, minutes) - used - kept;
+  const left = 60 * minutes + overrunAfter(runs, settings) - used - kept;
   return left / SLOWEST_PACE;
 }
 

@@ -106,7 +106,7 @@ export function followDay(day, settings) {
     ),
   ];
   const wanted = withRuns(items.filter(Boolean), day, settings);
-  const [strings, ...rest] = withinMinutes(wanted, day);
+  const [strings, ...rest] = withinMinutes(wanted, day, settings);
   // A string that slips after the last exercise doesn't open the day again.
   const isOver = rest.every(({ isDone }) => isDone);
   return [{ ...strings, isDone: strings.isDone || isOver }, ...rest];

@@ -89,6 +89,7 @@ export function planDay(day) {
   const { settings, minutes } = day;
   const { opening, round } = materialOf(day);
   const items = [stringsItem(settings.instrument)];
+  const overrun = overrunAfter([], { ...settings, minutes });
   const secondsLeft = () => 60 * minutes - secondsOf(items);
 
   function add(item) {
@@ -106,7 +107,7 @@ export function planDay(day) {
       break;
     }
     for (const item of round(turn)) {
-      if (item && fitsIn(secondsLeft(), item, overrunAfter([], minutes))) {
+      if (item && fitsIn(secondsLeft(), item, overrun)) {
         add(item);
       }
     }

@@ -34,9 +34,9 @@ function atOwnPace(items, runs) {
 }
 
 /** Drops what the minutes no longer hold. */
-export function withinMinutes(wanted, { runs, minutes }) {
+export function withinMinutes(wanted, { runs, minutes }, { instrument }) {
   const items = atOwnPace(wanted, runs);
-  const overrun = overrunAfter(runs, minutes);
+  const overrun = overrunAfter(runs, { instrument, minutes });
   let left = 60 * minutes - secondsOf(items.filter(mustStay));
   return items.filter((item) => {
     if (mustStay(item)) {
