@@ -1,11 +1,20 @@
+import { StyleSheet, View } from 'react-native';
+
 import { usePlan } from '../../State/Session/usePlan';
-import { useChoices } from '../../State/Setup/useChoices';
+import { GUTTER } from '../../Theme';
 import { useTexts } from '../../Translations/useTexts';
 import BelowFold from '../BelowFold';
 import Page from '../Page';
 import Rows from '../Rows';
 import StartButton, { useRepeatRow } from '../StartButton';
 import Preview from './Components/Preview';
+import { useFold } from './utils/useFold';
+
+const styles = StyleSheet.create({ folded: { gap: GUTTER } });
+
+function rowsOf(groups) {
+  return groups.map((group, index) => <Rows key={index} {...group} />);
+}
 
 /**
  * The frame of the scale and random-note setup screens: the exercise in
@@ -31,30 +40,25 @@ export default function ExerciseSetup({
   const { instrument, params } = exercise;
   const form = { instrument, params, options, choose, t, language };
   const { shown, folded } = groupsOf(form);
-  const [{ isOpen = false }, setFold] = useChoices('setupFold');
-  const fold = {
-    kind: 'link',
-    label: t('setup.more'),
-    color: 'accent',
-    isExpanded: isOpen,
-    trailingIcon: isOpen ? 'chevron-up' : 'chevron-down',
-    onPress: () => setFold({ isOpen: !isOpen }),
-  };
+  const fold = useFold();
   const repeatRow = useRepeatRow();
-  const groups = [
-    ...shown,
-    { rows: [lastRow, fold] },
-    ...(isOpen ? [...folded, { rows: [repeatRow] }] : []),
-  ];
-  const [first, ...rest] = groups.map((group, index) => (
-    <Rows key={index} {...group} />
-  ));
+  const [first, ...rest] = rowsOf([...shown, { rows: [lastRow, fold.row] }]);
 
   return (
-    <Page footer={<StartButton exercise={exercise} plan={plan} />}>
+    <Page
+      scroller={fold.scroller}
+      footer={<StartButton exercise={exercise} plan={plan} />}
+    >
       <Preview plan={plan} />
       {first}
-      <BelowFold>{rest}</BelowFold>
+      <BelowFold>
+        {rest}
+        {fold.isOpen && (
+          <View style={styles.folded} onLayout={fold.onLayout}>
+            {rowsOf([...folded, { rows: [repeatRow] }])}
+          </View>
+        )}
+      </BelowFold>
     </Page>
   );
 }

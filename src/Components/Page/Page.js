@@ -23,8 +23,15 @@ const useStyles = themedStyles((colors) => ({
  * @param {boolean} [props.scrolls] False for content that lays itself out.
  * @param {boolean} [props.isText] Has no control by which a keyboard could
  *   scroll it, so takes the focus itself.
+ * @param {object} [props.scroller] A ref for its `ScrollView`.
  */
-export default function Page({ children, footer, scrolls = true, isText }) {
+export default function Page({
+  children,
+  footer,
+  scrolls = true,
+  isText,
+  scroller,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
@@ -47,6 +54,7 @@ export default function Page({ children, footer, scrolls = true, isText }) {
         <View style={[styles.fill, clearance]}>
           {scrolls ? (
             <ScrollView
+              ref={scroller}
               contentContainerStyle={[styles.column, styles.content]}
               keyboardDismissMode="interactive"
               keyboardShouldPersistTaps="handled"
