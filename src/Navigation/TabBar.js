@@ -10,6 +10,7 @@ import { themedStyles } from '../Theme';
 import { useTexts } from '../Translations/useTexts';
 import { useBars } from './useBars';
 
+const EDGE = 4;
 const ICONS = {
   PracticeTab: 'musical-notes',
   TunerTab: 'speedometer',
@@ -27,7 +28,14 @@ const useStyles = themedStyles((colors) => ({
   },
   tab: { alignItems: 'center', flex: 1, gap: 2, justifyContent: 'center' },
   slimTab: { flexDirection: 'row', gap: 4 },
-  label: { fontSize: 10, fontWeight: '500', lineHeight: 14 },
+  // A long label needs its neighbours' margins, and an accent the line's height.
+  label: {
+    fontSize: 10,
+    fontWeight: '500',
+    lineHeight: 14,
+    marginHorizontal: -5,
+    maxWidth: '120%',
+  },
   slimLabel: { flexShrink: 1, fontSize: 12 },
 }));
 
@@ -74,7 +82,7 @@ const Tab = memo(function Tab({ navigation, target, name, isShown, isSlim }) {
         allowFontScaling={false}
         numberOfLines={1}
         color={color}
-        style={[styles.label, isSlim && styles.slimLabel]}
+        style={isSlim ? styles.slimLabel : styles.label}
       >
         {label}
       </Label>
@@ -93,7 +101,7 @@ export default function TabBar({ state, navigation }) {
   const size = {
     height: barHeight + bottom,
     paddingBottom: bottom,
-    paddingHorizontal: Math.max(left, right),
+    paddingHorizontal: Math.max(left, right, EDGE),
   };
   return (
     !useIsKeyboardShown() && (

@@ -1,4 +1,7 @@
+import { HeaderHeightContext } from '@react-navigation/elements';
+import { useContext } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import KeepAwake from '../../Device/KeepAwake';
 import { inTuneLimit } from '../../Model/Tuner/createStringCheck';
@@ -22,8 +25,16 @@ const styles = StyleSheet.create({
   column: { gap: GUTTER },
   half: { flex: 1 },
   main: { flexGrow: 1 },
-  meter: { flexGrow: 1, minHeight: 220, padding: 4 },
+  meter: { flexGrow: 1, padding: 4 },
+  tall: { minHeight: 220 },
 });
+
+/** The height that is in view on a page, whose tab bar is as tall as its header. */
+function useRoom() {
+  const bar = useContext(HeaderHeightContext) ?? 0;
+  const { bottom } = useSafeAreaInsets();
+  return useWindowDimensions().height - 2 * (bar + GUTTER) - bottom;
+}
 
 /**
  * Checks the open strings hands-free: the needle, and a tick for each string
@@ -50,6 +61,9 @@ export default function StringCheck({ isChromatic, children }) {
 
   const tuner = useTuner({ permission, isChromatic, adviceFor });
   const { trouble } = tuner;
+  // Sideways, the rows beside the needle may be taller than the screen.
+  const maxHeight = useRoom();
+  const size = isSideways && !trouble ? { maxHeight } : styles.tall;
 
   const meter = trouble ? (
     <Notice
@@ -75,7 +89,7 @@ export default function StringCheck({ isChromatic, children }) {
         {permission.isMissing ? (
           <PermissionCard permission={permission} />
         ) : (
-          <Card flush style={styles.meter}>
+          <Card flush style={[styles.meter, size]}>
             {meter}
           </Card>
         )}
