@@ -2,12 +2,20 @@ import { INSTRUMENTS } from '../Instruments/instruments.js';
 import { createListener } from './createListener.js';
 import { judge, missed } from './judge.js';
 import { targetsOf } from './targets.js';
-import { createAwaitedNote } from './waiting/createAwaitedNote.js';
+import {
+  createAwaitedNote,
+  EARLY_FRAMES,
+} from './waiting/createAwaitedNote.js';
 import { createBackground } from './waiting/createBackground.js';
+import { createRecording } from './waiting/createRecording.js';
 
 // The room rings on after the app's own tone.
 const ROOM_TAIL_MS = 150;
 const KEPT_TONES = 16;
+// A longer chunk is split, or its end would overwrite its start in the recording.
+const LONGEST_CHUNK = 4096;
+// A drone that stops within the first 6 s was the player after all.
+const BOW_FRAMES = 300;
 
 /**
  * Scores notes at the player's own pace: each waits until it has been held in
@@ -29,24 +37,31 @@ export function createWaitingScorer(options) {
   let deafUntilMs = 0;
   let isPrevious = false;
 
-  const { push, trace, tones } = createListener(
+  const listener = createListener(
     { ...options, onReading: null },
     screen,
     onHeard,
     () => targets[next]?.targetCents,
   );
-  const background = createBackground(trace);
-  let awaited = awaitNext(
-    previousNote && {
-      targetCents: previousNote.targetCents,
-      cents: previousNote.targetCents,
-      untilMs: -Infinity,
-    },
-  );
+  const { trace, tones } = listener;
+  const recording = createRecording(options.sampleRate);
+  const background = createBackground(trace, rules);
+  let previous = previousNote && {
+    targetCents: previousNote.targetCents,
+    cents: previousNote.targetCents,
+    untilMs: -Infinity,
+  };
+  let awaited = awaitNext();
 
-  function awaitNext(previous) {
+  function awaitNext() {
     const target = targets[next];
-    const hearing = { trace, tones, background };
+    const hearing = {
+      trace,
+      tones,
+      background,
+      recording,
+      referenceHz: options.referenceHz,
+    };
     return target && createAwaitedNote(hearing, target, previous, rules);
   }
 
@@ -65,25 +80,47 @@ export function createWaitingScorer(options) {
   }
 
   function advance() {
-    const { landing, previous } = awaited.close();
-    const verdict = verdictOn(landing);
+    const closed = awaited.close();
+    const verdict = verdictOn(closed.landing);
     next += 1;
-    awaited = awaitNext(previous);
+    previous = closed.previous;
+    awaited = awaitNext();
+    awaited?.hearFrom(trace.count - EARLY_FRAMES);
     onVerdict(verdict);
     onAdvance?.(verdict.index + 1);
+  }
+
+  function hear() {
+    const hasStopped = background.update({
+      targetCents: targets[next].targetCents,
+      previousCents: previous?.targetCents,
+      isFirst: next === 0,
+    });
+    if (hasStopped && next === 0 && trace.count < BOW_FRAMES) {
+      awaited = awaitNext();
+      return awaited.hearFrom(0);
+    }
+    return awaited.hear(trace.count - 1);
   }
 
   function onHeard(frame) {
     while (tones.length > KEPT_TONES) {
       tones.shift();
     }
-    background.update();
-    const heard = awaited?.hear(trace.count - 1);
+    const heard = awaited && hear();
     isPrevious = heard ? heard === 'previous' : isPrevious;
     frame.isPrevious = isPrevious;
     onReading?.(frame);
     if (heard === 'held' && awaited) {
       advance();
+    }
+  }
+
+  function push(chunk) {
+    for (let at = 0; at < chunk.length; at += LONGEST_CHUNK) {
+      const piece = chunk.subarray(at, at + LONGEST_CHUNK);
+      recording.push(piece);
+      listener.push(piece);
     }
   }
 

@@ -1,8 +1,9 @@
 import { isPlayed } from '../../Pitch/createSoundFinder.js';
 import { createAttempts } from './createAttempts.js';
+import { createPluckWatch } from './createPluckWatch.js';
 import { createPreviousWatch } from './createPreviousWatch.js';
 import { dropFalseStart } from './dropFalseStart.js';
-import { meanDb, soundsIn } from './frames.js';
+import { hasAttack, meanDb, soundsIn } from './frames.js';
 import { holdOf } from './holdOf.js';
 import {
   firstLanding,
@@ -10,23 +11,24 @@ import {
   LANDING_FRAMES,
   landingOf,
 } from './landings.js';
-import { coveredHoldOf, isSurePluck } from './plucks.js';
 
-// A player may begin a note 200 ms before it is asked for.
-const EARLY_FRAMES = 10;
+/** A player may begin a note 200 ms before it is asked for. */
+export const EARLY_FRAMES = 10;
 // A sound this far below the player's notes must last 700 ms to pass.
 const SOFT_DB = 15;
 const SOFT_FRAMES = 35;
-// A drone begins further below them than this. A plucked note only fades there.
-const DRONE_DB = 6;
+// On the guitar, one this far below with no attack is the last note fading.
+const FADED_DB = 6;
+// A landing belongs to a pluck that began within 100 ms of it.
+const SAME_START_FRAMES = 5;
 // No bow stroke is shorter.
 const SHORTEST_STROKE_MS = 250;
 
 /**
  * Listens for one note, from when it is asked for until it is closed.
  *
- * @param {object} hearing The listener's `trace` and `tones`, and the
- *   `background`.
+ * @param {object} hearing The listener's `trace` and `tones`, the `background`,
+ *   the `recording` and the `referenceHz`.
  * @param {import('./createPreviousWatch.js').Previous} [previous]
  * @param {{toleranceCents: number, isPlucked: boolean}} rules
  */
@@ -34,60 +36,73 @@ export function createAwaitedNote(hearing, target, previous, rules) {
   const { trace, background } = hearing;
   const attempts = createAttempts(trace, land);
   const isPrevious = createPreviousWatch(hearing, previous, target);
+  const watchPlucks = createPluckWatch(hearing, target, rules);
   const playerDb = previous?.playerDb ?? -Infinity;
-  const landings = [];
-  // The player's last attempt, and the frames in which it was held in tune.
+  const landings = new Set();
+  // The player's last attempt, and where it was held in tune: from which frame,
+  // how loud, and after what landing.
   let latest = null;
   let held = null;
+
+  const isPlayers = ({ sustain, db }) =>
+    !background.explains(sustain.cents, db);
 
   function land(attempt) {
     if (attempt.landing || attempt.isPrevious) {
       return;
     }
     const frames = attempt.frames.slice(-LANDING_FRAMES);
-    const landing = landingOf(trace, frames, target, rules);
-    if (landing && !background.explains(landing.sustain.cents, landing.db)) {
+    const landing = landingOf(hearing, frames, target, rules);
+    if (landing && isPlayers(landing)) {
       attempt.landing = landing;
-      landings.push(landing);
+      landings.add(landing);
     }
   }
 
-  function isSureString({ landing, frames }) {
-    return rules.isPlucked && (landing?.isString || isSurePluck(trace, frames));
+  /** Whether an attempt is the player's, by the frames in which it is in tune. */
+  function mayPass({ landing, frames }, inTune) {
+    const db = meanDb(trace, inTune);
+    const isTooSoft = db < playerDb - SOFT_DB && frames.length < SOFT_FRAMES;
+    const isFaded =
+      rules.isPlucked &&
+      (landing?.db ?? db) < playerDb - FADED_DB &&
+      !hasAttack(trace, frames[0]);
+    return soundsIn(trace, inTune).some(isPlayed) && !isTooSoft && !isFaded;
   }
 
-  /** @param {?number[]} frames Those in which the attempt is in tune. */
-  function isHeld(attempt, frames) {
-    if (!frames) {
-      return false;
+  /** @param {?object} pluck The latest Pluck. */
+  function hearAttempt(attempt, n, pluck) {
+    dropFalseStart(hearing, attempt, n, pluck);
+    // As a pluck fades into a drone, the detector comes to read the drone.
+    const isDrowned =
+      pluck?.isInTune === false &&
+      (pluck.landing ?? attempt.landing) &&
+      background.hasDrone();
+    const inTune = !isDrowned && holdOf(hearing, attempt, target, rules);
+    const isHeld = inTune && mayPass(attempt, inTune);
+    if (isHeld || n - attempt.frames[0] + 1 >= LANDING_FRAMES) {
+      land(attempt);
     }
-    const db = meanDb(trace, frames);
-    const isUnderPlayer = (attempt.landing?.db ?? db) < playerDb - DRONE_DB;
-    const isPlayers = (sound) =>
-      isPlayed(sound) && !(sound.isDrone && isUnderPlayer);
-    const isTooSoft =
-      db < playerDb - SOFT_DB && attempt.frames.length < SOFT_FRAMES;
-    const isString =
-      soundsIn(trace, frames).some(isPlayers) || isSureString(attempt);
-    if (isTooSoft || !isString) {
-      return false;
+    const { landing } = attempt;
+    if (landing && isHeld) {
+      held = { first: inTune[0], db: meanDb(trace, inTune), landing };
     }
-    land(attempt);
-    held = attempt.landing ? frames : null;
-    return held !== null;
+    if (landing && (isHeld || isPlayedLanding(landing))) {
+      latest = attempt;
+    }
   }
 
-  /** Whether a pluck was in tune as another sound covered it. */
-  function passesCovered(n) {
-    const passed = attempts
-      .all()
-      .find(
-        (attempt) =>
-          !attempt.isPrevious &&
-          isHeld(attempt, coveredHoldOf(trace, attempt, n, target, rules)),
-      );
-    latest = passed ?? latest;
-    return passed !== undefined;
+  function hearPluck({ first, isInTune, landing: proven }) {
+    const isItsOwn = (each) =>
+      Math.abs(each.first - first) < SAME_START_FRAMES && isPlayedLanding(each);
+    if (proven && isPlayers(proven)) {
+      landings.add(proven);
+    }
+    const landing = isInTune && [...landings].find(isItsOwn);
+    if (landing && landing.db >= playerDb - SOFT_DB) {
+      held = { first, db: landing.db, landing };
+      latest = null;
+    }
   }
 
   /**
@@ -96,52 +111,49 @@ export function createAwaitedNote(hearing, target, previous, rules) {
    */
   function hear(n) {
     const attempt = attempts.add(n, !background.has(n));
-    if (rules.isPlucked && passesCovered(n)) {
-      return 'held';
+    if (attempt) {
+      attempt.isPrevious = isPrevious(attempt, n);
     }
-    if (!attempt) {
-      return null;
+    const tried = attempt?.isPrevious ? null : attempt;
+    const plucks = rules.isPlucked ? watchPlucks(n, tried) : [];
+    if (tried) {
+      hearAttempt(tried, n, plucks[plucks.length - 1]);
     }
-    attempt.isPrevious = isPrevious(attempt, n);
-    if (attempt.isPrevious) {
-      return 'previous';
+    plucks.forEach(hearPluck);
+    return held ? 'held' : attempt && (tried ? 'trying' : 'previous');
+  }
+
+  /** Takes the frames from `first` on, until the note is held. */
+  function hearFrom(first) {
+    let heard = null;
+    for (let n = Math.max(0, first); n < trace.count && !held; n++) {
+      heard = hear(n);
     }
-    dropFalseStart(hearing, attempt, n);
-    if (n - attempt.frames[0] + 1 >= LANDING_FRAMES) {
-      land(attempt);
-    }
-    const isPassed = isHeld(attempt, holdOf(trace, attempt, target, rules));
-    if (isPassed || (attempt.landing && isPlayedLanding(attempt.landing))) {
-      latest = attempt;
-    }
-    return isPassed ? 'held' : 'trying';
+    return heard;
   }
 
   /** @returns The first `landing`, if any, and this note as the `previous`. */
   function close() {
     attempts.closeAll();
-    const landing =
-      firstLanding(landings, held ? meanDb(trace, held) : playerDb) ??
-      (held && latest.landing);
-    const stroke = held ?? latest?.frames;
-    const strokeMs = stroke ? trace.centreOf(stroke[0]) : -Infinity;
+    const landing = held
+      ? (firstLanding([...landings], held.db) ?? held.landing)
+      : firstLanding([...landings].filter(isPlayers), playerDb);
+    const strokeFrame = held?.first ?? latest?.frames[0] ?? -Infinity;
     const db = landing?.db ?? playerDb;
+    const missedCents = held ? null : landing?.sustain.cents;
     return {
       landing,
       previous: {
         targetCents: target.targetCents,
-        cents: latest?.cents ?? landing?.sustain.cents ?? target.targetCents,
+        cents: latest?.cents ?? missedCents ?? target.targetCents,
         untilMs: Math.max(
           trace.timeOf(trace.count - 1 - EARLY_FRAMES),
-          strokeMs + SHORTEST_STROKE_MS,
+          trace.centreOf(strokeFrame) + SHORTEST_STROKE_MS,
         ),
         playerDb: Number.isFinite(playerDb) ? (playerDb + db) / 2 : db,
       },
     };
   }
 
-  for (let n = Math.max(0, trace.count - EARLY_FRAMES); n < trace.count; n++) {
-    hear(n);
-  }
-  return { hear, close };
+  return { hear, hearFrom, close };
 }

@@ -1,68 +1,136 @@
 import { foldCents } from '../../Music/frequency.js';
 import { slot } from '../createTrace.js';
+import { createOpeningWatch } from './createOpeningWatch.js';
+import { NEAR_CENTS } from './landings.js';
 
-// A sound was there first if its pitch is heard by this frame, and no frame
-// before it was much quieter.
-const OPENING_FRAMES = 15;
-const QUIETER_DB = 25;
-// The window is filling until this frame, and a microphone may open on zeros.
-const FILLING_FRAMES = 2;
-const ZEROS_DB = -100;
-// Anything louder is a player who began early.
-const LOUDEST_DB = -30;
 const SAME_CENTS = 30;
-// On the same pitch, the player is this much louder.
+// On the same pitch, the player is this much louder, and on another this much.
 const OVER_DB = 5;
-// It has stopped once the whole room is this much quieter.
+const BESIDE_DB = 2;
+// It has stopped once the whole room is this much quieter. A drone also has once
+// another pitch has been softer than it for 200 ms.
 const STOPPED_DB = 12;
-const MEAN_FRAMES = 25;
+const ABSENT_FRAMES = 10;
+// It settles in 200 ms, twice as long as a pluck takes to peak. After a second,
+// a rise in level is followed only slowly, since it may be the player coming in.
+const SETTLING_FRAMES = 10;
+const PEAK_FRAMES = 5;
+const SWELLING_FRAMES = 50;
+const MEAN_FRAMES = 20;
+const RISE_FRAMES = 100;
+// Anything louder may be the player, unless it goes on under them.
+const SOFT_DB = -30;
+// A pitch that sounds for 300 ms when nobody asked for it is a drone, if it began
+// 3 s ago or something this much louder has covered it.
+const UNASKED_FRAMES = 15;
+const LASTING_FRAMES = 150;
+const COVERING_DB = 8;
+
+function distance(a, b) {
+  return Math.abs(foldCents(a - b));
+}
 
 /**
- * Follows a soft pitch that already sounds when the microphone opens, such as a
- * teacher's drone. Call `update` after each frame.
+ * Follows the softest pitch since the room was last quiet, and works out whether
+ * it is someone else's drone. Call `update` after each frame.
  */
-export function createBackground(trace) {
-  let quietestDb = 0;
+export function createBackground(trace, { isPlucked }) {
+  const wasThereFirst = createOpeningWatch(trace);
   let sound = null;
 
-  function hasPitch(cents) {
+  const hasDrone = () => sound?.isDrone === true;
+
+  function isSound(cents, db) {
+    return distance(cents, sound.cents) < SAME_CENTS && db < sound.db + OVER_DB;
+  }
+
+  /** Whether a pitch at this level is no more than a drone. */
+  function explains(cents, db) {
+    return hasDrone() && isSound(cents, db);
+  }
+
+  /** Whether frame `n` is a drone, or the due note found among its harmonics. */
+  function has(n) {
+    const db = trace.db[slot(n)];
+    return trace.dueShare[slot(n)] > 0 && db < sound?.db + BESIDE_DB
+      ? hasDrone()
+      : explains(trace.cents[slot(n)], db);
+  }
+
+  /** A first note is read in its own octave or the next, and a pluck fades. */
+  function isFalseFirstNote(n, { targetCents, isFirst }) {
+    const octaves = Math.round((sound.cents - targetCents) / 1200);
+    const swells = sound.db >= trace.loudest(sound.first, n - PEAK_FRAMES);
     return (
-      sound !== null && Math.abs(foldCents(cents - sound.cents)) < SAME_CENTS
+      isFirst &&
+      distance(sound.cents, targetCents) < SAME_CENTS &&
+      (octaves < 0 || octaves > 1 || (isPlucked && swells))
     );
   }
 
-  /** Whether a pitch at this level is no more than the background. */
-  function explains(cents, db) {
-    return hasPitch(cents) && db < sound.db + OVER_DB;
+  function begin(first, cents, db, isDrone) {
+    sound = { first, cents, db, isDrone, unasked: 0, absent: 0 };
   }
 
-  function learn(n, cents, db) {
-    if (n >= FILLING_FRAMES && db > ZEROS_DB) {
-      quietestDb = Math.min(quietestDb, db);
-    }
-    if (!Number.isNaN(cents)) {
-      const isBackground = db < LOUDEST_DB && db - quietestDb < QUIETER_DB;
-      sound = isBackground ? { cents, db } : null;
+  function settle(n, cents, db, due) {
+    const isSettled = n - sound.first === SETTLING_FRAMES - 1;
+    Object.assign(sound, { cents, db });
+    sound.isDrone ||= isSettled && isFalseFirstNote(n, due);
+    sound.isDrone &&= db < SOFT_DB;
+  }
+
+  function follow(n, db, { targetCents, previousCents = targetCents }) {
+    const isSlow = db > sound.db && n - sound.first > SWELLING_FRAMES;
+    const isAskedFor = [targetCents, previousCents].some(
+      (asked) => distance(sound.cents, asked) < NEAR_CENTS,
+    );
+    sound.db += (db - sound.db) / (isSlow ? RISE_FRAMES : MEAN_FRAMES);
+    sound.unasked += isAskedFor ? 0 : 1;
+    sound.absent = 0;
+  }
+
+  function takePitch(n, cents, db, due) {
+    const isNew = n - sound.first < SETTLING_FRAMES;
+    if (isNew && distance(cents, sound.cents) > SAME_CENTS) {
+      begin(n, cents, db, false);
+    } else if (isNew) {
+      settle(n, cents, db, due);
+    } else if (isSound(cents, db)) {
+      follow(n, db, due);
+    } else if (db < sound.db && !has(n)) {
+      sound.absent += 1;
+    } else if (db > sound.db + COVERING_DB && !sound.wasCovered) {
+      Object.assign(sound, { wasCovered: true, unasked: 0 });
     }
   }
 
-  function update() {
+  /**
+   * @param {object} due The `targetCents`, the `previousCents` if any, and
+   *   whether the note `isFirst` since the microphone opened.
+   * @returns {boolean} Whether a drone has stopped that nobody played over.
+   */
+  function update(due) {
     const n = trace.count - 1;
     const cents = trace.cents[slot(n)];
     const db = trace.db[slot(n)];
-    if (n < OPENING_FRAMES) {
-      learn(n, cents, db);
-    } else if (db < sound?.db - STOPPED_DB) {
+    const isOpening = wasThereFirst(n) && db < SOFT_DB;
+    const mostAbsent = hasDrone() ? ABSENT_FRAMES : 0;
+    if (db < sound?.db - STOPPED_DB || sound?.absent > mostAbsent) {
+      const { isDrone, wasCovered } = sound;
       sound = null;
-    } else if (explains(cents, db)) {
-      sound.db += (db - sound.db) / MEAN_FRAMES;
+      return isDrone && !wasCovered;
     }
+    if (!Number.isNaN(cents) && (isOpening || !sound)) {
+      begin(n, cents, db, isOpening);
+    } else if (!Number.isNaN(cents)) {
+      takePitch(n, cents, db, due);
+    }
+    if (sound?.unasked >= UNASKED_FRAMES) {
+      const hasLasted = n - sound.first > LASTING_FRAMES && sound.db < SOFT_DB;
+      sound.isDrone ||= hasLasted || sound.wasCovered === true;
+    }
+    return false;
   }
 
-  /** Whether frame `n` holds no more than the background. */
-  function has(n) {
-    return explains(trace.cents[slot(n)], trace.db[slot(n)]);
-  }
-
-  return { update, explains, has };
+  return { update, hasDrone, explains, has };
 }

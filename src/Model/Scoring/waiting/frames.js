@@ -58,14 +58,6 @@ export function hasAttack(trace, first) {
   return trace.loudest(first, first + ATTACK_FRAMES) > lowestDb + ATTACK_DB;
 }
 
-/** How many of the frames lie within `spread` cents of their median. */
-export function countNear(trace, frames, spread) {
-  const base = trace.cents[slot(frames[0])];
-  const offsets = frames.map((n) => offsetOf(trace, n, base));
-  const median = offsets.sort((a, b) => a - b)[offsets.length >> 1];
-  return offsets.filter((offset) => Math.abs(offset - median) <= spread).length;
-}
-
 /** The Sounds that the frames belong to: see `createSoundFinder`. */
 export function soundsIn(trace, frames) {
   return [...new Set(frames.map((n) => trace.sound[slot(n)]))];

@@ -1,4 +1,7 @@
 import { halvesOf, taperedOffset } from './frames.js';
+import { trueOffset } from './partials.js';
+
+const { abs } = Math;
 
 // A bowed note is held for 360 ms from its attack, which averages two cycles of
 // vibrato. A plucked one is steadier, and soon fades under the room's sounds.
@@ -10,15 +13,19 @@ const HIDDEN_FRAMES = 13;
 const HALF_SLACK_CENTS = 5;
 
 /** An attempt's latest frames if they hold the target in tune, or else null. */
-export function holdOf(trace, { frames }, { targetCents }, rules) {
+export function holdOf(hearing, { frames }, { targetCents }, rules) {
+  const { trace } = hearing;
   const { toleranceCents, isPlucked } = rules;
   const length = isPlucked ? PLUCKED_FRAMES : BOWED_FRAMES;
   const held = frames.slice(-length);
+  const offset = taperedOffset(trace, held, targetCents);
   const isInTune =
     held[length - 1] - held[0] < length + HIDDEN_FRAMES &&
-    Math.abs(taperedOffset(trace, held, targetCents)) <= toleranceCents &&
+    abs(offset) <= toleranceCents &&
     halvesOf(trace, held, targetCents).every(
-      (offset) => Math.abs(offset) <= toleranceCents + HALF_SLACK_CENTS,
-    );
+      (half) => abs(half) <= toleranceCents + HALF_SLACK_CENTS,
+    ) &&
+    abs(trueOffset(hearing, frames[0], held, targetCents, offset)) <=
+      toleranceCents;
   return isInTune ? held : null;
 }

@@ -11,17 +11,18 @@ import {
   meanDb,
   soundsIn,
 } from './frames.js';
-import { isPluck, isSurePluck } from './plucks.js';
+import { trueOffset } from './partials.js';
 
 const { abs, max } = Math;
 
 /** A landing is measured over the first 400 ms. */
 export const LANDING_FRAMES = 19;
 // A shorter sound is a finger on its way. Another note, or one that is
-// interrupted, must last longer. A pluck may be cut short by another sound.
+// interrupted, must last longer.
 const FEWEST_FRAMES = 9;
 const FEWEST_FAR_FRAMES = 14;
-const NEAR_CENTS = 80;
+/** Further than this from the target is another note. */
+export const NEAR_CENTS = 80;
 // If the pitch moves more from one half to the other, it has not landed yet.
 const DRIFT_CENTS = 30;
 // A sound this far below the player's level is a brushed string, or the room.
@@ -36,18 +37,19 @@ const BREAK_FRAMES = 3;
 /**
  * @typedef {object} Landing
  * @property {number} first Its first frame.
- * @property {boolean} isString It is a plucked string, whatever its Sounds say.
+ * @property {boolean} [isString] It is a Pluck, and needs no Sounds.
  * @property {boolean} mayBeWord It is brief, interrupted or another note.
- * @property {boolean} mayBeEcho It is brief, or another note with no clean start.
+ * @property {boolean} mayBeEcho It is brief, or it is another note or a guitar's
+ *   and has no clean start.
  * @property {number} db Its level.
  * @property {object[]} sounds The Sounds in it.
  * @property {object} sustain Its pitch, from `sustainOf`.
  */
 
 /** @returns {?Landing} Null if the frames are too few, or still glide. */
-export function landingOf(trace, frames, { targetCents }, rules) {
-  const isPluckedNote = rules.isPlucked && isPluck(trace, frames);
-  if (frames.length < FEWEST_FRAMES && !isPluckedNote) {
+export function landingOf(hearing, frames, { targetCents }, rules) {
+  const { trace } = hearing;
+  if (frames.length < FEWEST_FRAMES) {
     return null;
   }
   const [first] = frames;
@@ -60,20 +62,30 @@ export function landingOf(trace, frames, { targetCents }, rules) {
   const isBrief = frames.length < FEWEST_FAR_FRAMES;
   if (
     abs(early - late) > DRIFT_CENTS ||
-    (isBrief && (isFar || (isBroken && !isPluckedNote))) ||
+    (isBrief && (isFar || isBroken)) ||
     isUndertone(cents, targetCents)
   ) {
     return null;
   }
+  const sounds = soundsIn(trace, frames);
+  const isDrone = sounds.every((sound) => sound.isDrone);
   const onsetMs = trace.centreOf(first - 1);
+  const sustain = sustainOf(trace, { first, last, cents, onsetMs });
+  if (!isFar) {
+    const offset = foldCents(sustain.cents - targetCents);
+    sustain.cents +=
+      trueOffset(hearing, first, frames, targetCents, offset) - offset;
+  }
   return {
     first,
-    isString: isPluckedNote && !isFar && isSurePluck(trace, frames),
     mayBeWord: isBrief || isBroken || isFar,
-    mayBeEcho: isBrief || (isFar && (isBroken || !hasAttack(trace, first))),
+    mayBeEcho:
+      isBrief ||
+      (isFar && (isBroken || isDrone)) ||
+      ((isFar || rules.isPlucked) && !hasAttack(trace, first)),
     db: meanDb(trace, frames),
-    sounds: soundsIn(trace, frames),
-    sustain: sustainOf(trace, { first, last, cents, onsetMs }),
+    sounds,
+    sustain,
   };
 }
 
