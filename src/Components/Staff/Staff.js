@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { layoutScore } from '../../Model/Notation/layoutScore';
 import { scrollTrack } from '../../Model/Notation/scrollTrack';
@@ -15,7 +15,7 @@ const MARGIN = 8;
 
 const styles = StyleSheet.create({
   staff: { height: HEIGHT, marginHorizontal: MARGIN },
-  line: { alignItems: 'center' },
+  middle: { alignItems: 'center' },
   pinned: {
     bottom: 0,
     justifyContent: 'center',
@@ -44,56 +44,61 @@ export default function Staff({ score }) {
     [layout, width],
   );
   const { tempos } = score;
-  const { bars } = layout;
   const { scale } = band;
-  const barsAcross = bars.filter(({ x }) => x * scale < width).length;
   const { cues } = useMemo(() => scrollTrack(layout, tempos), [layout, tempos]);
-  const list = useRef(null);
-  const [passed, setPassed] = useState(null);
-  const isOutdated = passed !== null && !cues.includes(passed);
-  const { clef, fifths } = (!isOutdated && passed) || cues[0];
+  const scroller = useRef(null);
+  const [scrolled, setScrolled] = useState(null);
+  const isOutdated = scrolled !== null && scrolled.score !== score;
+  const left = scrolled && !isOutdated ? scrolled.offset / scale : 0;
+  const { clef, fifths } =
+    cues.filter(({ x }) => x <= left + SIGN_LEAD).pop() ?? cues[0];
 
-  function followScroll({ nativeEvent }) {
-    const edge = nativeEvent.contentOffset.x / scale + SIGN_LEAD;
-    setPassed(cues.filter(({ x }) => x <= edge).pop() ?? cues[0]);
-  }
+  // A screenful on each side is drawn too, from the first touch on.
+  const across = width / scale;
+  const spare = scrolled ? across : 0;
+  const isNear = (bar) =>
+    bar.x + bar.width > left - across &&
+    bar.x + opening < left + across + spare;
 
   useEffect(
     function showStartOfNewScore() {
       if (isOutdated) {
-        list.current.scrollToOffset({ offset: 0, animated: false });
+        scroller.current.scrollTo({ x: 0, animated: false });
       }
     },
-    [cues, isOutdated],
+    [score, isOutdated],
   );
 
+  const line = {
+    height: (band.bottom - band.top) * scale,
+    marginLeft: opening * scale,
+    width: layout.width * scale,
+  };
   return (
     <View style={styles.staff}>
-      <FlatList
-        ref={list}
+      <ScrollView
+        ref={scroller}
         horizontal
         accessible
         role="img"
         accessibilityLabel={describeScore(score, t, language)}
         tabIndex={0}
-        contentContainerStyle={[styles.line, { paddingLeft: opening * scale }]}
-        data={bars}
-        extraData={band}
-        initialNumToRender={barsAcross}
-        maxToRenderPerBatch={2}
-        windowSize={3}
-        removeClippedSubviews={false}
-        getItemLayout={(_, index) => ({
-          index,
-          length: bars[index].width * scale,
-          offset: (opening + bars[index].x) * scale,
-        })}
+        contentContainerStyle={styles.middle}
         scrollEventThrottle={50}
-        onScroll={followScroll}
-        renderItem={({ index }) => (
-          <Bar layout={layout} index={index} band={band} />
-        )}
-      />
+        onTouchStart={() => setScrolled(scrolled ?? { score, offset: 0 })}
+        onScroll={({ nativeEvent }) =>
+          setScrolled({ score, offset: nativeEvent.contentOffset.x })
+        }
+      >
+        <View style={line}>
+          {layout.bars.map(
+            (bar, index) =>
+              isNear(bar) && (
+                <Bar key={index} layout={layout} index={index} band={band} />
+              ),
+          )}
+        </View>
+      </ScrollView>
       <View aria-hidden style={styles.pinned}>
         <Opening band={band} width={opening} clef={clef} fifths={fifths} />
       </View>

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { makeMutable } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { renderAlone } from '../../../jest/render';
@@ -71,10 +72,21 @@ describe('Staff', () => {
     expect(fifths()).toBe(1);
   });
 
-  test('draws only the start of a long score', async () => {
+  test('draws only the bars near the view', async () => {
     renderAlone(<Staff score={planOf(200).score} />);
     await wait();
     expect(screen.UNSAFE_getAllByType(Svg).length).toBeLessThan(10);
+    expect(mountedBars()[0]).toBe(0);
+
+    fireEvent.scroll(screen.getByRole('img'), {
+      nativeEvent: { contentOffset: { x: 5000, y: 0 } },
+    });
+    const lefts = screen
+      .getAllByTestId(/^bar-/, HIDDEN)
+      .map(({ props }) => StyleSheet.flatten(props.style).left);
+    expect(lefts.length).toBeLessThan(25);
+    expect(lefts[0]).toBeLessThan(5000);
+    expect(lefts.at(-1)).toBeGreaterThan(5000 + 360);
   });
 });
 

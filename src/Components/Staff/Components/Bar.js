@@ -5,7 +5,7 @@ import { engraveBar } from '../../../Model/Notation/engrave';
 import BarPicture from './BarPicture';
 import LitNote from './LitNote';
 
-const styles = StyleSheet.create({ placed: { position: 'absolute', top: 0 } });
+const styles = StyleSheet.create({ bar: { position: 'absolute', top: 0 } });
 
 function verdictOf({ noteIndex }, { verdicts }) {
   return verdicts?.[noteIndex]?.verdict;
@@ -16,19 +16,15 @@ function isTarget({ noteIndex }, { targetIndex }) {
 }
 
 /**
- * One bar, engraved when it is first shown. In a session it also takes
+ * One bar at its place, engraved when it is first shown. In a session it also takes
  * `targetIndex` and `verdicts`. Android redraws a whole `Svg` for any change in
  * it, so the bar's own never changes, and each lit note has a narrow one on top.
- * @param {boolean} [props.isPlaced] Lies at its own x, and not in a row.
  */
-function Bar({ layout, index, band, isPlaced, ...progress }) {
-  const { x, width } = layout.bars[index];
-  const style = isPlaced
-    ? [styles.placed, { left: x * band.scale }]
-    : { width: width * band.scale };
+function Bar({ layout, index, band, ...progress }) {
+  const left = layout.bars[index].x * band.scale;
   const engraved = useMemo(() => engraveBar(layout, index), [layout, index]);
   return (
-    <View testID={`bar-${index}`} style={style}>
+    <View testID={`bar-${index}`} style={[styles.bar, { left }]}>
       <BarPicture
         layout={layout}
         index={index}

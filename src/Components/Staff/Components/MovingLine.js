@@ -88,7 +88,6 @@ export default function MovingLine({
           {shown.map((index) => (
             <Bar
               key={index}
-              isPlaced
               layout={layout}
               index={index}
               band={band}
