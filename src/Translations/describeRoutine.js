@@ -2,6 +2,7 @@ import { FIRST_POSITION } from '../Model/Instruments/positions';
 import { noteName } from '../Model/Music/noteNames';
 import { firstNoteOf } from '../Model/Music/patterns';
 import { HALF_NOTES } from '../Model/Routine/dayExercises';
+import { isGood } from '../Model/Routine/grades';
 import { describeExercise } from './describeExercise';
 import { positionName } from './musicWords';
 
@@ -66,12 +67,15 @@ export function halfMinutes(seconds) {
   return `${Math.floor(halves / 2) || ''}${halves % 2 ? '½' : ''}`;
 }
 
-/** "7 exercises played". */
+/** "7 exercises played · 5 went well". */
 export function playedCount(items, t) {
-  const count = items.filter(({ run }) => run).length;
-  return t(count > 0 ? 'routine.done.played' : 'routine.done.nothing', {
-    count,
-  });
+  const runs = items.flatMap(({ run }) => run ?? []);
+  if (runs.length === 0) {
+    return t('routine.done.nothing');
+  }
+  const played = t('routine.done.played', { count: runs.length });
+  const count = runs.filter(isGood).length;
+  return count > 0 ? `${played} · ${t('routine.done.good', { count })}` : played;
 }
 
 const STANDING_ICONS = {

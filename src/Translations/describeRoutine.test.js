@@ -1,7 +1,7 @@
 import { variationsOf } from '../Model/Routine/dayExercises';
 import { stepsOf } from '../Model/Routine/steps';
 import { firstSettings } from '../Model/Settings/settings';
-import { reasonForNext, stepRow } from './describeRoutine';
+import { playedCount, reasonForNext, stepRow } from './describeRoutine';
 import { formatsFor } from './formatsFor';
 import i18next from './index';
 
@@ -29,4 +29,12 @@ test.each([
   expect(
     stepRow({ ...step, isPassed, record }, {}, t, formatsFor('en')),
   ).toMatchObject(row);
+});
+
+test.each([
+  [[100, 80, 50], '3 exercises played · 2 went well'],
+  [[50], '1 exercise played'],
+])('a day’s summary counts the good runs among %j', (scores, words) => {
+  const items = scores.map((accuracyPct) => ({ run: { accuracyPct } }));
+  expect(playedCount([{ role: 'strings' }, ...items], t)).toBe(words);
 });
