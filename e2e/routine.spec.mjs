@@ -48,7 +48,9 @@ test('one tap plays a beginner’s first day, and the next has moved on', async 
 
   await expect(app.text('Done for today')).toBeVisible();
   const { length } = plans;
-  await expect(app.text(`${length} exercises played · ${length} went well`)).toBeVisible();
+  await expect(
+    app.text(`${length} exercises played · ${length} went well`),
+  ).toBeVisible();
   await expect(app.text('Step 1: D major')).toBeVisible();
   await expect(app.text('Step 2: A major')).toBeVisible();
 

@@ -75,7 +75,9 @@ export function playedCount(items, t) {
   }
   const played = t('routine.done.played', { count: runs.length });
   const count = runs.filter(isGood).length;
-  return count > 0 ? `${played} · ${t('routine.done.good', { count })}` : played;
+  return count > 0
+    ? `${played} · ${t('routine.done.good', { count })}`
+    : played;
 }
 
 const STANDING_ICONS = {

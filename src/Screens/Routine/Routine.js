@@ -34,7 +34,7 @@ export default function Routine({ navigation, route }) {
   // Data from before the last run or choice would offer the same item again.
   const day = query.isFetching ? undefined : query.data;
   const isOutdated = useToday(PAST_MIDNIGHT_MS) > route.params.day;
-  useRetuning(result);
+  useRetuning(result, route.params.day);
   const offer = useTuningOffer(result, function spareRepeat() {
     // It was the tuning that made the run poor.
     if (day?.next?.isRepeat) {

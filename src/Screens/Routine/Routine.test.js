@@ -22,6 +22,9 @@ const A_MAJOR = planExercise(
     direction: 'upDown',
   }),
 );
+const A_STRING_FLAT = A_MAJOR.notes.map(({ string }) => ({
+  cents: string === 2 ? -25 : 0,
+}));
 
 async function wait(seconds) {
   for (let second = 0; second < seconds; second++) {
@@ -68,14 +71,20 @@ test('a string that has slipped brings the check of the strings back', async () 
   }
   await screen.findByText('Step 15');
   await wait(7);
-  const changes = A_MAJOR.notes.map(({ string }) => ({
-    cents: string === 2 ? -25 : 0,
-  }));
-  await hear(takeOf(A_MAJOR, { changes }));
+  await hear(takeOf(A_MAJOR, { changes: A_STRING_FLAT }));
   await screen.findByText('Open strings');
   await screen.findByText('Tune your A string');
   await wait(7);
   await hear(playTone(440, 1500));
+  await screen.findByText('Starts in 7');
+});
+
+test('a slipped string brings back a check that was skipped', async () => {
+  await begin();
+  await wait(7);
+  await hear(takeOf(A_MAJOR, { changes: A_STRING_FLAT }));
+  await screen.findByText('Open strings');
+  await tap('Skip');
   await screen.findByText('Starts in 7');
 });
 

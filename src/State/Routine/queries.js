@@ -91,7 +91,8 @@ export function useAdviceOn(result) {
       earlier[back]?.day === result.day &&
       headlineOf(adviceFor(earlier[back], earlier.slice(back + 1))) ===
         headlineOf(advice);
-    if (isPraise(advice) || !wasTold(0)) {
+    // No playing mends a string that is out of tune.
+    if (isPraise(advice) || advice.kind === 'tuning' || !wasTold(0)) {
       return advice;
     }
     return wasTold(1) ? null : { ...advice, wasJustTold: true };

@@ -20,6 +20,8 @@ export function useRoutineChoices(day) {
       choose({ minutes: chosen, today: { ...today, extraMinutes: 0 } }),
     moveTo: ({ id }) => choose({ moved: { id, level, atMs: Date.now() } }),
     skip: ({ key }) => changeToday({ skipped: [...today.skipped, key] }),
+    unskip: (key) =>
+      changeToday({ skipped: today.skipped.filter((some) => some !== key) }),
     /** Lengthens a day whose `items` are all done. */
     addMinutes(items) {
       const over = Math.ceil(secondsOf(items) / 60) - minutes;
