@@ -35,11 +35,13 @@ export default function Routine({ navigation, route }) {
   const day = query.isFetching ? undefined : query.data;
   const isOutdated = useToday(PAST_MIDNIGHT_MS) > route.params.day;
   useRetuning(result, route.params.day);
-  const offer = useTuningOffer(result, function spareRepeat() {
-    // It was the tuning that made the run poor.
+  const offer = useTuningOffer(result, function playAgain(exercise) {
+    // It was the tuning that made the run poor, so it needs no easier repeat.
     if (day?.next?.isRepeat) {
       skip(day.next);
     }
+    const item = { key: 'inOwnTuning', exercise };
+    setPlaying({ item, reason: t('routine.again.plain') });
   });
 
   useEffect(

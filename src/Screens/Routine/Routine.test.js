@@ -88,7 +88,7 @@ test('a slipped string brings back a check that was skipped', async () => {
   await screen.findByText('Starts in 7');
 });
 
-test('a player in pure fifths is offered that tuning, and spared the repeat', async () => {
+test('a player in pure fifths is offered that tuning, and judged anew', async () => {
   const { repository } = await renderApp({
     settings: { ...settings, toleranceCents: 4 },
   });
@@ -104,6 +104,8 @@ test('a player in pure fifths is offered that tuning, and spared the repeat', as
   await wait(10);
   expect(fakeMicrophone.isOpen).toBe(false);
   await tap('Judge me by this tuning');
+  await hear(takeOf(A_MAJOR, { changes }));
+  await screen.findByText('100%');
   await screen.findByText('Starts in 7');
   expect(screen.queryByText(/^Once more/)).toBeNull();
   expect((await repository.listProfiles()).pop().tuning).toBe('pythagorean');

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { remedyFor } from '../../../Model/Advice/remedyFor';
 import { useAdviceOn } from '../../../State/Routine/queries';
 import { useUpdateSettings } from '../../../State/settings';
 import { describeAdvice } from '../../../Translations/describeAdvice';
@@ -8,6 +9,8 @@ import { useTexts } from '../../../Translations/useTexts';
 /**
  * The props of a Dialog that offers to judge the player by the tuning that a
  * run shows them to follow; else null. It asks only once, so that it cannot nag.
+ *
+ * @param {Function} onAccepted Gets the run's exercise in that tuning.
  */
 export function useTuningOffer(result, onAccepted) {
   const { t, format } = useTexts();
@@ -26,7 +29,7 @@ export function useTuningOffer(result, onAccepted) {
   function accept() {
     setIsAnswered(true);
     updateSettings({ tuning: advice.tuning });
-    onAccepted();
+    onAccepted(remedyFor(advice).exercise);
   }
 
   const { headline, detail } = describeAdvice(advice, t, format);
