@@ -7,7 +7,7 @@ const SAME_CENTS = 30;
 // On the same pitch, the player is this much louder, and on another this much.
 const OVER_DB = 5;
 const BESIDE_DB = 2;
-// It has stopped once the whole room is this much quieter. A drone also has once
+// It has stopped once the whole room is this much quieter, or once
 // another pitch has been softer than it for 200 ms.
 const STOPPED_DB = 12;
 const ABSENT_FRAMES = 10;
@@ -114,8 +114,7 @@ export function createBackground(trace, { isPlucked }) {
     const cents = trace.cents[slot(n)];
     const db = trace.db[slot(n)];
     const isOpening = wasThereFirst(n) && db < SOFT_DB;
-    const mostAbsent = hasDrone() ? ABSENT_FRAMES : 0;
-    if (db < sound?.db - STOPPED_DB || sound?.absent > mostAbsent) {
+    if (db < sound?.db - STOPPED_DB || sound?.absent > ABSENT_FRAMES) {
       const { isDrone, wasCovered } = sound;
       sound = null;
       return isDrone && !wasCovered;
