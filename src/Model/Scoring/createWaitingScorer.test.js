@@ -1,7 +1,7 @@
 import { INSTRUMENTS } from '../Instruments/instruments.js';
 import { playNotes, toPcm } from '../Pitch/testing/player.js';
 import { reverberate } from '../Timing/testing/room.js';
-import { lineOf, namesOf } from './testing/takes.js';
+import { lineOf, namesOf, SETTINGS } from './testing/takes.js';
 import { startWaiting as start } from './testing/waiting.js';
 
 test('waits for each note, however long that takes', () => {
@@ -117,6 +117,20 @@ describe('a semitone that is taken less than half way', () => {
     play(65, 600);
     expect(namesOf(verdicts)).toEqual(['inTune', 'flat']);
     expect(verdicts[1].centsOffset).toBeCloseTo(-60, -1);
+  });
+
+  test('lands after a note that was flat itself', () => {
+    const { scorer, verdicts } = start([59, 60]);
+    const line = playNotes([
+      { midi: 59, cents: -40, onsetMs: 100, durationMs: 700 },
+      { midi: 60, cents: -76, onsetMs: 800, durationMs: 600 },
+    ]);
+    const change = 0.8 * SETTINGS.sampleRate;
+    scorer.push(line.subarray(0, change));
+    scorer.skip();
+    scorer.push(line.subarray(change));
+    scorer.skip();
+    expect(namesOf(verdicts)).toEqual(['flat', 'flat']);
   });
 
   test('is not found in the vibrato of the note before', () => {

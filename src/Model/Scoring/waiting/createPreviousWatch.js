@@ -6,9 +6,10 @@ import { isUndertone } from './frames.js';
 
 const { abs, max, min } = Math;
 
-// A finger that has moved this far toward the next semitone is trying for it.
+// A finger that has moved this far, and is this near the next semitone, is trying
+// for it.
 const STEP_CENTS = 20;
-const SEMITONE_CENTS = 100;
+const TRYING_CENTS = 86;
 // The note before may drift, more slowly than a finger steps.
 const DRIFT_FRAMES = 40;
 // A new stroke is weighed between these ages, on every third frame.
@@ -71,7 +72,7 @@ export function createPreviousWatch({ trace, tones }, previous, target) {
     if (isSameNote(cents, targetCents)) {
       return false;
     }
-    return distance(cents, targetCents) < SEMITONE_CENTS - STEP_CENTS
+    return distance(cents, targetCents) < TRYING_CENTS
       ? distance(cents, lastCents) < STEP_CENTS
       : isSameNote(cents, lastCents) || isSameNote(cents, previous.targetCents);
   }
