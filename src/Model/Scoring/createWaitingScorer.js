@@ -30,7 +30,7 @@ const BOW_FRAMES = 300;
 export function createWaitingScorer(options) {
   const { notes, previousNote, instrument, toleranceCents, isOwnSound } =
     options;
-  const { onReading, onVerdict, onAdvance } = options;
+  const { referenceHz, onReading, onVerdict, onAdvance } = options;
   const targets = targetsOf(notes);
   const rules = { toleranceCents, isPlucked: INSTRUMENTS[instrument].fretted };
   let next = 0;
@@ -46,6 +46,7 @@ export function createWaitingScorer(options) {
   const { trace, tones } = listener;
   const recording = createRecording(options.sampleRate);
   const background = createBackground(trace, rules);
+  const hearing = { trace, tones, background, recording, referenceHz };
   let previous = previousNote && {
     targetCents: previousNote.targetCents,
     cents: previousNote.targetCents,
@@ -55,13 +56,6 @@ export function createWaitingScorer(options) {
 
   function awaitNext() {
     const target = targets[next];
-    const hearing = {
-      trace,
-      tones,
-      background,
-      recording,
-      referenceHz: options.referenceHz,
-    };
     return target && createAwaitedNote(hearing, target, previous, rules);
   }
 
@@ -135,6 +129,7 @@ export function createWaitingScorer(options) {
     /** Ignores the next `ms` of sound, in which the app plays the target. */
     deafen(ms) {
       deafUntilMs = trace.timeOf(trace.count - 1) + ms + ROOM_TAIL_MS;
+      recording.ignoreUntil(deafUntilMs);
     },
     /** Ends the exercise, with the current note's verdict if it has one. */
     finish() {

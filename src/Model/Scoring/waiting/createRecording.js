@@ -15,6 +15,7 @@ export function createRecording(sampleRate) {
   const rate = sampleRate / factor;
   const kept = new Float32Array(CAPACITY);
   const memory = { count: 0, phase: 0, sum: 0 };
+  let ignoredUntilMs = -Infinity;
 
   // Runs for every sample, so it works on locals alone.
   function push(pcm) {
@@ -39,7 +40,7 @@ export function createRecording(sampleRate) {
    *   `cents` above `hz` it lies.
    */
   function partialAt(hz, fromMs, toMs) {
-    if (hz > HIGHEST_HZ) {
+    if (hz > HIGHEST_HZ || fromMs < ignoredUntilMs) {
       return { power: 0, cents: 0 };
     }
     const samples = kept;
@@ -71,5 +72,12 @@ export function createRecording(sampleRate) {
     };
   }
 
-  return { push, partialAt };
+  return {
+    push,
+    partialAt,
+    /** Whatever sounds before this stream time has no partials. */
+    ignoreUntil(ms) {
+      ignoredUntilMs = ms;
+    },
+  };
 }

@@ -1,11 +1,24 @@
 import { playNotes } from '../../Pitch/testing/player.js';
-import { namesOf } from '../testing/takes.js';
+import { namesOf, SETTINGS } from '../testing/takes.js';
 import { startWaiting } from '../testing/waiting.js';
 
 test('a guitar note passes before it has faded', () => {
   const { play, verdicts } = startWaiting([52], { instrument: 'guitar' });
   play(52, 280, { decayMs: 300 });
   expect(namesOf(verdicts)).toEqual(['inTune']);
+});
+
+test("a flat guitar note does not pass by the app's own tone", () => {
+  const { scorer, verdicts } = startWaiting([57], { instrument: 'guitar' });
+  const pcm = playNotes([
+    { midi: 57, cents: -30, onsetMs: 500, durationMs: 2000, decayMs: 500 },
+    { midi: 57, onsetMs: 1300, durationMs: 1500, levelDb: -26 },
+  ]);
+  const tapped = 1.25 * SETTINGS.sampleRate;
+  scorer.push(pcm.subarray(0, tapped));
+  scorer.deafen(1550);
+  scorer.push(pcm.subarray(tapped));
+  expect(verdicts).toEqual([]);
 });
 
 describe('a guitar note that rings on under another sound', () => {
