@@ -121,9 +121,10 @@ describe('a semitone that is taken less than half way', () => {
 
   test('lands after a note that was flat itself', () => {
     const { scorer, verdicts } = start([59, 60]);
+    const slide = { slideCents: -64, slideMs: 150 };
     const line = playNotes([
       { midi: 59, cents: -40, onsetMs: 100, durationMs: 700 },
-      { midi: 60, cents: -83, onsetMs: 800, durationMs: 600 },
+      { midi: 60, cents: -76, onsetMs: 800, durationMs: 640, ...slide },
     ]);
     const change = 0.8 * SETTINGS.sampleRate;
     scorer.push(line.subarray(0, change));
