@@ -152,6 +152,16 @@ test('a session without a beat says so, and counts no late notes', async () => {
   expect(screen.queryByLabelText('Late: 0')).toBeNull();
 });
 
+test.each([
+  [200, null],
+  [300, 'Late: 8'],
+])('notes %i ms behind the beat are never “0 Late”', async (lateMs, label) => {
+  await showLast([scale(0, { lateMs })]);
+  await screen.findByText('You were behind the beat');
+  const late = screen.queryByLabelText(/^Late: /);
+  expect(late && late.props['aria-label']).toBe(label);
+});
+
 test('a piece that has been deleted has no Repeat', async () => {
   const params = {
     pieceId: 'import-gone',

@@ -49,8 +49,10 @@ export default function Summary({ result }) {
     (isStopped || kindOf(result.exercise).filedUnder !== 'random') &&
       t(isStopped ? 'result.stopped' : 'result.played', { count: noteCount }),
   ];
+  // A note can be behind the beat without being marked late, so "0 Late" would
+  // seem to deny the rhythm figure.
   const verdicts = Object.entries(counts).filter(
-    ([verdict]) => isTimed || verdict !== 'late',
+    ([verdict, count]) => count > 0 || verdict !== 'late',
   );
 
   return (
