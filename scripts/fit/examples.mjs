@@ -1,9 +1,10 @@
 // Labels what the listener hears in a take, from the take's known truth.
 import { foldCents } from '../../src/Model/Music/frequency.js';
 import { continues } from '../../src/Model/Scoring/candidates.js';
+import { createClickMask } from '../../src/Model/Scoring/createClickMask.js';
 import { createListener } from '../../src/Model/Scoring/createListener.js';
 import { slot } from '../../src/Model/Scoring/createTrace.js';
-import { repeatCues } from '../../src/Model/Scoring/repeats.js';
+import { strokeCues } from '../../src/Model/Scoring/strokeCues.js';
 
 const SAME_CENTS = 60;
 // A note may ring on for this long, and is then neither string nor voice.
@@ -19,9 +20,9 @@ const REPEAT_SHARE = 5;
 /** The notes as they were really played. */
 function playedIn({ exercise, truth }) {
   return exercise.notes
-    .map(({ midi, onsetMs, durationMs }, i) => ({
+    .map(({ targetCents, onsetMs, durationMs }, i) => ({
       isPlayed: truth.notes[i].verdict !== 'missed',
-      cents: 100 * midi + (truth.notes[i].centsOffset ?? 0),
+      cents: targetCents + (truth.notes[i].centsOffset ?? 0),
       onsetMs: onsetMs + (truth.notes[i].onsetErrorMs ?? 0),
       durationMs,
     }))
@@ -41,10 +42,16 @@ function listenTo({ exercise, samples, sampleRate }, onHeard) {
   const dueAt = (ms) => exercise.notes.findLast(({ onsetMs }) => onsetMs < ms);
   const listener = createListener(
     { ...exercise, sampleRate },
-    () => false,
+    (frame) => {
+      mask.update(frame, 0);
+      frame.hz = mask.covers ? null : frame.hz;
+      return mask.disturbs;
+    },
     (frame) => onHeard(frame, listener),
     () => dueAt(listener.trace.nowMs())?.targetCents,
   );
+  const { clicksMs = [], notes } = exercise;
+  const mask = createClickMask(listener.trace, clicksMs, notes[0].onsetMs);
   listener.push(samples);
 }
 
@@ -97,7 +104,7 @@ export function repeatExamples(take) {
         other !== note && Math.abs(other.onsetMs - tone.onsetMs) < 2 * ONSET_MS;
       const isWithin = sinceMs > 2 * ONSET_MS && !played.some(isNear);
       if (isTrue || isWithin) {
-        const cues = repeatCues(trace, tones[i - 1], tone, note.durationMs);
+        const cues = strokeCues(trace, tones[i - 1], tone, note.durationMs);
         examples.push({ cues, isTrue, share: isTrue ? REPEAT_SHARE : 1 });
       }
     });

@@ -1,3 +1,5 @@
+import { sumOf } from '../numbers.js';
+
 const FULL_SCALE = 32768;
 // The low-pass filter is this many output samples long, which push unrolls.
 const FILTER_SPAN = 4;
@@ -20,7 +22,7 @@ function lowPassPieces(factor) {
     const angle = 2 * Math.PI * CUTOFF * x;
     return taper * (Math.sin(angle) / angle);
   });
-  const gain = FULL_SCALE * taps.reduce((sum, tap) => sum + tap);
+  const gain = FULL_SCALE * sumOf(taps);
   return Array.from({ length: FILTER_SPAN }, (_, piece) =>
     Float64Array.from(
       taps.slice(piece * factor, (piece + 1) * factor),
@@ -141,8 +143,22 @@ export function createBand({ sampleRate, bandRate, highPassHz, hopMs, onHop }) {
   return band;
 }
 
+function decibelsOf(power) {
+  return 10 * Math.log10(Math.max(power, SILENCE));
+}
+
 /** The level in dBFS of the `length` samples before `end`. */
 export function levelOf(energy, end, length) {
-  const sum = energy[end] - energy[end - length];
-  return 10 * Math.log10(Math.max(sum / length, SILENCE));
+  return decibelsOf((energy[end] - energy[end - length]) / length);
+}
+
+/** That of the top of the band in the newest samples, by their fourth difference. */
+export function brightLevelOf({ samples, end }, length) {
+  let sum = 0;
+  for (let i = end - length - 2; i < end - 2; i++) {
+    const near = samples[i - 1] + samples[i + 1];
+    const x = 6 * samples[i] - 4 * near + samples[i - 2] + samples[i + 2];
+    sum += x * x;
+  }
+  return decibelsOf(sum / length);
 }

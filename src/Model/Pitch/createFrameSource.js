@@ -1,6 +1,6 @@
 import { INSTRUMENTS } from '../Instruments/instruments.js';
 import { midiToHz } from '../Music/frequency.js';
-import { createBand, levelOf } from './createBand.js';
+import { brightLevelOf, createBand, levelOf } from './createBand.js';
 import { createDetector } from './createDetector.js';
 import { createLevelMeter } from './createLevelMeter.js';
 import { WINDOW } from './createPeriodFinder.js';
@@ -37,12 +37,15 @@ const AUDIBLE_DB = -70;
  * @property {number} rms The same as a share of full scale.
  * @property {boolean} isClicked Whether a click disturbs it.
  * @property {number} fullDb A note's level without the band's high-pass.
- * @property {boolean} isSoft Whether a note is soft enough for an appliance.
+ * @property {boolean} isModest Whether it is neither loud nor free of noise.
+ * @property {boolean} isNearRoom Whether it stands little above the room's noise.
+ * @property {boolean} isFaint Whether it is soft enough for an appliance anywhere.
  * @property {number} flatFrames For how many frames the level has not moved.
  * @property {?object} sound The Sound that the pitch belongs to.
  * @property {?object} voiceCues What that sound's odds were weighed from.
  * @property {number} dipDb The lowest brief level in this hop.
  * @property {number} muffledDipDb The same, below a click's frequencies.
+ * @property {number} brightDb The level of the upper harmonics, over about a hop.
  */
 
 /**
@@ -96,6 +99,8 @@ export function createFrameSource({
     frame.centreMs = band.atMs - windowMs / 2;
     frame.db = levelOf(band.energy, band.end, WINDOW);
     frame.rms = 10 ** (frame.db / 20);
+    const dips = Math.max(1, Math.round(band.hop / dipLength));
+    frame.brightDb = brightLevelOf(band, dips * dipLength);
     frame.hz = null;
     frame.clarity = 0;
     frame.dueShare = 0;

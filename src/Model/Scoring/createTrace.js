@@ -14,7 +14,7 @@ export function slot(n) {
  * The recent frames, numbered from 0, as one array for each field.
  *
  * - `cents`: the pitch as 100 times its MIDI number, or NaN.
- * - `clarity`, `db`, `dipDb`, `dueShare` and `sound`: as in the frame.
+ * - `clarity`, `db`, `dipDb`, `brightDb`, `dueShare` and `sound`: as in the frame.
  * - `played`: 1 where the pitch was taken for the player's.
  * - `shown`: 1 where the needle showed it, which may be a little sooner.
  * - `clicked`: 1 where a click disturbs the frame. If it hides the pitch,
@@ -30,6 +30,7 @@ export function createTrace({ hopMs, windowMs }) {
     clarity: new Float32Array(CAPACITY),
     db: new Float32Array(CAPACITY).fill(SILENCE_DB),
     dipDb: new Float32Array(CAPACITY).fill(SILENCE_DB),
+    brightDb: new Float32Array(CAPACITY).fill(SILENCE_DB),
     dueShare: new Float32Array(CAPACITY),
     sound: new Array(CAPACITY).fill(null),
     played: new Uint8Array(CAPACITY),
@@ -66,6 +67,7 @@ export function createTrace({ hopMs, windowMs }) {
     trace.clarity[at] = frame.clarity;
     trace.db[at] = frame.db;
     trace.dipDb[at] = frame.dipDb;
+    trace.brightDb[at] = frame.brightDb;
     trace.dueShare[at] = frame.dueShare;
     trace.sound[at] = frame.sound;
     trace.played[at] = played ? 1 : 0;
