@@ -1,4 +1,5 @@
 // Finds where a note begins, and how firmly. An attack's strength is in dB.
+import { clamp } from '../numbers.js';
 import { HIDDEN_FRAMES, slot } from './createTrace.js';
 import { isSamePitch } from './samePitch.js';
 
@@ -23,6 +24,11 @@ const FALL_WEIGHT = 0.3;
 const FOOT_DB = 15;
 const STEP_DB = 1.4;
 const SPLIT_TRACE_FRAMES = 3;
+// A note begins this long before its foot, less up to the second figure if it
+// then rises by the third in one frame.
+const SLOW_FOOT_MS = 14;
+const STEEP_FOOT_MS = 8;
+const STEEP_DB = 12;
 // A low string can scratch for 300 ms before it speaks.
 const SCRATCH_FRAMES = 15;
 // A bow that only brushes the string, this far below its first half second, has
@@ -33,6 +39,11 @@ const SWELL_FRAMES = 25;
 const DETACHED_DB = 5.5;
 // After a longer gap, the last tone's end says nothing about this one's start.
 const SLUR_FRAMES = 15;
+// The next note blurs up to this many of a slur's last frames: by this much when
+// it has just entered, and by the last figure after a whole hop.
+const BLURRED_FRAMES = 3;
+const SLUR_BLUR = 0.02;
+const FULL_BLUR = 0.2;
 // Players aim at the click, so a start that it hides lies early in that time.
 const HIDDEN_SHARE = 0.4;
 // The dip before a tone is looked for at least, and at most, this far back.
@@ -87,8 +98,34 @@ function footOf(trace, from, earliest, topDb) {
   return foot;
 }
 
+/** A slow rise is under way at its foot. A steep one begins only after it. */
 function timeOfFoot(trace, foot) {
-  return trace.timeOf(foot) - trace.hopMs / 2;
+  const riseDb = trace.dipDb[slot(foot + 1)] - trace.dipDb[slot(foot)];
+  const steepness = clamp(riseDb / STEEP_DB, 0, 1);
+  return trace.timeOf(foot) - SLOW_FOOT_MS + steepness * STEEP_FOOT_MS;
+}
+
+/**
+ * When a slur left the pitch that was last read in frame `last`. Its clarity
+ * falls as soon as the next enters, while the room may keep it on top.
+ */
+function timeOfSlur(trace, last) {
+  const blurOf = (n) => 1 - trace.clarity[slot(n)];
+  let usual = Infinity;
+  for (let n = last - BLURRED_FRAMES; n <= last; n++) {
+    usual = min(usual, blurOf(n));
+  }
+  const isBlurred = (n) => blurOf(n) > 2 * usual + SLUR_BLUR;
+  let n = last + 1;
+  while (n > last + 1 - BLURRED_FRAMES && isBlurred(n - 1)) {
+    n -= 1;
+  }
+  const changeMs = trace.centreOf(last);
+  if (!isBlurred(n) || trace.clicked[slot(n)] || trace.clicked[slot(n - 1)]) {
+    return changeMs;
+  }
+  const enteredHops = (1 + min(1, (blurOf(n) - usual) / FULL_BLUR)) / 2;
+  return (changeMs + trace.timeOf(n) - enteredHops * trace.hopMs) / 2;
 }
 
 /** Whether a clean note blurs at frame `n`, as in a smooth bow change. */
@@ -140,10 +177,11 @@ export function traceOnset(trace, tone, lastHeard) {
   if (topDb - trace.dipDb[slot(foot)] >= DETACHED_DB) {
     tone.onsetMs = timeOfFoot(trace, foot);
   } else {
-    const isSlur = from - before <= SLUR_FRAMES;
-    const hiddenMs = (first - from) * trace.hopMs;
-    tone.onsetMs =
-      trace.centreOf(isSlur ? before : from - 1) + HIDDEN_SHARE * hiddenMs;
+    const changeMs =
+      from - before <= SLUR_FRAMES
+        ? timeOfSlur(trace, before)
+        : trace.centreOf(from - 1);
+    tone.onsetMs = changeMs + HIDDEN_SHARE * (first - from) * trace.hopMs;
   }
   tone.attack = 0;
   const earliest = min(backTo(ATTACK_FRAMES), first - BRIDGE_FRAMES);
