@@ -24,11 +24,14 @@ const MARGIN = 16;
 const FADING_CLARITY = 0.98;
 const FADING_READINGS = 5;
 const PLUCK_DB = 0.5;
+// In a sound this much brighter than its level, harmonics at the top of the band
+// hide the period. It is read from a smoothed copy.
+const SHRILL_DB = 13;
 
 /**
  * Reads the pitch of a band, once a hop.
  *
- * @returns {function(object, number)} Takes a frame with its level, `db`, and the due
+ * @returns {function(object, number)} Takes a frame with its `db` and `brightDb`, and the due
  *   note's Hz or NaN. Sets its `clarity`, `dueShare`, and its `hz` or null.
  */
 export function createDetector(band, { lowHz, highHz, isPlucked }) {
@@ -40,6 +43,8 @@ export function createDetector(band, { lowHz, highHz, isPlucked }) {
   const dueFinder = createDueFinder(band, finder);
   const refineHeld = createHeldRefiner(band, isPlucked);
   const residue = createComb(WINDOW + MARGIN);
+  const halfSmoothed = createComb(WINDOW + 2 * MARGIN);
+  const smoothed = createComb(WINDOW + MARGIN);
   const best = createPeak();
   const other = createPeak();
   let lastPeriod = NaN;
@@ -93,11 +98,17 @@ export function createDetector(band, { lowHz, highHz, isPlucked }) {
     if (frame.db > lastDb + PLUCK_DB) {
       fadingFor = 0;
     }
+    let heard = band;
     if (!followed) {
-      search(band, lastPeriod, best);
+      if (frame.brightDb > frame.db + SHRILL_DB) {
+        halfSmoothed.apply(band, 1, 1);
+        smoothed.apply(halfSmoothed, 1, 1);
+        heard = smoothed;
+      }
+      search(heard, lastPeriod, best);
       keepOctave();
     }
-    const uncovered = uncover() ? residue : band;
+    const uncovered = uncover() ? residue : heard;
     const sound = dueFinder.find(band.rate / dueHz, best) ?? uncovered;
     const isPitched = best.height >= MIN_CLARITY;
     let period = isPitched ? refine(sound, best.lag) : NaN;

@@ -134,6 +134,9 @@ export function createPeriodFinder({ shortest, longest }) {
       return;
     }
     measure(sound, period, first);
+    if (first.lag < TINY_PERIOD) {
+      first.slack = max(first.slack, TINY_SLACK);
+    }
     // Above the instrument's range, a peak can only be a harmonic.
     if (first.lag >= shortest) {
       copyPeak(first, best);

@@ -47,6 +47,20 @@ describe.each(KINDS)('%s', (instrument) => {
     },
   );
 
+  test.each([44100, 48000])(
+    'reads the top notes under a loud second harmonic at %i Hz',
+    (sampleRate) => {
+      for (let midi = high - 4; midi <= high + 2; midi += 0.6) {
+        const hz = midiToHz(midi, 440);
+        const harmonics = [0.3, 1, 0.3];
+        const note = { hz, harmonics, onsetMs: 0, durationMs: 260 };
+        const samples = playNotes([note], { sampleRate, lengthMs: 230 });
+        const readings = track(samples, instrument, sampleRate);
+        expect(worstError(between(readings, 150, 230), hz)).toBeLessThan(5);
+      }
+    },
+  );
+
   test.each([16000, 22050, 44100, 48000, 96000])(
     'reads every 20 to 21 ms at %i Hz',
     (sampleRate) => {
