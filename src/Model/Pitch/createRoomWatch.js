@@ -9,9 +9,14 @@ const ROOM_RISE_DB = 0.02;
 const ABOVE_ROOM_DB = 5;
 // The first frames are low only because the window is still filling.
 const FILLING_MS = 80;
-// A sound at the room's level is the room's if it is this unclear, or soft.
+// A sound at the room's level is the room's if it is this unclear, or faint.
 const MURKY = 0.9;
-// What counts as soft enough for an appliance: any sound, a nearly pure whine,
+// Phones differ in gain, but an appliance never stands far above the room's
+// noise, which blurs it by this much. Above the last figure, nothing is one.
+const NEAR_ROOM_DB = 24;
+const NOISE_BLUR = 0.005;
+const LOUDEST_DB = -26;
+// What is faint enough for one in any room: any sound, a nearly pure whine,
 // and mains hum that is already there when the microphone opens.
 const BUZZ_DB = -48;
 const WHINE_DB = -38;
@@ -52,8 +57,8 @@ function isMains(hz) {
  *
  * @param {boolean} [hearsFork] Whether a tuning A is never an appliance.
  * @returns {function(object, ?object)} Takes a frame and the Sound of the one
- *   before. Takes away a pitch that is the room's. Sets its `fullDb`, `isSoft`
- *   and `flatFrames`.
+ *   before. Takes away a pitch that is the room's. Sets its fields from
+ *   `fullDb` to `flatFrames`.
  */
 export function createRoomWatch(band, highPassHz, hearsFork) {
   let roomDb = 0;
@@ -70,8 +75,21 @@ export function createRoomWatch(band, highPassHz, hearsFork) {
     return turn < (most * 2 * PI * lag) / period;
   }
 
-  function isSoft(frame) {
+  function isFaint(frame) {
     return frame.fullDb < BUZZ_DB || (frame.fullDb < WHINE_DB && isPure(frame));
+  }
+
+  /** Sampling blurs a bright tone too, which is no sign of noise. */
+  function isNoisy({ db, brightDb, clarity }) {
+    const brightness = 10 ** ((brightDb - db) / 10);
+    return 1 - clarity > NOISE_BLUR * (1 + 2 * brightness);
+  }
+
+  /** Until the room is heard alone, its noise shows only in the tone. */
+  function isNearRoom({ db, fullDb, isModest }) {
+    return db < roomDb + ABOVE_ROOM_DB
+      ? isModest
+      : db < roomDb + NEAR_ROOM_DB && fullDb < LOUDEST_DB;
   }
 
   function isFork(frame) {
@@ -82,11 +100,11 @@ export function createRoomWatch(band, highPassHz, hearsFork) {
     );
   }
 
-  function isRoom({ db, fullDb, hz, clarity, isSoft: soft }) {
+  function isRoom({ db, fullDb, hz, clarity, isFaint: faint }) {
     return (
       db < applianceDb + ABOVE_ROOM_DB ||
       (db < roomDb + ABOVE_ROOM_DB &&
-        (clarity < MURKY || soft || (isMains(hz) && fullDb < HUM_DB)))
+        (clarity < MURKY || faint || (isMains(hz) && fullDb < HUM_DB)))
     );
   }
 
@@ -119,15 +137,17 @@ export function createRoomWatch(band, highPassHz, hearsFork) {
       return;
     }
     frame.fullDb = frame.db + 10 * log10(1 + (highPassHz / frame.hz) ** 2);
-    if (hearsFork && isFork(frame)) {
-      frame.isSoft = false;
+    const isExempt = hearsFork && isFork(frame);
+    frame.isModest = frame.fullDb < LOUDEST_DB && isNoisy(frame);
+    frame.isNearRoom = !isExempt && isNearRoom(frame);
+    frame.isFaint = !isExempt && isFaint(frame);
+    if (isExempt) {
       return;
     }
-    frame.isSoft = isSoft(frame);
     const enough = lastSound?.mayBeMachine
       ? SWITCHED_ON_FRAMES
       : OUTLASTING_FRAMES;
-    if (frame.fullDb < WHINE_DB && flatFrames >= enough) {
+    if ((frame.isNearRoom || frame.fullDb < WHINE_DB) && flatFrames >= enough) {
       applianceDb = flatDb;
     }
     if (isRoom(frame)) {

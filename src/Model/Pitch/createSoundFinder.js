@@ -15,14 +15,18 @@ const FIRST_ODDS = 2.7;
 // Odds that a sound has reached at this age no longer fall.
 const SETTLED_FRAMES = 10;
 // No syllable keeps its pitch for so long, whatever the other cues say.
-const SURE_FRAMES = 32;
+const SURE_FRAMES = 60;
 const SURE_ODDS = 4;
 // The player's level is that of the loudest recent note; it falls 0.5 dB/s.
 const PLAYER_FALL_DB = 0.01;
-// An appliance lies further below the player than this.
+// An appliance lies further below the player than this, or than the second
+// figure unless it is faint.
 const NEAR_PLAYER_DB = 10;
+const FAR_BELOW_DB = 15;
 // A room takes this many frames to fill with a sound that is switched on.
 const FILLING_FRAMES = 14;
+// The notes of a melody follow within this many frames, even under a click.
+const MELODY_GAP_FRAMES = 8;
 // A sound has stopped once the level is this far below it.
 const STOPPED_DB = 6;
 /** A sound of fewer frames is no note. */
@@ -47,6 +51,7 @@ const DRONE_SWING_DB = 8;
  * @property {number} db Its highest level.
  * @property {number} meanDb Its level over the last half second.
  * @property {number} faintDb How far its highest lies below the player's level.
+ * @property {number} modesty The share of its frames that have `isModest`.
  * @property {number} odds The log odds of a string against a voice.
  * @property {boolean} isString Whether those odds are high enough.
  * @property {boolean} mayBeMachine It is soft, and so far as even as a fridge.
@@ -78,13 +83,14 @@ export function createSoundFinder() {
 
   function begin(cents, { db }) {
     before =
-      gap <= MAX_GAP_FRAMES && sound.frames >= NOTE_FRAMES ? sound : null;
+      gap <= MELODY_GAP_FRAMES && sound.frames >= NOTE_FRAMES ? sound : null;
     sound = {
       frames: 0,
       cents,
       db,
       meanDb: db,
       faintDb: 0,
+      modesty: 0,
       odds: 0,
       isString: false,
       mayBeMachine: abs(playerDb - db) > NEAR_PLAYER_DB,
@@ -92,12 +98,13 @@ export function createSoundFinder() {
     };
   }
 
-  function extend(cents, { db }) {
+  function extend(cents, { db, isModest }) {
     sound.frames += 1;
     sound.cents +=
       foldCents(cents - sound.cents) / min(sound.frames, MEAN_FRAMES);
     sound.db = max(sound.db, db);
     sound.meanDb += (db - sound.meanDb) / min(sound.frames, MEAN_FRAMES);
+    sound.modesty += (isModest - sound.modesty) / sound.frames;
     sound.faintDb = max(0, playerDb - sound.db);
   }
 
@@ -114,11 +121,15 @@ export function createSoundFinder() {
   }
 
   /** A machine is soft, keeps its level, and plays no melody. */
-  function weighMachine({ db, isSoft, flatFrames }) {
+  function weighMachine({ db, isFaint, isNearRoom, flatFrames }) {
+    const isAside = sincePlayed > REST_FRAMES || sound.faintDb > FAR_BELOW_DB;
+    const isSoft = isFaint || (isNearRoom && isAside);
     const isMelody =
       sound.frames === NOTE_FRAMES &&
       before !== null &&
-      abs(before.db - sound.db) < STOPPED_DB;
+      abs(foldCents(before.cents - sound.cents)) > SAME_SOUND_CENTS &&
+      flatFrames < FILLING_FRAMES &&
+      abs(before.db - sound.db) < NEAR_PLAYER_DB;
     const hasMoved = flatFrames === 0 && sound.frames > FILLING_FRAMES;
     if (isMelody) {
       before.mayBeMachine = false;

@@ -7,16 +7,18 @@ import { playNotes } from './testing/player.js';
 const sampleRate = 22050;
 
 /** The readings that have a pitch. */
-function shownIn(notes, lengthMs, instrument) {
+function shownIn(notes, lengthMs, instrument, noiseDb) {
   const shown = [];
   const onReading = ({ atMs, hz }) => hz !== null && shown.push({ atMs, hz });
-  const samples = playNotes(notes, { sampleRate, lengthMs });
+  const samples = playNotes(notes, { sampleRate, lengthMs, noiseDb });
   createPitchTracker({ sampleRate, instrument, onReading }).push(samples);
   return shown;
 }
 
 describe.each(Object.values(INSTRUMENTS))('$kind', ({ kind, low }) => {
   const midi = Math.max(50, low + 3);
+  // A low instrument's band holds less of the noise.
+  const fanNoiseDb = low < 48 ? -42 : -46;
 
   test('the needle stays blank for talk, however loud', () => {
     expect(shownIn(talk(midi, 3000, -22), 3000, kind)).toEqual([]);
@@ -35,6 +37,27 @@ describe.each(Object.values(INSTRUMENTS))('$kind', ({ kind, low }) => {
     const shown = shownIn([fork], 3500, kind);
     expect(shown[0].atMs).toBeLessThan(onsetMs + 300);
     expect(shown.pop().atMs).toBeGreaterThan(3400);
+  });
+
+  test.each([
+    ['whine', 0, -32, [1, 0.3]],
+    ['whine', 500, -32, [1, 0.3]],
+    ['buzz', 500, -35, [1, 0.8, 0.7, 0.4]],
+  ])(
+    'a %s from %i ms stays blank at a high gain',
+    (_, onsetMs, db, harmonics) => {
+      const fan = { ...whine(midi, onsetMs, db), harmonics };
+      expect(shownIn([fan], 2500, kind, fanNoiseDb)).toEqual([]);
+    },
+  );
+
+  test.each([
+    ['a bowed note in that noise', fanNoiseDb, { swellDb: 2 }],
+    ['an electronic tone without noise', -80, {}],
+  ])('but not %s', (_, noiseDb, change) => {
+    const note = { midi, onsetMs: 500, durationMs: 4000, levelDb: -32 };
+    const shown = shownIn([{ ...note, ...change }], 3500, kind, noiseDb);
+    expect(shown.filter(({ atMs }) => atMs > 1200).length).toBeGreaterThan(108);
   });
 
   test('and no whine on that A', () => {

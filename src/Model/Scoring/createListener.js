@@ -7,6 +7,8 @@ import { createTrace } from './createTrace.js';
 // The pitch that is due needs only these odds of being a string to be shown.
 const DUE_ODDS = -1.5;
 const DUE_CENTS = 60;
+// It is shown while its level is still moving, even if it may prove a machine.
+const UNSETTLED_FRAMES = 4;
 // Within this many frames of the player's last note, any pitch needs only these.
 const NEXT_FRAMES = 6;
 const NEXT_ODDS = 0;
@@ -36,13 +38,8 @@ export function createListener(options, screen, onHeard, dueCents) {
   const finder = createToneFinder(trace);
   let playedAt = -Infinity;
 
-  function isPlayers(sound, cents) {
-    return (
-      isPlayed(sound) ||
-      (sound?.odds > DUE_ODDS &&
-        !sound.mayBeMachine &&
-        Math.abs(cents - dueCents?.()) < DUE_CENTS)
-    );
+  function isDue(sound, cents) {
+    return sound?.odds > DUE_ODDS && Math.abs(cents - dueCents?.()) < DUE_CENTS;
   }
 
   /** Whether a sound is probably the player's next note, though still too new. */
@@ -58,8 +55,10 @@ export function createListener(options, screen, onHeard, dueCents) {
   function onFrame(frame) {
     const { hz, sound } = frame;
     const cents = hz === null ? NaN : 100 * hzToMidi(hz, referenceHz);
-    const played = isPlayers(sound, cents);
-    const shown = played || isNext(frame);
+    const due = isDue(sound, cents);
+    const played = isPlayed(sound) || (due && !sound.mayBeMachine);
+    const shown =
+      played || isNext(frame) || (due && frame.flatFrames < UNSETTLED_FRAMES);
     if (isPlayed(sound) && sound.frames >= NOTE_FRAMES) {
       playedAt = trace.count;
     }
