@@ -1,18 +1,20 @@
 // Tells a string from a voice. Speech glides and is brief, and one syllable can
 // pass for a note, so the seconds before it count too.
-const { abs, log, log2, max, min } = Math;
+import { clamp } from '../numbers.js';
+
+const { abs, log, log2, min } = Math;
 
 /** For the odds of a string against a voice. `npm run fit` prints them. */
 export const VOICE_WEIGHTS = {
-  bias: -0.36,
-  length: 1.78,
-  wander: -3.12,
-  height: 2.81,
-  glideIn: -1.3,
-  faintness: -4.63,
-  heldLately: 0.92,
-  heldBefore: 0.8,
-  glidedBefore: -1.69,
+  bias: -0.03,
+  length: 1.51,
+  wander: -2.55,
+  height: 2.37,
+  glideIn: -1.08,
+  faintness: -2.83,
+  heldLately: 1.29,
+  heldBefore: 0.68,
+  glidedBefore: -2.1,
 };
 
 // The step in pitch from one frame to the next: held, gliding, or a leap.
@@ -21,6 +23,9 @@ const GLIDE_CENTS = 18;
 const LEAP_CENTS = 250;
 // Hardly a syllable keeps its pitch for this many frames. Wide vibrato does.
 const SYLLABLE_FRAMES = 15;
+// A shorter sound glides by vibrato if it has this many frames, and neither
+// glides in nor out.
+const VIBRATO_FRAMES = 8;
 const LONGEST_FRAMES = 30;
 // What the counts of held and gliding frames keep in each frame: they look back
 // about 0.4 and 3 seconds.
@@ -67,6 +72,7 @@ export function createVoiceCues() {
   const gliding = { lately: 0, before: 0 };
   let logStep = 0;
   let beganInGlide = false;
+  let lastFrames = 0;
 
   function age() {
     fade(held);
@@ -94,20 +100,25 @@ export function createVoiceCues() {
     const size = abs(step);
     const isGlide = isJoined && size < LEAP_CENTS;
     if (frames === 1) {
+      const wasVibrato =
+        lastFrames >= VIBRATO_FRAMES && !beganInGlide && !isGlide;
+      move(gliding, wasVibrato ? held : glided);
       beganInGlide = isGlide;
-      move(gliding, glided);
     } else {
       const change = log(STEP_FLOOR_CENTS + size) - logStep;
       logStep += change / min(frames - 1, MEAN_STEPS);
     }
+    lastFrames = frames;
     const trust = min(1, (frames - 1) / TRUSTED_STEPS);
     cues.length = min(frames, LONGEST_FRAMES) / LONGEST_FRAMES;
     cues.wander = trust * (logStep - USUAL_LOG_STEP);
-    cues.height = max(0, min(1, log2(hz / VOICE_TOP_HZ)));
+    cues.height = clamp(log2(hz / VOICE_TOP_HZ), 0, 1);
     cues.glideIn = beganInGlide ? 1 / frames : 0;
-    cues.faintness =
-      max(0, min(MOST_FAINTNESS_DB, faintDb - USUAL_FAINTNESS_DB)) /
-      MOST_FAINTNESS_DB;
+    cues.faintness = clamp(
+      (faintDb - USUAL_FAINTNESS_DB) / MOST_FAINTNESS_DB,
+      0,
+      1,
+    );
     cues.heldLately = log(1 + held.lately);
     cues.heldBefore = log(1 + held.before);
     cues.glidedBefore = log(1 + glided.before);

@@ -1,11 +1,11 @@
 // Weighs each tone as the start of a note. Doubt is in the units of gain.js,
 // where 1 is as bad as a wrong pitch.
 import { foldCents } from '../Music/frequency.js';
-import { soundsOf } from './createToneFinder.js';
 import { slot } from './createTrace.js';
 import { echoDoubtOf, wasRinging } from './echoes.js';
 import { repeatOdds } from './repeats.js';
 import { isSamePitch } from './samePitch.js';
+import { sourceOf } from './strangers.js';
 
 const { abs, max, min } = Math;
 
@@ -17,7 +17,7 @@ const SHORTEST_NOTE_MS = 105;
 const SAME_NOTE_FRAMES = 20;
 // From these log odds on, a tone surely plays the last pitch again.
 const SURE_ODDS = 3;
-const DOUBT_PER_ODDS = 0.62;
+const DOUBT_PER_ODDS = 0.65;
 // The most doubt for a change of octave, written or not, and after a slide.
 const LEAP_DOUBT = 0.5;
 const OCTAVE_DOUBT = 1.3;
@@ -81,16 +81,13 @@ function resumptionOf(trace, tone, later) {
 /**
  * A tone as the possible start of a note.
  *
- * @typedef {object} Candidate Besides the tone's fields:
+ * @typedef {object} Candidate Besides the fields of the tone and its Source:
  * @property {number[][]} spans From when to when the note would sound. It goes
  *   on after a bow stop, a touched string or a word.
  * @property {number} doubt That it starts a note at all.
  * @property {number} echoDoubt That it is more than a louder sound dying away.
  * @property {boolean} wasRinging Whether its pitch had sounded louder just before.
- * @property {number} odds The log odds of a string against a voice.
- * @property {boolean} mayBeMachine Whether it is soft and even throughout.
- * @property {boolean} isDrone Whether it sounded for long before, more softly
- *   than the player.
+ * @property {number} afterMs How long after the last tone it began.
  * @property {boolean} isJoined Whether it has the last tone's pitch.
  * @property {boolean} isRepeat Whether it surely plays the last pitch again.
  * @property {boolean} isOctave Whether it has that pitch in another octave.
@@ -115,24 +112,21 @@ export function candidatesOf(trace, tones, from, noteMs = Infinity) {
     const endMs = releaseOf(trace, note);
     const isHeard = isStable(trace, note, endMs);
     const next = rest ? candidates[0] : resumptionOf(trace, tone, candidates);
-    const sounds = soundsOf(trace, tone);
     const laterSpans = next?.spans.slice(rest ? 1 : 0) ?? [];
+    const afterMs = tone.onsetMs - tones[i - 1]?.onsetMs;
     const isRepeat =
       isJoined &&
       isHeard &&
       doubt + echoDoubt === 0 &&
-      tone.onsetMs - tones[i - 1].onsetMs >= SHORTEST_NOTE_MS;
+      afterMs >= SHORTEST_NOTE_MS;
     candidates.unshift({
       ...tone,
+      ...sourceOf(trace, tone, note, next),
       spans: [[tone.onsetMs, endMs], ...laterSpans],
       doubt: isHeard || (!rest && next?.doubt < Infinity) ? doubt : Infinity,
       echoDoubt,
       wasRinging: wasRinging(trace, tones, i),
-      odds: max(...sounds.map(({ odds }) => odds), next?.odds ?? -Infinity),
-      mayBeMachine:
-        sounds.every(({ mayBeMachine }) => mayBeMachine) &&
-        (next?.mayBeMachine ?? true),
-      isDrone: sounds.every(({ isDrone }) => isDrone),
+      afterMs,
       isRepeat,
       isJoined,
       isOctave: isJoined && abs(tone.cents - tones[i - 1].cents) > 600,

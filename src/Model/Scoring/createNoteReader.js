@@ -25,6 +25,8 @@ const WRONG_RUN = 2;
 const RESUMED_SHARE = 0.7;
 // Not even a monotone voice reaches these log odds of being a string.
 const PLAYING_ODDS = 5;
+// These are enough for the second of two right notes.
+const SECOND_ODDS = 2;
 
 /**
  * What the notes so far say about the next one.
@@ -141,7 +143,10 @@ export function createNoteReader({ trace, tones }, targets, options) {
         lagMs: lagMs + LAG_RATE * (usualMs - lagMs),
         wrongRun: isWrong ? progress.wrongRun + 1 : 0,
         owed: isWrong ? target : null,
-        isPlaying: isPlaying || note.odds >= PLAYING_ODDS,
+        isPlaying:
+          isPlaying ||
+          note.odds >= PLAYING_ODDS ||
+          (owed === null && !isWrong && note.odds >= SECOND_ODDS),
       },
     };
   };

@@ -1,6 +1,8 @@
 // What it gains to take a candidate for a written note. A wrong pitch costs 1.
 import { foldCents } from '../Music/frequency.js';
+import { clamp, sumOf } from '../numbers.js';
 import { doubtAs } from './candidates.js';
+import { strangerCost } from './strangers.js';
 
 const { abs, max, min } = Math;
 
@@ -12,7 +14,7 @@ const RIGHT_CENTS = 40;
 const WRONG_CENTS = 70;
 // If the note before was not heard, a sound at its pitch is probably that note,
 // played late. Giving it to this note would make every later note wrong too.
-const OWED_COST = 3;
+const OWED_COST = 2.8;
 // The cost of being out by a note's length, or on short notes by this much.
 const TIMING_COST = 1.6;
 const TIMING_SCALE_MS = 200;
@@ -24,22 +26,8 @@ const CATCH_UP = 0.3;
 const FAINT_SIGN = 1.5;
 const WRONG_DOUBT = 1;
 const OFF_BEAT_DOUBT = 2.2;
-// Below these log odds of being the player's, a sound of the right pitch has a
-// cost. A wrong pitch needs more, above all when the last note was not heard,
-// and a wrong octave needs a share of that.
-const RIGHT_ODDS = 1.5;
-const WRONG_ODDS = 1.8;
-const UNHEARD_WRONG_ODDS = 3.5;
-const OCTAVE_SURPRISE = 0.7;
-const COST_PER_ODDS = 0.7;
-const DRONE_COST = 5;
-// A short note with wide vibrato glides like a word. It needs this much less if
-// it carries on the line, at the right pitch and on the beat.
-const LINE_ODDS = 3;
-// While nobody is known to be playing, a sound that is off the pitch or the beat
-// costs more below these odds.
-const ALONE_ODDS = 3.5;
-const COST_PER_ALONE_ODDS = 1.2;
+// A modest sound that began this long before a note is a drone, not an early try.
+const BACKDROP_MS = 1500;
 // A sound must lie in the note's window. Only a sure one may just miss it.
 const MIN_OVERLAP_MS = 50;
 const MAX_MISS_MS = 60;
@@ -54,35 +42,15 @@ export const MAX_LAG_MS = 260;
 /** From 0 for the target's pitch, in any octave, to 1 for another note. */
 export function wrongness(target, { cents }) {
   const offset = abs(foldCents(cents - target.targetCents));
-  return min(1, max(0, (offset - RIGHT_CENTS) / (WRONG_CENTS - RIGHT_CENTS)));
+  return clamp((offset - RIGHT_CENTS) / (WRONG_CENTS - RIGHT_CENTS), 0, 1);
 }
 
 /** For how long a candidate sounds in a window, or minus its distance from it. */
-function overlapOf({ spans, isJoined, isRepeat }, fromMs, toMs) {
+function overlapOf({ spans, doubt }, fromMs, toMs) {
   const [own, ...later] = spans.map(
     ([startMs, endMs]) => min(endMs, toMs) - max(startMs, fromMs),
   );
-  return own > 0 && (!isJoined || isRepeat)
-    ? later.reduce((sum, ms) => sum + max(0, ms), own)
-    : own;
-}
-
-/** The cost of a sound that may be talk, an appliance or a drone. */
-function strangerCost(target, { cents, odds, isDrone }, wrong, offBeat) {
-  const { targetCents, owed, isPlaying } = target;
-  const isOtherOctave = abs(cents - targetCents) > 600;
-  const surprise = max(wrong, isOtherOctave ? OCTAVE_SURPRISE : 0);
-  const misfit = max(surprise, offBeat);
-  const moreOdds =
-    owed === null
-      ? surprise * WRONG_ODDS - (1 - misfit) * LINE_ODDS
-      : surprise * UNHEARD_WRONG_ODDS;
-  const aloneCost = COST_PER_ALONE_ODDS * max(0, ALONE_ODDS - odds);
-  return (
-    COST_PER_ODDS * max(0, RIGHT_ODDS + moreOdds - odds) +
-    (isPlaying ? 0 : misfit * aloneCost) +
-    (isDrone ? DRONE_COST * surprise : 0)
-  );
+  return own > 0 && doubt === 0 ? own + sumOf(later, (ms) => max(0, ms)) : own;
 }
 
 function doubtCost(doubt, wrong, offBeat) {
@@ -107,14 +75,16 @@ export function gainOf(target, candidate, lagMs) {
   const isEarly = -errorMs > max(EARLY_SHARE * durationMs, MAX_LAG_MS);
   // A sound that began a whole note early fills this one only by chance.
   const isStale = -errorMs > max(durationMs, 2 * MAX_LAG_MS);
+  const strokeMs = EARLY_STROKE_SHARE * durationMs;
+  const isFalseStart = !candidate.isRepeat || candidate.afterMs < strokeMs;
   const isLastNote =
-    candidate.isJoined &&
-    (isEarly || (doubt > 0 && -errorMs > EARLY_STROKE_SHARE * durationMs));
+    candidate.isJoined && (isEarly || (isFalseStart && -errorMs > strokeMs));
   // A soft, even sound is the player's only if it carries on their line.
   const carriesOn = owed === null && wrong < 1 && !isEarly;
   if (
     (candidate.mayBeMachine && !carriesOn) ||
     (isStale && owed) ||
+    (candidate.isModest && isStale && -errorMs > BACKDROP_MS) ||
     doubt === Infinity ||
     overlapMs < (isSure ? -MAX_MISS_MS : MIN_OVERLAP_MS) ||
     errorMs > max(windowMs, MAX_LAG_MS) ||
@@ -125,10 +95,10 @@ export function gainOf(target, candidate, lagMs) {
   }
   const isOwed = owed && wrongness(owed, candidate) < 1;
   const outMs = min(abs(errorMs - lagMs), abs(errorMs) + CATCH_UP * abs(lagMs));
-  const offBeat = min(1, outMs / TIMING_SCALE_MS);
+  const offBeat = min(1, min(outMs, abs(errorMs)) / TIMING_SCALE_MS);
   return (
     PAIR_GAIN +
-    COVER_GAIN * (isStale ? 0 : min(1, max(0, overlapMs) / durationMs)) -
+    COVER_GAIN * (isStale ? 0 : clamp(overlapMs / durationMs, 0, 1)) -
     wrong * (isOwed ? OWED_COST : 1) -
     TIMING_COST * min(MAX_TIMING, outMs / max(durationMs, TIMING_SCALE_MS)) -
     doubtCost(doubt, wrong, offBeat) -

@@ -28,6 +28,12 @@ export function whine(midi, onsetMs, levelDb) {
   return { midi, onsetMs, levelDb, durationMs: 60000, harmonics: [1, 0.3] };
 }
 
+/** A major triad on a piano or guitar, at `levelDb` for each of its notes. */
+export function chord(root, onsetMs, durationMs, levelDb) {
+  const struck = { onsetMs, durationMs, levelDb, attackMs: 2, decayMs: 600 };
+  return [0, 4, 7].map((step) => ({ ...struck, midi: root + step }));
+}
+
 /** A plucked string, whose partials are stretched by its `stiffness`. */
 export function stiffString(hz, onsetMs, durationMs, stiffness) {
   return Array.from({ length: 24 }, (_, i) => ({
