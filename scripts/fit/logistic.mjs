@@ -1,3 +1,4 @@
+import { sumOf } from '../../src/Model/numbers.js';
 import { weigh } from '../../src/Model/Pitch/weigh.js';
 
 const ROUNDS = 10;
@@ -24,7 +25,7 @@ function solve(rows) {
 export function fitLogistic(examples) {
   const names = ['bias', ...Object.keys(examples[0].cues)];
   const weights = Object.fromEntries(names.map((name) => [name, 0]));
-  const ridge = RIDGE * examples.reduce((sum, { share }) => sum + share, 0);
+  const ridge = RIDGE * sumOf(examples, ({ share }) => share);
   for (let round = 0; round < ROUNDS; round++) {
     const rows = names.map((name, i) => [
       ...names.map((_, k) => (i === k ? ridge : 0)),

@@ -1,4 +1,5 @@
 import { foldCents } from '../Music/frequency.js';
+import { meanBy } from '../numbers.js';
 import {
   ATTACK_REACH,
   attackAt,
@@ -128,12 +129,10 @@ export function createToneFinder(trace) {
   /** The `count` and `cents` of a tone's frames from `first` to `last`. */
   function partOf({ cents }, first, last) {
     const frames = framesOf(trace, { first, last, cents });
-    const sum = frames.reduce(
-      (total, n) => total + foldCents(trace.cents[slot(n)] - cents),
-      0,
+    const offset = meanBy(frames, (n) =>
+      foldCents(trace.cents[slot(n)] - cents),
     );
-    const count = frames.length;
-    return { first, last, count, cents: cents + sum / count };
+    return { first, last, count: frames.length, cents: cents + offset };
   }
 
   function splitAtAttack(n) {

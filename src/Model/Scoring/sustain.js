@@ -1,4 +1,5 @@
 import { foldCents } from '../Music/frequency.js';
+import { meanBy } from '../numbers.js';
 import { framesOf } from './createToneFinder.js';
 import { slot } from './createTrace.js';
 
@@ -60,11 +61,7 @@ function contourOf(trace, frames, cents) {
   const edge = (point) => round((point * frames.length) / length);
   return Array.from({ length }, (_, point) => {
     const share = frames.slice(edge(point), edge(point + 1));
-    const sum = share.reduce(
-      (total, n) => total + foldCents(trace.cents[slot(n)] - cents),
-      0,
-    );
-    return sum / share.length;
+    return meanBy(share, (n) => foldCents(trace.cents[slot(n)] - cents));
   });
 }
 
