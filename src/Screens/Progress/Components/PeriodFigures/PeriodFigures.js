@@ -38,7 +38,10 @@ function PeriodFigures({ statistics }) {
       >
         {by === 0
           ? t('progress.change.none')
-          : t(`progress.change.${figure}`, { by: format.signed(by, digits) })}
+          : t(`progress.change.${figure}`, {
+              by: format.signed(by, digits),
+              count: Math.abs(by),
+            })}
       </Label>
     );
   }
