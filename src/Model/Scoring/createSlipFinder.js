@@ -144,12 +144,23 @@ export function createSlipFinder({ trace, tones }, targets, marks) {
     return from;
   }
 
+  /** Whether a run ends the line. One that is ahead must also end the playing. */
+  function isEnding(last, undone, shiftMs) {
+    const { target, verdict } = undone.filter(isWrong).pop() ?? {};
+    const cents = target?.targetCents + verdict?.centsOffset;
+    return (
+      last === targets.length - 1 &&
+      (shiftMs > 0 || isSamePitch(cents, targets[last].targetCents))
+    );
+  }
+
   /** The evidence for a run, less what is needed. */
-  function spareEvidence({ last, fit }, undone, slip) {
+  function spareEvidence({ last, fit }, undone, slip, shiftMs) {
     const faults = undone.filter(isFault).length;
     const rights =
       undone.filter(({ target }) => target.isScored).length - faults;
-    const isAtEnd = last === targets.length - 1 && slip === 1 && rights === 0;
+    const isAtEnd =
+      slip === 1 && rights === 0 && isEnding(last, undone, shiftMs);
     if (
       faults < (isAtEnd ? 1 : 2) ||
       (fit < AFTER_SILENCE && !undone.some(isWrong))
@@ -181,7 +192,7 @@ export function createSlipFinder({ trace, tones }, targets, marks) {
       resumesAt: run.first,
       slip: slip && sign(shiftMs) * slip,
       shiftMs: slip && shiftMs,
-      spare: spareEvidence(run, marks.slice(from), slip),
+      spare: spareEvidence(run, marks.slice(from), slip, shiftMs),
     };
   }
 

@@ -131,3 +131,10 @@ describe('the end', () => {
     expect(Object.values(latest).join(' ')).toBe('inTune late late');
   });
 });
+
+test('two wrong notes at the end are no slip', () => {
+  const line = lineOf([67, 65, 64, 62, 60]);
+  const played = lineOf([67, 65, 64, 60, 62]);
+  const verdicts = scoreTake(playNotes(played), line);
+  expect(namesOf(verdicts).slice(3)).toEqual(['flat', 'sharp']);
+});
