@@ -3,7 +3,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import BelowFold from '../../Components/BelowFold';
 import Button from '../../Components/Button';
 import LoadingState from '../../Components/LoadingState';
 import Notice from '../../Components/Notice';
@@ -16,12 +15,11 @@ import { GUTTER, MAX_CONTENT_WIDTH } from '../../Theme';
 import { profileLabel } from '../../Translations/profileLabel';
 import { useTexts } from '../../Translations/useTexts';
 import Charts from './Components/Charts';
+import Details from './Components/Details';
 import Filters from './Components/Filters';
 import HistoryRow from './Components/HistoryRow';
 import PathSoFar from './Components/PathSoFar';
 import PeriodFigures from './Components/PeriodFigures';
-import TendencyMap from './Components/TendencyMap';
-import WeakSpots from './Components/WeakSpots';
 
 const FIRST_FILTER = { period: 'week', type: null };
 const NO_ROWS = [];
@@ -66,19 +64,22 @@ export default function Progress({ navigation }) {
     }
   }
 
-  function renderSession({ item, index }) {
-    return (
+  const today = data?.today;
+  const lastIndex = rows.length - 1;
+  const renderSession = useCallback(
+    ({ item, index }) => (
       <View style={styles.column}>
         <HistoryRow
           session={item}
-          today={data.today}
+          today={today}
           isFirst={index === 0}
-          isLast={index === rows.length - 1}
+          isLast={index === lastIndex}
           onOpen={open}
         />
       </View>
-    );
-  }
+    ),
+    [today, lastIndex, open],
+  );
 
   if (!data) {
     return (
@@ -133,11 +134,7 @@ export default function Progress({ navigation }) {
         <>
           <PeriodFigures statistics={data} />
           <Charts statistics={data} />
-          <BelowFold>
-            <PathSoFar today={data.today} />
-            <WeakSpots statistics={data} onPlay={play} onTune={tune} />
-            <TendencyMap statistics={data} onPlay={play} onTune={tune} />
-          </BelowFold>
+          <Details statistics={data} onPlay={play} onTune={tune} />
           <Section title={t('progress.history')} />
         </>
       )}

@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import Rows from '../../../../Components/Rows';
 import { usePlace } from '../../../../State/Routine/queries';
@@ -8,7 +9,7 @@ import { useTexts } from '../../../../Translations/useTexts';
 const PASSED_SHOWN = 2;
 
 /** The last steps passed, the current one and the next, and the way to all. */
-export default function PathSoFar({ today }) {
+function PathSoFar({ today }) {
   const { t, format } = useTexts();
   const navigation = useNavigation();
   const { data: place } = usePlace(today, useIsFocused());
@@ -34,3 +35,5 @@ export default function PathSoFar({ today }) {
     />
   );
 }
+
+export default memo(PathSoFar);
