@@ -14,6 +14,7 @@ const HOME_STOPS = {
   violin: VIOLIN_HOMES,
   viola: VIOLIN_HOMES,
   cello: { 1: 2, 2: 3, 3: 4, 4: 5 },
+  doubleBass: { 1: 2, 2: 3, 4: 4 },
 };
 
 function wordingFor(instrument, { finger, position }, stop) {

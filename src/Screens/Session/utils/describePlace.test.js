@@ -13,6 +13,7 @@ test.each([
   ['cello', 44, 1, 1, 0.5, 'G string, finger 1 · Half position'],
   ['cello', 42, 0, 4, 1, 'C string, high 4'],
   ['doubleBass', 43, 3, 0, 0.5, 'Open G string'],
+  ['doubleBass', 48, 3, 4, 1, 'G string, high 4'],
   ['cello', 53, 2, 2, 1, 'D string, finger 2'],
   ['guitar', 43, 0, 3, 1, 'Low E string, fret 3'],
 ])('%s %d', (instrument, midi, string, finger, position, words) => {

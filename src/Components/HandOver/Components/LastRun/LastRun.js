@@ -30,6 +30,7 @@ function Score({ result }) {
     rhythmPct !== null && `${t('result.rhythm')} ${format.percent(rhythmPct)}`;
   return (
     <>
+      <Label color="secondaryText">{t('result.accuracy')}</Label>
       <Label variant="display" color="accent">
         {format.percent(accuracyPct)}
       </Label>
