@@ -74,7 +74,16 @@ function withRuns(items, { runs, skipped, isTuned }, settings) {
     const repeat = exerciseItem(item.role, easier, `${item.key}+`);
     // A run in Wait for me has nothing easier, and comes again if there is time.
     const isOwed = !isWaiting(item);
-    return [item, settle({ ...repeat, isRepeat: true, isOwed })];
+    const settled = settle({ ...repeat, isRepeat: true, isOwed });
+    // A shortened repeat is another exercise, but its tempo holds for the whole.
+    if (
+      settled.run &&
+      !isWaiting(settled) &&
+      lastRuns.get(item.identity) === item.run
+    ) {
+      lastRuns.set(item.identity, settled.run);
+    }
+    return [item, settled];
   });
 }
 
