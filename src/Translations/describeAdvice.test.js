@@ -30,6 +30,17 @@ function sayOf(instrument, habits) {
   return say(adviceFor(sessionOf(plan, play(plan.notes, habits))));
 }
 
+test('a second telling is the remedy, where that makes sense alone', () => {
+  function told(instrument, wasJustTold) {
+    const plan = planOf('scale', instrument, 'intermediate', { key: 'D' });
+    const play = simulatedPlayer(1, { spread: 0, spreadMs: 0 });
+    const notes = play(plan.notes, { lean: ({ finger }) => 30 * (finger > 0) });
+    return say({ ...adviceFor(sessionOf(plan, notes)), wasJustTold });
+  }
+  expect(told('violin', true)).toMatch(/^Check your hand/);
+  expect(told('guitar', true)).toBe(told('guitar', false));
+});
+
 const naturals = { lean: ({ spelling }) => -100 * spelling.includes('#') };
 const stopped = (cents) => ({ lean: ({ finger }) => cents * (finger > 0) });
 

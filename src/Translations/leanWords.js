@@ -40,7 +40,8 @@ function lean(describe) {
     const mend = fretted
       ? t(`advice.fretted.${side}Tip`)
       : (tip ?? t(`advice.aim.${side}`));
-    if (advice.wasJustTold) {
+    // A guitarist's remedy makes no sense without its fault.
+    if (advice.wasJustTold && !fretted) {
       return [mend];
     }
     return [

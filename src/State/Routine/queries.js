@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { adviceFor, isPraise } from '../../Model/Advice/adviceFor';
+import { adviceToTell } from '../../Model/Routine/adviceToTell';
 import { routineChoices } from '../../Model/Routine/routineChoices';
 import { noonOf } from '../../Model/Statistics/days';
 import { latestDay } from '../../Model/Statistics/periods';
@@ -75,10 +75,7 @@ export function usePlace(day, isShown = true) {
   return useQuery({ ...playerQuery('place', player, load), enabled: isShown });
 }
 
-/**
- * What to say of a result that has just been played, or null. So as not to nag,
- * advice that the run before got too `wasJustTold`, and is not told a third time.
- */
+/** `adviceToTell` on a result that has just been played, with its `bar`. */
 export function useAdviceOn(result) {
   const repository = useRepository();
   const { t, format } = useTexts();
@@ -86,16 +83,7 @@ export function useAdviceOn(result) {
 
   async function load() {
     const earlier = await repository.runsBefore(result);
-    const advice = adviceFor(result, earlier);
-    const wasTold = (back) =>
-      earlier[back]?.day === result.day &&
-      headlineOf(adviceFor(earlier[back], earlier.slice(back + 1))) ===
-        headlineOf(advice);
-    // No playing mends a string that is out of tune.
-    if (isPraise(advice) || advice.kind === 'tuning' || !wasTold(0)) {
-      return advice;
-    }
-    return wasTold(1) ? null : { ...advice, wasJustTold: true };
+    return adviceToTell(result, earlier, headlineOf);
   }
 
   const { data: advice } = useQuery({
