@@ -1,5 +1,6 @@
 import { THUMB } from '../../../Model/Instruments/hands';
 import { INSTRUMENTS } from '../../../Model/Instruments/instruments';
+import { placementsWithPivots } from '../../../Model/Instruments/placements';
 import { FIRST_POSITION } from '../../../Model/Instruments/positions';
 import {
   placeName,
@@ -14,15 +15,28 @@ const HOME_STOPS = {
   violin: VIOLIN_HOMES,
   viola: VIOLIN_HOMES,
   cello: { 1: 2, 2: 3, 3: 4, 4: 5 },
-  doubleBass: { 1: 2, 2: 3, 4: 4 },
 };
 
-function wordingFor(instrument, { finger, position }, stop) {
+function isPivot(instrument, { spelling, string, finger, position }) {
+  return placementsWithPivots(instrument, spelling).some(
+    (way) =>
+      way.pivot &&
+      way.string === string &&
+      way.finger === finger &&
+      way.hand.position === position,
+  );
+}
+
+function wordingFor(instrument, note, stop) {
+  const { finger, position } = note;
   if (INSTRUMENTS[instrument].fretted) {
     return 'fret';
   }
   if (finger === THUMB) {
     return 'thumb';
+  }
+  if (isPivot(instrument, note)) {
+    return finger === 1 ? 'low' : 'high';
   }
   const home = position === FIRST_POSITION && HOME_STOPS[instrument]?.[finger];
   if (!home || stop === home) {

@@ -1,3 +1,5 @@
+import { Note } from 'tonal';
+
 import i18next from '../../../Translations';
 import { describePlace } from './describePlace';
 
@@ -14,9 +16,17 @@ test.each([
   ['cello', 42, 0, 4, 1, 'C string, high 4'],
   ['doubleBass', 43, 3, 0, 0.5, 'Open G string'],
   ['doubleBass', 48, 3, 4, 1, 'G string, high 4'],
+  ['doubleBass', 49, 3, 1, 4, 'G string, low 1 · 4th position'],
+  ['doubleBass', 50, 3, 1, 4, 'G string, finger 1 · 4th position'],
   ['cello', 53, 2, 2, 1, 'D string, finger 2'],
   ['guitar', 43, 0, 3, 1, 'Low E string, fret 3'],
 ])('%s %d', (instrument, midi, string, finger, position, words) => {
-  const note = { midi, string, finger, position };
+  const note = {
+    midi,
+    spelling: Note.fromMidi(midi),
+    string,
+    finger,
+    position,
+  };
   expect(describePlace(instrument, note, i18next.t, 'en')).toBe(words);
 });
