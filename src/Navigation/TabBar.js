@@ -70,6 +70,8 @@ const Tab = memo(function Tab({ navigation, target, name, isShown, isSlim }) {
       role={TAB_ROLE}
       aria-label={label}
       aria-selected={isShown}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       style={[styles.tab, isSlim && styles.slimTab]}
       onPress={press}
     >

@@ -2,6 +2,7 @@ import { createContext, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatsFor } from './formatsFor';
+import i18next from './index';
 
 const TextsContext = createContext(null);
 
@@ -21,7 +22,8 @@ function remembering(translate) {
 
 /** The one caller of `useTranslation`, which copies i18next for each caller. */
 export function TextsProvider({ children }) {
-  const { t, i18n } = useTranslation();
+  // Naming the instance loads it, which phones would otherwise put off.
+  const { t, i18n } = useTranslation(undefined, { i18n: i18next });
   const { language } = i18n;
   const texts = useMemo(
     () => ({ t: remembering(t), format: formatsFor(language), language }),

@@ -71,7 +71,7 @@ export default function HandOver({ result, next, onGo, onSkip, onEnd }) {
         {result && <LastRun result={result} style={share} />}
         <NextUp next={next} countdown={countdown} style={share} />
       </View>
-      {!isPaused && <KeepAwake />}
+      {!isPaused && next && <KeepAwake />}
     </Page>
   );
 }

@@ -23,7 +23,7 @@ const useStyles = themedStyles((colors) => ({
  * @param {boolean} [props.scrolls] False for content that lays itself out.
  * @param {boolean} [props.isText] Has no control by which a keyboard could
  *   scroll it, so takes the focus itself.
- * @param {object} [props.scroller] A ref for its `ScrollView`.
+ * @param {object} [props.scroller] Props for its `ScrollView`, such as a `ref`.
  */
 export default function Page({
   children,
@@ -54,7 +54,7 @@ export default function Page({
         <View style={[styles.fill, clearance]}>
           {scrolls ? (
             <ScrollView
-              ref={scroller}
+              {...scroller}
               contentContainerStyle={[styles.column, styles.content]}
               keyboardDismissMode="interactive"
               keyboardShouldPersistTaps="handled"

@@ -84,7 +84,8 @@ export default function Staff({ score }) {
         accessibilityLabel={describeScore(score, t, language)}
         tabIndex={0}
         contentContainerStyle={styles.middle}
-        scrollEventThrottle={50}
+        // Above this, Android drops events, even a scroll's last.
+        scrollEventThrottle={16}
         onTouchStart={() => setScrolled(scrolled ?? { score, offset: 0 })}
         onScroll={({ nativeEvent }) =>
           setScrolled({ score, offset: nativeEvent.contentOffset.x })

@@ -29,11 +29,13 @@ const styles = StyleSheet.create({
   tall: { minHeight: 220 },
 });
 
-/** The height that is in view on a page, whose tab bar is as tall as its header. */
+/** The height that is in view on a page, between its bars if it has any. */
 function useRoom() {
-  const bar = useContext(HeaderHeightContext) ?? 0;
-  const { bottom } = useSafeAreaInsets();
-  return useWindowDimensions().height - 2 * (bar + GUTTER) - bottom;
+  const { top, bottom } = useSafeAreaInsets();
+  const above = Math.max(useContext(HeaderHeightContext) ?? 0, top);
+  // The tab bar is as tall as the header under the status bar.
+  const below = above - top + bottom;
+  return useWindowDimensions().height - above - below - 2 * GUTTER;
 }
 
 /**

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import Dialog from '../../Components/Dialog';
 import LoadingState from '../../Components/LoadingState';
@@ -14,22 +13,11 @@ import { useToday } from '../../State/History/useToday';
 import { usePlace } from '../../State/Routine/queries';
 import { useRoutineChoices } from '../../State/Routine/useRoutineChoices';
 import { useSettings } from '../../State/settings';
-import { GUTTER, MAX_CONTENT_WIDTH } from '../../Theme';
 import { describeExercise } from '../../Translations/describeExercise';
 import { stepName, stepRow } from '../../Translations/describeRoutine';
 import { useTexts } from '../../Translations/useTexts';
 import Homework from './Components/Homework';
 import { useOpenAt } from './utils/useOpenAt';
-
-const styles = StyleSheet.create({
-  content: {
-    alignSelf: 'center',
-    gap: GUTTER,
-    maxWidth: MAX_CONTENT_WIDTH,
-    padding: GUTTER,
-    width: '100%',
-  },
-});
 
 /** Every step of the path, to move to or to play, and the homework. */
 export default function Path({ navigation }) {
@@ -75,25 +63,23 @@ export default function Path({ navigation }) {
   }
 
   return (
-    <Page scrolls={false}>
-      <ScrollView {...scroller} contentContainerStyle={styles.content}>
-        <Homework />
-        <Segments
-          label={t('routine.path.level')}
-          options={Object.keys(LEVELS).map((value) => ({
-            value,
-            label: t(`common.levels.${value}`),
-          }))}
-          value={level}
-          onChange={setChosenLevel}
-        />
-        <Rows
-          rows={rows}
-          note={t('routine.path.rule', {
-            good: format.percent(GRADE_PCT.good),
-          })}
-        />
-      </ScrollView>
+    <Page scroller={scroller}>
+      <Homework />
+      <Segments
+        label={t('routine.path.level')}
+        options={Object.keys(LEVELS).map((value) => ({
+          value,
+          label: t(`common.levels.${value}`),
+        }))}
+        value={level}
+        onChange={setChosenLevel}
+      />
+      <Rows
+        rows={rows}
+        note={t('routine.path.rule', {
+          good: format.percent(GRADE_PCT.good),
+        })}
+      />
       {opened && (
         <Dialog
           title={stepName(opened, t, format.language)}

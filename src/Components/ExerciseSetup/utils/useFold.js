@@ -14,7 +14,7 @@ const ROOM_ABOVE = 80;
 export function useFold() {
   const { t } = useTexts();
   const [{ isOpen = false }, setFold] = useChoices('setupFold');
-  const scroller = useRef(null);
+  const ref = useRef(null);
   const isUnfolding = useRef(false);
 
   function toggle() {
@@ -25,7 +25,7 @@ export function useFold() {
   function onLayout({ nativeEvent }) {
     if (isUnfolding.current) {
       isUnfolding.current = false;
-      scroller.current.scrollTo({ y: nativeEvent.layout.y - ROOM_ABOVE });
+      ref.current.scrollTo({ y: nativeEvent.layout.y - ROOM_ABOVE });
     }
   }
 
@@ -37,5 +37,5 @@ export function useFold() {
     trailingIcon: isOpen ? 'chevron-up' : 'chevron-down',
     onPress: toggle,
   };
-  return { isOpen, row, scroller, onLayout };
+  return { isOpen, row, scroller: { ref }, onLayout };
 }

@@ -55,7 +55,7 @@ const ANY_CHOICES = {
     pattern: oneOf(Object.keys(PATTERNS)),
     mode: oneOf(MODES),
     rhythm: oneOf(Object.keys(SCALE_RHYTHMS)),
-    noteValue: oneOf([4, 2, 1, 0.5]),
+    noteValue: oneOf([4, 2, 1, 0.5, 0.25]),
     octaves: oneOf([1, 2, 3]),
     direction: fc.constant('upDown'),
   },
@@ -80,7 +80,13 @@ test.each(Object.keys(ANY_CHOICES))(
           pacing: fc.constant('timed'),
         }),
         (instrument, level, choices) => {
-          const { hidden, score } = onPhone(type, instrument, level, choices);
+          const { hidden, scale, score } = onPhone(
+            type,
+            instrument,
+            level,
+            choices,
+          );
+          expect(scale).toBeGreaterThanOrEqual(0.85);
           expect([...hidden, ...engravingFaults(score)]).toEqual([]);
         },
       ),

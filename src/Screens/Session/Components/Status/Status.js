@@ -46,7 +46,7 @@ function Count() {
         allowFontScaling={false}
         style={styles.number}
       >
-        {now && now.beat + 1}
+        {now ? now.beat + 1 : '…'}
       </Label>
     </View>
   );
