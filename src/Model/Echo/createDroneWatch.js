@@ -1,3 +1,5 @@
+import { sumOf } from '../numbers.js';
+
 // A player as loud as the drone doubles its power.
 const MOST_ALONE = 1.7;
 // A partial with less of the drone's power says too little about its volume.
@@ -27,15 +29,13 @@ const STEADY_MS = 250;
 // Its phases move for this long, while the room fills with it.
 const FILLING_MS = 300;
 
-const sum = (values) => values.reduce((total, value) => total + value);
-
 function hasDroneShares(powers) {
   const [low, odd, ...high] = powers;
-  const total = sum(powers);
+  const total = sumOf(powers);
   return (
     low < MOST_LOW * total &&
     odd > LEAST_ODD * total &&
-    sum(high) > LEAST_HIGH * total
+    sumOf(high) > LEAST_HIGH * total
   );
 }
 
@@ -65,7 +65,7 @@ export function createDroneWatch(isOnSpeaker) {
   let unsteadyMs = 0;
 
   function note({ power, heard }) {
-    const total = sum(heard);
+    const total = sumOf(heard);
     const isSame = noted !== null && isSameVolume(total, noted.total);
     const between = Math.max(0, power / total - 1);
     noted = {
@@ -90,7 +90,8 @@ export function createDroneWatch(isOnSpeaker) {
       isTelling(before) &&
       isSameVolume(heard[i], before) &&
       unexplained[i] < UNTOUCHED * before;
-    const added = (power - sum(heard)) / mostOfDrone(heard) - 2 * noted.between;
+    const added =
+      (power - sumOf(heard)) / mostOfDrone(heard) - 2 * noted.between;
     return (
       added > SURE_BETWEEN ||
       (added > LEAST_BETWEEN && noted.heard.some(isUntouched))
@@ -112,7 +113,7 @@ export function createDroneWatch(isOnSpeaker) {
   function isAlone(block) {
     elapsedMs += block.lengthMs;
     steadyMs = block.isSteady ? steadyMs + block.lengthMs : 0;
-    const isPure = sum(block.heard) > LEAST_PURITY * block.power;
+    const isPure = sumOf(block.heard) > LEAST_PURITY * block.power;
     const isSoft =
       noted !== null && block.power <= MOST_ALONE * mostOfDrone(block.heard);
     const answer = isSoft

@@ -1,7 +1,8 @@
 import { foldCents } from '../../Music/frequency.js';
 import { slot } from '../createTrace.js';
+import { centsApart } from '../samePitch.js';
 
-const { abs, max, min } = Math;
+const { max, min } = Math;
 
 // A frame joins the attempt whose pitch is this near, which holds a vibrato.
 const SAME_CENTS = 60;
@@ -43,7 +44,7 @@ export function createAttempts(trace, onClose) {
     let nearest = null;
     let least = SAME_CENTS;
     for (const attempt of open) {
-      const distance = abs(foldCents(cents - attempt.cents));
+      const distance = centsApart(cents, attempt.cents);
       if (distance < least) {
         least = distance;
         nearest = attempt;
@@ -85,9 +86,6 @@ export function createAttempts(trace, onClose) {
       }
       return attempt && extend(attempt, n, cents);
     },
-
-    /** The open attempts. */
-    all: () => open,
 
     closeAll: () => close(() => true),
   };

@@ -1,5 +1,5 @@
-import { foldCents } from '../../Music/frequency.js';
 import { slot } from '../createTrace.js';
+import { centsApart } from '../samePitch.js';
 import { createOpeningWatch } from './createOpeningWatch.js';
 import { NEAR_CENTS } from './landings.js';
 
@@ -26,10 +26,6 @@ const UNASKED_FRAMES = 15;
 const LASTING_FRAMES = 150;
 const COVERING_DB = 8;
 
-function distance(a, b) {
-  return Math.abs(foldCents(a - b));
-}
-
 /**
  * Follows the softest pitch since the room was last quiet, and works out whether
  * it is someone else's drone. Call `update` after each frame.
@@ -41,7 +37,9 @@ export function createBackground(trace, { isPlucked }) {
   const hasDrone = () => sound?.isDrone === true;
 
   function isSound(cents, db) {
-    return distance(cents, sound.cents) < SAME_CENTS && db < sound.db + OVER_DB;
+    return (
+      centsApart(cents, sound.cents) < SAME_CENTS && db < sound.db + OVER_DB
+    );
   }
 
   /** Whether a pitch at this level is no more than a drone. */
@@ -63,7 +61,7 @@ export function createBackground(trace, { isPlucked }) {
     const swells = sound.db >= trace.loudest(sound.first, n - PEAK_FRAMES);
     return (
       isFirst &&
-      distance(sound.cents, targetCents) < SAME_CENTS &&
+      centsApart(sound.cents, targetCents) < SAME_CENTS &&
       (octaves < 0 || octaves > 1 || (isPlucked && swells))
     );
   }
@@ -82,7 +80,7 @@ export function createBackground(trace, { isPlucked }) {
   function follow(n, db, { targetCents, previousCents = targetCents }) {
     const isSlow = db > sound.db && n - sound.first > SWELLING_FRAMES;
     const isAskedFor = [targetCents, previousCents].some(
-      (asked) => distance(sound.cents, asked) < NEAR_CENTS,
+      (asked) => centsApart(sound.cents, asked) < NEAR_CENTS,
     );
     sound.db += (db - sound.db) / (isSlow ? RISE_FRAMES : MEAN_FRAMES);
     sound.unasked += isAskedFor ? 0 : 1;
@@ -91,7 +89,7 @@ export function createBackground(trace, { isPlucked }) {
 
   function takePitch(n, cents, db, due) {
     const isNew = n - sound.first < SETTLING_FRAMES;
-    if (isNew && distance(cents, sound.cents) > SAME_CENTS) {
+    if (isNew && centsApart(cents, sound.cents) > SAME_CENTS) {
       begin(n, cents, db, false);
     } else if (isNew) {
       settle(n, cents, db, due);

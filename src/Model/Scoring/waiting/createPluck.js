@@ -1,7 +1,7 @@
 // A plucked note is loudest at its start, and then fades under whatever else
 // sounds. So it is followed from its attack by its own partials.
-import { foldCents } from '../../Music/frequency.js';
 import { slot } from '../createTrace.js';
+import { centsApart } from '../samePitch.js';
 import { sustainOf } from '../sustain.js';
 import { meanDb } from './frames.js';
 import { NEAR_CENTS } from './landings.js';
@@ -77,7 +77,7 @@ export function createPluck(hearing, first, nearCents, { targetCents }, rules) {
 
   /** Whether frame `n` is a new note that shares partials with the target. */
   function isRelativeAt(n) {
-    const cents = abs(foldCents(trace.cents[slot(n)] - targetCents));
+    const cents = centsApart(trace.cents[slot(n)], targetCents);
     const hasRisen = trace.db[slot(n)] > trace.db[slot(n - 2 * STEP_FRAMES)];
     return (
       abs(cents - FOURTH_CENTS) < NEAR_CENTS && hasRisen && !background.has(n)

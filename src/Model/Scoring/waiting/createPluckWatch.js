@@ -1,5 +1,6 @@
 import { foldCents } from '../../Music/frequency.js';
 import { slot } from '../createTrace.js';
+import { centsApart } from '../samePitch.js';
 import { createPluck } from './createPluck.js';
 import { NEAR_CENTS } from './landings.js';
 
@@ -28,7 +29,7 @@ export function createPluckWatch(hearing, target, rules) {
     return (
       n - attack < LATEST_FRAMES &&
       frames[frames.length - NOTICED_FRAMES] >= attack &&
-      Math.abs(foldCents(cents - target.targetCents)) < NEAR_CENTS
+      centsApart(cents, target.targetCents) < NEAR_CENTS
     );
   }
 

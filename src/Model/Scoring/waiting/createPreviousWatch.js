@@ -1,10 +1,11 @@
 import { foldCents } from '../../Music/frequency.js';
 import { candidatesOf, doubtAs } from '../candidates.js';
 import { slot } from '../createTrace.js';
+import { centsApart } from '../samePitch.js';
 import { isWrongNote } from '../verdict.js';
 import { isUndertone } from './frames.js';
 
-const { abs, max, min } = Math;
+const { max, min } = Math;
 
 // A finger that has moved this far, and is this near the next semitone, is trying
 // for it.
@@ -34,12 +35,8 @@ const EVEN_FRAMES = 50;
  * @property {number} [playerDb] The level of the player's notes so far.
  */
 
-function distance(a, b) {
-  return abs(foldCents(a - b));
-}
-
 function isSameNote(a, b) {
-  return !isWrongNote(distance(a, b));
+  return !isWrongNote(centsApart(a, b));
 }
 
 /** @param {object} [before] The tone before the candidate. */
@@ -72,8 +69,8 @@ export function createPreviousWatch({ trace, tones }, previous, target) {
     if (isSameNote(cents, targetCents)) {
       return false;
     }
-    return distance(cents, targetCents) < TRYING_CENTS
-      ? distance(cents, lastCents) < STEP_CENTS
+    return centsApart(cents, targetCents) < TRYING_CENTS
+      ? centsApart(cents, lastCents) < STEP_CENTS
       : isSameNote(cents, lastCents) || isSameNote(cents, previous.targetCents);
   }
 

@@ -3,6 +3,7 @@
 import { foldCents } from '../../Music/frequency.js';
 import { isPlayed } from '../../Pitch/createSoundFinder.js';
 import { slot } from '../createTrace.js';
+import { centsApart } from '../samePitch.js';
 import { sustainOf } from '../sustain.js';
 import {
   halvesOf,
@@ -57,7 +58,7 @@ export function landingOf(hearing, frames, { targetCents }, rules) {
   const near = trace.cents[slot(frames[frames.length >> 1])];
   const [early, late] = halvesOf(trace, frames, near);
   const cents = near + (early + late) / 2;
-  const isFar = abs(foldCents(cents - targetCents)) > NEAR_CENTS;
+  const isFar = centsApart(cents, targetCents) > NEAR_CENTS;
   const isBroken = last - first >= frames.length + BREAK_FRAMES;
   const isBrief = frames.length < FEWEST_FAR_FRAMES;
   if (
