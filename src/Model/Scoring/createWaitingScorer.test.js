@@ -1,5 +1,5 @@
 import { INSTRUMENTS } from '../Instruments/instruments.js';
-import { playNotes, toPcm } from '../Pitch/testing/player.js';
+import { chunksOf, playNotes, toPcm } from '../Pitch/testing/player.js';
 import { reverberate } from '../Timing/testing/room.js';
 import { lineOf, namesOf, SETTINGS } from './testing/takes.js';
 import { startWaiting as start } from './testing/waiting.js';
@@ -177,4 +177,24 @@ test('finishing judges a note that was tried, and no other', () => {
   scorer.finish();
   scorer.skip();
   expect(namesOf(verdicts)).toEqual(['sharp']);
+});
+
+test.each([44100, 48000])('is alike in any chunks at %i Hz', (sampleRate) => {
+  // The cover hides the pluck from the detector, so its partials are measured.
+  const samples = playNotes(
+    [
+      { midi: 57, onsetMs: 500, durationMs: 1500, decayMs: 600, cents: -30 },
+      { midi: 60, onsetMs: 640, durationMs: 1200, levelDb: -22 },
+    ],
+    { sampleRate },
+  );
+  const [whole, ...others] = [1e6, 1, 127, 441].map((size) => {
+    const options = { sampleRate, instrument: 'guitar' };
+    const { scorer, verdicts } = start([57], options);
+    chunksOf(samples, size).forEach(scorer.push);
+    scorer.skip();
+    return verdicts;
+  });
+  expect(namesOf(whole)).toEqual(['flat']);
+  others.forEach((verdicts) => expect(verdicts).toEqual(whole));
 });

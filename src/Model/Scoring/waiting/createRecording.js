@@ -1,4 +1,4 @@
-const { atan2, cos, exp, log2, max, round, sin, PI } = Math;
+const { atan2, cos, exp, floor, log2, max, round, sin, PI } = Math;
 
 // Seven seconds, at a rate that holds the lowest partials.
 const RATE = 4410;
@@ -45,8 +45,9 @@ export function createRecording(sampleRate) {
     }
     const samples = kept;
     const mask = CAPACITY - 1;
+    // Rounding up could reach a sample that has not been written yet.
     const [start, from, to] = [fromMs - SETTLING_MS, fromMs, toMs].map((ms) =>
-      round((ms * rate) / 1000),
+      floor((ms * rate) / 1000),
     );
     const turn = (2 * PI * hz) / rate;
     const pole = exp((-2 * PI * max(NARROWEST_HZ, WIDTH * hz)) / rate);
