@@ -14,8 +14,6 @@ const ROOM_TAIL_MS = 150;
 const KEPT_TONES = 16;
 // A longer chunk is split, or its end would overwrite its start in the recording.
 const LONGEST_CHUNK = 4096;
-// A drone that stops within the first 6 s was the player after all.
-const BOW_FRAMES = 300;
 
 /**
  * Scores notes at the player's own pace: each waits until it has been held in
@@ -85,16 +83,14 @@ export function createWaitingScorer(options) {
   }
 
   function hear() {
-    const hasStopped = background.update({
+    const playedFrom = background.update({
       targetCents: targets[next].targetCents,
       previousCents: previous?.targetCents,
       isFirst: next === 0,
     });
-    if (hasStopped && next === 0 && trace.count < BOW_FRAMES) {
-      awaited = awaitNext();
-      return awaited.hearFrom(0);
-    }
-    return awaited.hear(trace.count - 1);
+    return next === 0 && playedFrom !== null
+      ? awaited.hearFrom(playedFrom)
+      : awaited.hear(trace.count - 1);
   }
 
   function onHeard(frame) {

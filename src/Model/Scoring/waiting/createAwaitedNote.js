@@ -1,4 +1,5 @@
 import { isPlayed } from '../../Pitch/createSoundFinder.js';
+import { centsApart } from '../samePitch.js';
 import { createAttempts } from './createAttempts.js';
 import { createPluckWatch } from './createPluckWatch.js';
 import { createPreviousWatch } from './createPreviousWatch.js';
@@ -21,6 +22,8 @@ const SOFT_FRAMES = 35;
 const FADED_DB = 6;
 // A landing belongs to a pluck that began within 100 ms of it.
 const SAME_START_FRAMES = 5;
+// A pitch within a whole tone of the target is a try at it.
+const NEIGHBOUR_CENTS = 250;
 // No bow stroke is shorter.
 const SHORTEST_STROKE_MS = 250;
 
@@ -46,6 +49,16 @@ export function createAwaitedNote(hearing, target, previous, rules) {
 
   const isPlayers = ({ sustain, db }) =>
     !background.explains(sustain.cents, db);
+
+  /**
+   * A soft wrong note that is held for long comes to be taken for a drone. It
+   * still counts if it is near the target, or began cleanly and can be weighed
+   * against the player's level.
+   */
+  const outlivesSkip = (landing) =>
+    isPlayers(landing) ||
+    (Number.isFinite(playerDb) && !landing.mayBeEcho) ||
+    centsApart(landing.sustain.cents, target.targetCents) < NEIGHBOUR_CENTS;
 
   function land(attempt) {
     if (attempt.landing || attempt.isPrevious) {
@@ -73,6 +86,9 @@ export function createAwaitedNote(hearing, target, previous, rules) {
   /** @param {?object} pluck The latest Pluck. */
   function hearAttempt(attempt, n, pluck) {
     dropFalseStart(hearing, attempt, n, pluck);
+    if (background.has(n)) {
+      return;
+    }
     // As a pluck fades into a drone, the detector comes to read the drone.
     const isDrowned =
       pluck?.isInTune === false &&
@@ -123,8 +139,9 @@ export function createAwaitedNote(hearing, target, previous, rules) {
     return held ? 'held' : attempt && (tried ? 'trying' : 'previous');
   }
 
-  /** Takes the frames from `first` on, until the note is held. */
+  /** Takes the frames from `first` on afresh, until the note is held. */
   function hearFrom(first) {
+    attempts.closeAll();
     let heard = null;
     for (let n = Math.max(0, first); n < trace.count && !held; n++) {
       heard = hear(n);
@@ -137,7 +154,7 @@ export function createAwaitedNote(hearing, target, previous, rules) {
     attempts.closeAll();
     const landing = held
       ? (firstLanding([...landings], held.db) ?? held.landing)
-      : firstLanding([...landings].filter(isPlayers), playerDb);
+      : firstLanding([...landings].filter(outlivesSkip), playerDb);
     const strokeFrame = held?.first ?? latest?.frames[0] ?? -Infinity;
     const db = landing?.db ?? playerDb;
     const missedCents = held ? null : landing?.sustain.cents;

@@ -25,6 +25,8 @@ const SOFT_DB = -30;
 const UNASKED_FRAMES = 15;
 const LASTING_FRAMES = 150;
 const COVERING_DB = 8;
+// One that stops within 6 s, and that nobody played over, was the player.
+const BOW_FRAMES = 300;
 
 /**
  * Follows the softest pitch since the room was last quiet, and works out whether
@@ -67,7 +69,8 @@ export function createBackground(trace, { isPlucked }) {
   }
 
   function begin(first, cents, db, isDrone) {
-    sound = { first, cents, db, isDrone, unasked: 0, absent: 0 };
+    const since = isDrone ? 0 : first;
+    sound = { first, since, cents, db, isDrone, unasked: 0, absent: 0 };
   }
 
   function settle(n, cents, db, due) {
@@ -105,7 +108,8 @@ export function createBackground(trace, { isPlucked }) {
   /**
    * @param {object} due The `targetCents`, the `previousCents` if any, and
    *   whether the note `isFirst` since the microphone opened.
-   * @returns {boolean} Whether a drone has stopped that nobody played over.
+   * @returns {?number} If a supposed drone has just proved to be the player,
+   *   the frame in which it began.
    */
   function update(due) {
     const n = trace.count - 1;
@@ -113,9 +117,9 @@ export function createBackground(trace, { isPlucked }) {
     const db = trace.db[slot(n)];
     const isOpening = wasThereFirst(n) && db < SOFT_DB;
     if (db < sound?.db - STOPPED_DB || sound?.absent > ABSENT_FRAMES) {
-      const { isDrone, wasCovered } = sound;
+      const { isDrone, wasCovered, since } = sound;
       sound = null;
-      return isDrone && !wasCovered;
+      return isDrone && !wasCovered && n - since < BOW_FRAMES ? since : null;
     }
     if (!Number.isNaN(cents) && (isOpening || !sound)) {
       begin(n, cents, db, isOpening);
@@ -126,7 +130,7 @@ export function createBackground(trace, { isPlucked }) {
       const hasLasted = n - sound.first > LASTING_FRAMES && sound.db < SOFT_DB;
       sound.isDrone ||= hasLasted || sound.wasCovered === true;
     }
-    return false;
+    return null;
   }
 
   return { update, hasDrone, explains, has };

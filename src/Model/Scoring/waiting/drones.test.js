@@ -1,3 +1,4 @@
+import { foldCents } from '../../Music/frequency.js';
 import { playNotes } from '../../Pitch/testing/player.js';
 import { namesOf } from '../testing/takes.js';
 import { startWaiting } from '../testing/waiting.js';
@@ -120,3 +121,70 @@ test("a chord on a bass note's harmonics does not pull it into tune", () => {
   scorer.skip();
   expect(namesOf(verdicts)).toEqual(['sharp']);
 });
+
+describe('a soft wrong note that is still bowed at Skip keeps its landing', () => {
+  const soft = { levelDb: -34, vibratoCents: 8 };
+  const bowing = (midi) =>
+    playNotes([{ ...soft, midi, onsetMs: 1500, durationMs: 5000 }], {
+      lengthMs: 5500,
+    });
+
+  test.each([70, 76])('after another note, as MIDI %i', (midi) => {
+    const { scorer, play, verdicts } = startWaiting([66, 69]);
+    play(66, 600, soft);
+    scorer.push(bowing(midi));
+    scorer.skip();
+    expect(verdicts[1].centsOffset).toBeCloseTo(
+      foldCents(100 * (midi - 69)),
+      -1,
+    );
+  });
+
+  test('as the first note', () => {
+    const { scorer, verdicts } = startWaiting([69]);
+    scorer.push(bowing(70));
+    scorer.skip();
+    expect(namesOf(verdicts)).toEqual(['sharp']);
+  });
+});
+
+test('a soft first note in the wrong octave does not erase the landing before it', () => {
+  const { play, verdicts } = startWaiting([69]);
+  play(69, 600, { onsetMs: 7000, cents: -35, levelDb: -36, vibratoCents: 8 });
+  play(57, 900, { levelDb: -36, vibratoCents: 8 });
+  expect(namesOf(verdicts)).toEqual(['flat']);
+});
+
+test.each([
+  ['an octave low', 'violin', 69, { midi: 57, vibratoCents: 8 }],
+  ['that hardly fades', 'guitar', 64, { midi: 64 }],
+  ['that fades slowly', 'guitar', 64, { midi: 64, decayMs: 4000 }],
+])(
+  'a soft first note %s passes after a long wait',
+  (_, instrument, midi, note) => {
+    const { play, verdicts } = startWaiting([midi], { instrument });
+    play(note.midi, 900, { ...note, onsetMs: 7000, levelDb: -36 });
+    expect(namesOf(verdicts)).toEqual(['inTune']);
+  },
+);
+
+test.each([
+  ['violin', 55],
+  ['cello', 36],
+  ['guitar', 40],
+])(
+  'a low note of ordinary strength is no drone on the %s',
+  (instrument, midi) => {
+    const note = {
+      midi,
+      onsetMs: 0,
+      durationMs: 7000,
+      levelDb: -26,
+      harmonics: [1, 0.3, 0.1],
+      vibratoCents: 8,
+    };
+    expect(namesOf(verdictsOn([midi], [note], { instrument }))).toEqual([
+      'inTune',
+    ]);
+  },
+);
