@@ -18,7 +18,8 @@ const PEAK_FRAMES = 5;
 const SWELLING_FRAMES = 50;
 const MEAN_FRAMES = 20;
 const RISE_FRAMES = 100;
-// Anything louder may be the player, unless it goes on under them.
+// Anything louder may be the player, unless it goes on under them. This is the
+// level in the instrument's band: by its full level, a low drone would pass notes.
 const SOFT_DB = -30;
 // A pitch that sounds for 300 ms when nobody asked for it is a drone, if it began
 // 3 s ago or something this much louder has covered it.

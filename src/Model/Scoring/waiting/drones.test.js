@@ -2,6 +2,7 @@ import { foldCents } from '../../Music/frequency.js';
 import { playNotes } from '../../Pitch/testing/player.js';
 import { namesOf } from '../testing/takes.js';
 import { startWaiting } from '../testing/waiting.js';
+import * as partials from './partials.js';
 
 // Someone else's drone. The player's notes are at -20 dBFS.
 
@@ -173,18 +174,24 @@ test.each([
   ['cello', 36],
   ['guitar', 40],
 ])(
-  'a low note of ordinary strength is no drone on the %s',
+  'a low %s note that sounds as the microphone opens passes when it ends',
   (instrument, midi) => {
-    const note = {
-      midi,
+    const { play, verdicts } = startWaiting([midi], { instrument });
+    play(midi, 2000, {
       onsetMs: 0,
-      durationMs: 7000,
       levelDb: -26,
       harmonics: [1, 0.3, 0.1],
       vibratoCents: 8,
-    };
-    expect(namesOf(verdictsOn([midi], [note], { instrument }))).toEqual([
-      'inTune',
-    ]);
+    });
+    expect(namesOf(verdicts)).toEqual(['inTune']);
   },
 );
+
+test('a drone on the target is not measured over and over', () => {
+  const measure = jest.spyOn(partials, 'trueOffset');
+  expect(verdictsOn([69], [{ ...droneOn(57, 800), vibratoCents: 5 }])).toEqual(
+    [],
+  );
+  expect(measure.mock.calls.length).toBeLessThan(10);
+  measure.mockRestore();
+});
