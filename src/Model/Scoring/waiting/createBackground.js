@@ -18,6 +18,8 @@ const PEAK_FRAMES = 5;
 const SWELLING_FRAMES = 50;
 const MEAN_FRAMES = 20;
 const RISE_FRAMES = 100;
+// An even tone's level wavers by less than this.
+const SWELL_DB = 1;
 // Anything louder may be the player, unless it goes on under them. This is the
 // level in the instrument's band: by its full level, a low drone would pass notes.
 const SOFT_DB = -30;
@@ -61,7 +63,8 @@ export function createBackground(trace, { isPlucked }) {
   /** A first note is read in its own octave or the next, and a pluck fades. */
   function isFalseFirstNote(n, { targetCents, isFirst }) {
     const octaves = Math.round((sound.cents - targetCents) / 1200);
-    const swells = sound.db >= trace.loudest(sound.first, n - PEAK_FRAMES);
+    const swells =
+      sound.db >= trace.loudest(sound.first, n - PEAK_FRAMES) + SWELL_DB;
     return (
       isFirst &&
       centsApart(sound.cents, targetCents) < SAME_CENTS &&

@@ -195,3 +195,9 @@ test('a drone on the target is not measured over and over', () => {
   expect(measure.mock.calls.length).toBeLessThan(10);
   measure.mockRestore();
 });
+
+test('a soft and even guitar tone passes while it sounds', () => {
+  const tone = { midi: 60, onsetMs: 1000, durationMs: 7000, levelDb: -30 };
+  const verdicts = verdictsOn([60], [tone], { instrument: 'guitar' });
+  expect(namesOf(verdicts)).toEqual(['inTune']);
+});

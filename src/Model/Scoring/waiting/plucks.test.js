@@ -2,6 +2,12 @@ import { playNotes } from '../../Pitch/testing/player.js';
 import { namesOf, SETTINGS } from '../testing/takes.js';
 import { startWaiting } from '../testing/waiting.js';
 
+function verdictsOn(sounds) {
+  const { scorer, verdicts } = startWaiting([57], { instrument: 'guitar' });
+  scorer.push(playNotes(sounds));
+  return namesOf(verdicts);
+}
+
 test('a guitar note passes before it has faded', () => {
   const { play, verdicts } = startWaiting([52], { instrument: 'guitar' });
   play(52, 280, { decayMs: 300 });
@@ -29,12 +35,6 @@ describe('a guitar note that rings on under another sound', () => {
     durationMs: 1200,
     levelDb: -22,
   });
-
-  function verdictsOn(sounds) {
-    const { scorer, verdicts } = startWaiting([57], { instrument: 'guitar' });
-    scorer.push(playNotes(sounds));
-    return namesOf(verdicts);
-  }
 
   test('passes if it is in tune', () => {
     expect(verdictsOn([pluck, coverAt(640)])).toEqual(['inTune']);
@@ -77,5 +77,63 @@ describe('a guitar note that rings on under another sound', () => {
       slideMs: 160,
     }));
     expect(verdictsOn([pluck, ...words])).toEqual(['inTune']);
+  });
+});
+
+describe('a brief guitar note, followed by another sound', () => {
+  const pluck = { midi: 57, onsetMs: 500, decayMs: 400 };
+  const coverAt = (onsetMs) => ({
+    midi: 63,
+    onsetMs,
+    durationMs: 250,
+    levelDb: -24,
+  });
+  const words = [0, 1, 2, 3, 4].map((i) => ({
+    midi: 61,
+    onsetMs: 590 + 250 * i,
+    durationMs: 160,
+    levelDb: -22 - 3 * i,
+    slideCents: 200,
+    slideMs: 160,
+  }));
+  const corrected = (durationMs) => [
+    { ...pluck, cents: -40, durationMs: 450 },
+    { midi: 57, onsetMs: 950, durationMs, levelDb: -29 },
+    coverAt(1080),
+  ];
+
+  test('passes if it rings until that ends', () => {
+    expect(verdictsOn([{ ...pluck, durationMs: 440 }, coverAt(690)])).toEqual([
+      'inTune',
+    ]);
+    expect(verdictsOn(corrected(380))).toEqual(['flat']);
+    expect(
+      verdictsOn([{ ...pluck, decayMs: 720, durationMs: 1090 }, ...words]),
+    ).toEqual(['inTune']);
+  });
+
+  // As in silence, where a note must be held for 240 ms.
+  test('waits if it is damped as that begins', () => {
+    const pieces = words.map((_, i) => ({
+      midi: 57,
+      onsetMs: 500 + 250 * i,
+      durationMs: 90,
+      levelDb: -20 - 3 * i,
+    }));
+    expect(verdictsOn([{ ...pluck, durationMs: 190 }, coverAt(690)])).toEqual(
+      [],
+    );
+    expect(verdictsOn(corrected(130))).toEqual([]);
+    expect(verdictsOn([...pieces, ...words])).toEqual([]);
+  });
+
+  test('waits if it was out of tune', () => {
+    expect(
+      verdictsOn([{ ...pluck, cents: -30, durationMs: 450 }, coverAt(950)]),
+    ).toEqual([]);
+  });
+
+  test('waits if it is damped and nothing follows', () => {
+    expect(verdictsOn([{ ...pluck, durationMs: 170 }])).toEqual([]);
   });
 });
