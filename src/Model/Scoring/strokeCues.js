@@ -101,7 +101,7 @@ export function strokeCues(trace, earlier, tone, noteMs) {
   const riseDb = max(stroke.endDb, after.highDb) - stroke.lowDb;
   const spanDb = stroke.isClicked ? riseDb : stroke.highDb - stroke.lowDb;
   const roughestAround = max(before.roughest, after.roughest);
-  const shiftCents = meanBy(after.offsets) - meanBy(before.offsets);
+  const [from, to] = [meanBy(before.offsets), meanBy(after.offsets)];
   return {
     rise: logDb(riseDb),
     gap: clamp((riseDb - VIBRATO_DB) / MAX_DB, 0, 1),
@@ -114,7 +114,7 @@ export function strokeCues(trace, earlier, tone, noteMs) {
     jolt: stroke.isClicked ? 0 : joltOf(stroke.offsets),
     click: stroke.isClicked ? 1 : 0,
     wobbleAround: max(before.wobble, after.wobble),
-    shift: stepOf(shiftCents),
+    shift: from === null || to === null ? 0 : stepOf(to - from),
     step: steadiness * stepOf(foldCents(tone.cents - earlier.cents)),
   };
 }
