@@ -17,7 +17,7 @@ import {
 // All that each screen reads, in one place for the app and the benchmark.
 
 /** The advice on a result, stored or not; null if it has no notes. */
-export async function loadAdvice(repository, result) {
+async function loadAdvice(repository, result) {
   return result.notes.length > 0
     ? adviceFor(result, await repository.runsBefore(result))
     : null;

@@ -92,8 +92,8 @@ test('a drill that is nearly as far off is not called closer', () => {
   expect(adviceOn(drill, flat(-25)).outcome).toBe('closer');
 });
 
-test('a drill from a piece is in its key, and has every note that is named', async () => {
-  const piece = await readBundledPiece('ensemble-bach-air');
+test('a drill from a piece is in its key, and has every note that is named', () => {
+  const piece = readBundledPiece('ensemble-bach-air');
   const exercise = pieceExercise(piece, 'piece', 'violin');
   const plan = planPiece(piece, exercise, 'intermediate');
   plan.exercise.params.level = 'intermediate';

@@ -26,8 +26,8 @@ const scored = ({ verdicts }) =>
   verdicts.filter(({ verdict }) => verdict !== 'missed');
 
 let planOf;
-beforeAll(async () => {
-  const parts = await ensembleParts({ barTo: 4 });
+beforeAll(() => {
+  const parts = ensembleParts({ barTo: 4 });
   planOf = (name) => parts.find((part) => part.name === name).plan;
 });
 
@@ -81,8 +81,8 @@ test('a Bluetooth loudspeaker is noticed without its count-in', () => {
   expect(scored(run).filter(({ index }) => index > 0)).toEqual([]);
 });
 
-test('right sixteenths are heard under a loudspeaker 3 dB louder', async () => {
-  const parts = await ensembleParts({ barTo: 8 });
+test('right sixteenths are heard under a loudspeaker 3 dB louder', () => {
+  const parts = ensembleParts({ barTo: 8 });
   const { plan } = parts.find(({ name }) => name.endsWith('minuet P2 violin'));
   const { verdicts } = simulateOrchestra(plan, {
     speakerDb: -20,

@@ -23,12 +23,12 @@ const WRONG = 0.03;
  * Every part of every bundled ensemble piece, for each instrument that has it.
  *
  * @param {object} [choices] As `pieceExercise` takes them.
- * @returns {Promise<{name: string, plan: Plan}[]>}
+ * @returns {{name: string, plan: Plan}[]}
  */
-export async function ensembleParts(choices) {
+export function ensembleParts(choices) {
   const parts = [];
   for (const { id, instrumentKinds, isEnsemble } of BUNDLED_PIECES) {
-    const piece = isEnsemble && (await readBundledPiece(id));
+    const piece = isEnsemble && readBundledPiece(id);
     for (const instrument of piece ? instrumentKinds : []) {
       for (const { partId } of linesFor(piece, instrument)) {
         const exercise = pieceExercise(piece, 'orchestra', instrument, {
