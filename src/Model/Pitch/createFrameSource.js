@@ -37,6 +37,9 @@ const AUDIBLE_DB = -70;
  * @property {number} rms The same as a share of full scale.
  * @property {boolean} isClicked Whether a click disturbs it.
  * @property {number} fullDb A note's level without the band's high-pass.
+ * @property {number} blur The share of the sound that is noise.
+ * @property {boolean} isFork Whether it is a wanted tuning A.
+ * @property {boolean} isStringLike Whether its harmonics speak for the player.
  * @property {boolean} isModest Whether it is neither loud nor free of noise.
  * @property {boolean} isNearRoom Whether it stands little above the room's noise.
  * @property {boolean} isFaint Whether it is soft enough for an appliance anywhere.
@@ -54,16 +57,11 @@ const AUDIBLE_DB = -70;
  * @param {object} options `onFrame` gets one reused Frame. Before that, `screen`
  *   may take away a pitch that it knows to be the app's own, and returns whether
  *   a click disturbs the frame. `dueHz` gives the note to be played now, or NaN.
- *   With `hearsFork`, a tuning A is never taken for an appliance.
+ *   With `hearsFork`, a tuning A is never taken for an appliance. With
+ *   `opensEarly`, nobody plays yet as the microphone opens.
  */
-export function createFrameSource({
-  sampleRate,
-  instrument,
-  screen,
-  dueHz,
-  hearsFork,
-  onFrame,
-}) {
+export function createFrameSource(options) {
+  const { sampleRate, instrument, screen, dueHz, onFrame } = options;
   const { low, high, fretted } = INSTRUMENTS[instrument];
   const band = createBand({
     ...BANDS[instrument],
@@ -79,7 +77,7 @@ export function createFrameSource({
   const watchRoom = createRoomWatch(
     band,
     BANDS[instrument].highPassHz,
-    hearsFork,
+    options,
   );
   const findSound = createSoundFinder();
   const meter = createLevelMeter();

@@ -1,5 +1,7 @@
+import { createBackdrop, MURKY } from './createBackdrop.js';
 import { isPlayed } from './createSoundFinder.js';
 import { likeness } from './periodicity.js';
+import { LOUDEST_DB } from './steadySound.js';
 
 const { abs, acos, log10, max, min, round, sqrt, PI } = Math;
 
@@ -9,13 +11,10 @@ const ROOM_RISE_DB = 0.02;
 const ABOVE_ROOM_DB = 5;
 // The first frames are low only because the window is still filling.
 const FILLING_MS = 80;
-// A sound at the room's level is the room's if it is this unclear, or faint.
-const MURKY = 0.9;
 // Phones differ in gain, but an appliance never stands far above the room's
-// noise, which blurs it by this much. Above the last figure, nothing is one.
+// noise, which blurs it by this much.
 const NEAR_ROOM_DB = 24;
 const NOISE_BLUR = 0.005;
-const LOUDEST_DB = -26;
 // What is faint enough for one in any room: any sound, a nearly pure whine,
 // and mains hum that is already there when the microphone opens.
 const BUZZ_DB = -48;
@@ -36,11 +35,12 @@ const FLAT_MEAN_FRAMES = 32;
 const SWITCHED_ON_FRAMES = 40;
 const OUTLASTING_FRAMES = 120;
 // A tuning fork or a tone generator is as even as a fridge. It is known by being
-// purer, within half a semitone of 440 Hz, and louder than this.
+// purer, within half a semitone of 440 Hz, louder than this and clear of noise.
 const FORK_PURE = 1.05;
 const FORK_HZ = 440;
 const FORK_SPREAD = 0.03;
 const FORK_DB = -54;
+const FORK_CLARITY = 0.975;
 
 function isMains(hz) {
   for (let i = 0; i < MAINS_HZ.length; i++) {
@@ -55,34 +55,34 @@ function isMains(hz) {
  * Learns what the room sounds like without the player: noise, hum, and any
  * appliance that switches on.
  *
- * @param {boolean} [hearsFork] Whether a tuning A is never an appliance.
+ * @param {object} options As for `createFrameSource`.
  * @returns {function(object, ?object)} Takes a frame and the Sound of the one
  *   before. Takes away a pitch that is the room's. Sets its fields from
  *   `fullDb` to `flatFrames`.
  */
-export function createRoomWatch(band, highPassHz, hearsFork) {
+export function createRoomWatch(
+  band,
+  highPassHz,
+  { hearsFork = false, opensEarly },
+) {
+  const isBackdrop = createBackdrop();
   let roomDb = 0;
   let applianceDb = -Infinity;
   let flatDb = 0;
   let flatFrames = 0;
   let sinceClick = Infinity;
 
-  /** Tells by how fast the wave changes, over an eighth of its period. */
-  function isPure({ hz, clarity }, most = PURE) {
+  /** The mean frequency over the pitch, from how fast the wave changes. */
+  function richnessOf({ hz, clarity }) {
     const period = band.rate / hz;
     const lag = max(1, round(period / 8));
     const turn = acos(max(-1, min(1, likeness(band, lag, 256) / clarity)));
-    return turn < (most * 2 * PI * lag) / period;
-  }
-
-  function isFaint(frame) {
-    return frame.fullDb < BUZZ_DB || (frame.fullDb < WHINE_DB && isPure(frame));
+    return (turn * period) / (2 * PI * lag);
   }
 
   /** Sampling blurs a bright tone too, which is no sign of noise. */
-  function isNoisy({ db, brightDb, clarity }) {
-    const brightness = 10 ** ((brightDb - db) / 10);
-    return 1 - clarity > NOISE_BLUR * (1 + 2 * brightness);
+  function blurOf({ db, brightDb, clarity }) {
+    return (1 - clarity) / (1 + 2 * 10 ** ((brightDb - db) / 10));
   }
 
   /** Until the room is heard alone, its noise shows only in the tone. */
@@ -92,19 +92,38 @@ export function createRoomWatch(band, highPassHz, hearsFork) {
       : db < roomDb + NEAR_ROOM_DB && fullDb < LOUDEST_DB;
   }
 
-  function isFork(frame) {
-    return (
-      abs(frame.hz / FORK_HZ - 1) < FORK_SPREAD &&
-      frame.fullDb > FORK_DB &&
-      isPure(frame, FORK_PURE)
-    );
+  function describe(frame) {
+    const { db, hz } = frame;
+    const richness = richnessOf(frame);
+    const fullDb = db + 10 * log10(1 + (highPassHz / hz) ** 2);
+    const blur = blurOf(frame);
+    const isFork =
+      hearsFork &&
+      abs(hz / FORK_HZ - 1) < FORK_SPREAD &&
+      fullDb > FORK_DB &&
+      frame.clarity > FORK_CLARITY &&
+      richness < FORK_PURE;
+    frame.fullDb = fullDb;
+    frame.blur = blur;
+    frame.isFork = isFork;
+    frame.isStringLike = !opensEarly && richness >= PURE && !isMains(hz);
+    frame.isModest = fullDb < LOUDEST_DB && blur > NOISE_BLUR;
+    frame.isNearRoom = !isFork && isNearRoom(frame);
+    frame.isFaint = !isFork && fullDb < (richness < PURE ? WHINE_DB : BUZZ_DB);
   }
 
-  function isRoom({ db, fullDb, hz, clarity, isFaint: faint }) {
+  function isRoom(frame, lastSound) {
+    const { db, fullDb, hz, clarity, isFaint } = frame;
+    const enough = lastSound?.mayBeMachine
+      ? SWITCHED_ON_FRAMES
+      : OUTLASTING_FRAMES;
+    if ((frame.isNearRoom || fullDb < WHINE_DB) && flatFrames >= enough) {
+      applianceDb = flatDb;
+    }
     return (
       db < applianceDb + ABOVE_ROOM_DB ||
       (db < roomDb + ABOVE_ROOM_DB &&
-        (clarity < MURKY || faint || (isMains(hz) && fullDb < HUM_DB)))
+        (clarity < MURKY || isFaint || (isMains(hz) && fullDb < HUM_DB)))
     );
   }
 
@@ -133,24 +152,12 @@ export function createRoomWatch(band, highPassHz, hearsFork) {
     if (frame.db < applianceDb - ABOVE_ROOM_DB) {
       applianceDb = -Infinity;
     }
-    if (frame.hz === null) {
-      return;
+    if (frame.hz !== null) {
+      describe(frame);
     }
-    frame.fullDb = frame.db + 10 * log10(1 + (highPassHz / frame.hz) ** 2);
-    const isExempt = hearsFork && isFork(frame);
-    frame.isModest = frame.fullDb < LOUDEST_DB && isNoisy(frame);
-    frame.isNearRoom = !isExempt && isNearRoom(frame);
-    frame.isFaint = !isExempt && isFaint(frame);
-    if (isExempt) {
-      return;
-    }
-    const enough = lastSound?.mayBeMachine
-      ? SWITCHED_ON_FRAMES
-      : OUTLASTING_FRAMES;
-    if ((frame.isNearRoom || frame.fullDb < WHINE_DB) && flatFrames >= enough) {
-      applianceDb = flatDb;
-    }
-    if (isRoom(frame)) {
+    const isEven =
+      frame.hz !== null && !frame.isFork && isRoom(frame, lastSound);
+    if (isBackdrop(frame) || isEven) {
       frame.hz = null;
     }
   };

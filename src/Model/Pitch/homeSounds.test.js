@@ -60,7 +60,26 @@ describe.each(Object.values(INSTRUMENTS))('$kind', ({ kind, low }) => {
     expect(shown.filter(({ atMs }) => atMs > 1200).length).toBeGreaterThan(108);
   });
 
+  describe('a fan whose level wavers', () => {
+    const fanFrom = (onsetMs) => ({ ...whine(midi, onsetMs, -34), swellDb: 2 });
+
+    test('stays blank if it was there first, but not a note over it', () => {
+      const note = { midi, onsetMs: 2500, durationMs: 600 };
+      const shown = shownIn([fanFrom(0), note], 4500, kind, fanNoiseDb);
+      expect(shown.length).toBeGreaterThan(20);
+      expect(shown[0].atMs).toBeGreaterThan(2500);
+      expect(shown.pop().atMs).toBeLessThan(3250);
+    });
+
+    test('is shown only until it has outlasted a bow', () => {
+      const shown = shownIn([fanFrom(500)], 10000, kind, fanNoiseDb);
+      expect(shown.pop().atMs).toBeLessThan(9000);
+    });
+  });
+
   test('and no whine on that A', () => {
+    const fan = { ...whine(69, 500, -40), harmonics: [1] };
+    expect(shownIn([fan], 2000, kind, fanNoiseDb)).toEqual([]);
     expect(shownIn([whine(69, 500, -45)], 2000, kind)).toEqual([]);
   });
 
@@ -86,6 +105,21 @@ describe.each(Object.values(INSTRUMENTS))('$kind', ({ kind, low }) => {
 test('a soft buzz is shown only until it has outlasted a bow', () => {
   const buzz = { midi: 60, onsetMs: 200, durationMs: 5000, levelDb: -43 };
   expect(shownIn([buzz], 5000, 'violin').pop().atMs).toBeLessThan(3000);
+});
+
+test('an open string is shown for as long as the bow keeps changing', () => {
+  const bow = { midi: 62, durationMs: 3000, levelDb: -36, swellDb: 2 };
+  const bows = [500, 3550, 6600, 9650].map((onsetMs) => ({ ...bow, onsetMs }));
+  expect(shownIn(bows, 12000, 'violin', -48).length).toBeGreaterThan(520);
+});
+
+test('two humming compressors stay blank while they beat', () => {
+  const hum = { onsetMs: 0, durationMs: 4000, harmonics: [1, 0.4] };
+  const both = [
+    { ...hum, hz: 100, levelDb: -34 },
+    { ...hum, hz: 98.5, levelDb: -44 },
+  ];
+  expect(shownIn(both, 4000, 'cello', -48)).toEqual([]);
 });
 
 test.each([40, 45, 50])(

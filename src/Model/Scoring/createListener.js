@@ -18,7 +18,7 @@ const NEXT_ODDS = 0;
  * readings have a pitch only while the player sounds. The trace and the tones
  * hold every pitch, since a sound may prove to be the player's later.
  *
- * @param {object} options A scorer's options.
+ * @param {object} options A scorer's options, and a frame source's `opensEarly`.
  * @param {function} screen Sees each frame first. It may take away its `hz`,
  *   and returns whether a click disturbs it.
  * @param {function} onHeard Called once the frame is in the trace and tones.
@@ -26,10 +26,12 @@ const NEXT_ODDS = 0;
  *   played now, which is listened for more closely.
  */
 export function createListener(options, screen, onHeard, dueCents) {
-  const { sampleRate, instrument, referenceHz, onReading } = options;
+  const { sampleRate, instrument, referenceHz, opensEarly, onReading } =
+    options;
   const source = createFrameSource({
     sampleRate,
     instrument,
+    opensEarly,
     screen,
     dueHz: () => midiToHz((dueCents?.() ?? NaN) / 100, referenceHz),
     onFrame,

@@ -12,6 +12,9 @@ import { missed } from './judge.js';
 import { targetsOf } from './targets.js';
 import { isWrongNote } from './verdict.js';
 
+// Without a count-in, a recording opens early if its first note is this far in.
+const EARLY_MS = 1000;
+
 /**
  * Scores a stream of 16-bit samples against written notes. Chunks of any size
  * give the same verdicts.
@@ -33,7 +36,13 @@ export function createScorer(options) {
   const { notes, unscored = [], clicksMs = [] } = options;
   const { onVerdict, onShift, onDone, isOwnSound } = options;
   const targets = targetsOf(notes, unscored);
-  const listener = createListener(options, screen, onHeard, dueCents);
+  const opensEarly = clicksMs.length > 0 || targets[0]?.onsetMs >= EARLY_MS;
+  const listener = createListener(
+    { ...options, opensEarly },
+    screen,
+    onHeard,
+    dueCents,
+  );
   const { trace, tones } = listener;
   const mask = createClickMask(trace, clicksMs, targets[0]?.onsetMs);
   // One for each note judged so far, as `readNote` returns them.

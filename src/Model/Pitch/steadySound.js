@@ -1,0 +1,86 @@
+// The recent means of one lasting pitch, and whether they fit an appliance.
+import { foldCents } from '../Music/frequency.js';
+
+const { abs, log10, min } = Math;
+
+// One sound keeps within this of its pitch over the last few frames.
+const SAME_CENTS = 70;
+const PITCH_FRAMES = 10;
+const MEAN_FRAMES = 25;
+// Its level moves in any case while the window fills.
+const FILLING_FRAMES = 3;
+const EVENNESS_FRAMES = 100;
+// A tone generator's level moves in a smaller share of its frames than this.
+const EVEN_SHARE = 0.05;
+// Noise comes with an appliance, and blurs it by at least this. The louder it is
+// than the second figure, the more blur it takes.
+const CLEAN_DB = -27;
+const CLEAN_DBFS = -34;
+const LEVEL_PER_BLUR = 1.6;
+// Rich harmonics speak for a string, until they have outlasted a bow.
+const RICH_DB = 6;
+// A bow lasts 8 s, or 3.5 s if the sound hardly clears the noise.
+const BOW_FRAMES = 400;
+const BLURRED_BOW_FRAMES = 175;
+const BLURRED_DB = -15;
+// What has been an appliance for half a second stays one more easily.
+const SURE_FRAMES = 25;
+const SURE_DB = 3;
+const SURE_EVEN_SHARE = 0.015;
+
+/** Above this level, in dBFS, an even sound is no appliance. */
+export const LOUDEST_DB = -26;
+
+export function createSteadySound() {
+  return {
+    frames: 0,
+    cents: 0,
+    db: 0,
+    fullDb: 0,
+    blur: 0,
+    richness: 0,
+    unevenness: 0,
+    isAppliance: false,
+  };
+}
+
+export function hasPitch(sound, cents) {
+  return sound.frames > 0 && abs(foldCents(cents - sound.cents)) < SAME_CENTS;
+}
+
+export function outlastsBow({ frames, blur }) {
+  const isBlurred = 10 * log10(blur) > BLURRED_DB;
+  return frames > (isBlurred ? BLURRED_BOW_FRAMES : BOW_FRAMES);
+}
+
+function fitsAppliance(sound, isFork) {
+  const { frames, fullDb, blur, richness, unevenness } = sound;
+  const isSure = sound.isAppliance && frames > SURE_FRAMES;
+  const slackDb = isSure ? SURE_DB : 0;
+  const isEven = unevenness < (isSure ? SURE_EVEN_SHARE : EVEN_SHARE);
+  const richDb = frames < BOW_FRAMES ? RICH_DB * richness : 0;
+  const blurDb = 10 * log10(blur) - CLEAN_DB - richDb + slackDb;
+  return (
+    blurDb > 0 &&
+    fullDb < CLEAN_DBFS + LEVEL_PER_BLUR * blurDb &&
+    !(isEven && (isFork || fullDb > LOUDEST_DB + slackDb))
+  );
+}
+
+/** Adds a frame, at `cents` above 1 Hz. A stray pitch is left out of the mean. */
+export function extend(sound, frame, cents) {
+  if (sound.frames === 0 || hasPitch(sound, cents)) {
+    sound.cents +=
+      foldCents(cents - sound.cents) / min(sound.frames + 1, PITCH_FRAMES);
+  }
+  sound.frames += 1;
+  const frames = min(sound.frames, MEAN_FRAMES);
+  const hasMoved = frame.flatFrames === 0 && sound.frames > FILLING_FRAMES;
+  sound.db += (frame.db - sound.db) / frames;
+  sound.fullDb += (frame.fullDb - sound.fullDb) / frames;
+  sound.blur += (frame.blur - sound.blur) / frames;
+  sound.richness += (frame.isStringLike - sound.richness) / frames;
+  sound.unevenness +=
+    (hasMoved - sound.unevenness) / min(sound.frames, EVENNESS_FRAMES);
+  sound.isAppliance = fitsAppliance(sound, frame.isFork);
+}
