@@ -2,13 +2,14 @@
 // last notes are wrong where they are written, and right at another time.
 import { slot } from './createTrace.js';
 import { isSamePitch } from './samePitch.js';
-import { isWrongNote } from './verdict.js';
 
 const { abs, max, min, round, sign } = Math;
 
 /** How many notes back a slip may have begun, and marks may be corrected. */
 export const SLIP_MEMORY = 8;
 const MAX_SLIP = 2;
+// A note that is nearer than this to the written one is only a step taken short.
+const SLIP_CENTS = 70;
 // A shift is found from the start of one of the last few tones of this length.
 const ANCHOR_TONES = 6;
 const ANCHOR_FRAMES = 4;
@@ -29,7 +30,7 @@ const AT_THE_END = 3;
 const AFTER_SILENCE = 3;
 
 function isWrong({ target, verdict }) {
-  return target.isScored && isWrongNote(verdict.centsOffset);
+  return target.isScored && abs(verdict.centsOffset) > SLIP_CENTS;
 }
 
 function isMissed({ target, verdict }) {

@@ -141,11 +141,17 @@ export function createToneFinder(trace) {
       at -= 1;
     }
     const tone = tones[at];
-    if (!tone || min(n - tone.first, tone.last - n) < SHORTEST_PART) {
+    if (!tone || tone.last - n < SHORTEST_PART) {
       return;
     }
     const attack = attackAt(trace, n);
-    if (attack > 0 || (n - tone.first > ATTACK_REACH && blursAt(trace, n))) {
+    if (n - tone.first < SHORTEST_PART) {
+      // A stroke can blur a note, and so divide it, a frame before its dip.
+      tone.attack ||= attack;
+    } else if (
+      attack > 0 ||
+      (n - tone.first > ATTACK_REACH && blursAt(trace, n))
+    ) {
       const before = partOf(tone, tone.first, n);
       const after = partOf(tone, n + 1, tone.last);
       if (before.count > 0 && after.count > 0) {
