@@ -18,22 +18,30 @@ const DRONE_COST = 5;
 // A short note with wide vibrato glides like a word. It needs this much less if
 // it carries on the line, at the right pitch and on the beat.
 const LINE_ODDS = 3;
-// In a run of shorter notes than this, a word could hardly take the place of one.
+// In a run of shorter notes than this, a word or a chord could hardly take the
+// place of one.
 const WORD_MS = 300;
 // While nobody is known to be playing, a sound that is off the pitch or the beat
 // costs more below these odds.
 const ALONE_ODDS = 3.5;
 const COST_PER_ALONE_ODDS = 1.2;
 // Over its first frames, a chord on a piano or guitar lies this far below the
-// player, and its second half this far below its first.
+// player, and its second half this far below its first. A note that is
+// stopped falls further.
 const CHORD_FRAMES = 50;
 const CHORD_FAINT_DB = 6;
 const CHORD_FADE_DB = 3;
+const STOPPED_FADE_DB = 12;
 const CHORD_COST_PER_DB = 1;
 // It reads as its root, or lower still. Or else the due note is found in it, and
 // this much of the sound is other pitches.
 const ROOT_CENTS = 300;
 const CHORD_REST = 0.15;
+// Two signs count as that many dB of faintness: a wrong pitch as far down as a
+// chord's common fundamental, and other pitches before the player's level is known.
+const UNDERTONE_CENTS = 1400;
+const UNDERTONE_DB = 12;
+const DB_PER_REST = 35;
 
 /**
  * What seems to make a tone.
@@ -78,12 +86,19 @@ export function sourceOf(trace, tone, note, next) {
   };
 }
 
-function chordCost({ targetCents }, { cents, faintDb, fadeDb, restShare }) {
+function chordCost({ targetCents, durationMs, isPlaying }, candidate, wrong) {
+  const { cents, faintDb, fadeDb, restShare } = candidate;
   const isRoot = cents < targetCents - ROOT_CENTS;
+  const isUndertone =
+    cents < targetCents - UNDERTONE_CENTS && durationMs >= WORD_MS;
+  const signsDb =
+    (isUndertone ? wrong * UNDERTONE_DB : 0) +
+    (isPlaying ? 0 : DB_PER_REST * max(0, restShare - CHORD_REST));
+  const fade = min(fadeDb, STOPPED_FADE_DB - fadeDb) / CHORD_FADE_DB;
   return (
     CHORD_COST_PER_DB *
-    max(0, faintDb - CHORD_FAINT_DB) *
-    clamp(fadeDb / CHORD_FADE_DB, 0, 1) ** 2 *
+    max(0, faintDb + signsDb - CHORD_FAINT_DB) *
+    clamp(fade, 0, 1) ** 2 *
     (isRoot ? 1 : min(1, restShare / CHORD_REST) ** 2)
   );
 }
@@ -111,6 +126,6 @@ export function strangerCost(target, candidate, wrong, offBeat) {
     COST_PER_ODDS * max(0, RIGHT_ODDS + moreOdds - odds) * wordShare +
     (isPlaying ? 0 : misfit * aloneCost) +
     (isDrone ? DRONE_COST * surprise : 0) +
-    chordCost(target, candidate)
+    chordCost(target, candidate, wrong)
   );
 }

@@ -37,6 +37,20 @@ describe.each([
   });
 });
 
+test('a chord is no first note, though nobody has played yet', () => {
+  const line = lineOf([52, 55], 800);
+  const played = [...chord(48, line[0].onsetMs, 780, -38), line[1]];
+  expect(score(played, line, { instrument: 'cello' })).toBe('missed inTune');
+});
+
+test('nor is a loud one a wrong note far below', () => {
+  const line = lineOf([48, 52, 55], 800);
+  const played = [line[0], ...chord(48, line[1].onsetMs, 780, -26), line[2]];
+  expect(score(played, line, { instrument: 'cello' })).toBe(
+    'inTune missed inTune',
+  );
+});
+
 test('a fan at a high gain does not play the first note', () => {
   const line = lineOf([62, 64], 700);
   const fan = whine(62, line[0].onsetMs, -32);
