@@ -1,11 +1,19 @@
 // Fits the scorer's weights to takes with known truth: see docs/scoring.md.
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { repeatExamples, voiceExamples } from './fit/examples.mjs';
+import {
+  repeatExamples,
+  strokeExamples,
+  voiceExamples,
+} from './fit/examples.mjs';
 import { fitLogistic } from './fit/logistic.mjs';
 import { readTake } from './score/readTake.mjs';
 
-const MODELS = { voices: voiceExamples, repeats: repeatExamples };
+const MODELS = {
+  voices: voiceExamples,
+  repeats: repeatExamples,
+  strokes: strokeExamples,
+};
 const USAGE = `Usage: npm run -s fit -- ${Object.keys(MODELS).join('|')} FOLDER...
 
 Each folder holds takes as the score command reads them, and beside each a

@@ -5,6 +5,10 @@ import { createClickMask } from '../../src/Model/Scoring/createClickMask.js';
 import { createListener } from '../../src/Model/Scoring/createListener.js';
 import { slot } from '../../src/Model/Scoring/createTrace.js';
 import { strokeCues } from '../../src/Model/Scoring/strokeCues.js';
+import {
+  newStrokeCues,
+  STROKE_FRAMES,
+} from '../../src/Model/Scoring/waiting/newStroke.js';
 
 const SAME_CENTS = 60;
 // A note may ring on for this long, and is then neither string nor voice.
@@ -16,11 +20,15 @@ const ONSET_MS = 75;
 const HEARD_MS = 500;
 // Repeats are rare among dips, and count this much more.
 const REPEAT_SHARE = 5;
+const STROKE_SHARE = 3;
+// In Wait for me, a stroke matters only if a note can be held on either side.
+const HOLD_MS = 250;
 
 /** The notes as they were really played. */
 function playedIn({ exercise, truth }) {
   return exercise.notes
-    .map(({ targetCents, onsetMs, durationMs }, i) => ({
+    .map(({ midi, targetCents, onsetMs, durationMs }, i) => ({
+      midi,
       isPlayed: truth.notes[i].verdict !== 'missed',
       cents: targetCents + (truth.notes[i].centsOffset ?? 0),
       onsetMs: onsetMs + (truth.notes[i].onsetErrorMs ?? 0),
@@ -110,4 +118,33 @@ export function repeatExamples(take) {
     });
   });
   return examples;
+}
+
+/** For Wait for me: the dip that plays a note again, against those within one. */
+export function strokeExamples(take) {
+  // A bow that stops and goes on sounds like a new stroke, and teaches nothing.
+  const played = take.truth.condition === 'bowStops' ? [] : playedIn(take);
+  const repeats = new Map();
+  const others = [];
+  listenTo(take, (_, { trace, tones }) => {
+    const first = trace.count - 1 - STROKE_FRAMES;
+    const i = tones.findIndex((tone) => tone.first === first);
+    const { onsetMs, cents } = tones[i] ?? {};
+    const note = noteAt(played, onsetMs + 2 * ONSET_MS, cents);
+    const sinceMs = onsetMs - note?.onsetMs;
+    if (i < 1 || !note || note.durationMs - sinceMs < HOLD_MS) {
+      return;
+    }
+    const cues = newStrokeCues(trace, tones[i]);
+    const isRepeat =
+      sinceMs < 2 * ONSET_MS &&
+      played[played.indexOf(note) - 1]?.midi === note.midi;
+    // Several dips may lie near the onset, and one is enough.
+    if (isRepeat && cues.rise > (repeats.get(note)?.cues.rise ?? -Infinity)) {
+      repeats.set(note, { cues, isTrue: true, share: STROKE_SHARE });
+    } else if (sinceMs > HOLD_MS) {
+      others.push({ cues, isTrue: false, share: 1 });
+    }
+  });
+  return [...repeats.values(), ...others];
 }

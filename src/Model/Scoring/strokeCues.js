@@ -33,6 +33,11 @@ function logDb(db) {
   return log(1 + clamp(db, 0, MAX_DB));
 }
 
+/** How unclear a frame is, on a log scale. */
+export function roughnessOf(clarity) {
+  return log(1 + min(MAX_ROUGHNESS, 1 - clarity) / LEAST_ROUGHNESS);
+}
+
 function stepOf(cents) {
   return min(1, abs(cents) / MAX_STEP_CENTS);
 }
@@ -59,8 +64,7 @@ function measure(trace, { cents }, first, until) {
     if (trace.clicked[at]) {
       isClicked = true;
     } else {
-      const roughness = min(MAX_ROUGHNESS, 1 - trace.clarity[at]);
-      roughs.push(log(1 + roughness / LEAST_ROUGHNESS));
+      roughs.push(roughnessOf(trace.clarity[at]));
     }
     // A click is bright too, and so is its reverberation.
     brightestDb = max(brightestDb, isClicked ? -Infinity : trace.brightDb[at]);

@@ -127,8 +127,9 @@ export function createAwaitedNote(hearing, target, previous, rules) {
    */
   function hear(n) {
     const attempt = attempts.add(n, !background.has(n));
+    const wasBefore = isPrevious(attempt, n);
     if (attempt) {
-      attempt.isPrevious = isPrevious(attempt, n);
+      attempt.isPrevious = wasBefore;
     }
     const tried = attempt?.isPrevious ? null : attempt;
     const plucks = rules.isPlucked ? watchPlucks(n, tried) : [];
@@ -157,6 +158,7 @@ export function createAwaitedNote(hearing, target, previous, rules) {
       : firstLanding([...landings].filter(outlivesSkip), playerDb);
     const strokeFrame = held?.first ?? latest?.frames[0] ?? -Infinity;
     const db = landing?.db ?? playerDb;
+    const isBowed = held && !rules.isPlucked;
     const missedCents = held ? null : landing?.sustain.cents;
     return {
       landing,
@@ -167,6 +169,7 @@ export function createAwaitedNote(hearing, target, previous, rules) {
           trace.timeOf(trace.count - 1 - EARLY_FRAMES),
           trace.centreOf(strokeFrame) + SHORTEST_STROKE_MS,
         ),
+        bowedMs: isBowed ? trace.centreOf(latest.frames[0]) : undefined,
         playerDb: Number.isFinite(playerDb) ? (playerDb + db) / 2 : db,
       },
     };

@@ -1,11 +1,9 @@
 import { foldCents } from '../../Music/frequency.js';
-import { candidatesOf, doubtAs } from '../candidates.js';
 import { slot } from '../createTrace.js';
 import { centsApart } from '../samePitch.js';
 import { isWrongNote } from '../verdict.js';
 import { isUndertone } from './frames.js';
-
-const { max, min } = Math;
+import { isNewStroke, STROKE_FRAMES } from './newStroke.js';
 
 // A finger that has moved this far, and is this near the next semitone, is trying
 // for it.
@@ -13,17 +11,8 @@ const STEP_CENTS = 20;
 const TRYING_CENTS = 86;
 // The note before may drift, more slowly than a finger steps.
 const DRIFT_FRAMES = 40;
-// A new stroke is weighed between these ages, on every third frame.
-const YOUNGEST_STROKE_FRAMES = 13;
-const OLDEST_STROKE_FRAMES = 30;
-const WEIGH_EVERY = 3;
-// No beat says when a repeated note is due. So a stroke must be nearly beyond
-// doubt in a tone that dips all the time, as with vibrato, and less so the
-// longer the tone had been even.
-const UNEVEN_DOUBT = 1;
-const EVEN_DOUBT = 3;
-const UNEVEN_FRAMES = 12;
-const EVEN_FRAMES = 50;
+// A bow that sets off again before a note could be held had only stopped.
+const BOW_STOP_MS = 380;
 
 /**
  * The note before the awaited one.
@@ -32,6 +21,7 @@ const EVEN_FRAMES = 50;
  * @property {number} targetCents
  * @property {number} cents Where the player last had it.
  * @property {number} untilMs A stroke that began by this time belongs to it.
+ * @property {number} [bowedMs] When the bow stroke that passed it began.
  * @property {number} [playerDb] The level of the player's notes so far.
  */
 
@@ -39,31 +29,26 @@ function isSameNote(a, b) {
   return !isWrongNote(centsApart(a, b));
 }
 
-/** @param {object} [before] The tone before the candidate. */
-function isStroke(candidate, before, target) {
-  const share =
-    ((before?.count ?? 0) - UNEVEN_FRAMES) / (EVEN_FRAMES - UNEVEN_FRAMES);
-  const allowed =
-    UNEVEN_DOUBT + (EVEN_DOUBT - UNEVEN_DOUBT) * max(0, min(1, share));
-  // A change of octave that is not written is a slip of the detector.
-  const isOctave = candidate.isOctave && target.leapsOctave;
-  return doubtAs(target, { ...candidate, isOctave }) <= allowed;
-}
-
 /**
  * Tells the note before, held or bowed again, from a try at the target.
  *
  * @param {?Previous} previous
- * @returns {function(object, number): boolean} Takes an Attempt and its newest
- *   frame. It takes the previous note's frames out of the attempt.
+ * @returns {function(?object, number): boolean} Takes the Attempt that a frame
+ *   joined, and each frame in turn. It takes the previous note's frames out of
+ *   the attempt.
  */
 export function createPreviousWatch({ trace, tones }, previous, target) {
   if (!previous) {
     return () => false;
   }
   const { targetCents } = target;
+  const { bowedMs = -Infinity } = previous;
+  const untilMs = target.leapsOctave
+    ? previous.untilMs
+    : Math.max(previous.untilMs, bowedMs + BOW_STOP_MS);
   let lastCents = previous.cents;
   let needsStroke = isSameNote(previous.targetCents, targetCents);
+  let stroke = null;
 
   function hasPreviousPitch(cents) {
     if (isSameNote(cents, targetCents)) {
@@ -75,25 +60,25 @@ export function createPreviousWatch({ trace, tones }, previous, target) {
   }
 
   function newStrokeAt(n) {
-    const from = tones.findIndex(
-      ({ first, onsetMs }) =>
-        onsetMs > previous.untilMs && n - first < OLDEST_STROKE_FRAMES,
-    );
-    return (from < 0 ? [] : candidatesOf(trace, tones, from)).find(
-      (candidate, i) =>
-        n - candidate.first >= YOUNGEST_STROKE_FRAMES &&
-        isSameNote(candidate.cents, lastCents) &&
-        isStroke(candidate, tones[from + i - 1], target),
+    return tones.find(
+      (tone, i) =>
+        n - tone.first === STROKE_FRAMES &&
+        tone.onsetMs > untilMs &&
+        isSameNote(tone.cents, lastCents) &&
+        isNewStroke(trace, tones[i - 1], tone, target),
     );
   }
 
   return function isPrevious(attempt, n) {
+    stroke ||= needsStroke && newStrokeAt(n);
+    if (!attempt) {
+      return false;
+    }
     if (
       needsStroke &&
       !attempt.landing &&
       isSameNote(attempt.cents, lastCents)
     ) {
-      const stroke = n % WEIGH_EVERY === 0 && newStrokeAt(n);
       if (stroke) {
         needsStroke = false;
         attempt.frames = attempt.frames.filter((k) => k >= stroke.first);
