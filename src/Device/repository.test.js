@@ -80,6 +80,7 @@ async function keepSettings(repository) {
     await repository.listProfiles(),
     await repository.playedProfiles(),
     await repository.loadSettings(),
+    await repository.loadHousehold(),
     await repository.loadEntitlement(),
   ];
 }

@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 import { localDay } from '../Model/Statistics/days';
 import { lastSessionQuery } from './History/queries';
+import { playedProfilesQuery } from './profiles';
 import { dayQuery } from './Routine/queries';
 
 // The database is on the device and only this app writes to it. So queries run
@@ -23,6 +24,7 @@ export async function createQueryClient(repository, settings) {
       [
         dayQuery(repository, settings, today),
         lastSessionQuery(repository, settings.profileId, today),
+        playedProfilesQuery(repository),
       ].map((query) => queryClient.prefetchQuery(query)),
     );
   }

@@ -6,20 +6,23 @@ import i18next, { LANGUAGES } from '../Translations';
 import { setRegion } from '../Translations/formatsFor';
 import { createQueryClient } from './createQueryClient';
 
-async function readStored(database, language) {
-  const repository = await openRepository(database);
-  // A full disk must not lock the player out. The next launch tries again.
+/** A full disk must not lock the player out. The next launch tries again. */
+async function recover(repository) {
   await repository.recoverRestore().catch(() => {});
   await repository.recoverSessions().catch(() => {});
-  const [settings, profiles, entitlement] = await Promise.all([
-    repository.loadSettings(),
-    repository.listProfiles(),
+}
+
+async function readStored(database, language) {
+  const repository = await openRepository(database);
+  const [{ settings, otherProfiles }, entitlement] = await Promise.all([
+    repository.loadHousehold(),
     repository.loadEntitlement(),
+    recover(repository),
   ]);
   return {
     repository,
     settings: settings ?? firstSettings(language),
-    otherProfiles: profiles.slice(0, -1),
+    otherProfiles,
     entitlement,
   };
 }

@@ -28,15 +28,20 @@ export function useActiveProfile() {
   };
 }
 
+/** Reads the ids of the profiles that have sessions. */
+export function playedProfilesQuery(repository) {
+  return {
+    queryKey: [HISTORY, 'playedProfiles'],
+    queryFn: () => repository.playedProfiles(),
+  };
+}
+
 /** The profiles to choose from, by name. Until they are known, the active one. */
 export function useProfiles() {
   const repository = useRepository();
   const active = useActiveProfile();
   const others = useRecoilValue(otherProfilesState);
-  const { data: played } = useQuery({
-    queryKey: [HISTORY, 'playedProfiles'],
-    queryFn: () => repository.playedProfiles(),
-  });
+  const { data: played } = useQuery(playedProfilesQuery(repository));
   const offered = played
     ? offeredProfiles([...others, active], played)
     : [active];

@@ -7,14 +7,16 @@ import { putRows } from './sql.js';
 /** The owner of the settings that no profile owns. */
 export const DEVICE = 'device';
 
-export async function settingsOf(database, owner) {
-  const rows = await database.query(
-    'SELECT name, value FROM setting WHERE owner = ?',
-    [owner],
-  );
+function toSettings(rows) {
   return Object.fromEntries(
     rows.map(({ name, value }) => [name, JSON.parse(value)]),
   );
+}
+
+export function settingsOf(database, owner) {
+  return database
+    .query('SELECT name, value FROM setting WHERE owner = ?', [owner])
+    .then(toSettings);
 }
 
 export function putSettings(owner, values) {
@@ -68,32 +70,45 @@ export function removeProfile(id) {
 export function profileStore(database) {
   /** In the order of use, the active one last. */
   async function listProfiles() {
-    const profiles = await database.query(
-      `SELECT id AS profileId, name, kind AS instrument
-       FROM instrument_profile ORDER BY is_active, rowid`,
-      [],
-    );
-    return Promise.all(
-      profiles.map(async (profile) => ({
-        ...firstProfile(),
-        ...(await settingsOf(database, profile.profileId)),
-        ...profile,
-      })),
-    );
+    const [profiles, rows] = await Promise.all([
+      database.query(
+        `SELECT id AS profileId, name, kind AS instrument
+         FROM instrument_profile ORDER BY is_active, rowid`,
+        [],
+      ),
+      database.query(
+        `SELECT owner, name, value FROM setting
+         WHERE owner IN (SELECT id FROM instrument_profile)`,
+        [],
+      ),
+    ]);
+    return profiles.map((profile) => ({
+      ...firstProfile(),
+      ...toSettings(rows.filter(({ owner }) => owner === profile.profileId)),
+      ...profile,
+    }));
+  }
+
+  /**
+   * The `settings` of the device and the active profile, which are null on first
+   * launch, and the `otherProfiles`.
+   */
+  async function loadHousehold() {
+    const [otherProfiles, device] = await Promise.all([
+      listProfiles(),
+      settingsOf(database, DEVICE),
+    ]);
+    const active = otherProfiles.pop();
+    return {
+      settings: active ? { ...firstDevice('en'), ...device, ...active } : null,
+      otherProfiles,
+    };
   }
 
   return {
     listProfiles,
-
-    /** Those of the device and the active profile; null on first launch. */
-    async loadSettings() {
-      const [profiles, device] = await Promise.all([
-        listProfiles(),
-        settingsOf(database, DEVICE),
-      ]);
-      const active = profiles.pop();
-      return active ? { ...firstDevice('en'), ...device, ...active } : null;
-    },
+    loadHousehold,
+    loadSettings: async () => (await loadHousehold()).settings,
 
     /** Makes their profile the active one. What is not its is the device's. */
     async saveSettings(settings) {

@@ -1,9 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { enter, pick, tap, testRepository } from '../../../jest/render';
+import {
+  enter,
+  pick,
+  renderAlone,
+  settle,
+  tap,
+  testRepository,
+} from '../../../jest/render';
 import { renderApp, restartApp } from '../../../jest/renderApp';
 import { fakeDatabase } from '../../Device/testing/fakeDevice';
+import { launch } from '../../State/launch';
+import StateProvider from '../../State/StateProvider';
 import { storeHistory } from '../../Storage/testing/practiceHistory';
+import WhoIsPlaying from '../PracticeHome/Components/WhoIsPlaying';
 
 async function name(action, text) {
   await tap(action);
@@ -60,6 +70,22 @@ test('a second violinist starts afresh, and two taps on Practice switch back', a
     name: '',
     toleranceCents: 5,
   });
+});
+
+test('who is playing comes with the rest of Practice, and moves nothing', async () => {
+  await renderApp({ settings: { name: 'Ben' } });
+  await openProfiles();
+  await name('Add a profile', 'Ida');
+  screen.unmount();
+
+  const stored = await launch();
+  renderAlone(
+    <StateProvider {...stored}>
+      <WhoIsPlaying />
+    </StateProvider>,
+  );
+  expect(screen.getByText('Ida · Violin')).toBeOnTheScreen();
+  await settle();
 });
 
 test('a name must be new, and deleting asks first and can fail', async () => {
