@@ -105,15 +105,18 @@ async function deleteSetAside() {
   });
 }
 
+async function start() {
+  [sqlite] = await Promise.all([initSqlite(), takeLock().then(waitForFiles)]);
+  // Its errors reach the caller, so it need not log them too.
+  pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL, verbosity: 0 });
+}
+
+// The first message arrives only once the page has run the app's code.
+const starting = start();
+starting.catch(() => {});
+
 const COMMANDS = {
-  async start() {
-    [sqlite] = await Promise.all([initSqlite(), takeLock().then(waitForFiles)]);
-    // Its errors reach the caller, so it need not log them too.
-    pool = await sqlite.installOpfsSAHPoolVfs({
-      directory: POOL,
-      verbosity: 0,
-    });
-  },
+  start: () => starting,
   open,
   close,
   remove,
