@@ -6,7 +6,6 @@ import Page from '../../Components/Page';
 import Rows from '../../Components/Rows';
 import { useLastSession } from '../../State/History/queries';
 import { useToday } from '../../State/History/useToday';
-import { usePreparedRepeat } from '../../State/Session/usePreparedRepeat';
 import { useTexts } from '../../Translations/useTexts';
 import LastSession from './Components/LastSession';
 import ModeCard from './Components/ModeCard';
@@ -33,7 +32,6 @@ function PracticeHome({ navigation }) {
   const { t } = useTexts();
   const today = useToday();
   const { data: last } = useLastSession(today);
-  usePreparedRepeat(last?.exercise);
 
   function play(exercise) {
     navigation.navigate('Session', { exercise });

@@ -4,6 +4,7 @@ import Button from '../../../../Components/Button';
 import Card from '../../../../Components/Card';
 import Section from '../../../../Components/Section';
 import SessionRow from '../../../../Components/SessionRow';
+import { usePreparedRepeat } from '../../../../State/Session/usePreparedRepeat';
 import { useTexts } from '../../../../Translations/useTexts';
 
 const styles = StyleSheet.create({
@@ -14,6 +15,7 @@ const styles = StyleSheet.create({
 /** The last score, and a button that plays the same notes again. */
 export default function LastSession({ session, today, onOpen, onRepeat }) {
   const { t } = useTexts();
+  usePreparedRepeat(session.exercise);
   return (
     <Section title={t('home.lastSession')}>
       <Card flush style={styles.card}>
