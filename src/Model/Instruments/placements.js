@@ -17,29 +17,47 @@ import { FIRST_POSITION } from './positions.js';
  * @property {boolean} [respelled] The finger is meant for another letter.
  */
 
-function placementsOnString(hands, spelling, open, string) {
+const reachesOf = {};
+
+/** Each reach of each hand, under its semitones above the open string. */
+function reachesByStop(instrument) {
+  if (!reachesOf[instrument]) {
+    const byStop = [];
+    for (const hand of HANDS[instrument]) {
+      for (const reach of hand.reaches.concat(hand.pivots ?? [])) {
+        (byStop[reach.stop] ??= []).push({ hand, reach });
+      }
+    }
+    reachesOf[instrument] = byStop;
+  }
+  return reachesOf[instrument];
+}
+
+function placementsOnString(instrument, spelling, open, string) {
   const midi = midiOf(spelling);
   const stop = midi - open;
   if (stop === 0) {
-    return hands.map((hand) => ({ hand, midi, string, stop, finger: 0 }));
+    return HANDS[instrument].map((hand) => ({
+      hand,
+      midi,
+      string,
+      stop,
+      finger: 0,
+    }));
   }
   const letter = letterStepOf(spelling) - letterStepOf(spellMidi(open));
-  return hands.flatMap((hand) =>
-    hand.reaches
-      .concat(hand.pivots ?? [])
-      .filter((reach) => reach.stop === stop)
-      .map((reach) => ({
-        hand,
-        midi,
-        string,
-        stop,
-        finger: reach.finger,
-        stretch: Boolean(reach.stretch),
-        pivot: Boolean(reach.pivot),
-        respelled: (reach.letter ?? letter) !== letter,
-      }))
-      .filter(({ stretch, respelled }) => !(stretch && respelled)),
-  );
+  return (reachesByStop(instrument)[stop] ?? [])
+    .map(({ hand, reach }) => ({
+      hand,
+      midi,
+      string,
+      stop,
+      finger: reach.finger,
+      stretch: Boolean(reach.stretch),
+      pivot: Boolean(reach.pivot),
+      respelled: (reach.letter ?? letter) !== letter,
+    }))
+    .filter(({ stretch, respelled }) => !(stretch && respelled));
 }
 
 const known = new Map();
@@ -58,7 +76,7 @@ export function placementsWithPivots(instrument, spelling) {
     known.set(
       key,
       playable.flatMap((open, string) =>
-        placementsOnString(HANDS[instrument], spelling, open, string),
+        placementsOnString(instrument, spelling, open, string),
       ),
     );
   }
@@ -86,8 +104,8 @@ function awkwardness({ hand, stretch, respelled, finger }) {
  *   respelled: boolean}[]} As in a Placement; `stretch` marks extensions too.
  */
 export function placesInPosition(instrument, spelling, position) {
-  const inPosition = placementsOf(instrument, spelling)
-    .filter(({ hand }) => hand.position === position)
+  const inPosition = placementsWithPivots(instrument, spelling)
+    .filter(({ hand, pivot }) => hand.position === position && !pivot)
     .filter(({ finger }) => finger > 0 || position <= FIRST_POSITION)
     .sort((a, b) => a.string - b.string || awkwardness(a) - awkwardness(b));
   return inPosition
