@@ -24,8 +24,9 @@ function rowsOf(groups) {
  * @param {object} props.exercise The same object until a choice changes.
  * @param {object} props.options What each limited field offers.
  * @param {(change: object) => void} props.choose
- * @param {(form: object) => {shown: object[], folded: object[]}} props.groupsOf
- *   Describes the form's groups of rows; see utils/sharedRows.js.
+ * @param {(form: object) => object[]} props.groupsOf Describes the form's groups
+ *   of rows; see utils/sharedRows.js.
+ * @param {(form: object) => object[]} props.foldedGroupsOf The folded ones.
  * @param {object} [props.lastRow] Stands just above the fold.
  */
 export default function ExerciseSetup({
@@ -33,16 +34,19 @@ export default function ExerciseSetup({
   options,
   choose,
   groupsOf,
+  foldedGroupsOf,
   lastRow,
 }) {
   const { t, language } = useTexts();
   const { plan } = usePlan(exercise);
   const { instrument, params } = exercise;
   const form = { instrument, params, options, choose, t, language };
-  const { shown, folded } = groupsOf(form);
   const fold = useFold();
   const repeatRow = useRepeatRow();
-  const [first, ...rest] = rowsOf([...shown, { rows: [lastRow, fold.row] }]);
+  const [first, ...rest] = rowsOf([
+    ...groupsOf(form),
+    { rows: [lastRow, fold.row] },
+  ]);
 
   return (
     <Page
@@ -55,7 +59,7 @@ export default function ExerciseSetup({
         {rest}
         {fold.isOpen && (
           <View style={styles.folded} onLayout={fold.onLayout}>
-            {rowsOf([...folded, { rows: [repeatRow] }])}
+            {rowsOf([...foldedGroupsOf(form), { rows: [repeatRow] }])}
           </View>
         )}
       </BelowFold>

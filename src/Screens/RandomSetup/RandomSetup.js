@@ -4,7 +4,7 @@ import ExerciseSetup from '../../Components/ExerciseSetup';
 import { freshSeed, randomSetup } from '../../Model/Exercises/randomSetup';
 import { useSettings } from '../../State/settings';
 import { useSetupChoices } from '../../State/Setup/useChoices';
-import { randomGroups } from './utils/randomGroups';
+import { foldedGroups, randomGroups } from './utils/randomGroups';
 
 /**
  * Chooses random notes and starts them. A typed seed is remembered, as it may
@@ -29,6 +29,7 @@ export default function RandomSetup() {
       {...setup}
       choose={choose}
       groupsOf={(form) => randomGroups(form, drawSeed)}
+      foldedGroupsOf={foldedGroups}
     />
   );
 }

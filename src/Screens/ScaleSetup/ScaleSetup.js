@@ -4,7 +4,7 @@ import ExerciseSetup from '../../Components/ExerciseSetup';
 import { scaleSetup } from '../../Model/Exercises/scaleSetup';
 import { useSettings } from '../../State/settings';
 import { useSetupChoices } from '../../State/Setup/useChoices';
-import { scaleGroups } from './utils/scaleGroups';
+import { foldedGroups, scaleGroups } from './utils/scaleGroups';
 import { useHomeworkRow } from './utils/useHomeworkRow';
 
 /** Chooses a scale and starts it. */
@@ -22,6 +22,7 @@ export default function ScaleSetup() {
       {...setup}
       choose={choose}
       groupsOf={scaleGroups}
+      foldedGroupsOf={foldedGroups}
       lastRow={homeworkRow}
     />
   );

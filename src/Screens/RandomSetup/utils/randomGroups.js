@@ -37,24 +37,30 @@ function rangeRow(form, end) {
   };
 }
 
+function whyNoKey({ params, t }) {
+  return params.mode === 'chromatic' && t('setup.reasons.noKey');
+}
+
 /** The groups of rows of Random notes setup, each as the props of `Rows`. */
 export function randomGroups(form, drawSeed) {
-  const { params, t } = form;
-  const noKey = params.mode === 'chromatic' && t('setup.reasons.noKey');
+  const noKey = whyNoKey(form);
   const notes = [
     seedRow(form, drawSeed),
     noKey ? disabledRow(keyRow(form), undefined, noKey) : keyRow(form),
     pickerRow(form, 'mode', RANDOM_MODES, 'music.modes'),
     { kind: 'number', ...field(form, 'count'), limit: NOTE_COUNT },
   ];
+  return [{ title: form.t('setup.notes'), rows: notes }, paceGroup(form)];
+}
+
+/** The groups under More choices. */
+export function foldedGroups(form) {
+  const { params, t } = form;
   const rhythm = pickerRow(form, 'rhythm', RANDOM_RHYTHMS, 'setup.rhythms');
   const range = {
     title: t('setup.range'),
     note: `${t('setup.reasons.tooNarrow')} ${t(`setup.leaps.${params.level}`)}`,
     rows: [rangeRow(form, 'low'), rangeRow(form, 'high')],
   };
-  return {
-    shown: [{ title: t('setup.notes'), rows: notes }, paceGroup(form)],
-    folded: [range, timingGroup(form, [rhythm]), earGroup(form, noKey)],
-  };
+  return [range, timingGroup(form, [rhythm]), earGroup(form, whyNoKey(form))];
 }

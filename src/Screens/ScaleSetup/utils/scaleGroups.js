@@ -143,18 +143,16 @@ export function scaleGroups(form) {
     octavesRow(form),
     directionRow(form),
   ];
+  return [{ title: form.t('setup.notes'), rows: notes }, paceGroup(form)];
+}
+
+/** The groups under More choices. */
+export function foldedGroups(form) {
   const hand = {
     title: form.t('setup.hand'),
     note: whyNotEveryPosition(form),
     rows: [restarting(positionRow(form), form), startOctaveRow(form)],
   };
   const timed = [rhythmRow(form), noteValueRow(form)];
-  return {
-    shown: [{ title: form.t('setup.notes'), rows: notes }, paceGroup(form)],
-    folded: [
-      timingGroup(form, timed, whyNotShorter(form)),
-      earGroup(form),
-      hand,
-    ],
-  };
+  return [timingGroup(form, timed, whyNotShorter(form)), earGroup(form), hand];
 }
