@@ -197,6 +197,16 @@ test('by ear, there is no needle or verdict until the result', async () => {
   expect(screen.queryByText(/Sharp|In tune|cents/)).toBeNull();
 });
 
+test('Stop after a pause does not bring the needle back', async () => {
+  const { route } = await open(timed.exercise);
+  expect(mockRendered).toContain('Listening…');
+  await tap('Pause');
+  mockRendered.length = 0;
+  await tap('Stop');
+  expect(route().name).toBe('SessionResult');
+  expect(mockRendered).not.toContain('Listening…');
+});
+
 test('a call pauses, and says so', async () => {
   await open(timed.exercise);
   act(() => fakeMicrophone.interrupt());

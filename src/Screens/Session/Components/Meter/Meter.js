@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Icon from '../../../../Components/Icon';
@@ -28,14 +28,25 @@ function whyNoNeedle({ plan, isTonePlaying }) {
   return plan.exercise.params.byEar ? 'byEar' : null;
 }
 
+/** Stays true once stopped, or the needle would flash up before the result. */
+function useIsPaused(phase) {
+  const [wasPaused, setWasPaused] = useState(false);
+  const isPaused = phase === 'paused' || (phase === 'ended' && wasPaused);
+  if (isPaused !== wasPaused) {
+    setWasPaused(isPaused);
+  }
+  return isPaused;
+}
+
 /** The needle, or the reason why there is none. */
 export default function Meter() {
   const session = useContext(SessionContext);
   const { t } = useTexts();
   const { phase, meter, toleranceCents } = session;
   const reason = whyNoNeedle(session);
+  const isPaused = useIsPaused(phase);
 
-  if (phase === 'paused') {
+  if (isPaused) {
     return <PausedNotice session={session} />;
   }
   if (!reason) {
