@@ -27,10 +27,17 @@ export function useLastSession(today) {
   return useQuery(lastSessionQuery(useRepository(), profileId, today));
 }
 
+/** Old data shows while a new filter loads, unless it is another profile's. */
+function useKeepForProfile(profileId) {
+  return useCallback(
+    (data, query) =>
+      query?.queryKey[2].profileId === profileId ? data : undefined,
+    [profileId],
+  );
+}
+
 /**
- * The queries behind Progress: its `statistics`, and its `sessions` by the
- * page. While a new filter loads, the old one's data stays.
- *
+ * The query of the statistics that Progress shows.
  * @param {boolean} isShown While false, changes wait to be read.
  */
 export function useProgress({ period, type }, isShown) {
@@ -39,40 +46,27 @@ export function useProgress({ period, type }, isShown) {
   const today = useToday();
   const tuning = useSetting('tuning');
   const choice = { profileId, period, type, tuning };
-  const filter = { profileId, type, ...daysOf(period, today) };
-
-  // Old figures show while new ones load, unless they are another profile's.
-  const keepForProfile = useCallback(
-    (data, query) =>
-      query?.queryKey[2].profileId === profileId ? data : undefined,
-    [profileId],
-  );
-
-  const statistics = useQuery({
+  return useQuery({
     queryKey: [HISTORY, 'progress', choice, today],
     queryFn: () => loadProgress(repository, choice, today),
-    placeholderData: keepForProfile,
+    placeholderData: useKeepForProfile(profileId),
     enabled: isShown,
   });
-  const sessions = useInfiniteQuery({
+}
+
+/** The query of the sessions behind some of those statistics, by the page. */
+export function useSessions({ profileId, period, type, today }, isShown) {
+  const repository = useRepository();
+  const filter = { profileId, type, ...daysOf(period, today) };
+  return useInfiniteQuery({
     queryKey: [HISTORY, 'sessions', filter],
     queryFn: ({ pageParam }) => repository.listSessions(filter, pageParam),
     initialPageParam: null,
     getNextPageParam: (page) => page[PAGE_SIZE - 1],
     select: flatten,
-    placeholderData: keepForProfile,
-    // The list lies far down the screen, and must not hold up what is above it.
-    enabled: isShown && statistics.isSuccess,
+    placeholderData: useKeepForProfile(profileId),
+    enabled: isShown,
   });
-
-  // Both usually fail together, so one Try again reads both.
-  function refetch() {
-    [statistics, sessions]
-      .filter(({ isError }) => isError)
-      .forEach((query) => query.refetch());
-  }
-  const { data, isError } = statistics;
-  return { statistics: { data, isError, refetch }, sessions };
 }
 
 function flatten({ pages }) {
