@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import {
   FlatList,
   ScrollView,
@@ -43,6 +43,20 @@ const GROUPS = {
   ...software,
 };
 
+const Entry = memo(function Entry({ entry, isFirst, isLast, onOpen }) {
+  const { t } = useTexts();
+  return (
+    <CardSlice isFirst={isFirst} isLast={isLast}>
+      <LinkRow
+        label={entry.name}
+        detail={entry.licence}
+        hint={t('settings.licences.hint')}
+        onPress={() => onOpen(entry)}
+      />
+    </CardSlice>
+  );
+});
+
 /** The sources of the pieces, and the notices of the font and the libraries. */
 export default function Licences() {
   const { t } = useTexts();
@@ -53,14 +67,12 @@ export default function Licences() {
 
   function renderItem({ item, index }) {
     return (
-      <CardSlice isFirst={index === 0} isLast={index === entries.length - 1}>
-        <LinkRow
-          label={item.name}
-          detail={item.licence}
-          hint={t('settings.licences.hint')}
-          onPress={() => setOpened(item)}
-        />
-      </CardSlice>
+      <Entry
+        entry={item}
+        isFirst={index === 0}
+        isLast={index === entries.length - 1}
+        onOpen={setOpened}
+      />
     );
   }
 
