@@ -19,16 +19,26 @@ export const LANGUAGES = {
   it: 'Italiano',
 };
 
+/** A phone builds a language's texts only when they are asked for. */
+function onFirstUse(textsOf) {
+  return {
+    get translation() {
+      return textsOf();
+    },
+  };
+}
+
 i18next.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
-  resources: Object.fromEntries(
-    Object.entries({ de, en, es, fr, it }).map(([language, translation]) => [
-      language,
-      { translation },
-    ]),
-  ),
+  resources: {
+    de: onFirstUse(() => de),
+    en: onFirstUse(() => en),
+    es: onFirstUse(() => es),
+    fr: onFirstUse(() => fr),
+    it: onFirstUse(() => it),
+  },
   // Text is only ever drawn as text. A title that a player typed must not be
   // read as a placeholder either.
   interpolation: { escapeValue: false, skipOnVariables: true },
