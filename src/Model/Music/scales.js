@@ -1,13 +1,19 @@
-import { Note, Scale } from 'tonal';
+import { Note } from 'tonal';
 import { fifthsOf } from './keys.js';
 import { midiOf, pitchClassOf, spellAs, spellMidi } from './spelling.js';
 
-// tonal's name for each mode on the way up, and on the way down.
-const TONAL_NAMES = {
-  major: ['major', 'major'],
-  naturalMinor: ['minor', 'minor'],
-  harmonicMinor: ['harmonic minor', 'harmonic minor'],
-  melodicMinor: ['melodic minor', 'minor'],
+// Not tonal's Scale, which builds dictionaries of all scales and chords on loading.
+const MAJOR = ['1P', '2M', '3M', '4P', '5P', '6M', '7M'];
+const MINOR = ['1P', '2M', '3m', '4P', '5P', '6m', '7m'];
+const HARMONIC = ['1P', '2M', '3m', '4P', '5P', '6m', '7M'];
+const MELODIC = ['1P', '2M', '3m', '4P', '5P', '6M', '7M'];
+
+// Each mode on the way up, and on the way down.
+const INTERVALS = {
+  major: [MAJOR, MAJOR],
+  naturalMinor: [MINOR, MINOR],
+  harmonicMinor: [HARMONIC, HARMONIC],
+  melodicMinor: [MELODIC, MINOR],
 };
 
 /** Spells a chromatic note with a sharp going up and a flat going down. */
@@ -25,7 +31,7 @@ export function notesOfKey({ key, mode, low, high }, isRising = true) {
   const pitchClasses =
     mode === 'chromatic'
       ? [key]
-      : Scale.get([key, TONAL_NAMES[mode][isRising ? 0 : 1]]).notes;
+      : INTERVALS[mode][isRising ? 0 : 1].map(Note.transposeFrom(key));
   const byChroma = new Map(pitchClasses.map((pc) => [Note.chroma(pc), pc]));
 
   const notes = [];
