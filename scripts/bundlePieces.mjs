@@ -9,7 +9,8 @@ import {
   ROLE,
 } from '../src/Model/MusicXml/createElementStream.js';
 import { attributeOf, nameOf, textOf } from '../src/Model/MusicXml/elements.js';
-import { readMusicXml, sourceOf } from '../src/Model/MusicXml/readMusicXml.js';
+import { readMusicXml } from '../src/Model/MusicXml/readMusicXml.js';
+import { sourceOf } from '../src/Model/MusicXml/sourceOf.js';
 import { instrumentsFor } from '../src/Model/Pieces/lines.js';
 
 const ASSETS = new URL('../assets/pieces/', import.meta.url);

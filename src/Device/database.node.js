@@ -1,6 +1,6 @@
 import initSqlJs from 'sql.js';
 
-import { sourceOf } from '../Model/MusicXml/readMusicXml.js';
+import { sourceOf } from '../Model/MusicXml/sourceOf.js';
 
 /**
  * Opens an in-memory SQLite database, for tests and scripts.

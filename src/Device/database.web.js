@@ -1,4 +1,4 @@
-import { sourceOf } from '../Model/MusicXml/readMusicXml';
+import { sourceOf } from '../Model/MusicXml/sourceOf';
 import { inWorker } from './Browser/workerCalls.web';
 import { replaceableDatabase } from './Files/replaceableDatabase';
 

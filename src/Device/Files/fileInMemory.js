@@ -1,7 +1,7 @@
 import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 
 import { createPacer } from '../../Model/MusicXml/createPacer.js';
-import { sourceOf } from '../../Model/MusicXml/readMusicXml.js';
+import { sourceOf } from '../../Model/MusicXml/sourceOf.js';
 
 // Deflate multiplies by 1,032 at most, so one step writes 4 MB or less.
 const STEP_BYTES = 4 * 1024;

@@ -100,14 +100,6 @@ async function unpackScore(file, pace) {
   return unpack(file, score);
 }
 
-/** Bytes in memory as a source: {size, read(from, length)}. */
-export function sourceOf(bytes) {
-  return {
-    size: bytes.length,
-    read: async (from, length) => bytes.subarray(from, from + length),
-  };
-}
-
 /**
  * Reads a MusicXML file, plain or compressed, whatever its name says.
  * @param {object} file A source (see `sourceOf`). An archive also needs

@@ -1,4 +1,4 @@
-import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
 import { backupRefusal, FORMAT, MAX_BACKUP_BYTES, VERSION } from './format.js';
 

@@ -1,4 +1,4 @@
-import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
 // Reads rows straight from a file's pages, for when SQLite can't find its way to
 // them. The format is at https://www.sqlite.org/fileformat2.html.

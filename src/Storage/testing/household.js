@@ -1,4 +1,5 @@
-import { readMusicXml, sourceOf } from '../../Model/MusicXml/readMusicXml.js';
+import { readMusicXml } from '../../Model/MusicXml/readMusicXml.js';
+import { sourceOf } from '../../Model/MusicXml/sourceOf.js';
 import { createPacer } from '../../Model/MusicXml/createPacer.js';
 import { bytesOf, DUO } from '../../Model/MusicXml/testing/writeMusicXml.js';
 import { drillFor } from '../../Model/Exercises/drillFor.js';
