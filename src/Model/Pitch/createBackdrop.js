@@ -57,7 +57,7 @@ export function createBackdrop() {
   let front = createSteadySound();
 
   /** Returns whether the frame is no louder than the backdrop. */
-  function followLevel({ db, atMs, clarity }, isResting) {
+  function followLevel({ db, atMs, clarity, isClicked }, isResting) {
     const marginDb = min(
       LEAST_MARGIN_DB + MARGIN_PER_SWING * swingDb,
       isResting ? MOST_MARGIN_DB : PLAYING_MARGIN_DB,
@@ -65,7 +65,7 @@ export function createBackdrop() {
     const aboveDb = db - levelDb;
     if (aboveDb < -QUIETER_DB) {
       levelDb += FALL_SHARE * aboveDb;
-    } else if (aboveDb < marginDb) {
+    } else if (aboveDb < marginDb && !isClicked) {
       const isNoise = isResting && (clarity < MURKY || atMs < OPENING_MS);
       levelDb += clamp(aboveDb, -CREEP_DB, isNoise ? CREEP_DB : CLEAR_CREEP_DB);
       swingDb += (abs(aboveDb) - swingDb) / SWING_FRAMES;

@@ -1,4 +1,5 @@
 import { createBackdrop, MURKY } from './createBackdrop.js';
+import { createMotorCues } from './createMotorCues.js';
 import { isPlayed } from './createSoundFinder.js';
 import { likeness } from './periodicity.js';
 import { LOUDEST_DB } from './steadySound.js';
@@ -20,9 +21,10 @@ const NOISE_BLUR = 0.005;
 const BUZZ_DB = -48;
 const WHINE_DB = -38;
 const HUM_DB = -28;
-const MAINS_HZ = [50, 60, 100, 120, 150, 180];
-const MAINS_SPREAD = 0.012;
-// A whine's mean frequency is at most this many times its pitch.
+// So is a sound below this level that has a motor's signs and any noise at all.
+const MOTOR_DB = -30;
+const MOTOR_BLUR = 0.0007;
+// A nearly pure sound's mean frequency is at most this many times its pitch.
 const PURE = 1.6;
 // An appliance's level stays within this, plus what noise adds to a reading.
 const FLAT_DB = 0.25;
@@ -42,15 +44,6 @@ const FORK_SPREAD = 0.03;
 const FORK_DB = -54;
 const FORK_CLARITY = 0.975;
 
-function isMains(hz) {
-  for (let i = 0; i < MAINS_HZ.length; i++) {
-    if (abs(hz / MAINS_HZ[i] - 1) < MAINS_SPREAD) {
-      return true;
-    }
-  }
-  return false;
-}
-
 /**
  * Learns what the room sounds like without the player: noise, hum, and any
  * appliance that switches on.
@@ -66,6 +59,7 @@ export function createRoomWatch(
   { hearsFork = false, opensEarly },
 ) {
   const isBackdrop = createBackdrop();
+  const readMotor = createMotorCues();
   let roomDb = 0;
   let applianceDb = -Infinity;
   let flatDb = 0;
@@ -97,6 +91,9 @@ export function createRoomWatch(
     const richness = richnessOf(frame);
     const fullDb = db + 10 * log10(1 + (highPassHz / hz) ** 2);
     const blur = blurOf(frame);
+    const { isWhine, isMains, isLively } = readMotor(frame, richness);
+    const faintDb = richness < PURE ? WHINE_DB : BUZZ_DB;
+    const isMotor = isWhine && blur > MOTOR_BLUR;
     const isFork =
       hearsFork &&
       abs(hz / FORK_HZ - 1) < FORK_SPREAD &&
@@ -106,14 +103,17 @@ export function createRoomWatch(
     frame.fullDb = fullDb;
     frame.blur = blur;
     frame.isFork = isFork;
-    frame.isStringLike = !opensEarly && richness >= PURE && !isMains(hz);
+    frame.isStringLike =
+      !opensEarly && !isMains && (richness >= PURE || isLively);
+    frame.isWhine = isWhine;
+    frame.isMains = isMains;
     frame.isModest = fullDb < LOUDEST_DB && blur > NOISE_BLUR;
     frame.isNearRoom = !isFork && isNearRoom(frame);
-    frame.isFaint = !isFork && fullDb < (richness < PURE ? WHINE_DB : BUZZ_DB);
+    frame.isFaint = !isFork && fullDb < (isMotor ? MOTOR_DB : faintDb);
   }
 
   function isRoom(frame, lastSound) {
-    const { db, fullDb, hz, clarity, isFaint } = frame;
+    const { db, fullDb, clarity, isFaint, isMains } = frame;
     const enough = lastSound?.mayBeMachine
       ? SWITCHED_ON_FRAMES
       : OUTLASTING_FRAMES;
@@ -123,7 +123,7 @@ export function createRoomWatch(
     return (
       db < applianceDb + ABOVE_ROOM_DB ||
       (db < roomDb + ABOVE_ROOM_DB &&
-        (clarity < MURKY || isFaint || (isMains(hz) && fullDb < HUM_DB)))
+        (clarity < MURKY || isFaint || (isMains && fullDb < HUM_DB)))
     );
   }
 

@@ -1,4 +1,5 @@
 import { foldCents } from '../Music/frequency.js';
+import { FILLING_FRAMES } from './createMotorCues.js';
 import { createVoiceCues, VOICE_WEIGHTS } from './createVoiceCues.js';
 import { weigh } from './weigh.js';
 
@@ -23,8 +24,6 @@ const PLAYER_FALL_DB = 0.01;
 // figure unless it is faint.
 const NEAR_PLAYER_DB = 10;
 const FAR_BELOW_DB = 15;
-// A room takes this many frames to fill with a sound that is switched on.
-const FILLING_FRAMES = 14;
 // The notes of a melody follow within this many frames, even under a click.
 const MELODY_GAP_FRAMES = 8;
 // A sound has stopped once the level is this far below it.
@@ -46,6 +45,7 @@ const DRONE_SWING_DB = 8;
  * change as more of it is heard.
  *
  * @typedef {object} Sound
+ * @property {number} beganMs In stream time.
  * @property {number} frames How many have had its pitch.
  * @property {number} cents Its mean pitch in any octave, counted from 1 Hz.
  * @property {number} db Its highest level.
@@ -60,7 +60,12 @@ const DRONE_SWING_DB = 8;
 
 /** Whether the needle shows a sound, which may be null. */
 export function isPlayed(sound) {
-  return sound !== null && sound.isString && !sound.mayBeMachine;
+  return (
+    sound !== null &&
+    sound.isString &&
+    !sound.mayBeMachine &&
+    !(sound.isDrone && sound.faintDb > UNDER_PLAYER_DB)
+  );
 }
 
 /**
@@ -75,16 +80,19 @@ export function createSoundFinder() {
   let before = null;
   let drone = null;
   let gap = Infinity;
+  // The part of that gap in which the sound was only hidden.
+  let hidden = 0;
   let lastCents = 0;
   let playerDb = -Infinity;
   let sincePlayed = Infinity;
   // The lowest level since the player last sounded.
   let lowestDb = 0;
 
-  function begin(cents, { db }) {
+  function begin(cents, { db, atMs }) {
     before =
       gap <= MELODY_GAP_FRAMES && sound.frames >= NOTE_FRAMES ? sound : null;
     sound = {
+      beganMs: atMs,
       frames: 0,
       cents,
       db,
@@ -121,7 +129,7 @@ export function createSoundFinder() {
   }
 
   /** A machine is soft, keeps its level, and plays no melody. */
-  function weighMachine({ db, isFaint, isNearRoom, flatFrames }) {
+  function weighMachine({ db, isFaint, isNearRoom, flatFrames, isWhine }) {
     const isAside = sincePlayed > REST_FRAMES || sound.faintDb > FAR_BELOW_DB;
     const isSoft = isFaint || (isNearRoom && isAside);
     const isMelody =
@@ -130,7 +138,8 @@ export function createSoundFinder() {
       abs(foldCents(before.cents - sound.cents)) > SAME_SOUND_CENTS &&
       flatFrames < FILLING_FRAMES &&
       abs(before.db - sound.db) < NEAR_PLAYER_DB;
-    const hasMoved = flatFrames === 0 && sound.frames > FILLING_FRAMES;
+    const hasMoved =
+      flatFrames === 0 && !isWhine && sound.frames > FILLING_FRAMES;
     if (isMelody) {
       before.mayBeMachine = false;
     }
@@ -147,7 +156,8 @@ export function createSoundFinder() {
       abs(foldCents(sound.cents - drone.cents)) < DRONE_CENTS &&
       sound.meanDb < drone.db + DRONE_SWING_DB &&
       max(drone.db, sound.meanDb) < playerDb - UNDER_PLAYER_DB;
-    if (sound.frames === DRONE_FRAMES && drone === null) {
+    const hasFaded = sound.meanDb < sound.db - UNDER_PLAYER_DB;
+    if (sound.frames === DRONE_FRAMES && drone === null && !hasFaded) {
       drone = { cents: sound.cents, db: sound.meanDb };
     }
   }
@@ -162,6 +172,14 @@ export function createSoundFinder() {
     }
   }
 
+  /** Whether a click, or its ringing, covers a sound that may go on under it. */
+  function isHidden({ db, isClicked }) {
+    return (
+      sound?.frames > SETTLED_FRAMES &&
+      (isClicked || (hidden > 0 && db > sound.meanDb))
+    );
+  }
+
   return function find(frame) {
     gap += 1;
     playerDb -= PLAYER_FALL_DB;
@@ -172,11 +190,12 @@ export function createSoundFinder() {
     frame.voiceCues = null;
     noticeStops(frame);
     if (frame.hz === null) {
+      hidden += isHidden(frame) ? 1 : 0;
       return;
     }
     const cents = 1200 * log2(frame.hz);
     if (
-      gap > MAX_GAP_FRAMES ||
+      gap - hidden > MAX_GAP_FRAMES ||
       abs(foldCents(cents - sound.cents)) > SAME_SOUND_CENTS
     ) {
       begin(cents, frame);
@@ -194,6 +213,7 @@ export function createSoundFinder() {
       lowestDb = frame.db;
     }
     gap = 0;
+    hidden = 0;
     lastCents = cents;
   };
 }

@@ -5,6 +5,7 @@ import { stiffString, talk, whine } from './testing/home.js';
 import { playNotes } from './testing/player.js';
 
 const sampleRate = 22050;
+const BUZZ = [1, 0.8, 0.7, 0.4];
 
 /** The readings that have a pitch. */
 function shownIn(notes, lengthMs, instrument, noiseDb) {
@@ -42,7 +43,7 @@ describe.each(Object.values(INSTRUMENTS))('$kind', ({ kind, low }) => {
   test.each([
     ['whine', 0, -32, [1, 0.3]],
     ['whine', 500, -32, [1, 0.3]],
-    ['buzz', 500, -35, [1, 0.8, 0.7, 0.4]],
+    ['buzz', 500, -35, BUZZ],
   ])(
     'a %s from %i ms stays blank at a high gain',
     (_, onsetMs, db, harmonics) => {
@@ -71,10 +72,30 @@ describe.each(Object.values(INSTRUMENTS))('$kind', ({ kind, low }) => {
       expect(shown.pop().atMs).toBeLessThan(3250);
     });
 
-    test('is shown only until it has outlasted a bow', () => {
-      const shown = shownIn([fanFrom(500)], 10000, kind, fanNoiseDb);
-      expect(shown.pop().atMs).toBeLessThan(9000);
+    test('stays blank if it is switched on later', () => {
+      const fan = { ...fanFrom(500), midi: midi + 5 };
+      expect(shownIn([fan], 3000, kind, fanNoiseDb - 6)).toEqual([]);
     });
+
+    test('and that buzzes is shown only until it has outlasted a bow', () => {
+      const fan = { ...fanFrom(500), harmonics: BUZZ };
+      expect(shownIn([fan], 10000, kind, fanNoiseDb).pop().atMs).toBeLessThan(
+        9000,
+      );
+    });
+
+    test('or until the player has been heard over it', () => {
+      const fan = { ...fanFrom(500), harmonics: BUZZ, levelDb: -40 };
+      const note = { midi: midi + 2, onsetMs: 2700, durationMs: 600 };
+      const last = shownIn([fan, note], 4500, kind).pop();
+      expect(Math.abs(last.atMs - 3300)).toBeLessThan(100);
+    });
+  });
+
+  test('a soft note in noise is shown though it sounds from the opening', () => {
+    const bow = { durationMs: 5000, levelDb: -33, swellDb: 2, harmonics: BUZZ };
+    const note = { ...bow, midi, cents: 20, onsetMs: 0 };
+    expect(shownIn([note], 5000, kind, fanNoiseDb).length).toBeGreaterThan(210);
   });
 
   test('and no whine on that A', () => {
@@ -111,6 +132,11 @@ test('an open string is shown for as long as the bow keeps changing', () => {
   const bow = { midi: 62, durationMs: 3000, levelDb: -36, swellDb: 2 };
   const bows = [500, 3550, 6600, 9650].map((onsetMs) => ({ ...bow, onsetMs }));
   expect(shownIn(bows, 12000, 'violin', -48).length).toBeGreaterThan(520);
+});
+
+test('a wavering buzz at the mains frequency stays blank', () => {
+  const hum = { ...whine(0, 500, -40), hz: 120, harmonics: BUZZ, swellDb: 2 };
+  expect(shownIn([hum], 3000, 'cello', -55)).toEqual([]);
 });
 
 test('two humming compressors stay blank while they beat', () => {

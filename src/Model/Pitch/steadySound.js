@@ -17,12 +17,11 @@ const EVEN_SHARE = 0.05;
 const CLEAN_DB = -27;
 const CLEAN_DBFS = -34;
 const LEVEL_PER_BLUR = 1.6;
-// Rich harmonics speak for a string, until they have outlasted a bow.
-const RICH_DB = 6;
-// A bow lasts 8 s, or 3.5 s if the sound hardly clears the noise.
+// Harmonics that speak for a string in this share of its first frames make it
+// one, until it has outlasted a bow of 8 s.
+const RICH_SHARE = 0.2;
+const RICH_FRAMES = 100;
 const BOW_FRAMES = 400;
-const BLURRED_BOW_FRAMES = 175;
-const BLURRED_DB = -15;
 // What has been an appliance for half a second stays one more easily.
 const SURE_FRAMES = 25;
 const SURE_DB = 3;
@@ -48,9 +47,8 @@ export function hasPitch(sound, cents) {
   return sound.frames > 0 && abs(foldCents(cents - sound.cents)) < SAME_CENTS;
 }
 
-export function outlastsBow({ frames, blur }) {
-  const isBlurred = 10 * log10(blur) > BLURRED_DB;
-  return frames > (isBlurred ? BLURRED_BOW_FRAMES : BOW_FRAMES);
+export function outlastsBow({ frames }) {
+  return frames > BOW_FRAMES;
 }
 
 function fitsAppliance(sound, isFork) {
@@ -58,9 +56,9 @@ function fitsAppliance(sound, isFork) {
   const isSure = sound.isAppliance && frames > SURE_FRAMES;
   const slackDb = isSure ? SURE_DB : 0;
   const isEven = unevenness < (isSure ? SURE_EVEN_SHARE : EVEN_SHARE);
-  const richDb = frames < BOW_FRAMES ? RICH_DB * richness : 0;
-  const blurDb = 10 * log10(blur) - CLEAN_DB - richDb + slackDb;
+  const blurDb = 10 * log10(blur) - CLEAN_DB + slackDb;
   return (
+    (richness < RICH_SHARE || outlastsBow(sound)) &&
     blurDb > 0 &&
     fullDb < CLEAN_DBFS + LEVEL_PER_BLUR * blurDb &&
     !(isEven && (isFork || fullDb > LOUDEST_DB + slackDb))
@@ -79,7 +77,9 @@ export function extend(sound, frame, cents) {
   sound.db += (frame.db - sound.db) / frames;
   sound.fullDb += (frame.fullDb - sound.fullDb) / frames;
   sound.blur += (frame.blur - sound.blur) / frames;
-  sound.richness += (frame.isStringLike - sound.richness) / frames;
+  if (sound.frames <= RICH_FRAMES) {
+    sound.richness += (frame.isStringLike - sound.richness) / sound.frames;
+  }
   sound.unevenness +=
     (hasMoved - sound.unevenness) / min(sound.frames, EVENNESS_FRAMES);
   sound.isAppliance = fitsAppliance(sound, frame.isFork);
