@@ -15,6 +15,9 @@ const REACH = 0.03;
 // octave or two too low repeats partly at the due period, so that takes more.
 const LEAST_SHARE = 0.45;
 const OCTAVE_SHARE = 0.75;
+// A string that rings a fourth higher works against the due period, and the two
+// read as the twelfth below. That takes less, unless it was the note before.
+const FOURTH_SHARE = 0.15;
 // What is left without the due note must have a period this clear.
 const OTHER_CLARITY = 0.5;
 // A note that fades under the other pitch is kept while this much is left, and
@@ -69,6 +72,15 @@ export function createDueFinder(band, { search }) {
     return isClear;
   }
 
+  function commonShare(times, { lag }) {
+    if (times === 2 || times === 4) {
+      return OCTAVE_SHARE;
+    }
+    return times === 3 && !isSamePeriod(lag, foundPeriod)
+      ? FOURTH_SHARE
+      : LEAST_SHARE;
+  }
+
   function lookFor(period, best, isKept) {
     const times = round(best.lag / period);
     const isCommon =
@@ -80,8 +92,8 @@ export function createDueFinder(band, { search }) {
       return null;
     }
     due.height = isAlone ? 0 : heightAt(band, period, due);
-    const isOctaves = isCommon && (times === 2 || times === 4);
-    const isThere = due.height >= (isOctaves ? OCTAVE_SHARE : LEAST_SHARE);
+    const isThere =
+      due.height >= (isCommon ? commonShare(times, best) : LEAST_SHARE);
     if (
       ((isThere || isKept) && isClearWithoutOther(period)) ||
       (isThere && separate(due.lag))

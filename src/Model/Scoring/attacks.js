@@ -210,7 +210,9 @@ export function audibleOnset(trace, { first, last, onsetMs }) {
 export function coveredOnset(trace, note, dueMs, lastCents) {
   const leastDb = trace.loudest(note.first, note.last) - COVERED_DB;
   const isThere = (n) =>
-    trace.dueShare[slot(n)] > COVERED_SHARE && trace.db[slot(n)] > leastDb;
+    (trace.dueShare[slot(n)] > COVERED_SHARE ||
+      isSamePitch(trace.cents[slot(n)], note.cents)) &&
+    trace.db[slot(n)] > leastDb;
   const isLast = (n) => isSamePitch(trace.cents[slot(n)], lastCents);
   const earliest = trace.kept(trace.frameAt(dueMs));
   let { onsetMs } = note;

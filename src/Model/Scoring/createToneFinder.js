@@ -126,6 +126,23 @@ export function createToneFinder(trace) {
     }
   }
 
+  /** A tone keeps its last frames, though they were read in another octave. */
+  function absorbRival(cents) {
+    const current = tones[tones.length - 1];
+    const isRivals = (other) =>
+      abs(foldCents(other - rival.cents)) <= SAME_TONE_CENTS;
+    if (
+      rival.count > 0 &&
+      rival.first === current?.last + 1 &&
+      isRivals(current.cents) &&
+      !isRivals(cents)
+    ) {
+      current.last = rival.last;
+      current.count += rival.count;
+      rival.count = 0;
+    }
+  }
+
   /** The `count` and `cents` of a tone's frames from `first` to `last`. */
   function partOf({ cents }, first, last) {
     const frames = framesOf(trace, { first, last, cents });
@@ -165,6 +182,7 @@ export function createToneFinder(trace) {
   function update() {
     const n = trace.count - 1;
     const cents = trace.cents[slot(n)];
+    absorbRival(cents);
     if (!Number.isNaN(cents)) {
       follow(n, cents);
     }
