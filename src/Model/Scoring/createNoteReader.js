@@ -1,8 +1,10 @@
+import { INSTRUMENTS } from '../Instruments/instruments.js';
 import { foldCents } from '../Music/frequency.js';
 import { clamp } from '../numbers.js';
 import { align } from './align.js';
 import { audibleOnset, coveredOnset } from './attacks.js';
 import { candidatesOf, joinNote } from './candidates.js';
+import { fadingOf } from './chords.js';
 import { MAX_LAG_MS } from './gain.js';
 import { judge, missed } from './judge.js';
 import { sustainOf } from './sustain.js';
@@ -39,6 +41,7 @@ const SECOND_ODDS = 2;
  * @property {?object} owed The last note, or null if its pitch was heard.
  * @property {boolean} isPlaying Whether a note was surely a string's, and no
  *   note since was left out after a wrong or missed one.
+ * @property {number} plucking From 0 to 1, how surely their last notes died away.
  * @property {number} slip How many notes behind (+) or ahead (-) they are.
  * @property {number} shiftMs The same in time.
  */
@@ -51,6 +54,7 @@ export const START = {
   wrongRun: 0,
   owed: undefined,
   isPlaying: false,
+  plucking: 0,
   slip: 0,
   shiftMs: 0,
 };
@@ -71,14 +75,25 @@ function lagCostOf({ usedFrame, wrongRun }) {
  *   Returns a mark: the `target`, its `verdict` and the `progress` after it.
  */
 export function createNoteReader({ trace, tones }, targets, options) {
+  const { fretted } = INSTRUMENTS[options.instrument];
+
   /** The note and those that compete with it, in stream time. */
-  function targetsFrom(position, startMs, isPlaying) {
+  function targetsFrom(position, startMs, progress) {
+    const { isPlaying } = progress;
+    const plucking = fretted ? 1 : progress.plucking;
     const { onsetMs, durationMs } = targets[position];
     const untilMs = onsetMs + durationMs + LOOK_AHEAD_MS + EARLY_MS;
     const ahead = [];
     for (let t = position; targets[t]?.onsetMs < untilMs; t++) {
       const dueMs = targets[t].onsetMs + startMs;
-      ahead.push({ ...targets[t], onsetMs: dueMs, isPlaying });
+      const fading = fadingOf(trace, dueMs, targets[t].durationMs);
+      ahead.push({
+        ...targets[t],
+        onsetMs: dueMs,
+        isPlaying,
+        plucking,
+        fading,
+      });
     }
     return ahead;
   }
@@ -97,7 +112,7 @@ export function createNoteReader({ trace, tones }, targets, options) {
   return function readNote(position, progress, originMs) {
     const { usedFrame, owed, isPlaying, slip, shiftMs } = progress;
     const target = targets[position];
-    const ahead = targetsFrom(position, originMs + shiftMs, isPlaying);
+    const ahead = targetsFrom(position, originMs + shiftMs, progress);
     ahead[0].owed = owed;
     const dueMs = ahead[0].onsetMs;
     const candidates = candidatesFor(ahead, usedFrame);
@@ -142,6 +157,7 @@ export function createNoteReader({ trace, tones }, targets, options) {
         lastCents: note.cents,
         lagMs: lagMs + LAG_RATE * (usualMs - lagMs),
         wrongRun: isWrong ? progress.wrongRun + 1 : 0,
+        plucking: (progress.plucking + ahead[0].fading) / 2,
         owed: isWrong ? target : null,
         isPlaying:
           isPlaying ||

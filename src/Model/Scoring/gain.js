@@ -27,6 +27,7 @@ const FAINT_SIGN = 1.5;
 const WRONG_DOUBT = 1;
 const OFF_BEAT_DOUBT = 2.2;
 // A modest sound that began this long before a note is a drone, not an early try.
+// While nobody plays, so is any wrong pitch, even if clicks have divided it.
 const BACKDROP_MS = 1500;
 // A sound must lie in the note's window. Only a sure one may just miss it.
 const MIN_OVERLAP_MS = 50;
@@ -61,11 +62,11 @@ function doubtCost(doubt, wrong, offBeat) {
 /**
  * @param {object} target In stream time. Its `owed` is the note before it if
  *   that has not been heard, null if it has, and otherwise unknown.
- *   `isPlaying` is as in a Progress.
+ *   `isPlaying` and `plucking` are as in a Progress, and `fading` from `fadingOf`.
  * @param {number} lagMs How far behind the player has been.
  */
 export function gainOf(target, candidate, lagMs) {
-  const { onsetMs, durationMs, owed } = target;
+  const { onsetMs, durationMs, owed, isPlaying } = target;
   const errorMs = candidate.onsetMs - onsetMs;
   const windowMs = durationMs + max(0, lagMs);
   const overlapMs = overlapOf(candidate, onsetMs, onsetMs + windowMs);
@@ -81,10 +82,13 @@ export function gainOf(target, candidate, lagMs) {
     candidate.isJoined && (isEarly || (isFalseStart && -errorMs > strokeMs));
   // A soft, even sound is the player's only if it carries on their line.
   const carriesOn = owed === null && wrong < 1 && !isEarly;
+  const isBackdrop =
+    (candidate.isModest && isStale && -errorMs > BACKDROP_MS) ||
+    (!isPlaying && wrong > 0 && onsetMs - candidate.beganMs > BACKDROP_MS);
   if (
     (candidate.mayBeMachine && !carriesOn) ||
     (isStale && owed) ||
-    (candidate.isModest && isStale && -errorMs > BACKDROP_MS) ||
+    isBackdrop ||
     doubt === Infinity ||
     overlapMs < (isSure ? -MAX_MISS_MS : MIN_OVERLAP_MS) ||
     errorMs > max(windowMs, MAX_LAG_MS) ||

@@ -1,6 +1,7 @@
 import { chord, talk, whine } from '../Pitch/testing/home.js';
-import { playNotes } from '../Pitch/testing/player.js';
-import { lineOf, namesOf, scoreTake } from './testing/takes.js';
+import { mix, playNotes } from '../Pitch/testing/player.js';
+import { reverberate } from '../Timing/testing/room.js';
+import { appClicks, lineOf, namesOf, scoreTake } from './testing/takes.js';
 
 const sampleRate = 22050;
 
@@ -51,6 +52,36 @@ test('nor is a loud one a wrong note far below', () => {
   );
 });
 
+test.each(['guitar', 'cello'])(
+  'a soft pluck on a %s is no chord',
+  (instrument) => {
+    const line = lineOf([48, 50, 52, 53, 55], 800);
+    const pluck = { attackMs: 2, decayMs: 600 };
+    const played = line.map((note) => ({ ...note, ...pluck }));
+    Object.assign(played[4], { midi: 43, levelDb: -26 });
+    expect(score(played, line, { instrument })).not.toContain('missed');
+  },
+);
+
+test('a wrong note that rings for long is no drone', () => {
+  const line = lineOf([43, 47], 2000);
+  const pluck = { attackMs: 2, decayMs: 1200 };
+  const played = [
+    { ...line[0], ...pluck, durationMs: 900 },
+    { ...line[1], ...pluck, midi: 45 },
+    { ...pluck, midi: 48, onsetMs: 5000, durationMs: 500 },
+  ];
+  expect(score(played, line, { instrument: 'guitar' })).toBe('inTune flat');
+});
+
+test('a sound 30 dB down in the place of a note is no wrong note', () => {
+  const line = lineOf([62, 64, 66], 700);
+  const faint = { ...line[1], midi: 68, levelDb: -44, swellDb: 2 };
+  expect(score([line[0], faint, line[2]], line, { levelDb: -14 })).toBe(
+    'inTune missed inTune',
+  );
+});
+
 test('a fan at a high gain does not play the first note', () => {
   const line = lineOf([62, 64], 700);
   const fan = whine(62, line[0].onsetMs, -32);
@@ -64,6 +95,19 @@ test('nor does a drone that has long been sounding', () => {
   const drone = { midi: 62, onsetMs: 0, durationMs: 4500, swellDb: 2 };
   const played = [{ ...drone, levelDb: -36 }, line[1]];
   expect(score(played, line, { noiseDb: -50 })).toBe('missed inTune');
+});
+
+test('a buzz is no new note each time that the click uncovers it', () => {
+  const line = lineOf([62, 64, 66, 67], 600, 3500);
+  const clicksMs = Array.from({ length: 8 }, (_, i) => 1100 + 600 * i);
+  const buzz = { midi: 70, onsetMs: 600, durationMs: 6000, levelDb: -44 };
+  const samples = mix(
+    playNotes([{ ...buzz, swellDb: 1 }]),
+    reverberate(appClicks(clicksMs, -6), { rt60Ms: 800, directDb: 0 }),
+  );
+  expect(namesOf(scoreTake(samples, line, { clicksMs }))).toEqual(
+    line.map(() => 'missed'),
+  );
 });
 
 test('a drawn-out word in the midst of talk scores nothing', () => {
