@@ -24,8 +24,6 @@ const FADED_DB = 6;
 const SAME_START_FRAMES = 5;
 // A pitch within a whole tone of the target is a try at it.
 const NEIGHBOUR_CENTS = 250;
-// No bow stroke is shorter.
-const SHORTEST_STROKE_MS = 250;
 
 /**
  * Listens for one note, from when it is asked for until it is closed.
@@ -85,7 +83,7 @@ export function createAwaitedNote(hearing, target, previous, rules) {
 
   /** @param {?object} pluck The latest Pluck. */
   function hearAttempt(attempt, n, pluck) {
-    dropFalseStart(hearing, attempt, n, pluck);
+    dropFalseStart(hearing, attempt, n);
     if (background.has(n)) {
       return;
     }
@@ -94,7 +92,8 @@ export function createAwaitedNote(hearing, target, previous, rules) {
       pluck?.isInTune === false &&
       (pluck.landing ?? attempt.landing) &&
       background.hasDrone();
-    const inTune = !isDrowned && holdOf(hearing, attempt, target, rules);
+    const inTune =
+      !isDrowned && !pluck?.isOut && holdOf(hearing, attempt, target, rules);
     const isHeld = inTune && mayPass(attempt, inTune);
     if (isHeld || n - attempt.frames[0] + 1 >= LANDING_FRAMES) {
       land(attempt);
@@ -156,7 +155,6 @@ export function createAwaitedNote(hearing, target, previous, rules) {
     const landing = held
       ? (firstLanding([...landings], held.db) ?? held.landing)
       : firstLanding([...landings].filter(outlivesSkip), playerDb);
-    const strokeFrame = held?.first ?? latest?.frames[0] ?? -Infinity;
     const db = landing?.db ?? playerDb;
     const isBowed = held && !rules.isPlucked;
     const missedCents = held ? null : landing?.sustain.cents;
@@ -165,10 +163,7 @@ export function createAwaitedNote(hearing, target, previous, rules) {
       previous: {
         targetCents: target.targetCents,
         cents: latest?.cents ?? missedCents ?? target.targetCents,
-        untilMs: Math.max(
-          trace.timeOf(trace.count - 1 - EARLY_FRAMES),
-          trace.centreOf(strokeFrame) + SHORTEST_STROKE_MS,
-        ),
+        untilMs: trace.timeOf(trace.count - 1 - EARLY_FRAMES),
         bowedMs: isBowed ? trace.centreOf(latest.frames[0]) : undefined,
         playerDb: Number.isFinite(playerDb) ? (playerDb + db) / 2 : db,
       },

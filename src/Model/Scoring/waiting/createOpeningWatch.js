@@ -11,10 +11,29 @@ const FAINT_FRAMES = 50;
 const FAINT_DB = 12;
 const JUMP_DB = 5;
 const JUMP_FRAMES = 4;
+// One that was taken for an appliance gets its pitch at any time, with a level
+// that has stayed within this much for 600 ms.
+const EVEN_DB = 4;
+const EVEN_FRAMES = 30;
+
+/** Whether the pitch in frame `n` comes out of a sound that had long been there. */
+function emergesAt(trace, n) {
+  const db = trace.db[slot(n)];
+  for (let k = n - 1; k >= n - EVEN_FRAMES; k--) {
+    const at = slot(k);
+    if (
+      Math.abs(trace.db[at] - db) > EVEN_DB ||
+      !Number.isNaN(trace.cents[at])
+    ) {
+      return false;
+    }
+  }
+  return true;
+}
 
 /**
  * @returns {function(number): boolean} Takes each frame in turn, and says
- *   whether its sound was already there as the microphone opened.
+ *   whether its sound was there before the player could have begun it.
  */
 export function createOpeningWatch(trace) {
   let quietestDb = 0;
@@ -29,6 +48,10 @@ export function createOpeningWatch(trace) {
       return db < quietestDb + OPENING_DB;
     }
     hasJumped ||= db > trace.db[slot(n - JUMP_FRAMES)] + JUMP_DB;
-    return n < FAINT_FRAMES && !hasJumped && db < quietestDb + FAINT_DB;
+    const isPitched = !Number.isNaN(trace.cents[slot(n)]);
+    return (
+      (n < FAINT_FRAMES && !hasJumped && db < quietestDb + FAINT_DB) ||
+      (isPitched && emergesAt(trace, n))
+    );
   };
 }

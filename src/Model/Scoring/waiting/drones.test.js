@@ -201,3 +201,11 @@ test('a soft and even guitar tone passes while it sounds', () => {
   const verdicts = verdictsOn([60], [tone], { instrument: 'guitar' });
   expect(namesOf(verdicts)).toEqual(['inTune']);
 });
+
+test('a drone that was first taken for an appliance passes no note', () => {
+  const even = { ...droneOn(45, 0), levelDb: -46 };
+  const swell = { ...even, attackMs: 2000, swellDb: 2 };
+  const { scorer, verdicts } = startWaiting([45], { instrument: 'cello' });
+  scorer.push(playNotes([even, swell], { lengthMs: 6900, noiseDb: -55 }));
+  expect(verdicts).toEqual([]);
+});

@@ -1,5 +1,6 @@
 // Measures a list of frames of one pitch. Offsets ignore octaves.
 import { foldCents } from '../../Music/frequency.js';
+import { meanBy, medianOf } from '../../numbers.js';
 import { slot } from '../createTrace.js';
 
 // Two notes at once can read as their common fundamental: a third or a fifth of
@@ -21,19 +22,22 @@ function offsetOf(trace, n, cents) {
   return foldCents(trace.cents[slot(n)] - cents);
 }
 
-function mean(frames, valueOf) {
-  return frames.reduce((sum, n) => sum + valueOf(n), 0) / frames.length;
+export function meanDb(trace, frames) {
+  return meanBy(frames, (n) => trace.db[slot(n)]);
 }
 
-export function meanDb(trace, frames) {
-  return mean(frames, (n) => trace.db[slot(n)]);
+/** How much of the sound has the pitch that was read. */
+export function usualShare(trace, frames) {
+  return medianOf(
+    frames.map((n) => trace.dueShare[slot(n)] || trace.clarity[slot(n)]),
+  );
 }
 
 /** The mean distance above `cents` of the first half, and of the second. */
 export function halvesOf(trace, frames, cents) {
   const middle = frames.length >> 1;
   return [frames.slice(0, middle), frames.slice(middle)].map((half) =>
-    mean(half, (n) => offsetOf(trace, n, cents)),
+    meanBy(half, (n) => offsetOf(trace, n, cents)),
   );
 }
 

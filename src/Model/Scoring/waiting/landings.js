@@ -68,8 +68,6 @@ export function landingOf(hearing, frames, { targetCents }, rules) {
   ) {
     return null;
   }
-  const sounds = soundsIn(trace, frames);
-  const isDrone = sounds.every((sound) => sound.isDrone);
   const onsetMs = trace.centreOf(first - 1);
   const sustain = sustainOf(trace, { first, last, cents, onsetMs });
   if (!isFar) {
@@ -81,11 +79,9 @@ export function landingOf(hearing, frames, { targetCents }, rules) {
     first,
     mayBeWord: isBrief || isBroken || isFar,
     mayBeEcho:
-      isBrief ||
-      (isFar && (isBroken || isDrone)) ||
-      ((isFar || rules.isPlucked) && !hasAttack(trace, first)),
+      isBrief || ((isFar || rules.isPlucked) && !hasAttack(trace, first)),
     db: meanDb(trace, frames),
-    sounds,
+    sounds: soundsIn(trace, frames),
     sustain,
   };
 }

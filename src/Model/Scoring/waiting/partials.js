@@ -1,6 +1,7 @@
 // The detector reads all partials at once, and so leans toward a drone or a chord
 // that shares some. The strongest of those that rose with a note are its own.
 import { midiToHz } from '../../Music/frequency.js';
+import { usualShare } from './frames.js';
 
 const { abs, ceil, max, sqrt } = Math;
 
@@ -15,6 +16,10 @@ const FURTHEST_CENTS = 90;
 const OVERRULING_SHARE = 0.5;
 const STEADY_CENTS = 14;
 const OVERRULING_CENTS = 14;
+// A drone that is known to be there is sure to pull, so less is enough.
+const DRONE_CENTS = 6;
+// A note that is this much of the sound has nothing to lean toward.
+const ALONE_SHARE = 0.996;
 
 /**
  * Prepares to measure the note that begins at frame `first`, near `nearCents`.
@@ -53,14 +58,17 @@ export function partialsOf(hearing, first, nearCents) {
  * note's own partials in their last two thirds are clearly further out.
  */
 export function trueOffset(hearing, first, frames, targetCents, offset) {
+  if (usualShare(hearing.trace, frames) > ALONE_SHARE) {
+    return offset;
+  }
   const read = partialsOf(hearing, first, targetCents + offset);
   const endOf = (thirds) => frames[ceil((thirds * frames.length) / 3) - 1];
   const [early, late] = [1, 2]
     .map((third) => read(endOf(third) + 1, endOf(third + 1)))
     .map(({ cents, share }) => (share > OVERRULING_SHARE ? cents : NaN));
   const own = (early + late) / 2 - targetCents;
+  const margin = hearing.background.hasDrone() ? DRONE_CENTS : OVERRULING_CENTS;
   const isClear =
-    abs(early - late) < STEADY_CENTS &&
-    abs(own) > abs(offset) + OVERRULING_CENTS;
+    abs(early - late) < STEADY_CENTS && abs(own) > abs(offset) + margin;
   return isClear ? own : offset;
 }

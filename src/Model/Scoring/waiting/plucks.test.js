@@ -1,3 +1,4 @@
+import { syllable } from '../../Pitch/testing/home.js';
 import { playNotes } from '../../Pitch/testing/player.js';
 import { namesOf, SETTINGS } from '../testing/takes.js';
 import { startWaiting } from '../testing/waiting.js';
@@ -48,6 +49,15 @@ describe('a guitar note that rings on under another sound', () => {
         coverAt(950),
       ]),
     ).toEqual(['flat']);
+  });
+
+  test('passes once it is corrected, though a word lay a fourth above it', () => {
+    const flat = { ...pluck, cents: -40, durationMs: 800 };
+    const corrected = { ...pluck, onsetMs: 1300, levelDb: -31 };
+    const word = syllable(61, 1000, -20);
+    expect(verdictsOn([flat, word, corrected, coverAt(1240)])).toEqual([
+      'flat',
+    ]);
   });
 
   test('waits if it is out of tune', () => {
@@ -136,4 +146,16 @@ describe('a brief guitar note, followed by another sound', () => {
   test('waits if it is damped and nothing follows', () => {
     expect(verdictsOn([{ ...pluck, durationMs: 170 }])).toEqual([]);
   });
+});
+
+test('a sharp guitar note does not pass as it fades into a chord', () => {
+  const sounding = { onsetMs: 500, durationMs: 1600 };
+  const pluck = { midi: 57, cents: 25, decayMs: 600, harmonics: [1, 0.2] };
+  const chord = [69, 76].map((midi) => ({
+    ...sounding,
+    midi,
+    levelDb: -36,
+    decayMs: 1200,
+  }));
+  expect(verdictsOn([{ ...sounding, ...pluck }, ...chord])).toEqual([]);
 });
