@@ -18,11 +18,9 @@ const SAME_NOTE_FRAMES = 20;
 // From these log odds on, a tone surely plays the last pitch again.
 const SURE_ODDS = 3;
 const DOUBT_PER_ODDS = 0.65;
-// The most doubt for a change of octave, written or not, and after a slide.
+// The most doubt for a change of octave, written or not.
 const LEAP_DOUBT = 0.5;
 const OCTAVE_DOUBT = 1.3;
-const SLIDE_DOUBT = 0.5;
-const SLIDE_FRAMES = 5;
 // This far below the note, its reverberation no longer counts as playing.
 const RELEASED_DB = 12;
 // A sound this far below what follows its break did not start that note.
@@ -36,21 +34,10 @@ export function continues(earlier, tone) {
   );
 }
 
-/** Whether the tone before is only the way here from another pitch. */
-function endsSlide(tones, i) {
-  return (
-    i > 1 &&
-    tones[i - 1].count <= SLIDE_FRAMES &&
-    continues(tones[i - 2], tones[i - 1]) &&
-    !continues(tones[i - 2], tones[i])
-  );
-}
-
 /** The doubt that a tone is a new note, though it continues the last. */
 function repeatDoubt(trace, tones, i, noteMs) {
   const odds = repeatOdds(trace, tones[i - 1], tones[i], noteMs);
-  const doubt = DOUBT_PER_ODDS * max(0, SURE_ODDS - odds);
-  return endsSlide(tones, i) ? min(doubt, SLIDE_DOUBT) : doubt;
+  return DOUBT_PER_ODDS * max(0, SURE_ODDS - odds);
 }
 
 function releaseOf(trace, { first, last }) {

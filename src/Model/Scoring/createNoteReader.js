@@ -19,10 +19,8 @@ const EARLY_MS = 500;
 // The player's lag follows the onset errors of the last few notes.
 const LAG_RATE = 0.3;
 const MAX_LEAD_MS = 100;
-// The lag is trusted once a note is heard, and less after a run of wrong ones.
+// The lag is trusted once a note is heard.
 const LAG_CHANGE_COST = 1.6;
-const DOUBTED_LAG_COST = 0.8;
-const WRONG_RUN = 2;
 // A fresh stroke in this share of a note's time carries on after a bow stop.
 const RESUMED_SHARE = 0.7;
 // Not even a monotone voice reaches these log odds of being a string.
@@ -37,7 +35,6 @@ const SECOND_ODDS = 2;
  * @property {number} usedFrame Where the last tone given to a note began.
  * @property {number} lastCents That tone's pitch.
  * @property {number} lagMs How far behind the beat the player has been.
- * @property {number} wrongRun How many wrong notes came last.
  * @property {?object} owed The last note, or null if its pitch was heard.
  * @property {boolean} isPlaying Whether a note was surely a string's, and no
  *   note since was left out after a wrong or missed one.
@@ -51,20 +48,12 @@ export const START = {
   usedFrame: -1,
   lastCents: NaN,
   lagMs: 0,
-  wrongRun: 0,
   owed: undefined,
   isPlaying: false,
   plucking: 0,
   slip: 0,
   shiftMs: 0,
 };
-
-function lagCostOf({ usedFrame, wrongRun }) {
-  if (usedFrame < 0) {
-    return 0;
-  }
-  return wrongRun < WRONG_RUN ? LAG_CHANGE_COST : DOUBTED_LAG_COST;
-}
 
 /**
  * Finds a written note among the tones, and judges it. It keeps no state, so a
@@ -120,7 +109,7 @@ export function createNoteReader({ trace, tones }, targets, options) {
       ahead,
       candidates,
       progress.lagMs,
-      lagCostOf(progress),
+      usedFrame < 0 ? 0 : LAG_CHANGE_COST,
     );
     const [chosen, ...later] = pairs;
     if (chosen < 0) {
@@ -156,7 +145,6 @@ export function createNoteReader({ trace, tones }, targets, options) {
         usedFrame: note.first,
         lastCents: note.cents,
         lagMs: lagMs + LAG_RATE * (usualMs - lagMs),
-        wrongRun: isWrong ? progress.wrongRun + 1 : 0,
         plucking: (progress.plucking + ahead[0].fading) / 2,
         owed: isWrong ? target : null,
         isPlaying:

@@ -9,7 +9,7 @@ const ECHO_FRAMES = 40;
 const ECHO_DB = 9;
 const FADE_FRAMES = 10;
 const FADE_DB = 3;
-const ECHO_DOUBT_PER_DB = 0.3;
+const ECHO_DOUBT_PER_DB = 0.37;
 
 /** The doubt that a tone is more than an earlier sound dying away. */
 export function echoDoubtOf(trace, { first, last }) {

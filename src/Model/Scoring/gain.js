@@ -26,6 +26,9 @@ const CATCH_UP = 0.3;
 const FAINT_SIGN = 1.5;
 const WRONG_DOUBT = 1;
 const OFF_BEAT_DOUBT = 2.2;
+// A bow can change smoothly, but a string that is plucked again has this attack.
+const PLUCK_DB = 9;
+const COST_PER_PLUCK_DB = 0.5;
 // A modest sound that began this long before a note is a drone, not an early try.
 // While nobody plays, so is any wrong pitch, even if clicks have divided it.
 const BACKDROP_MS = 1500;
@@ -59,6 +62,11 @@ function doubtCost(doubt, wrong, offBeat) {
   return doubt + excess * (WRONG_DOUBT * wrong + OFF_BEAT_DOUBT * offBeat);
 }
 
+function weakPluckCost({ plucking }, { doubt, attack, isOctave }) {
+  const lackDb = doubt > 0 && !isOctave ? max(0, PLUCK_DB - attack) : 0;
+  return plucking * COST_PER_PLUCK_DB * lackDb;
+}
+
 /**
  * @param {object} target In stream time. Its `owed` is the note before it if
  *   that has not been heard, null if it has, and otherwise unknown.
@@ -87,7 +95,6 @@ export function gainOf(target, candidate, lagMs) {
     (!isPlaying && wrong > 0 && onsetMs - candidate.beganMs > BACKDROP_MS);
   if (
     (candidate.mayBeMachine && !carriesOn) ||
-    (isStale && owed) ||
     isBackdrop ||
     doubt === Infinity ||
     overlapMs < (isSure ? -MAX_MISS_MS : MIN_OVERLAP_MS) ||
@@ -106,6 +113,7 @@ export function gainOf(target, candidate, lagMs) {
     wrong * (isOwed ? OWED_COST : 1) -
     TIMING_COST * min(MAX_TIMING, outMs / max(durationMs, TIMING_SCALE_MS)) -
     doubtCost(doubt, wrong, offBeat) -
+    weakPluckCost(target, candidate) -
     strangerCost(target, candidate, wrong, offBeat)
   );
 }

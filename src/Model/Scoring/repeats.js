@@ -18,6 +18,8 @@ const REPEAT_WEIGHTS = {
   step: 3.5,
 };
 const SMOOTH_ODDS = -1.3;
+// A shorter note leaves too little around a smooth change to compare it with.
+const SMOOTH_NOTE_MS = 450;
 const NO_ATTACK_ODDS = -8;
 
 /**
@@ -31,7 +33,9 @@ export function repeatOdds(trace, earlier, tone, noteMs) {
     tone.attack > 0
       ? weigh(REPEAT_WEIGHTS, strokeCues(trace, earlier, tone, noteMs))
       : NO_ATTACK_ODDS;
-  return odds < SMOOTH_ODDS && isSmoothChange(trace, tone, noteMs)
+  return odds < SMOOTH_ODDS &&
+    noteMs >= SMOOTH_NOTE_MS &&
+    isSmoothChange(trace, tone, noteMs)
     ? SMOOTH_ODDS
     : odds;
 }
