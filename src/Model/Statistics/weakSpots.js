@@ -110,6 +110,11 @@ function followsAnotherTuning({ spelling, weakness }, { instrument, tuning }) {
   );
 }
 
+/** Whether its few misses leave a note close to its target on the whole. */
+function isSteady({ weakness: { kind, cents } }) {
+  return kind === 'unsteady' && cents < MIN_LEAN_CENTS;
+}
+
 /**
  * The weakest pitches, whatever their string or spelling, each with its `weakness`.
  *
@@ -118,14 +123,25 @@ function followsAnotherTuning({ spelling, weakness }, { instrument, tuning }) {
 export function weakestNotes(noteTotals, player) {
   return weakest(
     merge(noteTotals, ({ midi }) => midi).filter(
-      (note) => !followsAnotherTuning(note, player),
+      (note) => !isSteady(note) && !followsAnotherTuning(note, player),
     ),
   );
 }
 
+function isWeakWithoutLean(spot, weakNotes) {
+  const { midi, tendency, tries, inTune, weakness } = spot;
+  const isListed =
+    inTune < tries && weakNotes.some((note) => note.midi === midi);
+  return (
+    /centred|unsure/.test(tendency) &&
+    tries >= MIN_TRIES &&
+    (isListed || weakness.count > tries / 2)
+  );
+}
+
 /**
- * The tendency at each place on the fingerboard that was played. A note that is
- * centred on average but listed as weak has the tendency 'weak'.
+ * The tendency at each place on the fingerboard that was played. A note with no
+ * clear lean is 'weak' if it is listed so, or is mostly wrong, late or missed.
  */
 export function tendencyMap(noteTotals, weakNotes = []) {
   return merge(
@@ -133,11 +149,7 @@ export function tendencyMap(noteTotals, weakNotes = []) {
     ({ midi, string }) => `${string} ${midi}`,
   )
     .map((spot) =>
-      spot.tendency === 'centred' &&
-      spot.inTune < spot.tries &&
-      weakNotes.some(({ midi }) => midi === spot.midi)
-        ? { ...spot, tendency: 'weak' }
-        : spot,
+      isWeakWithoutLean(spot, weakNotes) ? { ...spot, tendency: 'weak' } : spot,
     )
     .sort((a, b) => a.string - b.string || a.midi - b.midi);
 }

@@ -56,6 +56,7 @@ test.each([
   ],
   [{ kind: 'missed', count: 3 }, [1, 0, -1], { missed: 3, inTune: 3 }, 'weak'],
   [{ kind: 'wrong', count: 3 }, [1, 0, -1], { inTune: 3 }, 'weak'],
+  [{ kind: 'wrong', count: 6 }, [], {}, 'weak'],
 ])(
   'a weak note is %j, and the map never ticks it',
   (weakness, leans, counts, tendency) => {
@@ -65,6 +66,17 @@ test.each([
     expect(tendencyMap(totals, weak)).toMatchObject([{ tendency }]);
   },
 );
+
+test('the map marks a note that is always wrong, even if the list is full', () => {
+  expect(tendencyMap([totalOf([])], [])).toMatchObject([{ tendency: 'weak' }]);
+});
+
+test('two near misses among many true notes are not unsteady', () => {
+  const leans = [9, 9, ...Array(13).fill(0)];
+  expect(
+    weakestNotes([totalOf(leans, { tries: 15, inTune: 13 })], VIOLIN),
+  ).toEqual([]);
+});
 
 test('a Pythagorean leading note is weak only on frets', () => {
   const totals = [totalOf([11, 12, 11, 12, 11, 12], {}, 'D#5')];
