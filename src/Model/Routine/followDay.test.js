@@ -38,3 +38,27 @@ test('a long scale that was repeated upwards only keeps the slower tempo', () =>
   const again = dayAfter([poor, runOf(repeat, 100)])[3].exercise;
   expect(again.params).toEqual({ ...LONG.params, bpm: repeat.params.bpm });
 });
+
+test('what was dropped comes after the easy closer only in a lengthened day', () => {
+  const easy = defaultExercise('random', SETTINGS, {
+    key: 'D',
+    low: 62,
+    high: 66,
+    count: 10,
+    pacing: 'waiting',
+  });
+  const review = defaultExercise('scale', SETTINGS, { key: 'A' });
+  const planned = [
+    stringsItem('violin'),
+    exerciseItem('step', LONG),
+    exerciseItem('review', review),
+  ];
+  const runs = [{ ...runOf(LONG, 70), durationSec: 180 }, runOf(easy, null)];
+  const rolesOf = (minutes) =>
+    followDay(
+      { planned, runs, minutes, skipped: [], drill: null, easy: [] },
+      SETTINGS,
+    ).map(({ role }) => role);
+  expect(rolesOf(5)).toEqual(['strings', 'step', 'easy']);
+  expect(rolesOf(10)).toContain('review');
+});

@@ -8,6 +8,10 @@ import {
   secondsOf,
   SLOWEST_PACE,
 } from './dayItems.js';
+import { isEasy } from './easyNotes.js';
+
+// An easy closer leaves less than this over, unless the day was lengthened.
+const MOST_LEFT_OVER_SECONDS = 180;
 
 function mustStay({ role, isDone, isOwed, isOpening }) {
   return isDone || isOwed || isOpening || role === 'easy';
@@ -38,6 +42,10 @@ export function withinMinutes(wanted, { runs, minutes }, { instrument }) {
   const items = atOwnPace(wanted, runs);
   const overrun = overrunAfter(runs, { instrument, minutes });
   let left = 60 * minutes - secondsOf(items.filter(mustStay));
+  const last = runs[runs.length - 1];
+  if (last && isEasy(last.exercise) && left < MOST_LEFT_OVER_SECONDS) {
+    return items.filter(mustStay);
+  }
   return items.filter((item) => {
     if (mustStay(item)) {
       return true;
