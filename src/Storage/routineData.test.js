@@ -238,7 +238,18 @@ describe('a day', () => {
     expect((await dayOf(1, { today })).next.key).toBe(next.key);
   });
 
-  test('tells of a better score, but not of one bought by a slower tempo', async () => {
+  test('tells of a better score at the tempo that it set after a poor run', async () => {
+    await store(0, scale(), POOR);
+    const { exercise } = (await dayOf(1)).items.find(
+      ({ role }) => role === 'step',
+    );
+    await store(1, exercise, GOOD);
+    expect((await dayOf(1)).gains).toMatchObject([
+      { field: 'accuracyPct', isSlower: true },
+    ]);
+  });
+
+  test('tells of a better score, but not of one bought by a much slower tempo', async () => {
     await store(0, scale(), FAIR);
     await store(1, scale(), GOOD);
     expect((await dayOf(1)).gains).toMatchObject([{ field: 'accuracyPct' }]);

@@ -182,6 +182,14 @@ const WORDS = {
   clean,
 };
 
+/** What must be said with a headline that stands alone, to be fair; or null. */
+export function caveatOf({ kind, mayBeDelay, isAllInTune }, t) {
+  if (mayBeDelay) {
+    return t('advice.orDelay');
+  }
+  return isAllInTune && kind in LEAN_WORDS ? t('advice.inBand') : null;
+}
+
 /**
  * Advice from `adviceFor` in plain words. It may have the `bar` of its `note`.
  *

@@ -29,12 +29,17 @@ export function stepName({ index, hasTwin, exercise }, t, language) {
   });
 }
 
-/** What a step that is not passed still needs, as a sentence. */
-export function stepNeeds({ record, goodDays }, t) {
+/** What a step that is not passed still needs, after a day that began at a place. */
+export function stepNeeds({ id, record, goodDays }, place, t) {
   if (goodDays > 0) {
     return t('routine.path.oneMore');
   }
-  return t(record ? 'routine.path.keepAt' : 'routine.path.isNew');
+  if (record) {
+    return t('routine.path.keepAt');
+  }
+  return t(
+    id === place.current?.id ? 'routine.path.needsBeat' : 'routine.path.isNew',
+  );
 }
 
 /** Why the next item of a day from `loadDay` comes, in a few words. */

@@ -72,9 +72,22 @@ function subtleAdvice(run) {
   );
 }
 
+function isAllInTune({ notes }) {
+  return notes.every(({ verdict }) => verdict === 'inTune');
+}
+
 /** Whether a piece of advice says that the session went well. */
 export function isPraise({ kind, outcome }) {
   return kind === 'clean' || outcome === 'helped' || outcome === 'held';
+}
+
+/** The praise for a run in which no note went wrong; else null. */
+export function praiseFor(result) {
+  if (!isAllInTune(result)) {
+    return null;
+  }
+  const advice = closingAdvice({ result, tries: triesOf(result) });
+  return isPraise(advice) ? { ...advice, source: result.exercise } : null;
 }
 
 /**
@@ -94,7 +107,7 @@ export function adviceFor(result, earlier = []) {
   return {
     ...advice,
     isFault: !NO_FAULT.includes(advice.kind),
-    isAllInTune: result.notes.every(({ verdict }) => verdict === 'inTune'),
+    isAllInTune: isAllInTune(result),
     source: result.exercise,
     played: result.notes,
     level: result.level,

@@ -20,3 +20,21 @@ test.each([
   const part = advice?.wasJustTold ? 'the remedy' : 'the fault';
   expect(advice ? part : 'nothing').toBe(told);
 });
+
+test.each([
+  ['finger', { lean: ({ finger }) => -16 * (finger === 2) }],
+  ['early', { lateMs: -95 }],
+])('after flawless runs, %s is told once a day', (kind, habits) => {
+  const playWell = simulatedPlayer(1, {
+    spread: 0,
+    spreadMs: 0,
+    toleranceCents: 20,
+  });
+  const on = (day) =>
+    run({ day, notes: playWell(plan.notes, habits), toleranceCents: 20 });
+  const toldAfter = (...days) =>
+    adviceToTell(on(1), days.map(on), (advice) => advice.kind).kind;
+  expect(toldAfter(0, 0, 0, 0)).toBe(kind);
+  expect(toldAfter(1, 0, 0, 0, 0)).toBe('clean');
+  expect(toldAfter(1, 1, 1, 0, 0, 0, 0)).toBe('clean');
+});

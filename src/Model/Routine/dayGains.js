@@ -1,4 +1,5 @@
 import { isGood } from './grades.js';
+import { SLOWER } from './stepTempo.js';
 
 // One note in twenty.
 const NOTICEABLE_PCT = 5;
@@ -9,9 +10,9 @@ function figuresOf({ exercise, accuracyPct, rhythmPct }) {
   return { bpm: exercise.params.bpm, accuracyPct, rhythmPct };
 }
 
-/** How the last run beats an earlier one, if it does. Slower proves nothing. */
+/** How the last run beats an earlier one, if it does. Much slower proves nothing. */
 function gainOver(from, to) {
-  if (to.bpm < from.bpm) {
+  if (to.bpm < Math.floor(SLOWER * from.bpm)) {
     return null;
   }
   const field = ['accuracyPct', 'rhythmPct'].find(
@@ -19,7 +20,13 @@ function gainOver(from, to) {
   );
   if (field && to.accuracyPct >= from.accuracyPct) {
     const size = to[field] - from[field];
-    return { field, from: from[field], to: to[field], size };
+    return {
+      field,
+      from: from[field],
+      to: to[field],
+      size,
+      isSlower: to.bpm < from.bpm,
+    };
   }
   return to.bpm > from.bpm && isGood(to)
     ? { field: 'bpm', from: from.bpm, to: to.bpm, size: 0 }
@@ -32,7 +39,8 @@ function gainOver(from, to) {
  *
  * @param {Item[]} items From `followDay`.
  * @param before From `placeOnPath`, by the sessions before the day.
- * @returns {{exercise, field: 'accuracyPct'|'rhythmPct'|'bpm', from, to}[]}
+ * @returns {{exercise, field: 'accuracyPct'|'rhythmPct'|'bpm', from, to,
+ *   isSlower?}[]}
  */
 export function dayGains(items, before) {
   const played = items.filter(({ run }) => run);

@@ -4,7 +4,8 @@ import { isGood, isPoor } from './grades.js';
 
 const QUICKER = 1.08;
 const A_LITTLE_SLOWER = 0.95;
-const SLOWER = 0.85;
+/** The most that a day slows a step by. */
+export const SLOWER = 0.85;
 // As shares of the player's default tempo.
 const SLOWEST = 0.7;
 const QUICKEST_REVIEW = 1.5;

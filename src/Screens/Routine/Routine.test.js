@@ -79,6 +79,17 @@ test('a string that has slipped brings the check of the strings back', async () 
   await screen.findByText('Starts in 7');
 });
 
+test('a card that says late also names the unmeasured delay', async () => {
+  await begin();
+  await wait(7);
+  const changes = A_MAJOR.notes.map(({ onsetMs }) => ({
+    onsetMs: onsetMs + 135,
+  }));
+  await hear(takeOf(A_MAJOR, { changes }));
+  await screen.findByText('You were behind the beat');
+  expect(screen.getByText(/^Or is it the audio delay/)).toBeTruthy();
+});
+
 test('a slipped string brings back a check that was skipped', async () => {
   await begin();
   await wait(7);
@@ -193,6 +204,7 @@ test('a day that is skipped claims nothing, and more is one tap away', async () 
   }
   await screen.findByText('Every exercise was skipped.');
   expect(screen.queryByText('Got better')).toBeNull();
+  expect(screen.getByText('Play it with the beat to pass it.')).toBeTruthy();
   await tap('Practise 5 more minutes');
   await screen.findByText('Starts in 7');
 });

@@ -4,7 +4,10 @@ import { wasPlayedThrough } from '../../../../Model/Routine/grades';
 import { summarise } from '../../../../Model/Scoring/summarise';
 import { wasHeard } from '../../../../Model/Statistics/sessionRules';
 import { useAdviceOn } from '../../../../State/Routine/queries';
-import { describeAdvice } from '../../../../Translations/describeAdvice';
+import {
+  caveatOf,
+  describeAdvice,
+} from '../../../../Translations/describeAdvice';
 import { useTexts } from '../../../../Translations/useTexts';
 import Card from '../../../Card';
 import Icon from '../../../Icon';
@@ -26,6 +29,7 @@ function Score({ result }) {
   const { t, format } = useTexts();
   const advice = useAdviceOn(result);
   const { accuracyPct, rhythmPct } = summarise(result.notes);
+  const caveat = advice && caveatOf(advice, t);
   const rhythm =
     rhythmPct !== null && `${t('result.rhythm')} ${format.percent(rhythmPct)}`;
   return (
@@ -42,6 +46,7 @@ function Score({ result }) {
       {advice && (
         <Sentence>{describeAdvice(advice, t, format).headline}</Sentence>
       )}
+      {caveat && <Label centered>{caveat}</Label>}
     </>
   );
 }

@@ -47,21 +47,24 @@ export default function DoneForToday({ day, onMore, onDone }) {
   const { language } = format;
   const { gains, passed, tomorrow, goesBack } = day.outcome;
 
-  function describeGain({ exercise, field, from, to }) {
+  function describeGain({ exercise, field, from, to, isSlower }) {
     const write = field === 'bpm' ? format.number : format.percent;
+    const gain = t(`routine.done.gains.${field}`, {
+      from: write(from),
+      to: write(to),
+    });
     return {
       name: scaleName(exercise, t, language),
-      detail: t(`routine.done.gains.${field}`, {
-        from: write(from),
-        to: write(to),
-      }),
+      detail: isSlower ? t('routine.done.gains.slower', { gain }) : gain,
     };
   }
 
   const ahead = tomorrow
     ? {
         name: stepName(tomorrow, t, language),
-        detail: goesBack ? t('routine.path.easier') : stepNeeds(tomorrow, t),
+        detail: goesBack
+          ? t('routine.path.easier')
+          : stepNeeds(tomorrow, day.place, t),
       }
     : { name: t('routine.roles.review'), detail: t('routine.path.finished') };
   const style = isSideways && styles.half;
