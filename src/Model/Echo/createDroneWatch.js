@@ -29,6 +29,14 @@ const STEADY_MS = 250;
 // Its phases move for this long, while the room fills with it.
 const FILLING_MS = 300;
 
+// If its partials wavered for so long, with this share of the sound, before it was
+// heard alone, a player began with it. They would pass for distortion, so the
+// drone must then be purer, or steady for longer than a note.
+const HEARD_PURITY = 0.3;
+const ACCOMPANIED_MS = 100;
+const ACCOMPANIED_PURITY = 0.85;
+const LONGEST_NOTE_MS = 3000;
+
 function hasDroneShares(powers) {
   const [low, odd, ...high] = powers;
   const total = sumOf(powers);
@@ -61,6 +69,7 @@ export function createDroneWatch(isOnSpeaker) {
   // `between` is distortion and noise, as a share of the partials' `total`.
   let noted = null;
   let elapsedMs = 0;
+  let accompaniedMs = 0;
   let steadyMs = 0;
   let unsteadyMs = 0;
 
@@ -110,10 +119,17 @@ export function createDroneWatch(isOnSpeaker) {
     );
   }
 
+  function leastPurity() {
+    return accompaniedMs > ACCOMPANIED_MS && steadyMs < LONGEST_NOTE_MS
+      ? ACCOMPANIED_PURITY
+      : LEAST_PURITY;
+  }
+
   function isAlone(block) {
     elapsedMs += block.lengthMs;
     steadyMs = block.isSteady ? steadyMs + block.lengthMs : 0;
-    const isPure = sumOf(block.heard) > LEAST_PURITY * block.power;
+    const purity = sumOf(block.heard) / block.power;
+    const isPure = purity > leastPurity();
     const isSoft =
       noted !== null && block.power <= MOST_ALONE * mostOfDrone(block.heard);
     const answer = isSoft
@@ -121,6 +137,9 @@ export function createDroneWatch(isOnSpeaker) {
       : isPure && isNewDrone(block);
     if (answer && isPure && steadyMs > STEADY_MS) {
       note(block);
+    }
+    if (!noted && !answer && purity > HEARD_PURITY && !block.isSteady) {
+      accompaniedMs += block.lengthMs;
     }
     return answer;
   }

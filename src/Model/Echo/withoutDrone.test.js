@@ -88,19 +88,24 @@ test('a gap in the drone costs a player who goes on no verdict', () => {
 });
 
 test.each([
-  ['violin', 'D'],
-  ['doubleBass', 'A'],
-])('a %s in %s may begin with the drone, and never rest', (instrument, key) => {
-  const waiting = droneScale(instrument, { key, pacing: 'waiting' });
-  const { played, expected } = tryWithDrone(waiting, 2);
-  const run = simulateDrone(waiting, {
-    speakerDb: -24,
-    aloneMs: 0,
-    played,
-    playerAboveDb: 10,
-  });
-  expect(verdictsOf(run)).toEqual(expected);
-});
+  ['violin', 'D', 10],
+  ['doubleBass', 'A', 10],
+  ['violin', 'C', 0],
+  ['cello', 'E', 0],
+])(
+  'a %s in %s, %d dB above the drone, may never let it sound alone',
+  (instrument, key, playerAboveDb) => {
+    const waiting = droneScale(instrument, { key, pacing: 'waiting' });
+    const { played, expected } = tryWithDrone(waiting, 2);
+    const run = simulateDrone(waiting, {
+      speakerDb: -24,
+      aloneMs: 0,
+      played,
+      playerAboveDb,
+    });
+    expect(verdictsOf(run)).toEqual(expected);
+  },
+);
 
 test("the app's tone on the tonic is not learnt as the drone", () => {
   const sampleRate = 16000;
