@@ -17,6 +17,9 @@ const PITCH_SHARE = 0.008;
 const WAVER_DB = 4;
 const RECENT_FRAMES = 4;
 const MEAN_FRAMES = 50;
+// A motor is nearly at its level after this many frames. A bow rises further.
+const FIRST_FRAMES = 4;
+const SWELL_DB = 4;
 // After such a change, it counts as lively for this many frames.
 const LIVELY_FRAMES = 150;
 
@@ -38,6 +41,7 @@ export function createMotorCues() {
   const cues = { isWhine: false, isMains: false, isLively: false };
   const recent = { hz: 0, db: 0, richness: 0 };
   const usual = { ...recent };
+  let firstDb = 0;
   let frames = 0;
   let livelyUntil = 0;
 
@@ -48,7 +52,8 @@ export function createMotorCues() {
     return (
       abs(recent.richness / usual.richness - 1) > share ||
       abs(recent.hz / usual.hz - 1) > PITCH_SHARE ||
-      abs(recent.db - usual.db) > WAVER_DB
+      abs(recent.db - usual.db) > WAVER_DB ||
+      recent.db > firstDb + SWELL_DB
     );
   }
 
@@ -60,6 +65,7 @@ export function createMotorCues() {
       return cues;
     }
     frames += 1;
+    firstDb = frames === FIRST_FRAMES ? frame.db : firstDb;
     approach(recent, frame, richness, min(frames, RECENT_FRAMES));
     if (frames <= FILLING_FRAMES) {
       Object.assign(usual, recent);

@@ -22,7 +22,7 @@ const BUZZ_DB = -48;
 const WHINE_DB = -38;
 const HUM_DB = -28;
 // So is a sound below this level that has a motor's signs and any noise at all.
-const MOTOR_DB = -30;
+const MOTOR_DB = -31;
 const MOTOR_BLUR = 0.0007;
 // A nearly pure sound's mean frequency is at most this many times its pitch.
 const PURE = 1.6;

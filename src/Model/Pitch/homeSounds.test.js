@@ -134,6 +134,11 @@ test('an open string is shown for as long as the bow keeps changing', () => {
   expect(shownIn(bows, 12000, 'violin', -48).length).toBeGreaterThan(520);
 });
 
+test('a soft, thin note is no whine if it swells in as under a bow', () => {
+  const note = { ...whine(57, 500, -44), attackMs: 250, swellDb: 2 };
+  expect(shownIn([note], 3000, 'cello').length).toBeGreaterThan(100);
+});
+
 test('a wavering buzz at the mains frequency stays blank', () => {
   const hum = { ...whine(0, 500, -40), hz: 120, harmonics: BUZZ, swellDb: 2 };
   expect(shownIn([hum], 3000, 'cello', -55)).toEqual([]);

@@ -104,13 +104,13 @@ export function gainOf(target, candidate, lagMs) {
   ) {
     return 0;
   }
-  const isOwed = owed && wrongness(owed, candidate) < 1;
+  const owedShare = owed ? 1 - wrongness(owed, candidate) : 0;
   const outMs = min(abs(errorMs - lagMs), abs(errorMs) + CATCH_UP * abs(lagMs));
   const offBeat = min(1, min(outMs, abs(errorMs)) / TIMING_SCALE_MS);
   return (
     PAIR_GAIN +
     COVER_GAIN * (isStale ? 0 : clamp(overlapMs / durationMs, 0, 1)) -
-    wrong * (isOwed ? OWED_COST : 1) -
+    wrong * max(1, OWED_COST * owedShare) -
     TIMING_COST * min(MAX_TIMING, outMs / max(durationMs, TIMING_SCALE_MS)) -
     doubtCost(doubt, wrong, offBeat) -
     weakPluckCost(target, candidate) -
