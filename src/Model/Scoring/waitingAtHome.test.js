@@ -93,3 +93,20 @@ test.each([
   );
   expect(namesOf(verdicts)).toEqual(['inTune']);
 });
+
+test('the next string, sounding along under a note, neither passes nor lands', () => {
+  const { scorer, play, verdicts } = startWaiting([55, 62], {
+    instrument: 'viola',
+  });
+  scorer.push(
+    playNotes([
+      { midi: 55, onsetMs: 500, durationMs: 710 },
+      { midi: 62, onsetMs: 1190, durationMs: 160, levelDb: -23 },
+      { midi: 62, onsetMs: 1335, durationMs: 1200, levelDb: -28 },
+      { midi: 55, onsetMs: 1340, durationMs: 1200, attackMs: 60 },
+    ]),
+  );
+  play(62, 600, { cents: 30 });
+  play(62, 600);
+  expect(namesOf(verdicts)).toEqual(['inTune', 'sharp']);
+});

@@ -83,7 +83,7 @@ export function createAwaitedNote(hearing, target, previous, rules) {
 
   /** @param {?object} pluck The latest Pluck. */
   function hearAttempt(attempt, n, pluck) {
-    dropFalseStart(hearing, attempt, n);
+    dropFalseStart(hearing, attempt, n, pluck);
     if (background.has(n)) {
       return;
     }

@@ -1,4 +1,5 @@
 import { slot } from '../createTrace.js';
+import { hasAttack } from './frames.js';
 import { isPlayedLanding } from './landings.js';
 
 // What came this far below the present level was a brush of the string.
@@ -9,9 +10,16 @@ const TALK_ODDS = -1;
 /**
  * Forgets whatever had an Attempt's pitch before the player really began: a
  * word, the background or a brushed string. Frame `n` is its newest.
+ *
+ * @param {object} [pluck] The latest Pluck.
  */
-export function dropFalseStart({ trace, background }, attempt, n) {
+export function dropFalseStart({ trace, background }, attempt, n, pluck) {
   const { landing, frames } = attempt;
+  if (frames[0] < pluck?.first && !hasAttack(trace, frames[0])) {
+    attempt.frames = frames.filter((k) => k >= pluck.first);
+    attempt.landing = null;
+    return;
+  }
   const before = frames[frames.length - 2] ?? n;
   const sound = trace.sound[slot(before)];
   const wasTalk = sound !== trace.sound[slot(n)] && sound.odds < TALK_ODDS;

@@ -10,6 +10,9 @@ const UNDERTONE_SPREAD_CENTS = 50;
 // An attack rises this much, within this many frames of the first.
 const ATTACK_DB = 4;
 const ATTACK_FRAMES = 5;
+// A pitch under another is found as less than this share, in at least so many frames.
+const UNDER_SHARE = 0.45;
+const UNDER_FRAMES = 3;
 
 /** Whether a reading may be the note at `noteCents`, mixed with another. */
 export function isUndertone(cents, noteCents) {
@@ -31,6 +34,12 @@ export function usualShare(trace, frames) {
   return medianOf(
     frames.map((n) => trace.dueShare[slot(n)] || trace.clarity[slot(n)]),
   );
+}
+
+/** Whether the pitch had to be looked for under a louder one. */
+export function liesUnder(trace, frames) {
+  const shares = frames.map((n) => trace.dueShare[slot(n)]).filter(Boolean);
+  return shares.length >= UNDER_FRAMES && medianOf(shares) < UNDER_SHARE;
 }
 
 /** The mean distance above `cents` of the first half, and of the second. */

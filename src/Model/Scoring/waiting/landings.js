@@ -9,6 +9,7 @@ import {
   halvesOf,
   hasAttack,
   isUndertone,
+  liesUnder,
   meanDb,
   soundsIn,
 } from './frames.js';
@@ -61,10 +62,13 @@ export function landingOf(hearing, frames, { targetCents }, rules) {
   const isFar = centsApart(cents, targetCents) > NEAR_CENTS;
   const isBroken = last - first >= frames.length + BREAK_FRAMES;
   const isBrief = frames.length < FEWEST_FAR_FRAMES;
+  // The bow may sound the next string along with the note before.
+  const soundsAlong = !rules.isPlucked && liesUnder(trace, frames);
   if (
     abs(early - late) > DRIFT_CENTS ||
     (isBrief && (isFar || isBroken)) ||
-    isUndertone(cents, targetCents)
+    isUndertone(cents, targetCents) ||
+    soundsAlong
   ) {
     return null;
   }
@@ -79,7 +83,9 @@ export function landingOf(hearing, frames, { targetCents }, rules) {
     first,
     mayBeWord: isBrief || isBroken || isFar,
     mayBeEcho:
-      isBrief || ((isFar || rules.isPlucked) && !hasAttack(trace, first)),
+      isBrief ||
+      (isFar && isBroken) ||
+      ((isFar || rules.isPlucked) && !hasAttack(trace, first)),
     db: meanDb(trace, frames),
     sounds: soundsIn(trace, frames),
     sustain,
