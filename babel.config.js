@@ -3,7 +3,12 @@ const PRESET = 'module:@react-native/babel-preset';
 // Metro puts off named imports until they are used, but runs default ones at
 // once, and with them every screen. Here a phone runs each module on first use.
 const LAZY_ON_PHONES = {
-  test: ['./App.js', './src', './node_modules/react-native-svg'],
+  test: [
+    './App.js',
+    './src',
+    './node_modules/react-native-svg',
+    './node_modules/tonal',
+  ],
   presets: [[PRESET, { lazyImportExportTransform: () => true }]],
 };
 

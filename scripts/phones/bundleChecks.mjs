@@ -19,7 +19,7 @@ const NOT_FOR_PHONES =
 
 // Modules that may run before anything is rendered, and until Practice is.
 // About 240 of the latter are React Native's own.
-const MOST_MODULES = { atStart: 150, inAll: 750 };
+const MOST_MODULES = { atStart: 150, inAll: 710 };
 
 const bundles = {};
 
