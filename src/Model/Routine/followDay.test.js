@@ -39,7 +39,7 @@ test('a long scale that was repeated upwards only keeps the slower tempo', () =>
   expect(again.params).toEqual({ ...LONG.params, bpm: repeat.params.bpm });
 });
 
-test('what was dropped comes after the easy closer only in a lengthened day', () => {
+test('what was dropped comes after the easy closer only if much time is left', () => {
   const easy = defaultExercise('random', SETTINGS, {
     key: 'D',
     low: 62,
@@ -53,7 +53,7 @@ test('what was dropped comes after the easy closer only in a lengthened day', ()
     exerciseItem('step', LONG),
     exerciseItem('review', review),
   ];
-  const runs = [{ ...runOf(LONG, 70), durationSec: 180 }, runOf(easy, null)];
+  const runs = [{ ...runOf(LONG, 70), durationSec: 190 }, runOf(easy, null)];
   const rolesOf = (minutes) =>
     followDay(
       { planned, runs, minutes, skipped: [], drill: null, easy: [] },

@@ -10,8 +10,8 @@ import {
 } from './dayItems.js';
 import { isEasy } from './easyNotes.js';
 
-// An easy closer leaves less than this over, unless the day was lengthened.
-const MOST_LEFT_OVER_SECONDS = 180;
+// To end on an easy exercise, a day may fall short by this share.
+const SHORTFALL = 0.2;
 
 function mustStay({ role, isDone, isOwed, isOpening }) {
   return isDone || isOwed || isOpening || role === 'easy';
@@ -43,14 +43,15 @@ export function withinMinutes(wanted, { runs, minutes }, { instrument }) {
   const overrun = overrunAfter(runs, { instrument, minutes });
   let left = 60 * minutes - secondsOf(items.filter(mustStay));
   const last = runs[runs.length - 1];
-  if (last && isEasy(last.exercise) && left < MOST_LEFT_OVER_SECONDS) {
+  const isAfterEasy = last && isEasy(last.exercise);
+  if (isAfterEasy && left < SHORTFALL * 60 * minutes) {
     return items.filter(mustStay);
   }
   return items.filter((item) => {
     if (mustStay(item)) {
       return true;
     }
-    const fits = fitsIn(left, item, overrun);
+    const fits = !(isAfterEasy && item.isRepeat) && fitsIn(left, item, overrun);
     left -= fits ? item.seconds : 0;
     return fits;
   });
