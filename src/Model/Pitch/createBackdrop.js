@@ -34,8 +34,8 @@ const MOST_MARGIN_DB = 7;
 const PLAYING_MARGIN_DB = 4;
 const REST_FRAMES = 100;
 const PLAYED_FRAMES = 6;
-// A sound in front ends with a dip, as at a bow change, or with another pitch.
-const DIP_DB = 6;
+// A sound in front ends with the dip or rise of a new stroke, or with another pitch.
+const STROKE_DB = 3;
 const STRAY_FRAMES = 3;
 
 /** A reading that is less clear than this is mostly noise, or several pitches. */
@@ -103,7 +103,7 @@ export function createBackdrop() {
     const isResting = ++sincePlayed > REST_FRAMES;
     const isOnLevel = followLevel(frame, isResting);
     back.frames = levelDb < back.db - STOPPED_DB ? 0 : back.frames;
-    front.frames = db < front.db - DIP_DB ? 0 : front.frames;
+    front.frames = abs(db - front.db) > STROKE_DB ? 0 : front.frames;
     if (hz === null) {
       return false;
     }

@@ -40,7 +40,8 @@ const AUDIBLE_DB = -70;
  * @property {number} blur The share of the sound that is noise.
  * @property {boolean} isFork Whether it is a wanted tuning A.
  * @property {boolean} isMains Whether it has the pitch of mains hum.
- * @property {boolean} isWhine Whether it is that or thin, and never changes timbre.
+ * @property {boolean} isWhine Whether it is that, thin or very faint, and never
+ *   changes timbre.
  * @property {boolean} isStringLike Whether its harmonics speak for the player.
  * @property {boolean} isModest Whether it is neither loud nor free of noise.
  * @property {boolean} isNearRoom Whether it stands little above the room's noise.

@@ -24,6 +24,8 @@ const HUM_DB = -28;
 // So is a sound below this level that has a motor's signs and any noise at all.
 const MOTOR_DB = -31;
 const MOTOR_BLUR = 0.0007;
+// Below this, even a rich sound must change its timbre to be a string.
+const DISTANT_DB = -54;
 // A nearly pure sound's mean frequency is at most this many times its pitch.
 const PURE = 1.6;
 // An appliance's level stays within this, plus what noise adds to a reading.
@@ -105,7 +107,7 @@ export function createRoomWatch(
     frame.isFork = isFork;
     frame.isStringLike =
       !opensEarly && !isMains && (richness >= PURE || isLively);
-    frame.isWhine = isWhine;
+    frame.isWhine = isWhine || (fullDb < DISTANT_DB && !isLively);
     frame.isMains = isMains;
     frame.isModest = fullDb < LOUDEST_DB && blur > NOISE_BLUR;
     frame.isNearRoom = !isFork && isNearRoom(frame);

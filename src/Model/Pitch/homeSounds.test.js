@@ -134,6 +134,25 @@ test('an open string is shown for as long as the bow keeps changing', () => {
   expect(shownIn(bows, 12000, 'violin', -48).length).toBeGreaterThan(520);
 });
 
+test('and for as long as it is plucked again while it rings', () => {
+  const plucks = [0, 1, 2, 3, 4, 5].map((turn) => ({
+    midi: 45,
+    onsetMs: 500 + 2000 * turn,
+    durationMs: 2000,
+    levelDb: -34,
+    attackMs: 3,
+    releaseMs: 1,
+    decayMs: 2200,
+  }));
+  const shown = shownIn(plucks, 12500, 'guitar', -48);
+  expect(shown.filter(({ atMs }) => atMs > 9000).length).toBeGreaterThan(160);
+});
+
+test('a very faint buzz stays blank though it wavers', () => {
+  const buzz = { ...whine(69, 500, -60), harmonics: BUZZ, swellDb: 0.5 };
+  expect(shownIn([buzz], 4000, 'violin', -80)).toEqual([]);
+});
+
 test('a soft, thin note is no whine if it swells in as under a bow', () => {
   const note = { ...whine(57, 500, -44), attackMs: 250, swellDb: 2 };
   expect(shownIn([note], 3000, 'cello').length).toBeGreaterThan(100);
