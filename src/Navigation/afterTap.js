@@ -1,6 +1,7 @@
 import { useDeferredValue } from 'react';
 
 // These have no header to answer with, or nothing to draw until their data comes.
+// A setup is whole a third sooner without a frame for its header alone.
 const AT_ONCE = new Set([
   'Tabs',
   'Session',
@@ -10,6 +11,8 @@ const AT_ONCE = new Set([
   'Path',
   'Pieces',
   'PieceSetup',
+  'ScaleSetup',
+  'RandomSetup',
   'Progress',
 ]);
 
