@@ -1,7 +1,7 @@
 import { useDeferredValue } from 'react';
 
 // These have no header to answer with, or nothing to draw until their data comes.
-// A setup is whole a third sooner without a frame for its header alone.
+// Scale setup is whole sooner without a frame for its header alone.
 const AT_ONCE = new Set([
   'Tabs',
   'Session',
@@ -12,7 +12,6 @@ const AT_ONCE = new Set([
   'Pieces',
   'PieceSetup',
   'ScaleSetup',
-  'RandomSetup',
   'Progress',
 ]);
 
