@@ -4,13 +4,14 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 
 import { daysOf, latestDay } from '../../Model/Statistics/periods';
 import { loadProgress, loadReview } from '../../Storage/screenData';
 import { PAGE_SIZE } from '../../Storage/sessionReader';
 import { useRepository } from '../repository';
 import { useSetting } from '../settings';
+import { keepForProfile } from './keepForProfile';
 import { HISTORY, refreshHistory } from './refreshHistory';
 import { useToday } from './useToday';
 
@@ -27,13 +28,8 @@ export function useLastSession(today) {
   return useQuery(lastSessionQuery(useRepository(), profileId, today));
 }
 
-/** Old data shows while a new filter loads, unless it is another profile's. */
 function useKeepForProfile(profileId) {
-  return useCallback(
-    (data, query) =>
-      query?.queryKey[2].profileId === profileId ? data : undefined,
-    [profileId],
-  );
+  return useMemo(() => keepForProfile(profileId), [profileId]);
 }
 
 /**

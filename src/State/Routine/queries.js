@@ -13,6 +13,7 @@ import {
 } from '../../Storage/routineData';
 import { describeAdvice } from '../../Translations/describeAdvice';
 import { useTexts } from '../../Translations/useTexts';
+import { keepForProfile } from '../History/keepForProfile';
 import { HISTORY } from '../History/refreshHistory';
 import { useRepository } from '../repository';
 import { useBarOf } from '../Session/useBarOf';
@@ -36,13 +37,11 @@ function playerOf(settings, day) {
   };
 }
 
-/** While a changed choice loads the old data stays, but never another's. */
 function playerQuery(name, player, load) {
   return {
     queryKey: [HISTORY, name, player],
     queryFn: load,
-    placeholderData: (data, query) =>
-      query?.queryKey[2].profileId === player.profileId ? data : undefined,
+    placeholderData: keepForProfile(player.profileId),
   };
 }
 

@@ -11,7 +11,7 @@ import { roughnessOf } from '../strokeCues.js';
 const { abs, log10, log1p, max, min, sign } = Math;
 
 /** For the odds of a new stroke. `npm run fit` prints them. */
-export const STROKE_WEIGHTS = {
+const STROKE_WEIGHTS = {
   bias: -8.27,
   ownFall: 0.15,
   ownRise: 0.41,
